@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { classType } from './class-types';
+import { classSession } from './classes';
+import { endpoint } from './endpoint';
+import { id, instant, oneOf } from './fields';
+
+export const bookingStatus = z.enum(['booked', 'waitlisted', 'cancelled', 'attended', 'noShow']);
+export type BookingStatus = z.infer<typeof bookingStatus>;
+
+export const booking = z.object({
+  id: z.string(),
+  userId: z.string(),
+  sessionId: z.string(),
+  status: bookingStatus,
+  /** Cancelled inside two hours of the start. */
+  late: z.boolean(),
+  /** Staff moved the class, so cancelling this booking is never late. */
+  lateWaived: z.boolean(),
+  waitlistPosition: z.int().nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Booking = z.infer<typeof booking>;
+
+export const bookingOutcome = z.object({
+  booking,
+  /** The classes that the request touched, with their new counts. */
+  sessions: z.array(classSession),
+});
+export type BookingOutcome = z.infer<typeof bookingOutcome>;
+
+export const bookClass = endpoint({
+  method: 'POST',
+  path: '/bookings',
+  summary: 'Book a space, or join the waitlist of a full class',
+  access: 'member',
+  body: z.object({ sessionId: id }),
+  answer: bookingOutcome,
+});
+
+export const changeBooking = endpoint({
+  method: 'PATCH',
+  path: '/bookings/:id',
+  summary: 'Move a booking to another class of the same type, in one step',
+  access: 'member',
+  body: z.object({ sessionId: id }),
+  answer: bookingOutcome,
+});
+
+export const cancelBooking = endpoint({
+  method: 'DELETE',
+  path: '/bookings/:id',
+  summary: 'Cancel a booking, or with expect=waitlisted leave a waitlist',
+  access: 'member',
+  query: z.object({ expect: oneOf(['waitlisted']).optional() }),
+  answer: bookingOutcome,
+});
+
+export const ownBooking = booking.extend({ session: classSession });
+export type OwnBooking = z.infer<typeof ownBooking>;
+
+export const getOwnBookings = endpoint({
+  method: 'GET',
+  path: '/me/bookings',
+  summary: 'Every upcoming booking, soonest first, then past and cancelled ones, newest first',
+  access: 'member',
+  /** With `before`, only the next page of past and cancelled bookings. */
+  query: z.object({ before: id.optional() }),
+  answer: z.object({
+    bookings: z.array(ownBooking),
+    classTypes: z.array(classType),
+    /** The `before` of the next page, or null on the last. */
+    next: z.string().nullable(),
+  }),
+});
+
+export const rosterEntry = booking.extend({ name: z.string().nullable() });
+export type RosterEntry = z.infer<typeof rosterEntry>;
+
+export const getRoster = endpoint({
+  method: 'GET',
+  path: '/admin/classes/:id/roster',
+  summary: 'Every booking of a class, in the order made',
+  access: 'staff',
+  answer: z.object({ session: classSession, bookings: z.array(rosterEntry) }),
+});
+
+export const attendance = oneOf(['attended', 'noShow', 'booked']);
+export type Attendance = z.infer<typeof attendance>;
+
+export const markAttendance = endpoint({
+  method: 'PATCH',
+  path: '/admin/bookings/:id',
+  summary: 'Mark attended or no-show once the class has started; "booked" takes the mark off',
+  access: 'staff',
+  body: z.object({ status: attendance }),
+  answer: z.object({ booking }),
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { blankable, imageUrl, line, oneOf, prose, says, version } from './fields';
+
+export const category = oneOf(['cardio', 'strength', 'mind-body', 'aquatic', 'other']);
+export type Category = z.infer<typeof category>;
+
+export const classType = z.object({
+  id: z.string(),
+  name: z.string(),
+  category,
+  description: z.string(),
+  imageUrl: z.string().nullable(),
+  /** False once withdrawn: its classes stand, and no new one can be scheduled. */
+  active: z.boolean(),
+  version,
+});
+export type ClassType = z.infer<typeof classType>;
+
+export const classTypeInput = z.object({
+  name: line(120),
+  category,
+  description: prose(5000),
+  imageUrl: blankable(imageUrl),
+  active: z.boolean(says('Must be true or false')).optional(),
+});
+
+export const listClassTypes = endpoint({
+  method: 'GET',
+  path: '/admin/class-types',
+  summary: 'Every class type, by name',
+  access: 'staff',
+  answer: z.object({ classTypes: z.array(classType) }),
+});
+
+export const addClassType = endpoint({
+  method: 'POST',
+  path: '/admin/class-types',
+  summary: 'Add a class type',
+  access: 'staff',
+  body: classTypeInput,
+  answer: z.object({ classType }),
+});
+
+export const editClassType = endpoint({
+  method: 'PATCH',
+  path: '/admin/class-types/:id',
+  summary: 'Edit or withdraw a class type',
+  access: 'staff',
+  body: classTypeInput.partial(),
+  answer: z.object({ classType }),
+});

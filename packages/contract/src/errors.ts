@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+/** Every error code, with its HTTP status and its usual message. */
+export const errors = {
+  invalid: [400, 'The request is not valid'],
+  unauthorized: [401, 'Sign in to continue'],
+  forbidden: [403, 'This needs a different kind of sign-in'],
+  not_found: [404, 'Not found'],
+  session_full: [409, 'Session just filled'],
+  booking_limit: [409, 'Booking limit reached'],
+  membership_required: [409, 'Join a membership to book'],
+  waitlist_full: [409, 'The class and its waitlist are full'],
+  booking_not_open: [409, 'Booking has not opened yet'],
+  booking_closed: [409, 'Booking has closed for this class'],
+  booking_changed: [409, 'This booking has changed'],
+  change_not_allowed: [409, 'This booking cannot move to that class'],
+  session_cancelled: [409, 'This class was cancelled'],
+  session_started: [409, 'This class has already started'],
+  session_not_started: [409, 'This class has not started yet'],
+  capacity_below_booked: [409, 'More members are booked than that capacity holds'],
+  membership_exists: [409, 'You already have a membership'],
+  payment_settled: [409, 'This payment is already settled'],
+  idempotency_mismatch: [409, 'This Idempotency-Key was used for a different request'],
+  edit_conflict: [409, 'Someone else changed this while you were editing it'],
+  too_large: [413, 'The request is too large'],
+  rate_limited: [429, 'Too many requests. Try again in a minute'],
+  internal: [500, 'Something went wrong on our side. Try again'],
+  unavailable: [503, 'The service is busy. Try again in a moment'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof errors;
+
+export const errorBody = z.object({
+  code: z.enum(Object.keys(errors) as [ErrorCode, ...ErrorCode[]]),
+  message: z.string(),
+  /** For a 400: what is wrong with each field, by dotted path such as `contacts.0.phone`. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBody>;
+
+/** A request that is turned down, with a message fit to show. Nothing was changed. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  readonly fields: Record<string, string> | undefined;
+
+  constructor(code: ErrorCode, message: string = errors[code][1], fields?: Record<string, string>) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+  }
+
+  get status(): number {
+    return errors[this.code][0];
+  }
+}
+
+/** A 400 that names each field at fault. */
+export function invalid(fields: Record<string, string>): Refusal {
+  const message = Object.entries(fields)
+    .map(([field, problem]) => `${field}: ${problem}`)
+    .join('; ');
+  return new Refusal('invalid', message, fields);
+}

@@ -1,0 +1,14 @@
+export * from './account';
+export * from './bookings';
+export * from './class-types';
+export * from './classes';
+export * from './demo';
+export * from './endpoint';
+export * from './errors';
+export * as fields from './fields';
+export * from './memberships';
+export * from './news';
+export * from './offers';
+export * from './push';
+export * from './service';
+export * from './swim';

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { blankable, date, id, line, oneOf, says, version, whole } from './fields';
+
+export const period = oneOf(['month', 'term', 'year']);
+export type Period = z.infer<typeof period>;
+
+export const membershipType = z.object({
+  id: z.string(),
+  name: z.string(),
+  priceCents: z.int(),
+  currency: z.literal('EUR'),
+  period,
+  /** A term's fixed last day, after which it is no longer sold. */
+  endDate: z.string().nullable(),
+  benefits: z.array(z.string()),
+  active: z.boolean(),
+  version,
+});
+export type MembershipType = z.infer<typeof membershipType>;
+
+export const membership = z.object({
+  id: z.string(),
+  userId: z.string(),
+  membershipTypeId: z.string(),
+  /** The type's name and price on the day of joining. */
+  name: z.string(),
+  priceCents: z.int(),
+  status: z.enum(['pending', 'active', 'expired', 'failed']),
+  /** Null until it is paid for. The end date is inclusive. */
+  startDate: z.string().nullable(),
+  endDate: z.string().nullable(),
+  paymentRef: z.string().nullable(),
+});
+export type Membership = z.infer<typeof membership>;
+
+export const getMembershipTypes = endpoint({
+  method: 'GET',
+  path: '/memberships',
+  summary: 'The memberships on sale, cheapest first',
+  access: 'public',
+  answer: z.object({ membershipTypes: z.array(membershipType) }),
+});
+
+export const payment = z.object({
+  status: z.enum(['paid', 'declined', 'pending']),
+  message: z.string(),
+  /** A page where a pending payment can be finished. */
+  url: z.string().nullable(),
+});
+export type Payment = z.infer<typeof payment>;
+
+export const joinMembership = endpoint({
+  method: 'POST',
+  path: '/memberships/join',
+  summary: 'Join a membership and pay for it',
+  access: 'member',
+  body: z.object({ membershipTypeId: id, name: line(200), dateOfBirth: date, phone: line(40) }),
+  answer: z.object({ membership, payment }),
+});
+
+export const membershipTypeInput = z.object({
+  name: line(120),
+  priceCents: whole(0, 10_000_000),
+  currency: oneOf(['EUR']).optional(),
+  period,
+  endDate: blankable(date),
+  benefits: z.array(line(200), says('Must be a list')).max(30, 'At most 30 benefits'),
+  active: z.boolean(says('Must be true or false')).optional(),
+});
+
+export const listMembershipTypes = endpoint({
+  method: 'GET',
+  path: '/admin/membership-types',
+  summary: 'Every membership type, on sale or not',
+  access: 'staff',
+  answer: z.object({ membershipTypes: z.array(membershipType) }),
+});
+
+export const addMembershipType = endpoint({
+  method: 'POST',
+  path: '/admin/membership-types',
+  summary: 'Add a membership type',
+  access: 'staff',
+  body: membershipTypeInput,
+  answer: z.object({ membershipType }),
+});
+
+export const editMembershipType = endpoint({
+  method: 'PATCH',
+  path: '/admin/membership-types/:id',
+  summary: 'Edit or withdraw a membership type',
+  access: 'staff',
+  body: membershipTypeInput.partial(),
+  answer: z.object({ membershipType }),
+});
+
+export const recordPayment = endpoint({
+  method: 'POST',
+  path: '/admin/memberships/:id/payment',
+  summary: 'Record or fail a payment made at reception',
+  access: 'staff',
+  body: z
+    .object({ outcome: oneOf(['paid', 'failed']), paymentRef: blankable(line(200)) })
+    .refine(({ outcome, paymentRef }) => outcome === 'failed' || paymentRef, {
+      path: ['paymentRef'],
+      error: 'Required',
+    }),
+  answer: z.object({ membership }),
+});

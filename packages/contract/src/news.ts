@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import {
+  blankable,
+  date,
+  imageUrl,
+  instant,
+  instantInput,
+  line,
+  oneOf,
+  prose,
+  says,
+  version,
+} from './fields';
+
+export const newsKind = oneOf(['news', 'event']);
+
+export const newsItem = z.object({
+  id: z.string(),
+  kind: newsKind,
+  title: z.string(),
+  body: z.string(),
+  imageUrl: z.string().nullable(),
+  /** The item is hidden, and its push held, until then. */
+  publishedAt: instant,
+  eventDate: z.string().nullable(),
+  /** False once withdrawn. */
+  active: z.boolean(),
+  version,
+});
+export type NewsItem = z.infer<typeof newsItem>;
+
+export const getNews = endpoint({
+  method: 'GET',
+  path: '/news',
+  summary: 'The latest published news and events, newest first',
+  access: 'public',
+  answer: z.object({ news: z.array(newsItem) }),
+});
+
+export const getNewsItem = endpoint({
+  method: 'GET',
+  path: '/news/:id',
+  summary: 'One published news item or event',
+  access: 'public',
+  answer: z.object({ newsItem }),
+});
+
+export const newsInput = z.object({
+  kind: newsKind,
+  title: line(200),
+  body: prose(20_000),
+  imageUrl: blankable(imageUrl),
+  publishedAt: instantInput.optional(),
+  eventDate: blankable(date),
+  active: z.boolean(says('Must be true or false')).optional(),
+});
+
+export const listNews = endpoint({
+  method: 'GET',
+  path: '/admin/news',
+  summary: 'News and events, held and withdrawn ones included, newest first',
+  access: 'staff',
+  answer: z.object({ news: z.array(newsItem) }),
+});
+
+export const addNewsItem = endpoint({
+  method: 'POST',
+  path: '/admin/news',
+  summary: 'Publish a news item or event, and push it once to its topic',
+  access: 'staff',
+  body: newsInput,
+  answer: z.object({ newsItem }),
+});
+
+export const editNewsItem = endpoint({
+  method: 'PATCH',
+  path: '/admin/news/:id',
+  summary: 'Edit or withdraw a news item or event, with no second push',
+  access: 'staff',
+  body: newsInput.partial(),
+  answer: z.object({ newsItem }),
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { line, oneOf, prose, says } from './fields';
+
+export const topic = oneOf(['news', 'events', 'offers', 'reminders']);
+export type Topic = z.infer<typeof topic>;
+
+export const broadcastTopic = oneOf(['news', 'events', 'offers']);
+export type BroadcastTopic = z.infer<typeof broadcastTopic>;
+
+export const devicePlatform = oneOf(['ios', 'android', 'local']);
+export type DevicePlatform = z.infer<typeof devicePlatform>;
+
+export const pushMessage = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  /** The screen that a tap opens, such as `/class/ID`. */
+  path: z.string(),
+});
+export type PushMessage = z.infer<typeof pushMessage>;
+
+export const registerDevice = endpoint({
+  method: 'PUT',
+  path: '/me/device-token',
+  summary: "Store a device's push token and topics, for a visitor or a member",
+  access: 'optional',
+  body: z.object({
+    token: line(1000),
+    /** Told from the token's form when left out. */
+    platform: devicePlatform.optional(),
+    topics: z.array(topic, says('Must be a list')).max(20, 'At most 20 topics'),
+  }),
+});
+
+export const getPushReach = endpoint({
+  method: 'GET',
+  path: '/admin/pushes/reach',
+  summary: 'How many devices follow a topic',
+  access: 'staff',
+  query: z.object({ topic: broadcastTopic }),
+  answer: z.object({ devices: z.int() }),
+});
+
+export const sendPush = endpoint({
+  method: 'POST',
+  path: '/admin/pushes',
+  summary: 'Send a message to the devices that follow a topic',
+  access: 'staff',
+  body: z.object({ topic: broadcastTopic, title: line(100), body: prose(500).min(1, 'Required') }),
+  answer: z.object({ devices: z.int() }),
+});

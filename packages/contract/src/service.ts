@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+
+export const getHealth = endpoint({
+  method: 'GET',
+  path: '/health',
+  summary: 'Say that the process is up, with no database work',
+  access: 'public',
+  answer: z.object({ ok: z.literal(true) }),
+});
+
+export const serverConfig = z.object({
+  /** A sample centre, with stand-ins for Apple, payment, push and health. */
+  demo: z.boolean(),
+  /** The base of shared links, with no trailing slash. */
+  publicUrl: z.string(),
+  signIn: z.object({ native: z.boolean(), web: z.boolean() }),
+  payment: z.enum(['reception', 'gateway', 'test-cards']),
+});
+export type ServerConfig = z.infer<typeof serverConfig>;
+
+export const getConfig = endpoint({
+  method: 'GET',
+  path: '/config',
+  summary: 'Say which features this server has',
+  access: 'public',
+  answer: serverConfig,
+});

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import {
+  blankable,
+  date,
+  dateRange,
+  instant,
+  instantInput,
+  line,
+  seriesScope,
+  sessionStatus,
+  version,
+  whole,
+} from './fields';
+
+export const swimSession = z.object({
+  id: z.string(),
+  seriesId: z.string().nullable(),
+  startsAt: instant,
+  durationMin: z.int(),
+  poolArea: z.string(),
+  note: z.string().nullable(),
+  status: sessionStatus,
+  version,
+});
+export type SwimSession = z.infer<typeof swimSession>;
+
+export const getSwimTimes = endpoint({
+  method: 'GET',
+  path: '/swim',
+  summary: 'The swim sessions between two dates',
+  access: 'public',
+  query: dateRange,
+  answer: z.object({ sessions: z.array(swimSession) }),
+});
+
+export const getSwimSession = endpoint({
+  method: 'GET',
+  path: '/swim/:id',
+  summary: 'One swim session',
+  access: 'public',
+  answer: z.object({ session: swimSession }),
+});
+
+const swimFields = z.object({
+  startsAt: instantInput,
+  durationMin: whole(1, 1440),
+  poolArea: line(120),
+  note: blankable(line(500)),
+});
+
+export const scheduleSwims = endpoint({
+  method: 'POST',
+  path: '/admin/swim',
+  summary: 'Schedule a swim session, or a weekly series up to an inclusive date',
+  access: 'staff',
+  body: swimFields.extend({ repeatWeeklyUntil: blankable(date) }),
+  answer: z.object({ sessions: z.array(swimSession) }),
+});
+
+export const editSwim = endpoint({
+  method: 'PATCH',
+  path: '/admin/swim/:id',
+  summary: 'Edit, move or cancel a swim session, or it and the following ones of its series',
+  access: 'staff',
+  query: seriesScope,
+  body: swimFields.extend({ status: sessionStatus }).partial(),
+  answer: z.object({ session: swimSession }),
+});

@@ -1,0 +1,5 @@
+export * from './booking/policy';
+export * from './booking/verdicts';
+export * from './dublin-time';
+export * from './membership';
+export * from './time-labels';

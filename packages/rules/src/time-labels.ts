@@ -1,0 +1,55 @@
+import { daysBetween, inDublin, MINUTE, type Moment, weekdayOf } from './dublin-time';
+
+export const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+export const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+function namesOf(date: string): { weekday: string; day: number; month: string } {
+  return {
+    weekday: WEEKDAYS[weekdayOf(date)] ?? '',
+    day: Number(date.slice(8)),
+    month: MONTHS[Number(date.slice(5, 7)) - 1] ?? '',
+  };
+}
+
+/** "Tue" */
+export function weekdayLabel(date: string): string {
+  return namesOf(date).weekday.slice(0, 3);
+}
+
+/** "Tue 12 Jan" */
+export function dayLabel(date: string): string {
+  const { day, month } = namesOf(date);
+  return `${weekdayLabel(date)} ${day} ${month.slice(0, 3)}`;
+}
+
+/** "Tuesday 12 January" */
+export function fullDayLabel(date: string): string {
+  const { weekday, day, month } = namesOf(date);
+  return `${weekday} ${day} ${month}`;
+}
+
+/** "12 January 2027" */
+export function dateLabel(date: string): string {
+  const { day, month } = namesOf(date);
+  return `${day} ${month} ${date.slice(0, 4)}`;
+}
+
+/** "Today", "Tomorrow" or "Tue 12 Jan" */
+export function nearDayLabel(date: string, now: number): string {
+  return ['Today', 'Tomorrow'][daysBetween(inDublin(now).date, date)] ?? dayLabel(date);
+}
+
+/** "Tue 12 Jan 18:00" */
+export function momentLabel(moment: Moment): string {
+  const { date, time } = inDublin(moment);
+  return `${dayLabel(date)} ${time}`;
+}
+
+/** "18:00–18:45" */
+export function spanLabel(slot: { startsAt: string; durationMin: number }): string {
+  const start = Date.parse(slot.startsAt);
+  return `${inDublin(start).time}–${inDublin(start + slot.durationMin * MINUTE).time}`;
+}

@@ -2,6 +2,7 @@ export * from './account';
 export * from './bookings';
 export * from './class-types';
 export * from './classes';
+export * from './coordinates';
 export * from './demo';
 export * from './endpoint';
 export * from './errors';

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './bookings';
+export * from './centre';
 export * from './class-types';
 export * from './classes';
 export * from './coordinates';
@@ -10,6 +11,8 @@ export * as fields from './fields';
 export * from './memberships';
 export * from './news';
 export * from './offers';
+export * from './opening-hours';
 export * from './push';
 export * from './service';
 export * from './swim';
+export { timeOfDay } from './time-of-day';

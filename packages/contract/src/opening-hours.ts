@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { listOf } from './centre-fields';
+import { blankable, date, line, says, whole } from './fields';
+import { type TypedTime, timeOfDay, typedTime } from './time-of-day';
+
+/** Day 0 is Sunday. A `close` at or before `open` is on the next morning. */
+export const openingPeriod = z.object({ day: z.int(), open: z.string(), close: z.string() });
+export type OpeningPeriod = z.infer<typeof openingPeriod>;
+
+/** Closes its date, gives it its own hours or, with neither, adds a note to the usual hours. */
+export const hoursException = z.object({
+  date: z.string(),
+  note: z.string(),
+  closed: z.boolean(),
+  open: z.string().nullable(),
+  close: z.string().nullable(),
+});
+export type HoursException = z.infer<typeof hoursException>;
+
+function refuse(context: z.RefinementCtx, path: (string | number)[], message: string): void {
+  context.addIssue({ code: 'custom', path, message });
+}
+
+/** "9.00 to 5.30" would otherwise be stored as open all night. */
+function closingTime(open: string, close: TypedTime, context: z.RefinementCtx): string {
+  const afternoon = `${Number(close.time.slice(0, 2)) + 12}${close.time.slice(2)}`;
+  if (close.assumedMorning && close.time <= open && afternoon > open) {
+    refuse(context, ['close'], `Say ${afternoon}, or ${close.time} for the next morning`);
+  }
+  return close.time === '24:00' ? '00:00' : close.time;
+}
+
+function startsWithin(period: OpeningPeriod, other: OpeningPeriod): boolean {
+  const untilMidnight = other.close <= other.open;
+  return (
+    period.day === other.day &&
+    period.open >= other.open &&
+    (untilMidnight || period.open < other.close)
+  );
+}
+
+const periodInput = z
+  .object({ day: whole(0, 6), open: timeOfDay, close: typedTime }, says('Must be a period'))
+  .transform(
+    ({ day, open, close }, context): OpeningPeriod => ({
+      day,
+      open,
+      close: closingTime(open, close, context),
+    }),
+  );
+
+export const openingHoursInput = listOf(periodInput, 70).transform((periods, context) => {
+  periods.forEach((period, index) => {
+    const other = periods.find((each) => each !== period && startsWithin(period, each));
+    if (other) refuse(context, [index, 'open'], `Overlaps ${other.open}–${other.close} that day`);
+  });
+  return [...periods].sort((a, b) => a.day - b.day || a.open.localeCompare(b.open));
+});
+
+const exceptionInput = z
+  .object(
+    {
+      date,
+      note: blankable(line(200)),
+      closed: z.boolean(says('Must be true or false')),
+      open: blankable(timeOfDay),
+      close: blankable(typedTime),
+    },
+    says('Must be an exception'),
+  )
+  .transform(({ date, note, closed, open, close }, context): HoursException => {
+    if (closed && (open || close)) {
+      refuse(context, [open ? 'open' : 'close'], 'A closed day has no hours');
+    } else if (!open !== !close) {
+      refuse(context, [open ? 'close' : 'open'], 'Give both times, or neither');
+    } else if (!closed && !open && !note) {
+      refuse(context, ['note'], 'Close the day, give its hours or write a note');
+    }
+    return {
+      date,
+      note: note ?? '',
+      closed,
+      open: open ?? null,
+      close: open && close ? closingTime(open, close, context) : null,
+    };
+  });
+
+export const exceptionsInput = listOf(exceptionInput, 1000).transform((exceptions, context) => {
+  const dates = exceptions.map((exception) => exception.date);
+  dates.forEach((each, index) => {
+    if (dates.indexOf(each) < index) refuse(context, [index, 'date'], 'This date is listed twice');
+  });
+  return [...exceptions].sort((a, b) => a.date.localeCompare(b.date));
+});

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { says } from './fields';
+
+export interface TypedTime {
+  /** `HH:MM`, from `00:00` to `24:00`. */
+  time: string;
+  /** Written like `5.30`: read as morning, though its writer may have meant the afternoon. */
+  assumedMorning: boolean;
+}
+
+const WORDS = new Map([
+  ['midnight', '00:00'],
+  ['12 midnight', '00:00'],
+  ['noon', '12:00'],
+  ['12 noon', '12:00'],
+  ['midday', '12:00'],
+]);
+const CLOCK = /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?::00)? ?(?:([ap])\.? ?m\.?)?$/;
+const NOT_A_TIME = 'Must be a time, such as 07:00, 7am or 19.30';
+
+function read(typed: string): TypedTime | { problem: string } {
+  const tidy = typed.trim().toLowerCase().replace(/\s+/g, ' ');
+  if (tidy === '') return { problem: 'Required' };
+  const [, digits, minutes, half] = CLOCK.exec(WORDS.get(tidy) ?? tidy) ?? [];
+  if (digits === undefined) return { problem: NOT_A_TIME };
+
+  const written = Number(digits);
+  const onTwelveHourClock = written >= 1 && written <= 12;
+  if (half && !onTwelveHourClock) return { problem: NOT_A_TIME };
+  if (!half && !minutes && onTwelveHourClock && !digits.startsWith('0')) {
+    return { problem: `Say ${written}am or ${written}pm` };
+  }
+  const hour = half ? (written % 12) + (half === 'p' ? 12 : 0) : written;
+  const time = `${String(hour).padStart(2, '0')}:${minutes ?? '00'}`;
+  if (time > '24:00') return { problem: NOT_A_TIME };
+  return { time, assumedMorning: !half && onTwelveHourClock && digits.length === 1 };
+}
+
+/** Any time as staff type it: `7am`, `7.30`, `0700`, `19:00`, `midnight`, `24:00`. */
+export const typedTime = z
+  .string(says(NOT_A_TIME))
+  .max(20, NOT_A_TIME)
+  .transform((typed, context): TypedTime => {
+    const reading = read(typed);
+    if ('time' in reading) return reading;
+    context.addIssue(reading.problem);
+    return z.NEVER;
+  });
+
+/** The time at which something starts, as typed. It comes out as `HH:MM`. */
+export const timeOfDay = typedTime
+  .transform(({ time }) => time)
+  .refine((time) => time !== '24:00', '24:00 ends a day. Start at 00:00 on the next');

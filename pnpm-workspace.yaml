@@ -26,6 +26,7 @@ catalog:
   expo-linking: ~57.0.14
   expo-router: ~57.0.32
   fast-check: ^4.3.0
+  lucide-react-native: ^1.89.0
   react: 19.2.3
   react-dom: 19.2.3
   react-hook-form: ^7.66.0

@@ -1,0 +1,94 @@
+import { fullDayLabel, weekdayLabel } from '@fitness/rules';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { themed, usePalette } from '../theme/themed';
+import { radius, space } from '../theme/tokens';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface DayChipProps {
+  date: string;
+  isToday: boolean;
+  selected: boolean;
+  mark: string | undefined;
+  onChange: (date: string) => void;
+}
+
+const DayChip = memo(({ date, isToday, selected, mark, onChange }: DayChipProps): ReactNode => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const ink = { color: selected ? palette.page : palette.text };
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      aria-label={[isToday && 'Today', fullDayLabel(date), mark].filter(Boolean).join(', ')}
+      onPress={() => onChange(date)}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      <Text variant="caption" tone="secondary" style={selected && ink}>
+        {isToday ? 'Today' : weekdayLabel(date)}
+      </Text>
+      <Text variant="heading" style={ink}>
+        {Number(date.slice(8))}
+      </Text>
+      {mark && (
+        <View
+          style={[styles.dot, { backgroundColor: selected ? palette.page : palette.accent.text }]}
+        />
+      )}
+    </Tappable>
+  );
+});
+
+interface DateStripProps {
+  /** Dublin dates, `YYYY-MM-DD`. */
+  dates: readonly string[];
+  today: string;
+  value: string;
+  onChange: (date: string) => void;
+  /** Dates that get a dot, each with what the dot means. */
+  marks?: Record<string, string>;
+}
+
+/** It sits inside the page's gutters, and scrolls out to the screen's edges. */
+export function DateStrip({ dates, today, value, onChange, marks }: DateStripProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <View role="tablist" aria-label="Day" style={styles.days}>
+        {dates.map((date) => (
+          <DayChip
+            key={date}
+            date={date}
+            isToday={date === today}
+            selected={date === value}
+            mark={marks?.[date]}
+            onChange={onChange}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  days: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+  },
+  chip: {
+    minWidth: 54,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingTop: 10,
+    paddingBottom: 14,
+    borderRadius: 18,
+    backgroundColor: palette.well,
+  },
+  selected: { backgroundColor: palette.text },
+  dot: { position: 'absolute', bottom: 7, width: 5, height: 5, borderRadius: radius.pill },
+}));

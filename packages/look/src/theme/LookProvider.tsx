@@ -1,0 +1,27 @@
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from '../parts/toasts';
+import { fontFiles } from './font-files';
+import { PageStyle } from './PageStyle';
+import { paperIcon } from './paper-icons';
+import { paperThemes } from './paper-theme';
+
+const settings = { icon: paperIcon };
+
+/** Fonts, theme, safe area and toasts. It goes once around each app. */
+export function LookProvider({ children }: { children: ReactNode }): ReactNode {
+  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={theme} settings={settings}>
+        <PageStyle />
+        {(fontsLoaded || fontsFailed) && children}
+        <Toasts />
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -15,7 +15,10 @@ catalog:
   "@expo/metro-runtime": ~57.0.19
   "@hookform/resolvers": ^5.2.0
   "@react-native-picker/picker": 2.11.4
-  "@tanstack/react-query": ^5.90.0
+  # The query packages each pin their core, so they must all be the same release.
+  "@tanstack/query-async-storage-persister": 5.108.4
+  "@tanstack/react-query": 5.108.4
+  "@tanstack/react-query-persist-client": 5.108.4
   "@types/react": ~19.2.0
   axios: ^1.13.0
   babel-preset-expo: ~57.0.0

@@ -1,0 +1,26 @@
+import { Skeleton } from '@fitness/look';
+import type { ReactNode } from 'react';
+import { AccountLinks } from '@/components/account/AccountLinks';
+import { MemberCard } from '@/components/account/MemberCard';
+import { VisitorCard } from '@/components/account/VisitorCard';
+import { Loaded } from '@/components/shell/Loaded';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { useAccount } from '@/hooks/useAccount';
+import { useSignedIn } from '@/stores/session';
+
+export default function Account(): ReactNode {
+  const account = useAccount();
+  const signedIn = useSignedIn();
+  return (
+    <TabScreen label="Membership" title="Your" accent="account" reads={[account]}>
+      {signedIn ? (
+        <Loaded read={account} skeleton={<Skeleton rows={1} height={150} />}>
+          {(data) => <MemberCard {...data} />}
+        </Loaded>
+      ) : (
+        <VisitorCard />
+      )}
+      <AccountLinks />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,15 @@
+import { LookProvider } from '@fitness/look';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Screens } from '@/components/shell/Screens';
+import { useLaunch } from '@/hooks/useLaunch';
+import { queryClient } from '@/lib/query-client';
+
+export default function RootLayout(): ReactNode {
+  const ready = useLaunch();
+  return (
+    <QueryClientProvider client={queryClient}>
+      <LookProvider>{ready && <Screens />}</LookProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { Row, RowGroup } from '@fitness/look';
+import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import IdCard from 'lucide-react-native/icons/id-card';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactNode } from 'react';
+import { signOutHere } from '@/hooks/useAccount';
+import { useSignedIn } from '@/stores/session';
+
+const opens = (path: string) => (): void => router.push(path);
+
+export function AccountLinks(): ReactNode {
+  const signedIn = useSignedIn();
+  return (
+    <>
+      <RowGroup>
+        {signedIn && <Row icon={CalendarCheck} title="My bookings" onPress={opens('/bookings')} />}
+        <Row icon={IdCard} title="Memberships" onPress={opens('/memberships')} />
+        <Row icon={Bell} title="Notification settings" onPress={opens('/notifications')} />
+        <Row icon={Activity} title="Activity" onPress={opens('/activity')} />
+      </RowGroup>
+      {signedIn && (
+        <RowGroup>
+          <Row icon={LogOut} title="Sign out" role="button" onPress={signOutHere} />
+          <Row danger icon={UserRoundX} title="Delete account" onPress={opens('/delete-account')} />
+        </RowGroup>
+      )}
+    </>
+  );
+}

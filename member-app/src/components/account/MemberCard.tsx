@@ -1,0 +1,68 @@
+import type { Membership } from '@fitness/contract';
+import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/look';
+import { dateLabel, inDublin, membershipStatus } from '@fitness/rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Account } from '@/hooks/useAccount';
+import { useNow } from '@/hooks/useNow';
+
+interface Wording {
+  pill?: PillProps;
+  line: string;
+  action?: string;
+}
+
+function wordingOf(membership: Membership | null, today: string): Wording {
+  if (!membership) return { line: 'Join a membership to book classes.', action: 'See memberships' };
+  const end = membership.endDate && dateLabel(membership.endDate);
+  const wordings: Record<Membership['status'], Wording> = {
+    active: { pill: { label: 'Active', tone: 'good' }, line: `Valid until ${end}` },
+    pending: {
+      pill: { label: 'Awaiting payment', tone: 'caution' },
+      line: 'You can book classes once it is paid for.',
+      action: 'See how to pay',
+    },
+    expired: { pill: { label: 'Expired' }, line: `Ended on ${end}`, action: 'Join again' },
+    failed: {
+      pill: { label: 'Payment failed', tone: 'bad' },
+      line: 'This membership did not start.',
+      action: 'Try again',
+    },
+  };
+  return wordings[membershipStatus(membership, today)];
+}
+
+export function MemberCard({ user, membership }: Account): ReactNode {
+  const { pill, line, action } = wordingOf(membership, inDublin(useNow()).date);
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text variant="headline">{user.name ?? 'Member'}</Text>
+        {!!user.email && (
+          <Text variant="small" tone="secondary">
+            {user.email}
+          </Text>
+        )}
+      </View>
+      <View>
+        <View style={styles.plan}>
+          <Text variant="strong" style={styles.name}>
+            {membership?.name ?? 'No membership yet'}
+          </Text>
+          {pill && <Pill {...pill} />}
+        </View>
+        <Text variant="small" tone="secondary">
+          {line}
+        </Text>
+      </View>
+      {action && <Button label={action} onPress={() => router.push('/memberships')} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg, padding: space.gutter },
+  plan: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,15 @@
+import { Button, Empty } from '@fitness/look';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { openSignIn } from '@/lib/navigation';
+import { useSignedIn } from '@/stores/session';
+
+/** Shows its children to a member, and a visitor the way in. `to` finishes "Sign in to …". */
+export function SignInFirst({ to, children }: { to: string; children: ReactNode }): ReactNode {
+  if (useSignedIn()) return children;
+  return (
+    <Empty icon={UserRound} title="Sign in first" detail={`Sign in to ${to}.`}>
+      <Button label="Sign in" onPress={openSignIn} />
+    </Empty>
+  );
+}

@@ -1,0 +1,76 @@
+import { space, TARGET, Text, Title, type TitleProps, themed } from '@fitness/look';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner, type Reads } from './OfflineBanner';
+import { Page } from './Page';
+import { useRefresh } from './refresh';
+import { SampleMark } from './SampleMark';
+import { TAB_BAR_ROOM } from './TabBar';
+
+interface TabScreenProps extends TitleProps {
+  /** They drive pull to refresh and the offline banner. */
+  reads?: Reads;
+  /** Anything else to do on a refresh. */
+  onRefresh?: () => Promise<unknown>;
+  /** Round buttons, at the top right. */
+  tools?: ReactNode;
+  /** Stays at the top while the rest scrolls, as a date strip does. */
+  pinned?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of a tab: its title, then its children in a column that scrolls clear of the bar. */
+export function TabScreen(props: TabScreenProps): ReactNode {
+  const { label, title, accent, reads = [], onRefresh, tools, pinned, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refresh = useRefresh(reads, onRefresh);
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+  return (
+    <Page name={[title, accent].join(' ').trim()}>
+      <ScrollView
+        ref={scroller}
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={{ paddingBottom: insets.bottom + TAB_BAR_ROOM }}
+        stickyHeaderIndices={[1]}
+        refreshControl={refresh.control}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={styles.head}>
+          <View style={styles.topLine}>
+            <Text variant="label" tone="secondary" style={styles.label}>
+              {label}
+            </Text>
+            <SampleMark />
+            {tools}
+            {refresh.button}
+          </View>
+          <Title title={title} accent={accent} />
+        </View>
+        <View>
+          <View style={styles.pinned}>
+            {pinned}
+            <OfflineBanner reads={reads} />
+          </View>
+        </View>
+        <View style={styles.body}>{children}</View>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  head: { paddingHorizontal: space.gutter, paddingTop: space.md },
+  topLine: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { flex: 1 },
+  pinned: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    backgroundColor: palette.page,
+  },
+  body: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.xs },
+}));

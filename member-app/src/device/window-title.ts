@@ -1,0 +1,2 @@
+/** Only a browser's window has a title. */
+export function setWindowTitle(_title: string): void {}

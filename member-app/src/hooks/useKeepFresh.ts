@@ -1,0 +1,53 @@
+import {
+  type Endpoint,
+  getAccount,
+  getHealth,
+  getOwnBookings,
+  getTimetable,
+} from '@fitness/contract';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { call } from '@/lib/api';
+import { queryClient } from '@/lib/query-client';
+import { readOf } from '@/lib/reads';
+import { useOffline } from '@/stores/connection';
+import { useSignedIn } from '@/stores/session';
+
+/** Read ahead, so that they are there offline even if their screens were never opened. */
+const READ_AHEAD: Endpoint[] = [getTimetable, getOwnBookings, getAccount];
+const PROBE_MS = 3000;
+
+/** Refreshes at launch, at sign-in, on coming to the front and when the connection returns. */
+export function useKeepFresh(): void {
+  const offline = useOffline();
+  const signedIn = useSignedIn();
+
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => watch.remove();
+  }, []);
+
+  useEffect(() => {
+    if (offline) return;
+    const readAhead = (): void => {
+      for (const endpoint of READ_AHEAD) {
+        if (signedIn || endpoint.access === 'public') {
+          void queryClient.prefetchQuery(readOf(endpoint));
+        }
+      }
+    };
+    readAhead();
+    return focusManager.subscribe((focused) => focused && readAhead());
+  }, [offline, signedIn]);
+
+  useEffect(() => {
+    if (!offline) return;
+    const probe = setInterval(() => {
+      if (focusManager.isFocused()) call(getHealth).catch(() => {});
+    }, PROBE_MS);
+    return () => clearInterval(probe);
+  }, [offline]);
+}

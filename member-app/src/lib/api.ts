@@ -1,0 +1,43 @@
+import { Refusal } from '@fitness/contract';
+import { type Call, connect, Unanswered } from '@fitness/http';
+import { toast } from '@fitness/look';
+import { noteServerTime } from '@/stores/clock';
+import { useConnection } from '@/stores/connection';
+import { endSession, useSession } from '@/stores/session';
+import { openSignIn } from './navigation';
+import { apiUrl } from './settings';
+
+const send = connect({
+  baseUrl: apiUrl,
+  token: () => useSession.getState().token,
+  onServerTime: noteServerTime,
+  onTokenRejected: (token) => {
+    if (token !== useSession.getState().token) return;
+    void endSession();
+    toast.info('You were signed out', 'Sign in again to carry on.');
+    openSignIn();
+  },
+});
+
+function noteReach(offline: boolean): void {
+  if (useConnection.getState().offline !== offline) useConnection.setState({ offline });
+}
+
+/** Calls the centre's server: `call(getClass, { params: { id } })`. */
+export const call: Call = async (endpoint, ...options) => {
+  try {
+    const answer = await send(endpoint, ...options);
+    noteReach(false);
+    return answer;
+  } catch (error) {
+    if (error instanceof Unanswered && error.reason === 'unreachable') noteReach(true);
+    throw error;
+  }
+};
+
+/** Words fit to show for whatever a call threw. */
+export function messageOf(error: unknown): string {
+  return error instanceof Refusal || error instanceof Unanswered
+    ? error.message
+    : 'Something went wrong. Try again';
+}

@@ -1,0 +1,12 @@
+import { type Href, router } from 'expo-router';
+
+/** A screen opened from a link has nothing behind it, and goes to `parent` instead. */
+export function goBack(parent: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+/** Sign in comes back to the screen that opened it. */
+export function openSignIn(): void {
+  router.navigate('/sign-in');
+}

@@ -1,0 +1,11 @@
+import type { Endpoint } from '@fitness/contract';
+import type { QueryKey } from '@tanstack/react-query';
+
+/** The prefix of everything that belongs to the signed-in member. */
+export const MEMBER_DATA = ['member'] as const;
+
+/** A read's key, from its endpoint. With no `request`, it is also the prefix of all its reads. */
+export function keyOf(endpoint: Endpoint, request?: object): QueryKey {
+  const owner = endpoint.access === 'public' ? 'public' : MEMBER_DATA[0];
+  return request ? [owner, endpoint.path, request] : [owner, endpoint.path];
+}

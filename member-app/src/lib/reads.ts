@@ -1,0 +1,27 @@
+import type { AnswerOf, Endpoint } from '@fitness/contract';
+import type { CallOptions } from '@fitness/http';
+import { queryOptions } from '@tanstack/react-query';
+import { call } from './api';
+import { queryClient } from './query-client';
+import { keyOf } from './query-keys';
+
+/** A read's `params` and `query`, which can be left out where the endpoint needs none. */
+export type RequestOf<E extends Endpoint> = Omit<
+  CallOptions<E>,
+  'idempotencyKey' | 'ifMatch' | 'signal'
+>;
+
+/** The query for a GET endpoint. Its answer is kept for offline reading under the same key. */
+export function readOf<E extends Endpoint>(endpoint: E, request?: RequestOf<E>) {
+  return queryOptions({
+    queryKey: keyOf(endpoint, request),
+    queryFn: () => call<Endpoint>(endpoint, request) as Promise<AnswerOf<E>>,
+  });
+}
+
+/** Marks every read of these endpoints as stale, and re-reads those on screen. */
+export async function reread(...endpoints: Endpoint[]): Promise<void> {
+  await Promise.all(
+    endpoints.map((endpoint) => queryClient.invalidateQueries({ queryKey: keyOf(endpoint) })),
+  );
+}

@@ -1,0 +1,126 @@
+import {
+  addClassType,
+  type Booking,
+  bookClass,
+  type Category,
+  type ClassSession,
+  type ErrorCode,
+  getClass,
+  getOwnBookings,
+  type Sent,
+  type SignedIn,
+  scheduleClasses,
+} from '@fitness/contract';
+import { type Call, connect } from '@fitness/http';
+import axios from 'axios';
+
+/** Where the clock starts unless a test says otherwise: Monday 09:00 in Dublin. */
+export const MONDAY_MORNING = '2027-03-01T09:00:00Z';
+
+export interface Fault {
+  method?: string;
+  /** A prefix, such as `/api/bookings`. */
+  path: string;
+  /** `timeout` does nothing and never answers; `lost-answer` commits and never answers. */
+  fault: '409' | '401' | '500' | 'timeout' | 'lost-answer' | 'offline';
+  code?: ErrorCode;
+  times?: number;
+}
+
+export interface TestMember extends SignedIn {
+  /** Calls the API as this member. */
+  call: Call;
+  book: (session: ClassSession) => Promise<Booking>;
+  bookings: () => Promise<Booking[]>;
+}
+
+type ClassPlan = Partial<Sent<typeof scheduleClasses, 'body'>> & {
+  startsAt: string;
+  name?: string;
+  category?: Category;
+};
+
+/** Drives a running fake server, for screen tests and browser tests alike. */
+export class FakeCentre {
+  readonly url: string;
+  staffKey = '';
+  /** Calls the API as staff. */
+  readonly staff: Call;
+  private readonly classTypeIds = new Map<string, string>();
+
+  constructor(url: string) {
+    this.url = url;
+    this.staff = this.callAs(() => this.staffKey);
+  }
+
+  /** A new database. `sample` fills it with the demo centre. The clock runs on from `now`. */
+  async reset(options: { now?: string; sample?: boolean } = {}): Promise<void> {
+    const body = { now: MONDAY_MORNING, ...options };
+    this.staffKey = (await this.control<{ staffKey: string }>('reset', body)).staffKey;
+    this.classTypeIds.clear();
+  }
+
+  /** Moves the clock and runs the timed jobs. */
+  setClock(now: string): Promise<void> {
+    return this.control('clock', { now });
+  }
+
+  fail(fault: Fault): Promise<void> {
+    return this.control('faults', fault);
+  }
+
+  /** Ends every fault. */
+  mend(): Promise<void> {
+    return this.control('faults', { path: '/', fault: 'none' });
+  }
+
+  async addMember(name = 'Aoife Byrne', { paidUp = true } = {}): Promise<TestMember> {
+    const signedIn = await this.control<SignedIn>('members', { name, paidUp });
+    const call = this.callAs(() => signedIn.token);
+    return {
+      ...signedIn,
+      call,
+      book: async ({ id }) => (await call(bookClass, { body: { sessionId: id } })).booking,
+      bookings: async () => (await call(getOwnBookings)).bookings,
+    };
+  }
+
+  /** Schedules one class. Classes of the same name share a class type. */
+  async addClass({
+    name = 'Spin',
+    category = 'cardio',
+    ...plan
+  }: ClassPlan): Promise<ClassSession> {
+    let classTypeId = this.classTypeIds.get(name);
+    if (!classTypeId) {
+      const body = { name, category, description: `All about ${name}.` };
+      classTypeId = (await this.staff(addClassType, { body })).classType.id;
+      this.classTypeIds.set(name, classTypeId);
+    }
+    const usual = { instructorName: 'Niamh Kelly', room: 'Studio 1', durationMin: 45, capacity: 5 };
+    const body = { classTypeId, ...usual, ...plan };
+    const [session] = (await this.staff(scheduleClasses, { body })).sessions;
+    if (!session) throw new Error('No class was scheduled');
+    return session;
+  }
+
+  /** New members book the class in turn; once it is full, they join its waitlist. */
+  async fill(session: ClassSession, members: number): Promise<void> {
+    for (let count = 1; count <= members; count++) {
+      await (await this.addMember(`Member ${count}`)).book(session);
+    }
+  }
+
+  /** The class as the server has it now. */
+  async reread({ id }: ClassSession): Promise<ClassSession> {
+    return (await this.staff(getClass, { params: { id } })).session;
+  }
+
+  private callAs(token: () => string): Call {
+    return connect({ baseUrl: `${this.url}/api`, token, onTokenRejected: () => {} });
+  }
+
+  private async control<Answer>(route: string, body: object): Promise<Answer> {
+    return (await axios.post<Answer>(`${this.url}/fake/${route}`, body)).data;
+  }
+}

@@ -1,0 +1,2 @@
+export * from './fake-centre';
+export * from './launch';

@@ -3,6 +3,7 @@ export * from './booking/verdicts';
 export * from './centre/contact';
 export * from './centre/directions';
 export * from './centre/hours';
+export * from './centre/map-view';
 export * from './centre/opening-status';
 export * from './dublin-time';
 export * from './map-projection';

@@ -1,4 +1,8 @@
+export * from './booking/ledger';
+export * from './booking/member-commands';
 export * from './booking/policy';
+export * from './booking/promotion';
+export * from './booking/staff-commands';
 export * from './booking/verdicts';
 export * from './centre/contact';
 export * from './centre/directions';
@@ -8,4 +12,5 @@ export * from './centre/opening-status';
 export * from './dublin-time';
 export * from './map-projection';
 export * from './membership';
+export * from './schedule';
 export * from './time-labels';

@@ -1,0 +1,61 @@
+import { invalid } from '@fitness/contract';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  fromDublin,
+  inDublin,
+  shiftDays,
+  toInstant,
+} from './dublin-time';
+
+// Weekly series, for classes and swim sessions alike.
+
+export const YEARS_AHEAD = 3;
+/** A series may begin a little in the past; further back is a mistyped year. */
+export const DAYS_BACK = 31;
+
+function checkHorizon(field: string, date: string, now: number): void {
+  const today = inDublin(now).date;
+  // A week's grace, so that "three years from next Monday" is accepted.
+  if (date > addDays(addMonths(today, 12 * YEARS_AHEAD), 7)) {
+    throw invalid({ [field]: `At most ${YEARS_AHEAD} years ahead` });
+  }
+  if (date < addDays(today, -DAYS_BACK)) {
+    throw invalid({ [field]: `At most ${DAYS_BACK} days in the past` });
+  }
+}
+
+/** The start of each session of a series. Each keeps the first one's wall-clock time. */
+export function weeklyStarts(
+  startsAt: string,
+  repeatWeeklyUntil: string | null | undefined,
+  now: number,
+): string[] {
+  const first = inDublin(startsAt).date;
+  checkHorizon('startsAt', first, now);
+  if (!repeatWeeklyUntil) return [startsAt];
+  if (repeatWeeklyUntil < first) {
+    throw invalid({ repeatWeeklyUntil: 'Must not be before the first date' });
+  }
+  checkHorizon('repeatWeeklyUntil', repeatWeeklyUntil, now);
+  const repeats = Math.floor(daysBetween(first, repeatWeeklyUntil) / 7);
+  return [
+    startsAt,
+    ...Array.from({ length: repeats }, (_, week) => shiftDays(startsAt, 7 * (week + 1))),
+  ];
+}
+
+/**
+ * Where a session lands when `from` moves to `to`. A later session of the series moves by the same
+ * number of days, and takes the new wall-clock time.
+ */
+export function movedStart(startsAt: string, from: string, to: string, now: number): string {
+  if (from === to) return startsAt;
+  if (Date.parse(to) <= now) throw invalid({ startsAt: 'Cannot be moved into the past' });
+  const target = inDublin(to);
+  checkHorizon('startsAt', target.date, now);
+  if (startsAt === from) return to;
+  const date = addDays(inDublin(startsAt).date, daysBetween(inDublin(from).date, target.date));
+  return toInstant(fromDublin({ date, time: target.time }));
+}

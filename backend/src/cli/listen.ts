@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import { codeOf } from '../db/engine';
+import { startJobs } from '../server/jobs';
+import { localUrl, type Server } from '../server/server';
+import type { WebRoots } from '../server/web';
+
+/** The build puts both web apps beside the program. */
+export const BUILT_WEB: WebRoots = {
+  member: fileURLToPath(new URL('web/member', import.meta.url)),
+  staff: fileURLToPath(new URL('web/staff', import.meta.url)),
+};
+
+/** Serves until SIGINT or SIGTERM, then finishes the writes in flight. Returns its addresses. */
+export async function listen({ app, context, jobs, close }: Server): Promise<string[]> {
+  const { HOST, PORT } = context.settings;
+  try {
+    await app.listen({ host: HOST, port: PORT, backlog: 4096 });
+  } catch (error) {
+    await close();
+    if (codeOf(error) !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${PORT} is in use. Stop the other program, or set PORT`);
+  }
+  const stopJobs = startJobs(jobs, context);
+  new Promise((signalled) => process.on('SIGINT', signalled).on('SIGTERM', signalled))
+    .then(stopJobs)
+    .then(close);
+
+  const url = localUrl(app, context.settings);
+  return [`Member app     ${url}/`, `Staff console  ${url}/staff/`, `API            ${url}/api`];
+}

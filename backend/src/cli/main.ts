@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { demo } from './demo';
+import { serve } from './serve';
+import { staffKey } from './staff-key';
+
+const program = new Command('fitness-booking')
+  .description('The server of a sports centre’s member app and staff console')
+  .version(version)
+  .addCommand(demo)
+  .addCommand(serve)
+  .addCommand(staffKey);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`fitness-booking: ${(error as Error).message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,76 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { CompiledQuery, Kysely } from 'kysely';
+import type { Engine } from './engine';
+import { type DatabaseKind, migrate } from './migrate';
+import { postgresEngine } from './postgres';
+import { sqliteEngine } from './sqlite';
+import type { Db, Tables } from './tables';
+
+const LOCK_WAIT_MS = 3000;
+const START_UP_LOCK_WAIT_MS = 60_000;
+
+/** The file that a `file:PATH` address names, or nothing for PostgreSQL's. */
+export function sqlitePath(url: string): string | undefined {
+  return /^file:(?:\/\/(?=\/))?(.+)/.exec(url)?.[1];
+}
+
+export function engineFor(url: string): Engine {
+  const path = sqlitePath(url);
+  return path ? sqliteEngine(path) : postgresEngine(url);
+}
+
+export class Database {
+  readonly db: Db;
+  readonly engine: Engine;
+
+  private constructor(engine: Engine) {
+    this.engine = engine;
+    this.db = new Kysely<Tables>({ dialect: engine.dialect });
+  }
+
+  static async open(engine: Engine, kind?: DatabaseKind): Promise<Database> {
+    const database = new Database(engine);
+    try {
+      await database.locked((trx) => migrate(trx, kind), START_UP_LOCK_WAIT_MS);
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+    return database;
+  }
+
+  /**
+   * The one lock helper: runs `work` in a transaction under the centre-wide lock. `work` must query
+   * through `trx` alone, since on SQLite that is the only connection.
+   */
+  async locked<T>(work: (trx: Db) => Promise<T>, waitMs: number = LOCK_WAIT_MS): Promise<T> {
+    const deadline = performance.now() + waitMs;
+    for (;;) {
+      let holdsLock = false;
+      try {
+        return await this.db.connection().execute(async (trx) => {
+          const run = (statement: string): Promise<unknown> =>
+            trx.executeQuery(CompiledQuery.raw(statement));
+          try {
+            await run(this.engine.begin);
+            holdsLock = true;
+            const result = await work(trx);
+            await run('commit');
+            return result;
+          } catch (error) {
+            // It fails where the transaction is already gone; the first error is the one to report.
+            await run('rollback').catch(() => {});
+            throw error;
+          }
+        });
+      } catch (error) {
+        if (holdsLock || !this.engine.isBusy(error) || performance.now() > deadline) throw error;
+        await sleep(1 + Math.random() * 4);
+      }
+    }
+  }
+
+  close(): Promise<void> {
+    return this.db.destroy();
+  }
+}

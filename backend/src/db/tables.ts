@@ -1,0 +1,164 @@
+import type { BookingStatus, Category, DevicePlatform, Period, Topic } from '@fitness/contract';
+import type { Generated, Kysely } from 'kysely';
+
+// Instants are stored as `toISOString()` text and dates as `YYYY-MM-DD`, so both sort as text in
+// either database. Columns said to hold JSON are text too.
+
+/** SQLite has no booleans. */
+export type Flag = 0 | 1;
+
+export function flag(value: boolean): Flag;
+export function flag(value: boolean | undefined): Flag | undefined;
+export function flag(value: boolean | undefined): Flag | undefined {
+  return value === undefined ? undefined : value ? 1 : 0;
+}
+
+type SessionStatus = 'scheduled' | 'cancelled';
+
+interface Withdrawable {
+  active: Generated<Flag>;
+  version: Generated<number>;
+}
+
+export interface Tables {
+  meta: { key: string; value: string };
+  users: {
+    id: string;
+    appleSub: string;
+    name: string | null;
+    email: string | null;
+    phone: string | null;
+    dateOfBirth: string | null;
+    createdAt: string;
+  };
+  signIns: { tokenHash: string; userId: string; expiresAt: string };
+  staffKeys: {
+    id: string;
+    name: string;
+    keyHash: string;
+    createdAt: string;
+    revokedAt: string | null;
+  };
+  staffWrites: { id: string; keyName: string; request: string; at: string };
+  /** `owner` is a member's or a staff key's id. `answer` is JSON. */
+  idempotency: { owner: string; key: string; request: string; answer: string; createdAt: string };
+  membershipTypes: Withdrawable & {
+    id: string;
+    name: string;
+    priceCents: number;
+    period: Period;
+    endDate: string | null;
+    /** JSON */
+    benefits: string;
+  };
+  memberships: {
+    id: string;
+    /** Null once the account is deleted. */
+    userId: string | null;
+    membershipTypeId: string;
+    name: string;
+    priceCents: number;
+    status: 'pending' | 'active' | 'failed';
+    startDate: string | null;
+    endDate: string | null;
+    paymentRef: string | null;
+  };
+  activityWeeks: {
+    userId: string;
+    weekStart: string;
+    activeMinutes: number;
+    workouts: number;
+    goalMinutes: number;
+    /** JSON */
+    badges: string;
+  };
+  classTypes: Withdrawable & {
+    id: string;
+    name: string;
+    category: Category;
+    description: string;
+    imageUrl: string | null;
+  };
+  classSessions: {
+    id: string;
+    classTypeId: string;
+    seriesId: string | null;
+    instructorName: string;
+    room: string;
+    startsAt: string;
+    durationMin: number;
+    capacity: number;
+    bookedCount: Generated<number>;
+    waitlistCount: Generated<number>;
+    status: Generated<SessionStatus>;
+    version: Generated<number>;
+  };
+  bookings: {
+    id: string;
+    userId: string;
+    sessionId: string;
+    /** The session's start, repeated so that one index finds a member's future bookings. */
+    startsAt: string;
+    status: BookingStatus;
+    late: Flag;
+    lateWaived: Flag;
+    waitlistPosition: number | null;
+    /** The start that a reminder went out for, so that moving the class re-arms it. */
+    remindedFor: string | null;
+    createdAt: string;
+    updatedAt: string;
+  };
+  swimSessions: {
+    id: string;
+    seriesId: string | null;
+    startsAt: string;
+    durationMin: number;
+    poolArea: string;
+    note: string | null;
+    status: Generated<SessionStatus>;
+    version: Generated<number>;
+  };
+  news: Withdrawable & {
+    id: string;
+    kind: 'news' | 'event';
+    title: string;
+    body: string;
+    imageUrl: string | null;
+    publishedAt: string;
+    eventDate: string | null;
+  };
+  offers: Withdrawable & {
+    id: string;
+    title: string;
+    body: string;
+    imageUrl: string | null;
+    validFrom: string;
+    validTo: string;
+  };
+  /** One row. `document` is JSON. */
+  centre: { id: number; document: string; version: Generated<number> };
+  devices: Record<Topic, Flag> & {
+    token: string;
+    platform: DevicePlatform;
+    userId: string | null;
+    /** The sign-in that linked the device to its member. */
+    tokenHash: string | null;
+    updatedAt: string;
+  };
+  outbox: {
+    id: string;
+    /** Null for a broadcast. */
+    userId: string | null;
+    /** Null for a push that ignores topics. */
+    topic: Topic | null;
+    subject: string | null;
+    title: string;
+    body: string;
+    path: string;
+    sendAt: string;
+    expiresAt: string;
+  };
+}
+
+/** The database, or inside a write the connection that holds the lock. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,24 @@
+import { Refusal } from '@fitness/contract';
+import { addDays, inDublin, startOfDay, TIMETABLE_DAYS } from '@fitness/rules';
+import type { Flag } from '../db/tables';
+
+export function found<Row>(row: Row | undefined, message?: string): Row {
+  if (row === undefined) throw new Refusal('not_found', message);
+  return row;
+}
+
+export function withActive<Row extends { active: Flag }>(
+  row: Row,
+): Omit<Row, 'active'> & { active: boolean } {
+  return { ...row, active: row.active === 1 };
+}
+
+/** A query's inclusive Dublin dates, as the instants `from <= x < until`. */
+export function spanOf(
+  dates: { from?: string; to?: string },
+  now: number,
+): { from: string; until: string } {
+  const from = dates.from ?? inDublin(now).date;
+  const to = dates.to ?? addDays(from, TIMETABLE_DAYS - 1);
+  return { from: startOfDay(from), until: startOfDay(addDays(to, 1)) };
+}

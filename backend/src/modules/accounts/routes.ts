@@ -1,0 +1,47 @@
+import { getAccount, Refusal, signInWithApple, signOut } from '@fitness/contract';
+import { inDublin, membershipStatus } from '@fitness/rules';
+import type { Module } from '../../server/context';
+import { signIn } from './sign-in';
+
+export const accounts: Module = {
+  routes(routes, context) {
+    const { db, writer, now } = context;
+
+    routes.add(signInWithApple, ({ body }) => signIn(context, body));
+
+    routes.add(signOut, ({ caller: { id, tokenHash } }) =>
+      writer.run(async (trx) => {
+        await trx.deleteFrom('signIns').where('tokenHash', '=', tokenHash).execute();
+        await trx
+          .updateTable('devices')
+          .set({ userId: null, tokenHash: null })
+          .where('userId', '=', id)
+          .where('tokenHash', '=', tokenHash)
+          .execute();
+      }),
+    );
+
+    routes.add(getAccount, async ({ caller }) => {
+      const user = await db
+        .selectFrom('users')
+        .selectAll()
+        .where('id', '=', caller.id)
+        .executeTakeFirst();
+      if (!user) throw new Refusal('unauthorized');
+      const latest = await db
+        .selectFrom('memberships')
+        .selectAll()
+        .where('userId', '=', user.id)
+        .orderBy('id', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      const today = inDublin(now()).date;
+      return {
+        user,
+        membership: latest
+          ? { ...latest, userId: user.id, status: membershipStatus(latest, today) }
+          : null,
+      };
+    });
+  },
+};

@@ -1,0 +1,62 @@
+import { type BookingOutcome, Refusal } from '@fitness/contract';
+import { carryOut, type Ledger, type MemberCommand, outcomeOf } from '@fitness/rules';
+import type { Batch } from '../../db/writer';
+import { Answers, type Intent } from '../../server/idempotency';
+import { withLedger } from './ledger-store';
+
+export interface BookingRequest {
+  command: MemberCommand;
+  intent: Intent | undefined;
+}
+
+/** Ids only: a repeat is answered with the booking as it is now, never with a stale "booked". */
+type Remembered = [bookingId: string, ...sessionIds: string[]];
+
+function decide(
+  ledger: Ledger,
+  answers: Answers<Remembered>,
+  { command, intent }: BookingRequest,
+): BookingOutcome {
+  const earlier = answers.earlier(intent);
+  if (earlier) {
+    const [bookingId, ...sessionIds] = earlier;
+    return outcomeOf(
+      ledger.booking(bookingId),
+      sessionIds.map((id) => ledger.session(id)),
+    );
+  }
+  const outcome = carryOut(ledger, command);
+  answers.record(intent, [outcome.booking.id, ...outcome.sessions.map(({ id }) => id)]);
+  return outcome;
+}
+
+/** Decides every waiting book, change and cancel, in order, in one transaction. */
+export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, requests, now) => {
+  const answers = await Answers.load<Remembered>(
+    trx,
+    requests.map(({ intent }) => intent),
+  );
+  const scope = { members: [] as string[], sessions: [] as string[], bookings: [] as string[] };
+  for (const { command } of requests) {
+    scope.members.push(command.userId);
+    if (command.kind !== 'cancel') scope.sessions.push(command.sessionId);
+    if (command.kind !== 'book') scope.bookings.push(command.bookingId);
+  }
+  for (const [bookingId, ...sessionIds] of answers.all()) {
+    scope.bookings.push(bookingId);
+    scope.sessions.push(...sessionIds);
+  }
+
+  const results = await withLedger(trx, now, scope, (ledger) =>
+    requests.map((request) => {
+      try {
+        return decide(ledger, answers, request);
+      } catch (error) {
+        if (error instanceof Refusal) return error;
+        throw error;
+      }
+    }),
+  );
+  await answers.save(trx, now);
+  return results;
+};

@@ -1,0 +1,85 @@
+import { inDublin, LATE_WITHIN, promote, REMINDER_BEFORE, toInstant } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { chunks } from '../../lib/chunks';
+import type { Job } from '../../server/context';
+import { queuePushes } from '../push/outbox';
+import { withLedger } from './ledger-store';
+
+// Each job looks first without the lock, so that an idle centre writes nothing.
+
+async function spacesWithWaiters(db: Db, now: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('classSessions')
+    .select('id')
+    .where('startsAt', '>=', toInstant(now + LATE_WITHIN))
+    .where('waitlistCount', '>', 0)
+    .whereRef('bookedCount', '<', 'capacity')
+    .orderBy('startsAt')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** A member drops below the limit when one of their classes starts, with no request to notice it. */
+export const promoteWaiters: Job = {
+  name: 'promote waiting members',
+  schedule: '*/15 * * * * *',
+  async run({ db, writer, now }) {
+    const sessions = await spacesWithWaiters(db, now());
+    if (sessions.length === 0) return;
+    await writer.run((trx, at) =>
+      withLedger(trx, at, { sessions }, (ledger) => {
+        for (const id of sessions) promote(ledger, ledger.session(id));
+      }),
+    );
+  },
+};
+
+interface Due {
+  id: string;
+  userId: string;
+  sessionId: string;
+  startsAt: string;
+  room: string;
+  name: string;
+}
+
+function dueReminders(db: Db, now: number): Promise<Due[]> {
+  return db
+    .selectFrom('classSessions as session')
+    .innerJoin('bookings', 'bookings.sessionId', 'session.id')
+    .innerJoin('classTypes', 'classTypes.id', 'session.classTypeId')
+    .select(['bookings.id', 'userId', 'sessionId', 'session.startsAt', 'room', 'name'])
+    .where('session.startsAt', '>', toInstant(now))
+    .where('session.startsAt', '<=', toInstant(now + REMINDER_BEFORE))
+    .where('bookings.status', '=', 'booked')
+    .whereRef('remindedFor', 'is distinct from', 'session.startsAt')
+    .execute();
+}
+
+export const sendReminders: Job = {
+  name: 'queue class reminders',
+  schedule: '*/15 * * * * *',
+  async run({ db, writer, now }) {
+    if ((await dueReminders(db, now())).length === 0) return;
+    await writer.run(async (trx, at) => {
+      const due = await dueReminders(trx, at);
+      for (const some of chunks(due.map(({ id }) => id))) {
+        await trx
+          .updateTable('bookings')
+          .set((eb) => ({ remindedFor: eb.ref('startsAt') }))
+          .where('id', 'in', some)
+          .execute();
+      }
+      const pushes = due.map(({ id, userId, sessionId, startsAt, room, name }) => ({
+        userId,
+        topic: 'reminders' as const,
+        subject: id,
+        title: `${name} at ${inDublin(startsAt).time}`,
+        body: `Your class starts soon, in ${room}.`,
+        path: `/class/${sessionId}`,
+        expiresAt: startsAt,
+      }));
+      await queuePushes(trx, pushes, at);
+    });
+  },
+};

@@ -1,0 +1,121 @@
+import type { Booking, ClassSession } from '@fitness/contract';
+import { hasStarted, inDublin, Ledger, spacesLeft, toInstant } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { chunks } from '../../lib/chunks';
+import { newId } from '../../lib/ids';
+import { sessionsById } from '../classes/queries';
+import { BOOKING_COLUMNS, toBooking } from './rows';
+
+/** What some commands name. The rows that their promotions can reach are found from it. */
+export interface LedgerScope {
+  members?: string[];
+  /** Classes to book or to promote in. */
+  sessions?: string[];
+  /** Bookings that may be given up. */
+  bookings?: string[];
+  /** Members who give up everything. */
+  leavers?: string[];
+  /** Classes that staff are editing. */
+  wholeSessions?: string[];
+}
+
+class Loader {
+  readonly sessions = new Map<string, ClassSession>();
+  readonly bookings = new Map<string, Booking>();
+  readonly paidUp = new Set<string>();
+  private readonly members = new Set<string>();
+  private readonly trx: Db;
+  private readonly now: number;
+
+  constructor(trx: Db, now: number) {
+    this.trx = trx;
+    this.now = now;
+  }
+
+  async addBookings(
+    column: 'id' | 'sessionId' | 'userId',
+    ids: string[],
+    which: 'all' | 'waiting' | 'future',
+  ): Promise<Booking[]> {
+    const added: Booking[] = [];
+    for (const some of chunks(ids)) {
+      const rows = await this.trx
+        .selectFrom('bookings')
+        .select(BOOKING_COLUMNS)
+        .where(column, 'in', some)
+        .$if(which === 'waiting', (query) => query.where('status', '=', 'waitlisted'))
+        .$if(which === 'future', (query) =>
+          query.where('startsAt', '>', toInstant(this.now)).where('status', '<>', 'cancelled'),
+        )
+        .execute();
+      added.push(...rows.map(toBooking));
+    }
+    for (const booking of added) this.bookings.set(booking.id, booking);
+    return added;
+  }
+
+  /** Each member's standing: their future bookings and whether they are paid up. */
+  async addMembers(ids: string[]): Promise<void> {
+    const fresh = [...new Set(ids)].filter((id) => !this.members.has(id));
+    for (const id of fresh) this.members.add(id);
+    await this.addBookings('userId', fresh, 'future');
+    for (const some of chunks(fresh)) {
+      const rows = await this.trx
+        .selectFrom('memberships')
+        .select('userId')
+        .where('userId', 'in', some)
+        .where('status', '=', 'active')
+        .where('endDate', '>=', inDublin(this.now).date)
+        .execute();
+      for (const { userId } of rows) this.paidUp.add(userId as string);
+    }
+  }
+
+  /** These classes, and that of every booking so far. */
+  async addSessions(ids: string[]): Promise<void> {
+    const wanted = new Set(ids);
+    for (const { sessionId } of this.bookings.values()) wanted.add(sessionId);
+    const missing = [...wanted].filter((id) => !this.sessions.has(id));
+    for (const session of await sessionsById(this.trx, missing)) {
+      this.sessions.set(session.id, session);
+    }
+  }
+}
+
+/**
+ * Two rings are enough. The first is what the commands name, with those members' other bookings.
+ * The second is who waits where a space is or may come free. A promotion frees nothing, so it ends there.
+ */
+export async function loadLedger(trx: Db, now: number, scope: LedgerScope): Promise<Ledger> {
+  const { members = [], sessions = [], bookings = [], leavers = [], wholeSessions = [] } = scope;
+  const loader = new Loader(trx, now);
+
+  const named = [
+    ...(await loader.addBookings('id', bookings, 'all')),
+    ...(await loader.addBookings('sessionId', wholeSessions, 'all')),
+  ];
+  await loader.addMembers([...members, ...leavers, ...named.map(({ userId }) => userId)]);
+  await loader.addSessions([...sessions, ...wholeSessions]);
+
+  const leaving = [...loader.bookings.values()].filter(({ userId }) => leavers.includes(userId));
+  const freeing = new Set([...named, ...leaving].map(({ sessionId }) => sessionId));
+  const contested: string[] = [];
+  const started: string[] = [];
+  for (const session of loader.sessions.values()) {
+    const mayHaveSpace = spacesLeft(session) > 0 || freeing.has(session.id);
+    if (session.waitlistCount > 0 && mayHaveSpace) contested.push(session.id);
+    // Booking such a class again returns the booking held, which is no longer a future one.
+    if (hasStarted(session, now) && sessions.includes(session.id)) started.push(session.id);
+  }
+  await loader.addBookings('sessionId', started, 'all');
+  const waiting = await loader.addBookings('sessionId', contested, 'waiting');
+  await loader.addMembers(waiting.map(({ userId }) => userId));
+  await loader.addSessions([]);
+
+  const { paidUp } = loader;
+  return new Ledger(
+    { sessions: loader.sessions.values(), bookings: loader.bookings.values(), paidUp },
+    now,
+    newId,
+  );
+}

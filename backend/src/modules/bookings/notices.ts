@@ -1,0 +1,55 @@
+import type { ClassSession } from '@fitness/contract';
+import { endOf, inDublin, momentLabel, type Notice, toInstant } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { classNamer } from '../class-types/queries';
+import type { Push } from '../push/outbox';
+
+type Wording = Pick<Push, 'title' | 'body' | 'expiresAt'>;
+
+function word(notice: Notice, nameOf: (session: ClassSession) => string): Wording {
+  const { session } = notice;
+  const name = nameOf(session);
+  const when = momentLabel(session.startsAt);
+  const end = toInstant(endOf(session));
+  switch (notice.kind) {
+    case 'promoted': {
+      const clash = notice.clash
+        ? ` It clashes with your ${nameOf(notice.clash)} at ${inDublin(notice.clash.startsAt).time}.`
+        : '';
+      return {
+        title: `You’re in: ${name}`,
+        body: `A space came free, and you’re booked for ${when}.${clash}`,
+        expiresAt: end,
+      };
+    }
+    case 'space-free':
+      return {
+        title: `A space is free: ${name}`,
+        body: `${when}. It goes to whoever books first, until ${inDublin(session.closesAt).time}.`,
+        expiresAt: session.closesAt,
+      };
+    case 'cancelled':
+      return { title: `Cancelled: ${name}`, body: `${when} will not go ahead.`, expiresAt: end };
+    case 'moved':
+      return {
+        title: `New time: ${name}`,
+        body: `Now ${when}, not ${momentLabel(notice.from)}. You keep your place, and cancelling will not count as late.`,
+        expiresAt: toInstant(Math.max(Date.parse(notice.from), endOf(session))),
+      };
+  }
+}
+
+/** These concern the member's own booking, so they ignore topics. */
+export async function pushesFor(db: Db, notices: Notice[]): Promise<Push[]> {
+  const nameOf = await classNamer(
+    db,
+    notices.flatMap((notice) =>
+      notice.kind === 'promoted' && notice.clash ? [notice.session, notice.clash] : notice.session,
+    ),
+  );
+  return notices.map((notice) => ({
+    userId: notice.userId,
+    path: `/class/${notice.session.id}`,
+    ...word(notice, nameOf),
+  }));
+}

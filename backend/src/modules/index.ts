@@ -1,0 +1,8 @@
+import type { Module } from '../server/context';
+import { accounts } from './accounts/routes';
+import { bookings } from './bookings/routes';
+import { classTypes } from './class-types/routes';
+import { classes } from './classes/routes';
+import { service } from './service/routes';
+
+export const centreModules: Module[] = [service, accounts, classTypes, classes, bookings];

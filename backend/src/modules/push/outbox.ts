@@ -1,0 +1,47 @@
+import type { Topic } from '@fitness/contract';
+import { toInstant } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { chunks } from '../../lib/chunks';
+import { newId } from '../../lib/ids';
+
+/** For one member, for everyone who follows a topic, or for one member if they follow it. */
+type Audience = { userId: string; topic?: Topic } | { userId?: undefined; topic: Topic };
+
+export type Push = Audience & {
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+  /** The id of the record that it is about, if it may need to be recalled. */
+  subject?: string;
+  /** It is held until then. The default is now. */
+  sendAt?: string;
+  /** It is dropped if it has not gone by then. */
+  expiresAt: string;
+};
+
+/** Call it inside the write that the pushes tell of, so that both commit or neither does. */
+export async function queuePushes(trx: Db, pushes: Push[], now: number): Promise<void> {
+  const rows = pushes.map((push) => ({
+    id: newId(),
+    userId: null,
+    topic: null,
+    subject: null,
+    sendAt: toInstant(now),
+    ...push,
+  }));
+  for (const some of chunks(rows)) await trx.insertInto('outbox').values(some).execute();
+}
+
+/** Drops the unsent pushes about these records. Says whether there were any. */
+export async function recallPushes(trx: Db, subjects: string[]): Promise<boolean> {
+  let any = false;
+  for (const some of chunks(subjects)) {
+    const result = await trx
+      .deleteFrom('outbox')
+      .where('subject', 'in', some)
+      .executeTakeFirstOrThrow();
+    any ||= result.numDeletedRows > 0;
+  }
+  return any;
+}

@@ -1,0 +1,68 @@
+import { type Access, Refusal } from '@fitness/contract';
+import { toInstant } from '@fitness/rules';
+import DataLoader from 'dataloader';
+import { MEMBER_PREFIX, STAFF_PREFIX, sha256 } from '../lib/secrets';
+import type { Context } from './context';
+
+export interface Member {
+  id: string;
+  /** Identifies the sign-in that this request came with. */
+  tokenHash: string;
+}
+
+export interface Staff {
+  id: string;
+  name: string;
+}
+
+export type CallerFor<A extends Access> = {
+  public: undefined;
+  optional: Member | undefined;
+  member: Member;
+  staff: Staff;
+}[A];
+
+export type Identify = (
+  access: Exclude<Access, 'public'>,
+  authorization: string | undefined,
+) => Promise<Member | Staff | undefined>;
+
+export function identifier({ db, now }: Context): Identify {
+  // One query for all the requests of an event-loop turn. Nothing is cached, so revoking is instant.
+  const members = new DataLoader<string, Member | undefined>(
+    async (hashes) => {
+      const rows = await db
+        .selectFrom('signIns')
+        .select(['userId as id', 'tokenHash'])
+        .where('tokenHash', 'in', hashes)
+        .where('expiresAt', '>', toInstant(now()))
+        .execute();
+      const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return hashes.map((hash) => byHash.get(hash));
+    },
+    { cache: false, maxBatchSize: 1000, batchScheduleFn: setImmediate },
+  );
+
+  function staffWith(keyHash: string): Promise<Staff | undefined> {
+    return db
+      .selectFrom('staffKeys')
+      .select(['id', 'name'])
+      .where('keyHash', '=', keyHash)
+      .where('revokedAt', 'is', null)
+      .executeTakeFirst();
+  }
+
+  return async (access, authorization) => {
+    if (access === 'optional' && !authorization) return undefined;
+    const secret = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
+    const isStaff = secret.startsWith(STAFF_PREFIX);
+    const caller = isStaff
+      ? await staffWith(sha256(secret))
+      : secret.startsWith(MEMBER_PREFIX) && (await members.load(sha256(secret)));
+    if (!caller) throw new Refusal('unauthorized');
+    if (isStaff !== (access === 'staff')) {
+      throw new Refusal('forbidden', isStaff ? 'This is for members' : 'This is for staff');
+    }
+    return caller;
+  };
+}

@@ -1,0 +1,33 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from '../db/tables';
+import type { Writer } from '../db/writer';
+import type { Outside } from '../outside';
+import type { Settings } from '../settings';
+import type { Routes } from './routes';
+
+export interface Context {
+  /** For reads. Every write goes through `writer`. */
+  db: Db;
+  writer: Writer;
+  now(): number;
+  settings: Settings;
+  /** The base of shared links, with no trailing slash. */
+  publicUrl(): string;
+  demo: boolean;
+  outside: Outside;
+  log: FastifyBaseLogger;
+}
+
+export interface Job {
+  name: string;
+  /** A cron pattern, with seconds. */
+  schedule: string;
+  /** Must be safe to run at once in several processes. */
+  run(context: Context): Promise<void>;
+}
+
+/** One domain's part of the server. */
+export interface Module {
+  routes?(routes: Routes, context: Context): void;
+  jobs?: Job[];
+}

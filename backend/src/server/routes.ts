@@ -1,0 +1,131 @@
+import {
+  type AnswerOf,
+  type Endpoint,
+  errorBody,
+  type ParamsOf,
+  type Received,
+  Refusal,
+} from '@fitness/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { type CallerFor, identifier, type Member, type Staff } from './callers';
+import type { Context } from './context';
+import { PublicCache } from './public-cache';
+import { rateLimiter } from './rate-limits';
+import { type StaffTransaction, writeAsStaff } from './staff-write';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Member | Staff | undefined;
+  }
+}
+
+export interface Asked<E extends Endpoint> {
+  params: ParamsOf<E>;
+  query: Received<E, 'query'>;
+  body: Received<E, 'body'>;
+  caller: CallerFor<E['access']>;
+  request: FastifyRequest;
+}
+
+type Handler<E extends Endpoint, Extra = unknown> = (
+  asked: Asked<E> & Extra,
+) => Promise<AnswerOf<E>>;
+
+type StaffWrite = Endpoint & { access: 'staff'; method: Exclude<Endpoint['method'], 'GET'> };
+type NotStaffWrite = Endpoint & ({ method: 'GET' } | { access: 'public' | 'optional' | 'member' });
+
+/** Serves the contract's endpoints: access, limits, validation and OpenAPI all follow from each. */
+export interface Routes {
+  add<E extends NotStaffWrite>(endpoint: E, handler: Handler<E>): void;
+  /** A read that is the same for everyone: served from memory, never more than a second old. */
+  cached<E extends Endpoint & { access: 'public'; method: 'GET' }>(
+    endpoint: E,
+    handler: Handler<E>,
+  ): void;
+  /** The handler runs in a transaction, once per `Idempotency-Key`, and the write is recorded. */
+  staffWrite<E extends StaffWrite>(endpoint: E, handler: Handler<E, StaffTransaction>): void;
+  /** For the few routes that are not JSON. */
+  api: FastifyInstance;
+}
+
+const ID = /^[\w-]{1,64}$/;
+
+function schemaOf({ path, summary, access, query, body, answer }: Endpoint): FastifySchema {
+  const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, z.string()]);
+  return {
+    summary,
+    tags: [access],
+    security: {
+      public: [],
+      optional: [{}, { bearer: [] }],
+      member: [{ bearer: [] }],
+      staff: [{ bearer: [] }],
+    }[access],
+    ...(names.length > 0 && { params: z.object(Object.fromEntries(names)) }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...(answer ? { 200: answer } : { 204: z.undefined() }), default: errorBody },
+  } as FastifySchema;
+}
+
+function asked<E extends Endpoint>(request: FastifyRequest): Asked<E> {
+  const { params, query, body, caller } = request;
+  if (!Object.values(params as Record<string, string>).every((id) => ID.test(id))) {
+    throw new Refusal('not_found');
+  }
+  return { params, query, body, caller, request } as Asked<E>;
+}
+
+export function routesOn(api: FastifyInstance, context: Context): Routes {
+  const identify = identifier(context);
+  const limit = rateLimiter(api);
+  api.decorateRequest('caller');
+
+  function mount(
+    endpoint: Endpoint,
+    respond: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
+    compresses: boolean,
+  ): void {
+    const { method, access } = endpoint;
+    const admit = async (request: FastifyRequest): Promise<void> => {
+      if (access !== 'public')
+        request.caller = await identify(access, request.headers.authorization);
+      await limit(endpoint, request);
+    };
+    api.route({
+      method,
+      url: endpoint.path,
+      schema: schemaOf(endpoint),
+      onRequest: access === 'public' && method === 'GET' ? [] : admit,
+      ...(!compresses && { compress: false }),
+      handler: async (request, reply) => {
+        if (!endpoint.answer) reply.code(204);
+        return reply.send((await respond(request, reply)) ?? undefined);
+      },
+    });
+  }
+
+  return {
+    api,
+    add: (endpoint, handler) =>
+      mount(endpoint, (request) => handler(asked(request)), endpoint.method === 'GET'),
+    cached: (endpoint, handler) => {
+      const cache = new PublicCache(context);
+      mount(
+        endpoint,
+        (request, reply) => cache.send(request, reply, () => handler(asked(request))),
+        false,
+      );
+    },
+    staffWrite: (endpoint, handler) =>
+      mount(
+        endpoint,
+        (request) =>
+          writeAsStaff(context.writer, request, (transaction) =>
+            handler({ ...asked<typeof endpoint>(request), ...transaction }),
+          ),
+        false,
+      ),
+  };
+}

@@ -1,0 +1,88 @@
+import type { AddressInfo } from 'node:net';
+import { Refusal } from '@fitness/contract';
+import fastify, { type FastifyInstance } from 'fastify';
+import type { Database } from '../db/database';
+import { Writer } from '../db/writer';
+import { centreModules } from '../modules';
+import type { Outside } from '../outside';
+import type { Settings } from '../settings';
+import { AccessLog } from './access-log';
+import { mountApi } from './api';
+import type { Context, Job, Module } from './context';
+import { BODY_LIMIT_KB, failureHandler } from './failures';
+import { mountWebApp, type WebRoots } from './web';
+
+export interface ServerParts {
+  database: Database;
+  settings: Settings;
+  outside: Outside;
+  /** The sample centre's own routes and jobs. A real centre has none. */
+  demo?: Module;
+  web?: WebRoots;
+  now?: () => number;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  jobs: Job[];
+  /** Finishes the requests and writes in flight, then closes the database. */
+  close(): Promise<void>;
+}
+
+export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string {
+  const host = HOST === '0.0.0.0' || HOST === '::' ? 'localhost' : HOST;
+  const port = (app.server.address() as AddressInfo | null)?.port ?? PORT;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+export async function buildServer(parts: ServerParts): Promise<Server> {
+  const { database, settings, outside, demo, web, now = Date.now } = parts;
+  const answerFailure = failureHandler(database.engine);
+  const app = fastify({
+    logger: { level: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info') },
+    logController: new AccessLog(),
+    bodyLimit: BODY_LIMIT_KB * 1024,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    frameworkErrors: answerFailure,
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(answerFailure).setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing at this address');
+  });
+
+  const context: Context = {
+    db: database.db,
+    writer: new Writer(database, now, {
+      batchSize: settings.WRITE_BATCH_SIZE,
+      queueSize: settings.WRITE_QUEUE_SIZE,
+    }),
+    now,
+    settings,
+    publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
+    demo: demo !== undefined,
+    outside,
+    log: app.log,
+  };
+  const modules = demo ? [...centreModules, demo] : centreModules;
+
+  await app.register((api) => mountApi(api, context, modules), { prefix: '/api' });
+  if (web) {
+    await app.register((site) => mountWebApp(site, web.staff), { prefix: '/staff' });
+    await app.register((site) => mountWebApp(site, web.member));
+  }
+
+  return {
+    app,
+    context,
+    jobs: modules.flatMap((module) => module.jobs ?? []),
+    close: async () => {
+      // A kept-alive connection that is busy now must go once it has its answer.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+      await app.close().finally(() => clearInterval(sweep));
+      await context.writer.idle();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,106 @@
+// The in-memory fake for screen and browser tests: the real server in demo mode, with a clock that
+// can be moved and faults that can be forced. It prints its address, and exits when stdin closes.
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import { errors } from '@fitness/contract';
+import { Database, engineFor } from '../src/db/database';
+import { sampleCentre, topUpSample } from '../src/demo';
+import { addStaffKey } from '../src/modules/staff/keys';
+import { startJobs } from '../src/server/jobs';
+import { buildServer } from '../src/server/server';
+import { readSettings } from '../src/settings';
+import { addMember } from './people';
+
+const built = (app) => fileURLToPath(new URL(`../../${app}/dist`, import.meta.url));
+
+let server;
+let jobs;
+let stopJobs;
+let skew = 0;
+let faults = [];
+const now = () => Date.now() + skew;
+
+function setClock(instant) {
+  skew = instant ? Date.parse(instant) - Date.now() : 0;
+}
+
+const controls = {
+  async reset({ now: instant, sample }) {
+    const [previous, stopPrevious] = [server, stopJobs];
+    await stopPrevious?.();
+    setClock(instant);
+    faults = [];
+    const fresh = await buildServer({
+      database: await Database.open(engineFor('file::memory:')),
+      settings: readSettings({ PUBLIC_URL: address(), LOG_LEVEL: 'error' }),
+      web: { member: built('member-app'), staff: built('staff-console') },
+      now,
+      ...(await sampleCentre()),
+    });
+    await fresh.app.ready();
+    if (sample) await topUpSample.run(fresh.context);
+    server = fresh;
+    await previous?.close();
+    jobs = server.jobs.filter((job) => job !== topUpSample);
+    stopJobs = startJobs(jobs, server.context);
+    return { staffKey: await server.context.writer.run((trx, at) => addStaffKey(trx, 'desk', at)) };
+  },
+  async clock({ now: instant }) {
+    setClock(instant);
+    for (const job of jobs) await job.run(server.context);
+    return {};
+  },
+  members: (options) => server.context.writer.run((trx, at) => addMember(trx, at, options)),
+  async faults(fault) {
+    faults = fault.fault === 'none' ? [] : [...faults, { times: Infinity, ...fault }];
+    return {};
+  },
+};
+
+function answer(response, status, body) {
+  response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+}
+
+function refuse(response, code) {
+  answer(response, errors[code][0], { code, message: errors[code][1] });
+}
+
+const effects = {
+  401: (_request, response) => refuse(response, 'unauthorized'),
+  409: (_request, response, { code = 'session_full' }) => refuse(response, code),
+  500: (_request, response) => refuse(response, 'internal'),
+  timeout: () => {},
+  offline: (request) => request.socket.destroy(),
+  'lost-answer': (request, response) => {
+    response.write = response.end = () => response;
+    server.app.routing(request, response);
+  },
+};
+
+const listener = createServer(async (request, response) => {
+  response.setHeader('date', new Date(now()).toUTCString());
+  const control = controls[/^\/fake\/(\w+)$/.exec(request.url)?.[1]];
+  if (control) {
+    return control(await json(request)).then(
+      (result) => answer(response, 200, result),
+      (error) => answer(response, 500, { message: error.stack }),
+    );
+  }
+  const fault = faults.find(
+    ({ method = request.method, path, times }) =>
+      times > 0 && method === request.method && request.url.startsWith(path),
+  );
+  if (!fault) return server.app.routing(request, response);
+  fault.times -= 1;
+  effects[fault.fault](request, response, fault);
+});
+listener.keepAliveTimeout = 120_000;
+
+const address = () => `http://127.0.0.1:${listener.address().port}`;
+
+listener.listen(Number(process.env.PORT ?? 0), '127.0.0.1', async () => {
+  await controls.reset({ sample: true });
+  console.log(address());
+});
+process.stdin.on('close', () => process.exit()).resume();

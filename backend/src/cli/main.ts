@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { demo } from './demo';
+import { map } from './map';
 import { serve } from './serve';
 import { staffKey } from './staff-key';
 
@@ -10,6 +11,7 @@ const program = new Command('fitness-booking')
   .version(version)
   .addCommand(demo)
   .addCommand(serve)
+  .addCommand(map)
   .addCommand(staffKey);
 
 try {

@@ -1,0 +1,28 @@
+import { isRing, type Line } from '../geometry';
+
+export type Attributes = Record<string, string | number>;
+
+export function escaped(text: string): string {
+  return text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+}
+
+/** `children` is markup, so text goes through `escaped` first. */
+export function element(name: string, attributes: Attributes, ...children: string[]): string {
+  const pairs = Object.entries(attributes).map(
+    ([key, value]) => ` ${key}="${escaped(`${value}`)}"`,
+  );
+  return `<${name}${pairs.join('')}>${children.join('')}</${name}>`;
+}
+
+export function path(lines: Line[], attributes: Attributes): string {
+  const outlines = lines.map((line) => {
+    const points = line.map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`);
+    return `M${points.join('L')}${isRing(line) ? 'Z' : ''}`;
+  });
+  return element('path', { d: outlines.join(''), ...attributes });
+}
+
+export function stroke(colour: string, width: number, dashes?: string): Attributes {
+  const dashed = dashes ? { 'stroke-dasharray': dashes, 'stroke-linecap': 'butt' } : undefined;
+  return { stroke: colour, 'stroke-width': width, ...dashed };
+}

@@ -1,0 +1,86 @@
+import type { Tags } from './parse';
+
+/** For each kind, the values by key that make it; `*` is any but "no". The first match wins. */
+type Key = Record<string, Record<string, string>>;
+
+const AREAS = {
+  building: { building: '*' },
+  water: { natural: 'water', waterway: 'riverbank dock', landuse: 'basin reservoir' },
+  track: { leisure: 'track' },
+  pitch: { leisure: 'pitch' },
+  carPark: { amenity: 'parking' },
+  wood: { natural: 'wood scrub', landuse: 'forest orchard' },
+  grass: {
+    leisure: 'park garden common golf_course playground nature_reserve',
+    landuse: 'grass meadow recreation_ground village_green cemetery allotments',
+    natural: 'grassland heath wetland',
+  },
+  square: { place: 'square', highway: 'pedestrian footway' },
+} satisfies Key;
+
+const LINES = {
+  mainRoad: {
+    highway:
+      'motorway motorway_link trunk trunk_link primary primary_link secondary secondary_link',
+  },
+  road: { highway: 'tertiary tertiary_link' },
+  street: { highway: 'residential unclassified living_street road busway' },
+  lane: { highway: 'service pedestrian track' },
+  cycleway: { highway: 'cycleway' },
+  steps: { highway: 'steps' },
+  path: { highway: 'footway path bridleway' },
+  railway: { railway: 'rail light_rail tram narrow_gauge' },
+  river: { waterway: 'river canal', natural: 'coastline' },
+  stream: { waterway: 'stream drain ditch' },
+  hedge: { barrier: 'hedge', natural: 'tree_row' },
+  wall: { barrier: 'wall fence city_wall retaining_wall' },
+} satisfies Key;
+
+const SPOTS = {
+  station: { railway: 'station halt tram_stop' },
+  busStop: { highway: 'bus_stop', amenity: 'bus_station' },
+  bikeParking: { amenity: 'bicycle_parking' },
+  carParking: { amenity: 'parking', building: 'parking' },
+  gate: { barrier: 'gate lift_gate swing_gate' },
+  tree: { natural: 'tree' },
+} satisfies Key;
+
+export type AreaKind = keyof typeof AREAS;
+export type LineKind = keyof typeof LINES;
+export type SpotKind = keyof typeof SPOTS;
+
+function matcher<Kinds extends Key>(kinds: Kinds): (tags: Tags) => keyof Kinds | undefined {
+  const rules = Object.entries(kinds).flatMap(([kind, byKey]) =>
+    Object.entries(byKey).map(([key, values]) => ({ kind, key, values: values.split(' ') })),
+  );
+  return (tags) =>
+    rules.find(({ key, values }) => {
+      const value = tags[key] ?? 'no';
+      return value !== 'no' && (values[0] === '*' || values.includes(value));
+    })?.kind;
+}
+
+export const areaKind = matcher(AREAS);
+export const lineKind = matcher(LINES);
+export const spotKind = matcher(SPOTS);
+
+/** A closed footway is a loop, unless it says that it is a surface. */
+export function isSurface({ area, highway, type }: Tags): boolean {
+  return area !== 'no' && (!highway || area === 'yes' || type === 'multipolygon');
+}
+
+/** What someone outdoors at street level cannot see. A passage through a building is kept. */
+export function isOutOfSight({ tunnel = 'no', indoor = 'no', location, parking }: Tags): boolean {
+  return (
+    !['no', 'building_passage'].includes(tunnel) ||
+    indoor !== 'no' ||
+    location === 'underground' ||
+    parking === 'underground'
+  );
+}
+
+export function isForSport({ leisure = '', building = '' }: Tags): boolean {
+  return [leisure, building].some((use) =>
+    /^(sports_centre|sports_hall|fitness_centre)$/.test(use),
+  );
+}

@@ -1,0 +1,95 @@
+import { polygonArea } from 'd3-polygon';
+import { type Frame, SHEET } from './frame';
+import { boxAround, boxOf, distance, isRing, type Line, overlap, type Point } from './geometry';
+import {
+  type AreaKind,
+  areaKind,
+  isForSport,
+  isOutOfSight,
+  isSurface,
+  type LineKind,
+  lineKind,
+  type SpotKind,
+  spotKind,
+} from './osm/kinds';
+import type { OsmElement, OsmExport, Tags } from './osm/parse';
+import { ringsOf } from './osm/rings';
+
+/** `lines` holds an area's rings, a way's runs, or a node's single point. */
+export interface Shape {
+  tags: Tags;
+  lines: Line[];
+}
+
+export type Feature<Kind> = Shape & { kind: Kind };
+
+/** What falls on the sheet, in the sheet's points. */
+export interface Scene {
+  areas: Feature<AreaKind>[];
+  ways: Feature<LineKind>[];
+  spots: Feature<SpotKind>[];
+  sportsVenues: Shape[];
+}
+
+// A wide road just off the sheet still shows its edge.
+const NEAR_SHEET = boxAround(
+  [SHEET.right / 2, SHEET.bottom / 2],
+  SHEET.right + 20,
+  SHEET.bottom + 20,
+);
+
+/** In points, about 100 km. A node beyond it is a mapper's slip, and counts as missing. */
+const HORIZON = 80_000;
+
+export function composeScene(osm: OsmExport, { project, entrance }: Frame): Scene {
+  /** A way is broken where a node is missing, and not drawn straight across the gap. */
+  function runs(nodeIds: string[]): Line[] {
+    const found: Line[] = [[]];
+    for (const id of nodeIds) {
+      const position = osm.nodes.get(id);
+      const point = position && project(position);
+      if (point && distance(point, entrance) < HORIZON) found.at(-1)?.push(point);
+      else found.push([]);
+    }
+    return found.filter((run) => run.length > 0);
+  }
+
+  function linesOf({ type, tags, refs }: OsmElement): Line[] {
+    if (type !== 'relation') return runs(refs);
+    if (tags.type !== 'multipolygon') return [];
+    return ringsOf([...new Set(refs)].flatMap((id) => runs(osm.ways.get(id) ?? [])));
+  }
+
+  const scene: Scene = { areas: [], ways: [], spots: [], sportsVenues: [] };
+  for (const element of osm.tagged) {
+    const { tags, type } = element;
+    const [area, way, spot] = [areaKind(tags), lineKind(tags), spotKind(tags)];
+    if (isOutOfSight(tags) || !(area || way || spot || isForSport(tags))) continue;
+    const lines = linesOf(element);
+    if (!overlap(boxOf(lines.flat()), NEAR_SHEET)) continue;
+
+    const enclosed = lines.every(isRing) && isSurface(tags);
+    if (area && enclosed) scene.areas.push({ kind: area, tags, lines });
+    else if (way && type === 'way') scene.ways.push({ kind: way, tags, lines });
+    if (spot) scene.spots.push({ kind: spot, tags, lines });
+    if (isForSport(tags)) scene.sportsVenues.push({ tags, lines });
+  }
+  return scene;
+}
+
+export function ofKind<Kind>(
+  features: Feature<Kind>[],
+  ...kinds: NoInfer<Kind>[]
+): Feature<Kind>[] {
+  return features.filter(({ kind }) => kinds.includes(kind));
+}
+
+export function middleOf({ lines }: Shape): Point {
+  const { left, top, right, bottom } = boxOf(lines.flat());
+  return [(left + right) / 2, (top + bottom) / 2];
+}
+
+/** The area within the outer ring, in square points. */
+export function sizeOf({ lines }: Shape): number {
+  return Math.max(...lines.map((ring) => Math.abs(polygonArea(ring))));
+}

@@ -1,4 +1,3 @@
-import { Refusal } from '@fitness/contract';
 import { type Call, connect, Unanswered } from '@fitness/http';
 import { toast } from '@fitness/look';
 import { noteServerTime } from '@/stores/clock';
@@ -35,9 +34,4 @@ export const call: Call = async (endpoint, ...options) => {
   }
 };
 
-/** Words fit to show for whatever a call threw. */
-export function messageOf(error: unknown): string {
-  return error instanceof Refusal || error instanceof Unanswered
-    ? error.message
-    : 'Something went wrong. Try again';
-}
+export { messageOf } from '@fitness/queries';

@@ -38,6 +38,6 @@ export const map = new Command('map')
     const { details, png, notes } = finished;
     const size = `${details.width} × ${details.height} px, ${Math.round(png.length / 1000)} KB`;
     const across = `${Math.round(mapWidthMetres(details.bounds))} m across`;
-    console.log(`Wrote map.png (${size}, ${across}) and map.json to ${folder}`);
-    console.log([...notes, 'Rebuild the member app to show it.'].join('\n'));
+    const wrote = `Wrote map.png (${size}, ${across}) and map.json to ${folder}`;
+    console.log([wrote, ...notes, 'Rebuild the member app to show it.'].join('\n'));
   });

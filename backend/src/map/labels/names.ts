@@ -125,7 +125,7 @@ export function nameWithin(
   const { left, right } = boxOf(shape.lines.flat());
   const options = blocks.flatMap((block) =>
     deepEnough.map(({ at, merit }) => {
-      const box = boxAround(at, block.width - 3, block.height - 4);
+      const box = boxAround(at, block.width + 8, block.height - 4);
       const spills = [box.left, box.right]
         .flatMap((x) => [box.top, box.bottom].map((y): Point => [x, y]))
         .filter((corner) => !ringsHold(shape.lines, corner)).length;

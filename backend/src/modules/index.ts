@@ -3,6 +3,18 @@ import { accounts } from './accounts/routes';
 import { bookings } from './bookings/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
+import { news } from './news/routes';
+import { offers } from './offers/routes';
 import { service } from './service/routes';
+import { swim } from './swim/routes';
 
-export const centreModules: Module[] = [service, accounts, classTypes, classes, bookings];
+export const centreModules: Module[] = [
+  service,
+  accounts,
+  classTypes,
+  classes,
+  bookings,
+  news,
+  offers,
+  swim,
+];

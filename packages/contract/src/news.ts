@@ -30,10 +30,13 @@ export const newsItem = z.object({
 });
 export type NewsItem = z.infer<typeof newsItem>;
 
+/** The most items in each list. */
+export const NEWS_LISTED = { public: 30, staff: 500 };
+
 export const getNews = endpoint({
   method: 'GET',
   path: '/news',
-  summary: 'The latest published news and events, newest first',
+  summary: `The latest ${NEWS_LISTED.public} published news items and events, newest first`,
   access: 'public',
   answer: z.object({ news: z.array(newsItem) }),
 });
@@ -59,7 +62,7 @@ export const newsInput = z.object({
 export const listNews = endpoint({
   method: 'GET',
   path: '/admin/news',
-  summary: 'News and events, held and withdrawn ones included, newest first',
+  summary: `The latest ${NEWS_LISTED.staff} news items and events, held and withdrawn ones included`,
   access: 'staff',
   answer: z.object({ news: z.array(newsItem) }),
 });

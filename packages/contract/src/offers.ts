@@ -16,10 +16,13 @@ export const offer = z.object({
 });
 export type Offer = z.infer<typeof offer>;
 
+/** The most offers in each list. */
+export const OFFERS_LISTED = { public: 50, staff: 500 };
+
 export const getOffers = endpoint({
   method: 'GET',
   path: '/offers',
-  summary: 'The offers that are valid today',
+  summary: `The offers that are valid today, newest first, ${OFFERS_LISTED.public} at most`,
   access: 'public',
   answer: z.object({ offers: z.array(offer) }),
 });
@@ -44,7 +47,7 @@ export const offerInput = z.object({
 export const listOffers = endpoint({
   method: 'GET',
   path: '/admin/offers',
-  summary: 'Offers, coming, ended and withdrawn ones included',
+  summary: `The latest ${OFFERS_LISTED.staff} offers, coming, ended and withdrawn ones included`,
   access: 'staff',
   answer: z.object({ offers: z.array(offer) }),
 });

@@ -13,4 +13,5 @@ export * from './dublin-time';
 export * from './map-projection';
 export * from './membership';
 export * from './schedule';
+export * from './summary';
 export * from './time-labels';

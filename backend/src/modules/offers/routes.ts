@@ -1,0 +1,89 @@
+import {
+  addOffer,
+  editOffer,
+  getOffer,
+  getOffers,
+  invalid,
+  listOffers,
+  OFFERS_LISTED,
+  type Offer,
+} from '@fitness/contract';
+import { addDays, inDublin, startOfDay, summaryOf } from '@fitness/rules';
+import { flag } from '../../db/tables';
+import { newId } from '../../lib/ids';
+import { found, withActive } from '../../lib/records';
+import type { Module } from '../../server/context';
+import { type Announcement, amendAnnouncement, announce } from '../push/announce';
+
+function announcement(offer: Offer): Announcement {
+  return {
+    topic: 'offers',
+    title: offer.title,
+    body: summaryOf(offer.body),
+    path: `/offer/${offer.id}`,
+    sendAt: startOfDay(offer.validFrom),
+    expiresAt: startOfDay(addDays(offer.validTo, 1)),
+  };
+}
+
+function checkDates({ validFrom, validTo }: Pick<Offer, 'validFrom' | 'validTo'>): void {
+  if (validTo < validFrom) throw invalid({ validTo: 'Must not be before the first day' });
+}
+
+export const offers: Module = {
+  routes(routes, { db, now }) {
+    const newestFirst = db
+      .selectFrom('offers')
+      .selectAll()
+      .orderBy('validFrom', 'desc')
+      .orderBy('id', 'desc');
+    const current = (): typeof newestFirst => {
+      const today = inDublin(now()).date;
+      return newestFirst
+        .where('active', '=', 1)
+        .where('validFrom', '<=', today)
+        .where('validTo', '>=', today);
+    };
+
+    routes.cached(getOffers, async () => ({
+      offers: (await current().limit(OFFERS_LISTED.public).execute()).map(withActive),
+    }));
+
+    routes.add(getOffer, async ({ params }) => {
+      const row = await current().where('id', '=', params.id).executeTakeFirst();
+      return { offer: withActive(found(row, 'This offer is no longer available')) };
+    });
+
+    routes.add(listOffers, async () => ({
+      offers: (await newestFirst.limit(OFFERS_LISTED.staff).execute()).map(withActive),
+    }));
+
+    routes.staffWrite(addOffer, async ({ trx, now, body }) => {
+      checkDates(body);
+      const row = await trx
+        .insertInto('offers')
+        .values({ id: newId(), ...body, active: flag(body.active) })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      const offer = withActive(row);
+      await announce(trx, offer, announcement(offer), now);
+      return { offer };
+    });
+
+    routes.staffWrite(editOffer, async ({ trx, now, params, body, editable }) => {
+      const before = editable(
+        await trx.selectFrom('offers').selectAll().where('id', '=', params.id).executeTakeFirst(),
+      );
+      checkDates({ ...before, ...body });
+      const row = await trx
+        .updateTable('offers')
+        .set({ ...body, active: flag(body.active), version: before.version + 1 })
+        .where('id', '=', before.id)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      const offer = withActive(row);
+      await amendAnnouncement(trx, offer, announcement(offer), now);
+      return { offer };
+    });
+  },
+};

@@ -15,6 +15,9 @@ export function flag(value: boolean | undefined): Flag | undefined {
 
 type SessionStatus = 'scheduled' | 'cancelled';
 
+/** Pushes for one member travel apart from broadcasts, so that they never wait behind one. */
+export type Lane = 'personal' | 'broadcast';
+
 interface Withdrawable {
   active: Generated<Flag>;
   version: Generated<number>;
@@ -157,6 +160,21 @@ export interface Tables {
     path: string;
     sendAt: string;
     expiresAt: string;
+    /** The last device that a broadcast has a delivery for, in token order. */
+    addressedTo: Generated<string>;
+    /** Every delivery has been made out. The row goes with the last of them. */
+    addressed: Generated<Flag>;
+  };
+  /** One push that is still owed to one device. */
+  deliveries: {
+    id: string;
+    pushId: string;
+    token: string;
+    platform: DevicePlatform;
+    lane: Lane;
+    /** The next attempt. During one, it is the end of the sending process's lease. */
+    dueAt: string;
+    attempts: Generated<number>;
   };
 }
 

@@ -5,6 +5,7 @@ import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
 import { news } from './news/routes';
 import { offers } from './offers/routes';
+import { push } from './push/routes';
 import { service } from './service/routes';
 import { swim } from './swim/routes';
 
@@ -17,4 +18,5 @@ export const centreModules: Module[] = [
   news,
   offers,
   swim,
+  push,
 ];

@@ -1,10 +1,12 @@
 import { createRemoteJWKSet } from 'jose';
 import type { Settings } from '../settings';
 import { type AppleVerifier, appleVerifier } from './apple-identity';
+import type { PushSenders } from './push';
 
 /** The services beyond this program. One that is missing is a feature switched off. */
 export interface Outside {
   verifyApple?: AppleVerifier;
+  push?: PushSenders;
 }
 
 export interface Connected {

@@ -22,8 +22,8 @@ export interface Job {
   name: string;
   /** A cron pattern, with seconds. */
   schedule: string;
-  /** Must be safe to run at once in several processes. */
-  run(context: Context): Promise<void>;
+  /** Must be safe to run at once in several processes. A long run ends early on `stopping`. */
+  run(context: Context, stopping?: AbortSignal): Promise<void>;
 }
 
 /** One domain's part of the server. */

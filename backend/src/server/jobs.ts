@@ -4,10 +4,11 @@ import type { Context, Job } from './context';
 /** Runs each job now and then on its schedule, never overlapping itself. Returns how to stop. */
 export function startJobs(jobs: Job[], context: Context): () => Promise<void> {
   const running = new Map<Job, Promise<void>>();
+  const stopping = new AbortController();
   const start = (job: Job): void => {
     if (running.has(job)) return;
     const run = job
-      .run(context)
+      .run(context, stopping.signal)
       .catch((error: Error) => context.log.error({ stack: error.stack }, `failed to ${job.name}`))
       .finally(() => running.delete(job));
     running.set(job, run);
@@ -18,6 +19,7 @@ export function startJobs(jobs: Job[], context: Context): () => Promise<void> {
   jobs.forEach(start);
 
   return async () => {
+    stopping.abort();
     for (const task of tasks) await task.destroy();
     await Promise.all(running.values());
   };

@@ -81,6 +81,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
       // A kept-alive connection that is busy now must go once it has its answer.
       const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
       await app.close().finally(() => clearInterval(sweep));
+      for (const sender of Object.values(outside.push ?? {})) sender.close?.();
       await context.writer.idle();
       await database.close();
     },

@@ -11,6 +11,8 @@ export type BroadcastTopic = z.infer<typeof broadcastTopic>;
 export const devicePlatform = oneOf(['ios', 'android', 'local']);
 export type DevicePlatform = z.infer<typeof devicePlatform>;
 
+export const deviceToken = line(1000).regex(/^[!-~]*$/, 'Must be ASCII, with no spaces');
+
 export const pushMessage = z.object({
   id: z.string(),
   title: z.string(),
@@ -26,7 +28,7 @@ export const registerDevice = endpoint({
   summary: "Store a device's push token and topics, for a visitor or a member",
   access: 'optional',
   body: z.object({
-    token: line(1000),
+    token: deviceToken,
     /** Told from the token's form when left out. */
     platform: devicePlatform.optional(),
     topics: z.array(topic, says('Must be a list')).max(20, 'At most 20 topics'),

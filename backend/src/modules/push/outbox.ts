@@ -33,15 +33,31 @@ export async function queuePushes(trx: Db, pushes: Push[], now: number): Promise
   for (const some of chunks(rows)) await trx.insertInto('outbox').values(some).execute();
 }
 
-/** Drops the unsent pushes about these records. Says whether there were any. */
+/**
+ * Drops the unsent pushes about these records. Says whether any had not begun to go: only such a
+ * push can be queued again without reaching a device twice.
+ */
 export async function recallPushes(trx: Db, subjects: string[]): Promise<boolean> {
   let any = false;
   for (const some of chunks(subjects)) {
-    const result = await trx
+    const dropped = await trx
       .deleteFrom('outbox')
       .where('subject', 'in', some)
-      .executeTakeFirstOrThrow();
-    any ||= result.numDeletedRows > 0;
+      .returning(['addressed', 'addressedTo'])
+      .execute();
+    any ||= dropped.some(({ addressed, addressedTo }) => !addressed && !addressedTo);
   }
   return any;
+}
+
+/** Of these pushes, drops those that are owed to no device. */
+export async function dropFinished(trx: Db, pushIds: string[]): Promise<void> {
+  await trx
+    .deleteFrom('outbox')
+    .where('id', 'in', [...new Set(pushIds)])
+    .where('addressed', '=', 1)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('deliveries').select('id').whereRef('pushId', '=', 'outbox.id'))),
+    )
+    .execute();
 }

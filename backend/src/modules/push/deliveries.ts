@@ -1,0 +1,118 @@
+import type { DevicePlatform } from '@fitness/contract';
+import { MINUTE, toInstant } from '@fitness/rules';
+import type { Db, Lane } from '../../db/tables';
+import { type Parcel, PUSH_TIMEOUT_MS, type Receipt } from '../../outside/push';
+import { wants } from './devices';
+import { dropFinished } from './outbox';
+
+/** The most pushes in flight on one route. */
+export const BATCH = 100;
+/** Outlasts an attempt, which for FCM is two requests. */
+export const LEASE_MS = 3 * PUSH_TIMEOUT_MS;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 5 * MINUTE;
+
+export interface Route {
+  platform: DevicePlatform;
+  lane: Lane;
+}
+
+export interface Claim {
+  id: string;
+  attempts: number;
+  parcel: Parcel;
+  /** False once it has expired, or the device has signed out or left the topic. */
+  wanted: boolean;
+}
+
+export async function dueDeliveries(db: Db, route: Route, now: number): Promise<Claim[]> {
+  const rows = await db
+    .selectFrom('deliveries as due')
+    .innerJoin('outbox as push', 'push.id', 'due.pushId')
+    .innerJoin('devices', 'devices.token', 'due.token')
+    .select(['due.id', 'due.token', 'attempts', 'pushId', 'title', 'body', 'path', 'topic'])
+    .select(['expiresAt', 'push.userId as addressee', 'devices.userId'])
+    .select(['news', 'events', 'offers', 'reminders'])
+    .where('due.platform', '=', route.platform)
+    .where('due.lane', '=', route.lane)
+    .where('due.dueAt', '<=', toInstant(now))
+    // A retried "You're in" must not arrive after the same class's "Cancelled".
+    .$if(route.lane === 'personal', (query) =>
+      query.where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('deliveries as owed')
+              .innerJoin('outbox as earlier', 'earlier.id', 'owed.pushId')
+              .select('owed.id')
+              .whereRef('owed.token', '=', 'due.token')
+              .whereRef('owed.lane', '=', 'due.lane')
+              .whereRef('earlier.path', '=', 'push.path')
+              .whereRef('earlier.id', '<', 'push.id'),
+          ),
+        ),
+      ),
+    )
+    .orderBy('due.dueAt')
+    .limit(BATCH)
+    .execute();
+  return rows.map(({ id, attempts, pushId, token, title, body, path, topic, ...row }) => {
+    const expiresAt = Date.parse(row.expiresAt);
+    return {
+      id,
+      attempts: attempts + 1,
+      parcel: { id: pushId, token, title, body, path, topic, expiresAt },
+      wanted: expiresAt > now && wants(row, { userId: row.addressee, topic }),
+    };
+  });
+}
+
+const idsOf = (claims: Claim[]): string[] => claims.map(({ id }) => id);
+
+async function finish(trx: Db, claims: Claim[]): Promise<void> {
+  if (claims.length === 0) return;
+  await trx.deleteFrom('deliveries').where('id', 'in', idsOf(claims)).execute();
+  await dropFinished(
+    trx,
+    claims.map(({ parcel }) => parcel.id),
+  );
+}
+
+/** Leases a batch to this process. If the process dies, they fall due again as the lease ends. */
+export async function claimDeliveries(trx: Db, route: Route, now: number): Promise<Claim[]> {
+  const claims = await dueDeliveries(trx, route, now);
+  if (claims.length === 0) return [];
+  await trx
+    .updateTable('deliveries')
+    .set((eb) => ({ dueAt: toInstant(now + LEASE_MS), attempts: eb('attempts', '+', 1) }))
+    .where('id', 'in', idsOf(claims))
+    .execute();
+  await finish(
+    trx,
+    claims.filter(({ wanted }) => !wanted),
+  );
+  return claims.filter(({ wanted }) => wanted);
+}
+
+export type Attempt = Claim & Receipt;
+
+export async function settleDeliveries(trx: Db, attempts: Attempt[], now: number): Promise<void> {
+  for (const attempt of attempts) {
+    if (attempt.outcome === 'dead') {
+      await trx.deleteFrom('devices').where('token', '=', attempt.parcel.token).execute();
+    } else if (attempt.outcome === 'retry') {
+      const backOff = Math.min(FIRST_RETRY_MS * 2 ** (attempt.attempts - 1), LONGEST_RETRY_MS);
+      const retryAt = now + Math.max(backOff, attempt.afterMs ?? 0);
+      await trx
+        .updateTable('deliveries')
+        .set({ dueAt: toInstant(Math.min(retryAt, attempt.parcel.expiresAt)) })
+        .where('id', '=', attempt.id)
+        // Another process holds it now if this one outstayed its lease.
+        .where('attempts', '=', attempt.attempts)
+        .execute();
+    }
+  }
+  await finish(
+    trx,
+    attempts.filter(({ outcome }) => outcome !== 'retry'),
+  );
+}

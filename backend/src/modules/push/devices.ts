@@ -1,0 +1,82 @@
+import { type DevicePlatform, devicePlatform, Refusal, type Topic } from '@fitness/contract';
+import { toInstant } from '@fitness/rules';
+import type { Selectable } from 'kysely';
+import { type Db, flag, type Tables } from '../../db/tables';
+import type { Batch } from '../../db/writer';
+import type { Outside } from '../../outside';
+import type { Member } from '../../server/callers';
+
+type Device = Selectable<Tables['devices']>;
+
+interface Registration {
+  token: string;
+  platform?: DevicePlatform;
+  topics: Topic[];
+  member: Member | undefined;
+}
+
+const APNS_TOKEN = /^[\da-f]{64,}$/i;
+
+/** Every app registers as it opens, so registrations share transactions. */
+export const registerDevices: Batch<Registration, undefined> = async (trx, registrations, now) => {
+  // A sign-out that overtook the request must not be undone by it.
+  const signIns = await trx
+    .selectFrom('signIns')
+    .select('tokenHash')
+    .where(
+      'tokenHash',
+      'in',
+      registrations.map(({ member }) => member?.tokenHash ?? ''),
+    )
+    .execute();
+  const live = new Set(signIns.map(({ tokenHash }) => tokenHash));
+
+  const latest = new Map<string, Device>();
+  const results = registrations.map(({ token, platform, topics, member }) => {
+    if (member && !live.has(member.tokenHash)) return new Refusal('unauthorized');
+    latest.set(token, {
+      token,
+      platform: platform ?? (APNS_TOKEN.test(token) ? 'ios' : 'android'),
+      userId: member?.id ?? null,
+      tokenHash: member?.tokenHash ?? null,
+      news: flag(topics.includes('news')),
+      events: flag(topics.includes('events')),
+      offers: flag(topics.includes('offers')),
+      reminders: flag(topics.includes('reminders')),
+      updatedAt: toInstant(now),
+    });
+    return undefined;
+  });
+
+  for (const device of latest.values()) {
+    await trx
+      .insertInto('devices')
+      .values(device)
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
+      .execute();
+  }
+  return results;
+};
+
+export function servedPlatforms({ push }: Outside): DevicePlatform[] {
+  return devicePlatform.options.filter((platform) => push?.[platform]);
+}
+
+export function wants(
+  device: Pick<Device, Topic | 'userId'>,
+  push: { userId: string | null; topic: Topic | null },
+): boolean {
+  return (!push.userId || push.userId === device.userId) && (!push.topic || !!device[push.topic]);
+}
+
+/** How many devices a broadcast would be sent to. */
+export async function reach(db: Db, topic: Topic, platforms: DevicePlatform[]): Promise<number> {
+  if (platforms.length === 0) return 0;
+  const { devices } = await db
+    .selectFrom('devices')
+    .select(({ fn }) => fn.countAll().as('devices'))
+    .where(topic, '=', 1)
+    .where('platform', 'in', platforms)
+    .executeTakeFirstOrThrow();
+  return Number(devices);
+}

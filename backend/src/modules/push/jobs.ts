@@ -1,0 +1,78 @@
+import { devicePlatform } from '@fitness/contract';
+import { toInstant } from '@fitness/rules';
+import type { PushSender, Receipt } from '../../outside/push';
+import type { Context, Job } from '../../server/context';
+import { addressPage } from './addressing';
+import {
+  type Attempt,
+  claimDeliveries,
+  dueDeliveries,
+  type Route,
+  settleDeliveries,
+} from './deliveries';
+
+// Each step looks first without the lock, so that an idle centre writes nothing.
+
+function report({ log }: Context, { platform }: Route, attempts: Attempt[]): void {
+  const failures = attempts.flatMap((attempt) =>
+    'reason' in attempt ? `${attempt.outcome}: ${attempt.reason}` : [],
+  );
+  if (failures.length === 0) return;
+  log.warn({ platform, count: failures.length, reasons: [...new Set(failures)] }, 'pushes failed');
+}
+
+/** Says whether to go straight on. A service that is down gets one batch a second. */
+async function sendBatch(context: Context, route: Route, sender: PushSender): Promise<boolean> {
+  const { db, writer, now } = context;
+  if ((await dueDeliveries(db, route, now())).length === 0) return false;
+  const claims = await writer.run((trx, at) => claimDeliveries(trx, route, at));
+  if (claims.length === 0) return true;
+
+  const attempts = await Promise.all(
+    claims.map(async (claim) => ({
+      ...claim,
+      ...(await sender
+        .send(claim.parcel, now())
+        .catch((error: Error): Receipt => ({ outcome: 'retry', reason: error.message }))),
+    })),
+  );
+  report(context, route, attempts);
+  await writer.run((trx, at) => settleDeliveries(trx, attempts, at));
+  return attempts.some(({ outcome }) => outcome !== 'retry');
+}
+
+function courier(route: Route): Job {
+  return {
+    name: `send ${route.lane} pushes to ${route.platform} devices`,
+    schedule: '* * * * * *',
+    async run(context, stopping) {
+      const sender = context.outside.push?.[route.platform];
+      if (!sender) return;
+      while (!stopping?.aborted) {
+        const addressed = await addressPage(context, route.lane);
+        const sent = await sendBatch(context, route, sender);
+        if (!addressed && !sent) return;
+      }
+    },
+  };
+}
+
+const dropExpired: Job = {
+  name: 'drop expired pushes',
+  schedule: '30 * * * * *',
+  async run({ db, writer, now }) {
+    const instant = toInstant(now());
+    const expired = db.selectFrom('outbox').select('id').where('expiresAt', '<=', instant);
+    if (!(await expired.limit(1).executeTakeFirst())) return;
+    await writer.run((trx) => trx.deleteFrom('outbox').where('expiresAt', '<=', instant).execute());
+  },
+};
+
+/** A job for each service and lane, so that none waits for another. */
+export const pushJobs: Job[] = [
+  ...devicePlatform.options.flatMap((platform) => [
+    courier({ platform, lane: 'personal' }),
+    courier({ platform, lane: 'broadcast' }),
+  ]),
+  dropExpired,
+];

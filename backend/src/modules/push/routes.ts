@@ -1,0 +1,26 @@
+import { getPushReach, registerDevice, sendPush } from '@fitness/contract';
+import { DAY, toInstant } from '@fitness/rules';
+import type { Module } from '../../server/context';
+import { reach, registerDevices, servedPlatforms } from './devices';
+import { pushJobs } from './jobs';
+import { queuePushes } from './outbox';
+
+export const push: Module = {
+  routes(routes, { db, writer, outside }) {
+    const platforms = servedPlatforms(outside);
+
+    routes.add(registerDevice, ({ body, caller }) =>
+      writer.submit(registerDevices, { ...body, member: caller }),
+    );
+
+    routes.add(getPushReach, async ({ query }) => ({
+      devices: await reach(db, query.topic, platforms),
+    }));
+
+    routes.staffWrite(sendPush, async ({ trx, now, body }) => {
+      await queuePushes(trx, [{ ...body, path: '/', expiresAt: toInstant(now + DAY) }], now);
+      return { devices: await reach(trx, body.topic, platforms) };
+    });
+  },
+  jobs: pushJobs,
+};

@@ -39,6 +39,8 @@ const schema = z.object({
 
   APPLE_CLIENT_IDS: list,
   APPLE_JWKS_URL: secureAddress.default('https://appleid.apple.com/auth/keys'),
+
+  PAYMENT_GATEWAY: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof schema>;

@@ -65,6 +65,15 @@ export interface Tables {
     startDate: string | null;
     endDate: string | null;
     paymentRef: string | null;
+    /** The type's period and fixed last day on the day of joining. */
+    period: Generated<Period>;
+    termEnd: string | null;
+    /** When the gateway was asked for the money. Null for a payment at reception. */
+    chargedAt: string | null;
+    /** When to ask the gateway again. Null once it has given its last word. */
+    checkAt: string | null;
+    paymentUrl: string | null;
+    declineReason: string | null;
   };
   activityWeeks: {
     userId: string;

@@ -3,6 +3,7 @@ import { accounts } from './accounts/routes';
 import { bookings } from './bookings/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
+import { memberships } from './memberships/routes';
 import { news } from './news/routes';
 import { offers } from './offers/routes';
 import { push } from './push/routes';
@@ -12,6 +13,7 @@ import { swim } from './swim/routes';
 export const centreModules: Module[] = [
   service,
   accounts,
+  memberships,
   classTypes,
   classes,
   bookings,

@@ -1,11 +1,13 @@
 import { createRemoteJWKSet } from 'jose';
 import type { Settings } from '../settings';
 import { type AppleVerifier, appleVerifier } from './apple-identity';
+import { loadGateway, type PaymentGateway } from './payment';
 import type { PushSenders } from './push';
 
 /** The services beyond this program. One that is missing is a feature switched off. */
 export interface Outside {
   verifyApple?: AppleVerifier;
+  gateway?: PaymentGateway;
   push?: PushSenders;
 }
 
@@ -24,6 +26,12 @@ export async function connectOutside(settings: Settings): Promise<Connected> {
     outside.verifyApple = appleVerifier(keys, settings.APPLE_CLIENT_IDS);
   } else {
     featuresOff.push('Sign-in is off: set APPLE_CLIENT_IDS');
+  }
+
+  if (settings.PAYMENT_GATEWAY) {
+    outside.gateway = await loadGateway(settings.PAYMENT_GATEWAY);
+  } else {
+    featuresOff.push('Online payment is off, so members pay at reception: set PAYMENT_GATEWAY');
   }
 
   return { outside, featuresOff };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { birthDate } from './birth-date';
 import { endpoint } from './endpoint';
 import { blankable, date, id, line, oneOf, says, version, whole } from './fields';
 
@@ -50,18 +51,46 @@ export const payment = z.object({
 });
 export type Payment = z.infer<typeof payment>;
 
+const joining = z.object({ membership, payment });
+export type Joining = z.infer<typeof joining>;
+
+export const testCard = oneOf(['approves', 'declines']);
+export type TestCard = z.infer<typeof testCard>;
+
+/** The server alone reads the phone, since the numbering plans are too large to ship in the app. */
+export const joinerDetails = z.object({ name: line(200), dateOfBirth: birthDate, phone: line(40) });
+
+const priceCents = whole(0, 10_000_000);
+
+const application = joinerDetails.extend({
+  membershipTypeId: id,
+  /** The price that the member was shown. If it has changed since, nothing is charged. */
+  priceCents: priceCents.optional(),
+  /** Only the demo has test cards. With none named, it approves. */
+  testCard: testCard.optional(),
+});
+export type Application = z.infer<typeof application>;
+
 export const joinMembership = endpoint({
   method: 'POST',
   path: '/memberships/join',
   summary: 'Join a membership and pay for it',
   access: 'member',
-  body: z.object({ membershipTypeId: id, name: line(200), dateOfBirth: date, phone: line(40) }),
-  answer: z.object({ membership, payment }),
+  body: application,
+  answer: joining,
+});
+
+export const checkPayment = endpoint({
+  method: 'POST',
+  path: '/me/memberships/:id/check',
+  summary: 'Say how a payment stands, asking the gateway if it is still pending',
+  access: 'member',
+  answer: joining,
 });
 
 export const membershipTypeInput = z.object({
   name: line(120),
-  priceCents: whole(0, 10_000_000),
+  priceCents,
   currency: oneOf(['EUR']).optional(),
   period,
   endDate: blankable(date),

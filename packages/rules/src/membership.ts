@@ -23,3 +23,18 @@ export function membershipStatus({ status, endDate }: Dated, today: string): Mem
 export function isPaidUp(membership: Dated | null | undefined, today: string): boolean {
   return !!membership && membershipStatus(membership, today) === 'active';
 }
+
+/** A second Join is blocked while a membership is pending or active. */
+export function blocksJoining(membership: Dated | null | undefined, today: string): boolean {
+  return membership?.status === 'pending' || isPaidUp(membership, today);
+}
+
+export function birthDateProblem(dateOfBirth: string, today: string): string | undefined {
+  return dateOfBirth < today ? undefined : 'Must be in the past. Check the year';
+}
+
+/** "€25", "€25.50", "€1,200" or "Free" */
+export function priceLabel(priceCents: number): string {
+  if (priceCents === 0) return 'Free';
+  return `€${(priceCents / 100).toFixed(2)}`.replace(/\B(?=\d{3}\.)/, ',').replace('.00', '');
+}

@@ -71,6 +71,12 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('startDate', 'text')
     .addColumn('endDate', 'text')
     .addColumn('paymentRef', 'text')
+    .addColumn('period', 'text', startingAt('year'))
+    .addColumn('termEnd', 'text')
+    .addColumn('chargedAt', 'text')
+    .addColumn('checkAt', 'text')
+    .addColumn('paymentUrl', 'text')
+    .addColumn('declineReason', 'text')
     .addCheckConstraint('activeHasDates', sql`status <> 'active' or "endDate" is not null`)
     .execute();
   await schema
@@ -78,6 +84,7 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
     .on('memberships')
     .columns(['userId', 'status', 'endDate'])
     .execute();
+  await schema.createIndex('membershipsToCheck').on('memberships').column('checkAt').execute();
 
   await schema
     .createTable('activityWeeks')

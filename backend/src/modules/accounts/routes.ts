@@ -1,6 +1,6 @@
 import { getAccount, Refusal, signInWithApple, signOut } from '@fitness/contract';
-import { inDublin, membershipStatus } from '@fitness/rules';
 import type { Module } from '../../server/context';
+import { latestMembership, toMembership } from '../memberships/rows';
 import { signIn } from './sign-in';
 
 export const accounts: Module = {
@@ -28,20 +28,8 @@ export const accounts: Module = {
         .where('id', '=', caller.id)
         .executeTakeFirst();
       if (!user) throw new Refusal('unauthorized');
-      const latest = await db
-        .selectFrom('memberships')
-        .selectAll()
-        .where('userId', '=', user.id)
-        .orderBy('id', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-      const today = inDublin(now()).date;
-      return {
-        user,
-        membership: latest
-          ? { ...latest, userId: user.id, status: membershipStatus(latest, today) }
-          : null,
-      };
+      const latest = await latestMembership(db, user.id);
+      return { user, membership: latest ? toMembership(latest, now()) : null };
     });
   },
 };

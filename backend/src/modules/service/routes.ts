@@ -1,16 +1,21 @@
-import { getConfig, getHealth } from '@fitness/contract';
+import { getConfig, getHealth, type ServerConfig } from '@fitness/contract';
 import type { Module } from '../../server/context';
 import { forgetOldIntents } from '../../server/idempotency';
 
 export const service: Module = {
   routes(routes, { demo, outside, publicUrl }) {
+    function paymentKind(): ServerConfig['payment'] {
+      if (!outside.gateway) return 'reception';
+      return demo ? 'test-cards' : 'gateway';
+    }
+
     routes.add(getHealth, async () => ({ ok: true as const }));
 
     routes.add(getConfig, async () => ({
       demo,
       publicUrl: publicUrl(),
       signIn: { native: outside.verifyApple !== undefined, web: false },
-      payment: 'reception' as const,
+      payment: paymentKind(),
     }));
   },
   jobs: [forgetOldIntents],

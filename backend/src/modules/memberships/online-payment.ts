@@ -1,0 +1,111 @@
+import type { TestCard } from '@fitness/contract';
+import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import { found } from '../../lib/records';
+import type { Order, Outcome, PaymentGateway } from '../../outside/payment';
+import type { Context, Job } from '../../server/context';
+import { amendMembership, type MembershipRow, membershipById } from './rows';
+import { settle } from './settle';
+
+/** Until then, a charge that the gateway has not heard of may still be on its way there. */
+const CHARGE_ARRIVES_WITHIN = 2 * MINUTE;
+const CHECKS_AT_ONCE = 20;
+
+const UNKNOWN: Outcome = { status: 'pending' };
+const NEVER_CHARGED: Outcome = {
+  status: 'declined',
+  reason: 'The payment could not be started, and nothing was charged',
+};
+
+const ageOf = ({ chargedAt }: MembershipRow, now: number): number =>
+  now - Date.parse(chargedAt ?? '');
+
+/** Often at first, while the member is likely to be on the payment page, and in the end hourly. */
+export function nextCheck(now: number, age = 0): string {
+  return toInstant(now + Math.min(Math.max(age / 10, MINUTE / 4), HOUR));
+}
+
+function record({ writer, log }: Context, id: string, outcome: Outcome): Promise<MembershipRow> {
+  return writer.run(async (trx, now) => {
+    const row = found(await membershipById(trx, id));
+    if (!row.checkAt) return row;
+    const paymentRef = outcome.reference ?? row.paymentRef;
+    const isAwaited = row.status === 'pending' && row.userId !== null;
+
+    if (outcome.status === 'pending') {
+      return amendMembership(trx, id, {
+        checkAt: nextCheck(now, ageOf(row, now)),
+        ...(isAwaited && { paymentRef, paymentUrl: outcome.url ?? row.paymentUrl }),
+      });
+    }
+    const paid = outcome.status === 'paid';
+    if (paid && !isAwaited) {
+      log.error(
+        { membershipId: id, paymentRef },
+        'paid online after reception settled it or the account was deleted: a refund may be due',
+      );
+    }
+    const closed = await amendMembership(trx, id, { checkAt: null });
+    if (row.status !== 'pending') return closed;
+    const reason = !paid && isAwaited ? outcome.reason : null;
+    return settle(trx, now, row, { paid, paymentRef, reason });
+  });
+}
+
+/** Asks outside the lock, then stores the answer. */
+async function consult(
+  context: Context,
+  row: MembershipRow,
+  ask: (gateway: PaymentGateway, order: Order) => Promise<Outcome>,
+): Promise<MembershipRow> {
+  const { gateway } = context.outside;
+  if (!gateway || !row.checkAt) return row;
+  const outcome = await ask(gateway, {
+    id: row.id,
+    amountCents: row.priceCents,
+    currency: 'EUR',
+    description: row.name,
+    returnUrl: `${context.publicUrl()}/memberships`,
+    reference: row.paymentRef,
+  }).catch((error: unknown) => {
+    context.log.error({ membershipId: row.id, cause: String(error) }, 'the payment gateway failed');
+    return UNKNOWN;
+  });
+  return record(context, row.id, outcome);
+}
+
+/** Only the request that made the membership calls this, so no order is charged twice. */
+export function charge(
+  context: Context,
+  row: MembershipRow,
+  testCard: TestCard | undefined,
+): Promise<MembershipRow> {
+  return consult(context, row, (gateway, order) =>
+    gateway.charge(context.demo ? { ...order, testCard } : order),
+  );
+}
+
+export function lookUp(context: Context, row: MembershipRow): Promise<MembershipRow> {
+  const isOverdue = ageOf(row, context.now()) >= CHARGE_ARRIVES_WITHIN;
+  return consult(
+    context,
+    row,
+    async (gateway, order) =>
+      (await gateway.lookUp(order)) ?? (isOverdue ? NEVER_CHARGED : UNKNOWN),
+  );
+}
+
+/** Settles what a closed browser tab, a gateway's outage or a crash left pending. */
+export const followUpPayments: Job = {
+  name: 'follow up pending payments',
+  schedule: '*/5 * * * * *',
+  async run(context) {
+    const due = await context.db
+      .selectFrom('memberships')
+      .selectAll()
+      .where('checkAt', '<=', toInstant(context.now()))
+      .orderBy('checkAt')
+      .limit(CHECKS_AT_ONCE)
+      .execute();
+    await Promise.all(due.map((row) => lookUp(context, row)));
+  },
+};

@@ -1,0 +1,34 @@
+import { checkPayment, joinMembership, recordPayment } from '@fitness/contract';
+import { found } from '../../lib/records';
+import type { Module } from '../../server/context';
+import { intentOf } from '../../server/idempotency';
+import { join } from './join';
+import { followUpPayments, lookUp } from './online-payment';
+import { membershipById, toJoining, toMembership } from './rows';
+import { settleAtReception } from './settle';
+import { membershipTypeRoutes } from './types';
+
+export const memberships: Module = {
+  routes(routes, context) {
+    membershipTypeRoutes(routes, context);
+
+    routes.add(joinMembership, ({ request, caller, body }) =>
+      join(context, caller.id, body, intentOf(request)),
+    );
+
+    routes.add(checkPayment, async ({ caller, params }) => {
+      const row = await membershipById(context.db, params.id);
+      const own = found(row?.userId === caller.id ? row : undefined);
+      return toJoining(await lookUp(context, own), context.now());
+    });
+
+    routes.staffWrite(recordPayment, async ({ trx, now, params, body }) => {
+      const row = await settleAtReception(trx, now, found(await membershipById(trx, params.id)), {
+        paid: body.outcome === 'paid',
+        paymentRef: body.paymentRef ?? null,
+      });
+      return { membership: toMembership(row, now) };
+    });
+  },
+  jobs: [followUpPayments],
+};

@@ -1,0 +1,54 @@
+import { Refusal } from '@fitness/contract';
+import { dateLabel, inDublin, membershipEnd, reconsider } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { withLedger } from '../bookings/ledger-store';
+import { amendMembership, type MembershipRow } from './rows';
+
+type Verdict = { paid: boolean; paymentRef: string | null; reason?: string | null };
+
+/** Ends a pending payment. A membership that starts lets its member into the spaces they wait for. */
+export async function settle(
+  trx: Db,
+  now: number,
+  { id, userId, period, termEnd }: MembershipRow,
+  { paid, paymentRef, reason = null }: Verdict,
+): Promise<MembershipRow> {
+  const closed = { paymentRef, paymentUrl: null };
+  if (!paid) {
+    return amendMembership(trx, id, { ...closed, status: 'failed', declineReason: reason });
+  }
+  const startDate = inDublin(now).date;
+  const endDate = membershipEnd({ period, endDate: termEnd }, startDate);
+  const row = await amendMembership(trx, id, { ...closed, status: 'active', startDate, endDate });
+  if (userId) {
+    await withLedger(trx, now, { members: [userId] }, (ledger) => reconsider(ledger, userId));
+  }
+  return row;
+}
+
+/** Saying the same thing twice is harmless. Contradicting a settled payment is refused. */
+export async function settleAtReception(
+  trx: Db,
+  now: number,
+  row: MembershipRow,
+  { paid, paymentRef }: Verdict,
+): Promise<MembershipRow> {
+  if (row.status !== 'pending') {
+    const agrees = paid
+      ? row.status === 'active' && row.paymentRef === paymentRef
+      : row.status === 'failed';
+    if (agrees) return row;
+    throw new Refusal('payment_settled');
+  }
+  if (paid && row.termEnd && row.termEnd < inDublin(now).date) {
+    throw new Refusal(
+      'invalid',
+      `This term ended on ${dateLabel(row.termEnd)}. Mark the payment failed, so that the member can choose again`,
+    );
+  }
+  return settle(trx, now, row, {
+    paid,
+    paymentRef: paymentRef ?? row.paymentRef,
+    reason: 'Reception recorded that the payment did not go through',
+  });
+}

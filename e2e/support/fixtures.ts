@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { FakeCentre, launchFakeServer, type TestMember } from '@fitness/fake-centre';
+import { test as base, expect, type Page } from '@playwright/test';
+
+export { expect };
+
+/**
+ * Each worker has a fake server of its own, and `page.goto('/classes')` goes to it. Each test starts
+ * with an empty `centre` on Monday 1 March 2027 at 09:00, and fails on any uncaught error in the page.
+ */
+export const test = base.extend<{ centre: FakeCentre }, { serverUrl: string }>({
+  serverUrl: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const server = await launchFakeServer(path.resolve(import.meta.dirname, '../..'));
+      await use(server.url);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ serverUrl }, use) => use(serverUrl),
+  centre: [
+    async ({ serverUrl }, use) => {
+      const centre = new FakeCentre(serverUrl);
+      await centre.reset();
+      await use(centre);
+      await centre.mend();
+    },
+    { auto: true },
+  ],
+  page: async ({ page }, use) => {
+    const crashes: Error[] = [];
+    page.on('pageerror', (error) => crashes.push(error));
+    await use(page);
+    expect(crashes).toEqual([]);
+  },
+});
+
+/** Opens the member app at a route, with this member already signed in. */
+export async function openAs(page: Page, member: TestMember, route: string): Promise<void> {
+  await page.goto('/api/health');
+  await page.evaluate((token) => localStorage.setItem('sign-in-token', token), member.token);
+  await page.goto(route);
+}
+
+/** Fails on anything that axe rates serious or critical. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // Text that is still fading in would be measured as too faint.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        (motion) =>
+          motion.playState !== 'running' || motion.effect?.getTiming().iterations === Infinity,
+      ),
+  );
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html.slice(0, 300)) }));
+  expect(serious).toEqual([]);
+}

@@ -7,6 +7,9 @@ import { useSignedIn } from '@/stores/session';
 
 const RETRY_MS = 5000;
 
+/** For spaces and bookings, which change while they are being looked at. */
+export const LIVE = { pollMs: 4000 };
+
 interface ReadOptions {
   enabled?: boolean;
   /** Re-read this often while the screen is in view. */

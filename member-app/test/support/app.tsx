@@ -36,6 +36,8 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 }
 
 beforeEach(async () => {
+  // The app polls and animates in real time, so its updates cannot all be wrapped in `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await Promise.all([AsyncStorage.clear(), tokenStore.erase(), centre.reset()]);
 });
 

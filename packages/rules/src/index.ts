@@ -1,5 +1,6 @@
 export * from './booking/ledger';
 export * from './booking/member-commands';
+export * from './booking/member-view';
 export * from './booking/policy';
 export * from './booking/promotion';
 export * from './booking/staff-commands';

@@ -19,6 +19,11 @@ export function weekdayLabel(date: string): string {
   return namesOf(date).weekday.slice(0, 3);
 }
 
+/** "January" */
+export function monthLabel(date: string): string {
+  return namesOf(date).month;
+}
+
 /** "Tue 12 Jan" */
 export function dayLabel(date: string): string {
   const { day, month } = namesOf(date);

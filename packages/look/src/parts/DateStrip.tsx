@@ -1,4 +1,4 @@
-import { fullDayLabel, weekdayLabel } from '@fitness/rules';
+import { monthLabel, weekdayLabel } from '@fitness/rules';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themed, usePalette } from '../theme/themed';
@@ -18,19 +18,22 @@ const DayChip = memo(({ date, isToday, selected, mark, onChange }: DayChipProps)
   const styles = useStyles();
   const palette = usePalette();
   const ink = { color: selected ? palette.page : palette.text };
+  const weekday = isToday ? 'Today' : weekdayLabel(date);
+  const day = Number(date.slice(8));
   return (
     <Tappable
       role="tab"
       aria-selected={selected}
-      aria-label={[isToday && 'Today', fullDayLabel(date), mark].filter(Boolean).join(', ')}
+      // It starts with the words on the chip, for those who speak their commands.
+      aria-label={`${weekday} ${day} ${monthLabel(date)}${mark ? `, ${mark}` : ''}`}
       onPress={() => onChange(date)}
       style={[styles.chip, selected && styles.selected]}
     >
       <Text variant="caption" tone="secondary" style={selected && ink}>
-        {isToday ? 'Today' : weekdayLabel(date)}
+        {weekday}
       </Text>
       <Text variant="heading" style={ink}>
-        {Number(date.slice(8))}
+        {day}
       </Text>
       {mark && (
         <View

@@ -1,0 +1,36 @@
+import { Skeleton, Text } from '@fitness/look';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { DetailScreen } from '@/components/shell/DetailScreen';
+import { Hero } from '@/components/shell/Hero';
+import { Loaded } from '@/components/shell/Loaded';
+import { SignInChoices } from '@/components/sign-in/SignInChoices';
+import { useConfig } from '@/hooks/useConfig';
+import { goBack } from '@/lib/navigation';
+import { useSignedIn } from '@/stores/session';
+
+export default function SignIn(): ReactNode {
+  const config = useConfig();
+  const signedIn = useSignedIn();
+  useFocusEffect(
+    useCallback(() => {
+      if (signedIn) goBack('/account');
+    }, [signedIn]),
+  );
+  return (
+    <DetailScreen
+      parent="/account"
+      title="Sign"
+      accent="in"
+      hero={<Hero motif="track" tone="accent" />}
+    >
+      <Text tone="secondary">
+        Members book classes, join waitlists and keep their plans in one place. New here? Sign in
+        first, then choose a membership.
+      </Text>
+      <Loaded read={config} skeleton={<Skeleton rows={1} height={52} />}>
+        {(data) => <SignInChoices config={data} />}
+      </Loaded>
+    </DetailScreen>
+  );
+}

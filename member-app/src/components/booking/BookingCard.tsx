@@ -1,0 +1,117 @@
+import type { OwnBooking } from '@fitness/contract';
+import { Button, Card, Pill, radius, space, Tappable, Text, themed } from '@fitness/look';
+import { cancelsLate, inDublin, isLive, judgeCancel, monthLabel } from '@fitness/rules';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { Write } from '@/hooks/useWrite';
+import type { BookingIntent } from '@/lib/booking-intent';
+import { bookingBadge, deadlineLabel, whenLabel } from '@/lib/class-words';
+import { BookingFailure } from './BookingFailure';
+import { GiveUpQuestion } from './GiveUpQuestion';
+
+interface BookingCardProps {
+  booking: OwnBooking;
+  name: string;
+  now: number;
+  write: Write<BookingIntent>;
+}
+
+function cancelNote(booking: OwnBooking, now: number): string | undefined {
+  if (booking.status !== 'booked' || booking.lateWaived) return undefined;
+  return cancelsLate(booking, booking.session, now)
+    ? 'Cancelling now is marked late'
+    : `Cancel by ${deadlineLabel(booking.session.lateFrom, now)}`;
+}
+
+export function BookingCard({ booking, name, now, write }: BookingCardProps): ReactNode {
+  const styles = useStyles();
+  const [question, setQuestion] = useState<'cancel' | 'leave'>();
+  const { session } = booking;
+  const { date } = inDublin(session.startsAt);
+  const when = whenLabel(session, now);
+  const badge = bookingBadge(booking, session, now);
+  const verdict = judgeCancel(booking, session, false, now);
+  const refused = verdict.action === 'refuse';
+  const note = refused ? verdict.message : cancelNote(booking, now);
+  const leaving = booking.status === 'waitlisted' && !refused;
+  const label = leaving ? 'Leave waitlist' : 'Cancel';
+  const intent = write.input && 'bookingId' in write.input ? write.input : undefined;
+  const tried = intent?.bookingId === booking.id;
+  const busy = write.busy && tried;
+
+  return (
+    <Card flush>
+      <Tappable role="link" onPress={() => router.push(`/class/${session.id}`)} style={styles.top}>
+        <View style={styles.date}>
+          <Text variant="label" tone="accent">
+            {monthLabel(date).slice(0, 3)}
+          </Text>
+          <Text variant="headline">{Number(date.slice(8))}</Text>
+        </View>
+        <View style={styles.words}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="small" tone="secondary">
+            {`${when} · ${session.room}`}
+          </Text>
+          <View style={styles.badge}>
+            <Pill {...badge} />
+          </View>
+        </View>
+      </Tappable>
+      {isLive(booking) && (
+        <View style={styles.bottom}>
+          {tried && write.error && <BookingFailure error={write.error} intent={intent} />}
+          <View style={styles.action}>
+            <Text variant="small" tone="secondary" style={styles.note}>
+              {note}
+            </Text>
+            <Button
+              compact
+              kind="danger"
+              label={label}
+              aria-label={`${label}: ${name}, ${when}`}
+              busy={busy}
+              disabled={!busy && (refused || write.offline || write.busy)}
+              onPress={() => setQuestion(leaving ? 'leave' : 'cancel')}
+            />
+          </View>
+        </View>
+      )}
+      {question && (
+        <GiveUpQuestion
+          action={question}
+          booking={booking}
+          session={session}
+          name={name}
+          now={now}
+          write={write}
+          onClose={() => setQuestion(undefined)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  top: { flexDirection: 'row', gap: space.lg, padding: space.lg, borderRadius: radius.card },
+  date: {
+    minWidth: 60,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    padding: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: palette.well,
+  },
+  words: { flex: 1 },
+  badge: { paddingTop: space.xs + 2 },
+  bottom: {
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
+  action: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  note: { flex: 1 },
+}));

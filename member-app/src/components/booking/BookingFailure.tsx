@@ -1,0 +1,49 @@
+import { Refusal } from '@fitness/contract';
+import { Button, Notice } from '@fitness/look';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Unconfirmed } from '@/hooks/useBookingWrite';
+import { messageOf } from '@/lib/api';
+import type { BookingIntent } from '@/lib/booking-intent';
+
+const STILL_TRUE: Record<BookingIntent['action'], string> = {
+  book: 'You are not booked',
+  take: 'You are still on the waitlist',
+  wait: 'You are not on the waitlist',
+  cancel: 'Your booking was not cancelled',
+  leave: 'You are still on the waitlist',
+  change: 'Your booking has not moved',
+};
+
+/** Says what went wrong with a write, and what is true now. */
+export function BookingFailure(props: { error: Error; intent: BookingIntent }): ReactNode {
+  const { error, intent } = props;
+  if (error instanceof Unconfirmed) {
+    return (
+      <Notice
+        announce
+        tone="caution"
+        title="Couldn’t confirm"
+        detail="It may have gone through. This screen will show it once the centre answers, and trying again is safe."
+      />
+    );
+  }
+  if (!(error instanceof Refusal)) {
+    return <Notice tone="bad" title={STILL_TRUE[intent.action]} detail={`${messageOf(error)}.`} />;
+  }
+  if (error.code === 'booking_changed')
+    return <Notice announce tone="accent" title={error.message} />;
+  const detail = intent.action === 'change' ? `${STILL_TRUE.change}.` : undefined;
+  return (
+    <Notice tone="bad" title={error.message} detail={detail}>
+      {error.code === 'booking_limit' && (
+        <Button
+          compact
+          kind="secondary"
+          label="My bookings"
+          onPress={() => router.push('/bookings')}
+        />
+      )}
+    </Notice>
+  );
+}

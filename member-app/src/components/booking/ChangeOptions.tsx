@@ -1,0 +1,68 @@
+import type { ClassSession, OwnBooking, Timetable } from '@fitness/contract';
+import { Card, Empty, Pill, Section, Text } from '@fitness/look';
+import { changeChoices, heldOn, inDublin, type Member, nearDayLabel } from '@fitness/rules';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { type ReactNode, useState } from 'react';
+import { ClassRow } from '@/components/classes/ClassRow';
+import type { Write } from '@/hooks/useWrite';
+import type { BookingIntent } from '@/lib/booking-intent';
+import { bookingBadge, classBadges, classNameOf, whenLabel } from '@/lib/class-words';
+import { MoveQuestion } from './MoveQuestion';
+
+interface ChangeOptionsProps {
+  booking: OwnBooking;
+  timetable: Timetable;
+  member: Member;
+  now: number;
+  write: Write<BookingIntent>;
+}
+
+export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
+  const { booking, timetable, member, now, write } = props;
+  const [chosen, setChosen] = useState<ClassSession>();
+  const { targets, obstacle } = changeChoices(booking, timetable.sessions, member, now);
+  const name = classNameOf(booking.session, timetable.classTypes);
+  return (
+    <>
+      <Card>
+        <Pill {...bookingBadge(booking, booking.session, now)} />
+        <Text variant="strong">{`${name} · ${whenLabel(booking.session, now)}`}</Text>
+        <Text variant="small" tone="secondary">
+          You keep this until the new class is confirmed.
+        </Text>
+      </Card>
+      {targets.length === 0 ? (
+        <Empty
+          icon={CalendarOff}
+          title={obstacle?.message ?? 'Nothing to move to'}
+          detail={
+            obstacle
+              ? 'Until that changes, this cannot move to another class.'
+              : `No other ${name} class is open with a free space. Look again later, or cancel and book something else.`
+          }
+        />
+      ) : (
+        <Section title="Move to">
+          {targets.map((session) => (
+            <ClassRow
+              key={session.id}
+              session={session}
+              title={nearDayLabel(inDublin(session.startsAt).date, now)}
+              badges={classBadges(session, heldOn(member.bookings, session.id), now)}
+              onPress={() => setChosen(session)}
+            />
+          ))}
+        </Section>
+      )}
+      {chosen && (
+        <MoveQuestion
+          booking={booking}
+          to={chosen}
+          now={now}
+          write={write}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { Unanswered } from '@fitness/http';
+import { Button, type ButtonKind, Confirm, Notice, space, Text } from '@fitness/look';
+import { type ClassAction, clashesWith, classChoices, heldOn, type Member } from '@fitness/rules';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBookingWrite } from '@/hooks/useBookingWrite';
+import { useOwnBookings } from '@/hooks/useMember';
+import type { ClassDetails } from '@/hooks/useTimetable';
+import { clashLabel } from '@/lib/class-words';
+import { openSignIn } from '@/lib/navigation';
+import { useSignedIn } from '@/stores/session';
+import { BookingFailure } from './BookingFailure';
+import { classAdvice } from './class-advice';
+import { GiveUpQuestion } from './GiveUpQuestion';
+
+type Question = Exclude<ClassAction, 'change' | 'join'>;
+
+const KINDS: Partial<Record<ClassAction, ButtonKind>> = {
+  cancel: 'danger',
+  leave: 'danger',
+  change: 'secondary',
+};
+
+interface ClassActionsProps extends ClassDetails {
+  member: Member;
+  now: number;
+  /** The class is being shown from the cache, for want of an answer. */
+  stale: boolean;
+}
+
+/** The bar under a class: where the member stands, and the buttons that the rules allow. */
+export function ClassActions(props: ClassActionsProps): ReactNode {
+  const { session, classType, member, now } = props;
+  const signedIn = useSignedIn();
+  const write = useBookingWrite();
+  const [question, setQuestion] = useState<Question>();
+  const classTypes = useOwnBookings().data?.classTypes ?? [];
+
+  const held = heldOn(member.bookings, session.id);
+  const choices = classChoices(session, member, now);
+  const clash = clashLabel(clashesWith(session, member.bookings), classTypes);
+  const justMissed = write.input?.action === 'book';
+  const advice = classAdvice({ ...choices, session, held, clash, justMissed, now });
+  const offline = write.offline || props.stale;
+
+  const closeQuestion = (): void => setQuestion(undefined);
+  const ask = (action: 'book' | 'wait' | 'take'): void => {
+    closeQuestion();
+    write.run({ action, sessionId: session.id });
+  };
+  const press = (action: ClassAction): void => {
+    if (!signedIn) openSignIn();
+    else if (action === 'join') router.push({ pathname: '/memberships', params: thenHere });
+    else if (action === 'change') router.push(`/change/${held?.id}`);
+    else if (action === 'cancel' || action === 'leave' || clash) setQuestion(action);
+    else ask(action);
+  };
+  // biome-ignore lint/suspicious/noThenProperty: the name of a query parameter
+  const thenHere = { then: `/class/${session.id}` };
+
+  return (
+    <>
+      {write.error && write.input ? (
+        <BookingFailure error={write.error} intent={write.input} />
+      ) : (
+        advice && <Notice {...advice} />
+      )}
+      <View style={styles.buttons}>
+        {choices.buttons.map(({ action, label }) => {
+          const busy = write.busy && write.input?.action === action;
+          return (
+            <Button
+              key={label}
+              label={label}
+              kind={action && KINDS[action]}
+              busy={busy}
+              disabled={!busy && (!action || offline || write.busy)}
+              onPress={() => action && press(action)}
+              style={styles.button}
+            />
+          );
+        })}
+      </View>
+      {offline && !(write.error instanceof Unanswered) && (
+        <Text variant="small" tone="secondary" style={styles.centred}>
+          Reconnect to book, change or cancel.
+        </Text>
+      )}
+      {held && (question === 'cancel' || question === 'leave') && (
+        <GiveUpQuestion
+          action={question}
+          booking={held}
+          session={session}
+          name={classType.name}
+          now={now}
+          write={write}
+          onClose={closeQuestion}
+        />
+      )}
+      {question && question !== 'cancel' && question !== 'leave' && (
+        <Confirm
+          title="These classes clash"
+          confirmLabel={question === 'wait' ? 'Join anyway' : 'Book anyway'}
+          keepLabel="Not now"
+          disabled={offline}
+          onConfirm={() => ask(question)}
+          onClose={closeQuestion}
+        >
+          <Text>{`You are booked into ${clash}, which overlaps ${classType.name}. That booking stays unless you cancel it.`}</Text>
+        </Confirm>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,56 @@
+import type { Booking } from '@fitness/contract';
+import { Facts, Notice, Section, Text } from '@fitness/look';
+import { fullDayLabel, hasStarted, inDublin, momentLabel, spanLabel } from '@fitness/rules';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Timer from 'lucide-react-native/icons/timer';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import type { ClassDetails } from '@/hooks/useTimetable';
+import { SpacesMeter } from './SpacesMeter';
+
+interface ClassAboutProps extends ClassDetails {
+  held: Booking | undefined;
+  now: number;
+}
+
+export function ClassAbout({ session, classType, held, now }: ClassAboutProps): ReactNode {
+  const cancelled = session.status === 'cancelled';
+  return (
+    <>
+      <Text variant="strong">
+        {`${fullDayLabel(inDublin(session.startsAt).date)}, ${spanLabel(session)}`}
+      </Text>
+      {cancelled ? (
+        <Notice
+          tone="bad"
+          title="The centre cancelled this class"
+          detail="Its bookings were cancelled too, and none is marked late."
+        />
+      ) : (
+        <SpacesMeter session={session} held={held} now={now} />
+      )}
+      <Facts
+        facts={[
+          { icon: UserRound, label: 'Instructor', value: session.instructorName },
+          { icon: DoorOpen, label: 'Room', value: session.room },
+          { icon: Timer, label: 'Duration', value: `${session.durationMin} min` },
+        ]}
+      />
+      {!!classType.description && (
+        <Section title="About this class">
+          <Text>{classType.description}</Text>
+        </Section>
+      )}
+      {!cancelled && !hasStarted(session, now) && (
+        <Section title="Booking times">
+          <Text tone="secondary">
+            Booking runs from {momentLabel(session.opensAt)} until {momentLabel(session.closesAt)}.
+            {!held?.lateWaived &&
+              ` A cancellation after ${momentLabel(session.lateFrom)} is marked late.`}{' '}
+            All times are Irish time.
+          </Text>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ClassSession } from '@fitness/contract';
+import { Card, type PillProps, space, Text, themed } from '@fitness/look';
+import { inDublin } from '@fitness/rules';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Badges } from './Badges';
+
+interface ClassRowProps {
+  session: ClassSession;
+  /** The class's name on the timetable; its day where all rows are the same class. */
+  title: string;
+  badges: PillProps[];
+  /** The member has a space in it. */
+  mine?: boolean;
+  onPress: () => void;
+}
+
+export function ClassRow({ session, title, badges, mine, onPress }: ClassRowProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { time } = inDublin(session.startsAt);
+  const { instructorName, durationMin } = session;
+  const struck = session.status === 'cancelled' && styles.struck;
+  return (
+    <Card onPress={onPress} style={[styles.row, mine && styles.mine]}>
+      <View style={[styles.when, { minWidth: 62 * fontScale }]}>
+        <Text variant="strong" style={[styles.time, struck]}>
+          {time}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {durationMin} min
+        </Text>
+      </View>
+      <View style={styles.rest}>
+        <View style={[styles.what, { minWidth: Math.min(120 * fontScale, 150) }]}>
+          <Text variant="strong" style={struck}>
+            {title}
+          </Text>
+          <Text variant="small" tone="secondary">
+            {instructorName}
+          </Text>
+        </View>
+        <Badges badges={badges} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  row: { flexDirection: 'row', gap: space.md },
+  mine: { borderColor: palette.good.text },
+  when: { paddingRight: space.sm, borderRightWidth: 1, borderColor: palette.border },
+  time: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through', color: palette.secondary },
+  // The badges sit beside the name where both fit, and under it where they do not.
+  rest: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  what: { flex: 1 },
+}));

@@ -1,0 +1,86 @@
+import type { Category, ClassSession, OwnBooking, Timetable } from '@fitness/contract';
+import { Button, Empty, space } from '@fitness/look';
+import { endOf, heldOn, inDublin, nearDayLabel } from '@fitness/rules';
+import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORIES } from '@/lib/categories';
+import { classBadges, classNameOf } from '@/lib/class-words';
+import { ClassRow } from './ClassRow';
+
+interface DayClassesProps {
+  timetable: Timetable;
+  bookings: readonly OwnBooking[];
+  date: string;
+  category: Category | undefined;
+  now: number;
+  onPickDate: (date: string) => void;
+}
+
+const dateOf = (session: ClassSession): string => inDublin(session.startsAt).date;
+
+/** One day's rows. Today's finished classes fold away, so that the next one is at the top. */
+export function DayClasses(props: DayClassesProps): ReactNode {
+  const { timetable, bookings, date, category, now, onPickDate } = props;
+  const [showFinished, setShowFinished] = useState(false);
+  const matching = useMemo(() => {
+    const types = timetable.classTypes.filter((type) => !category || type.category === category);
+    const wanted = new Set(types.map(({ id }) => id));
+    return timetable.sessions.filter(({ classTypeId }) => wanted.has(classTypeId));
+  }, [timetable, category]);
+
+  const ofDay = matching.filter((session) => dateOf(session) === date);
+  const ahead = ofDay.filter((session) => endOf(session) > now);
+  const finished = ofDay.length - ahead.length;
+  const next = ahead.length === 0 && matching.find((session) => dateOf(session) > date);
+  const kind = category ? `${CATEGORIES[category].label.toLowerCase()} classes` : 'classes';
+  const advice = category ? 'Try another day or category.' : 'Try another day.';
+
+  return (
+    <View style={styles.list}>
+      {finished > 0 && (
+        <Button
+          compact
+          kind="quiet"
+          label={showFinished ? 'Hide finished classes' : `Show ${finished} finished`}
+          onPress={() => setShowFinished(!showFinished)}
+          style={styles.fold}
+        />
+      )}
+      {(showFinished ? ofDay : ahead).map((session) => {
+        const held = heldOn(bookings, session.id);
+        return (
+          <ClassRow
+            key={session.id}
+            session={session}
+            title={classNameOf(session, timetable.classTypes)}
+            badges={classBadges(session, held, now)}
+            mine={held?.status === 'booked'}
+            onPress={() => router.push(`/class/${session.id}`)}
+          />
+        );
+      })}
+      {ahead.length === 0 && (
+        <Empty
+          icon={CalendarOff}
+          title={finished > 0 ? `No more ${kind} today` : `No ${kind} on this day`}
+          detail={advice}
+        >
+          {next && (
+            <Button
+              kind="secondary"
+              label={`Next: ${nearDayLabel(dateOf(next), now)}`}
+              onPress={() => onPickDate(dateOf(next))}
+            />
+          )}
+        </Empty>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm + 2 },
+  fold: { alignSelf: 'center', marginVertical: -space.sm },
+});

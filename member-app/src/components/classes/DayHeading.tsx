@@ -1,0 +1,39 @@
+import { type Category, category } from '@fitness/contract';
+import { Select, space, Text } from '@fitness/look';
+import { fullDayLabel } from '@fitness/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORIES } from '@/lib/categories';
+
+const OPTIONS = [
+  { value: 'all' as const, label: 'All classes' },
+  ...category.options.map((value) => ({ value, label: CATEGORIES[value].label })),
+];
+
+interface DayHeadingProps {
+  date: string;
+  category: Category | undefined;
+  onPickCategory: (category: Category | undefined) => void;
+}
+
+export function DayHeading(props: DayHeadingProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Text variant="strong" level={2} style={styles.day}>
+        {fullDayLabel(props.date)}
+      </Text>
+      <Select
+        compact
+        label="Category"
+        options={OPTIONS}
+        value={props.category ?? 'all'}
+        onChange={(value) => props.onPickCategory(value === 'all' ? undefined : value)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  day: { flex: 1, minWidth: 110 },
+});

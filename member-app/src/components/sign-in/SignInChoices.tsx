@@ -1,0 +1,48 @@
+import { Refusal, type ServerConfig } from '@fitness/contract';
+import { Button, Notice } from '@fitness/look';
+import type { ReactNode } from 'react';
+import { appleSignIn } from '@/device/apple-sign-in';
+import { useSignIn } from '@/hooks/useSignIn';
+import { messageOf } from '@/lib/api';
+import { SignInCancelled } from '@/lib/sign-in';
+import { SampleMembers } from './SampleMembers';
+
+function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
+  if (error instanceof SignInCancelled) {
+    return (
+      <Notice announce title="Sign-in cancelled" detail="You can keep browsing as a visitor." />
+    );
+  }
+  const title = error instanceof Refusal ? 'Sign-in was refused' : 'Couldn’t sign you in';
+  return (
+    <Notice tone="bad" title={title} detail={messageOf(error)}>
+      <Button compact kind="secondary" label="Try again" onPress={onRetry} />
+    </Notice>
+  );
+}
+
+export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
+  const write = useSignIn();
+  const { error, input } = write;
+  const apple = appleSignIn && config.signIn[appleSignIn.needs] ? appleSignIn : undefined;
+
+  const choices = (): ReactNode => {
+    if (config.demo) return <SampleMembers write={write} />;
+    if (apple) {
+      const start = (): void => write.run({ id: 'apple', signIn: apple.signIn });
+      return <apple.Button busy={write.busy} onPress={start} />;
+    }
+    return (
+      <Notice
+        title="Sign-in isn’t set up for this device"
+        detail="You can still browse the timetables. Ask at reception about booking."
+      />
+    );
+  };
+  return (
+    <>
+      {error && input && <Failure error={error} onRetry={() => write.run(input)} />}
+      {choices()}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  type AppleCredential,
+  issueSampleIdentity,
+  type SignedIn,
+  signInWithApple,
+} from '@fitness/contract';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { call } from './api';
+
+/** The member closed Apple's sheet or page. */
+export class SignInCancelled extends Error {}
+
+type Identify = (nonceHash: string) => Promise<Omit<AppleCredential, 'nonce'>>;
+
+/** Apple is given only the nonce's hash, so a stolen identity token is no use without this phone. */
+export async function signInWithIdentity(identify: Identify): Promise<SignedIn> {
+  const nonce = randomUUID();
+  const identity = await identify(await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce));
+  return call(signInWithApple, { body: { ...identity, nonce } });
+}
+
+/** The demo's stand-in signs the identity token, and the real verifier checks it. */
+export function signInAsSample(id: string): Promise<SignedIn> {
+  return signInWithIdentity((nonceHash) =>
+    call(issueSampleIdentity, { params: { id }, body: { nonceHash } }),
+  );
+}

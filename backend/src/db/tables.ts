@@ -34,6 +34,8 @@ export interface Tables {
     dateOfBirth: string | null;
     createdAt: string;
   };
+  /** What staff can find a member by, folded. */
+  memberTerms: { term: Buffer; userId: string };
   signIns: { tokenHash: string; userId: string; expiresAt: string };
   staffKeys: {
     id: string;

@@ -8,6 +8,7 @@ import { news } from './news/routes';
 import { offers } from './offers/routes';
 import { push } from './push/routes';
 import { service } from './service/routes';
+import { staff } from './staff/routes';
 import { swim } from './swim/routes';
 
 export const centreModules: Module[] = [
@@ -21,4 +22,5 @@ export const centreModules: Module[] = [
   offers,
   swim,
   push,
+  staff,
 ];

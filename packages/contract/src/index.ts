@@ -14,5 +14,6 @@ export * from './offers';
 export * from './opening-hours';
 export * from './push';
 export * from './service';
+export * from './staff';
 export * from './swim';
 export { timeOfDay } from './time-of-day';

@@ -14,6 +14,14 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 
   await schema
+    .createTable('memberTerms')
+    .addColumn('term', 'bytea', required)
+    .addColumn('userId', 'text', memberOwned)
+    .addPrimaryKeyConstraint('memberTerm', ['term', 'userId'])
+    .execute();
+  await schema.createIndex('termsByUser').on('memberTerms').columns(['userId', 'term']).execute();
+
+  await schema
     .createTable('signIns')
     .addColumn('tokenHash', 'text', key)
     .addColumn('userId', 'text', memberOwned)
@@ -83,6 +91,12 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
     .createIndex('membershipsByUser')
     .on('memberships')
     .columns(['userId', 'status', 'endDate'])
+    .execute();
+  await schema
+    .createIndex('membershipsPending')
+    .on('memberships')
+    .column('id')
+    .where(sql.ref('status'), '=', 'pending')
     .execute();
   await schema.createIndex('membershipsToCheck').on('memberships').column('checkAt').execute();
 

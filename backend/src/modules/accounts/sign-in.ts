@@ -4,6 +4,7 @@ import type { Db } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
 import type { Context } from '../../server/context';
+import { makeFindable } from '../staff/search-terms';
 
 const SIGN_IN_LASTS = 365 * DAY;
 
@@ -27,6 +28,7 @@ export async function admit(trx: Db, person: Person, now: number): Promise<Signe
     )
     .returningAll()
     .executeTakeFirstOrThrow();
+  await makeFindable(trx, [user]);
   const token = newSecret(MEMBER_PREFIX);
   await trx
     .insertInto('signIns')

@@ -13,6 +13,7 @@ import { readPhone } from '../../lib/phone';
 import { found } from '../../lib/records';
 import type { Context } from '../../server/context';
 import { Answers, type Intent } from '../../server/idempotency';
+import { makeFindable } from '../staff/search-terms';
 import { charge, lookUp, nextCheck } from './online-payment';
 import { type MembershipRow, membershipById, toJoining } from './rows';
 import { settle } from './settle';
@@ -51,11 +52,13 @@ async function enrol(
   hasGateway: boolean,
 ): Promise<MembershipRow> {
   const today = inDublin(now).date;
-  await trx
+  const updated = await trx
     .updateTable('users')
     .set(detailsOf(application, today))
     .where('id', '=', userId)
+    .returningAll()
     .execute();
+  await makeFindable(trx, updated);
   await refuseDuplicate(trx, userId, today);
 
   const type = await membershipTypeById(trx, application.membershipTypeId);

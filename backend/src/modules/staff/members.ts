@@ -1,0 +1,84 @@
+import {
+  type AnswerOf,
+  type findMembers,
+  MEMBERS_FOUND,
+  type MemberDetails,
+} from '@fitness/contract';
+import { sql } from 'kysely';
+import type { Db } from '../../db/tables';
+import { displayPhone } from '../../lib/phone';
+import { toMembership } from '../memberships/rows';
+import { readingsOf } from './search-terms';
+
+/** One member can match by several terms, so more are read than members are shown. */
+const TERMS_READ = MEMBERS_FOUND * 4;
+
+/** No UTF-8 text holds this byte, so it sorts after everything that begins with the prefix. */
+const endOfRange = (prefix: Buffer): Buffer => Buffer.concat([prefix, Buffer.of(0xff)]);
+
+async function matching(db: Db, prefixes: Buffer[]): Promise<string[]> {
+  let query = db.selectFrom('memberTerms as led').select('led.userId');
+  for (const [index, prefix] of prefixes.entries()) {
+    query =
+      index === 0
+        ? query.where('led.term', '>=', prefix).where('led.term', '<', endOfRange(prefix))
+        : query.where(({ exists, selectFrom }) =>
+            exists(
+              selectFrom('memberTerms')
+                .select('userId')
+                .whereRef('userId', '=', 'led.userId')
+                .where('term', '>=', prefix)
+                .where('term', '<', endOfRange(prefix)),
+            ),
+          );
+  }
+  const rows = await query.orderBy('led.term').limit(TERMS_READ).execute();
+  return rows.map(({ userId }) => userId);
+}
+
+/** The latest to join come first: they are the likeliest to be at the desk. */
+async function withPaymentPending(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('status', '=', sql.lit('pending'))
+    .where('userId', 'is not', null)
+    .orderBy('id', 'desc')
+    .limit(MEMBERS_FOUND + 1)
+    .execute();
+  return rows.flatMap(({ userId }) => userId ?? []);
+}
+
+/** In the order of `ids`. */
+export async function membersById(db: Db, ids: string[], now: number): Promise<MemberDetails[]> {
+  if (ids.length === 0) return [];
+  const [users, held] = await Promise.all([
+    db.selectFrom('users').selectAll().where('id', 'in', ids).execute(),
+    db.selectFrom('memberships').selectAll().where('userId', 'in', ids).orderBy('id').execute(),
+  ]);
+  return users
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map(({ appleSub: _, ...user }) => {
+      const latest = held.findLast(({ userId }) => userId === user.id);
+      return {
+        ...user,
+        phoneDisplay: user.phone && displayPhone(user.phone),
+        membership: latest ? toMembership(latest, now) : null,
+      };
+    });
+}
+
+export async function searchMembers(
+  db: Db,
+  typed: string | null | undefined,
+  now: number,
+): Promise<AnswerOf<typeof findMembers>> {
+  const matches = await Promise.all(
+    typed ? readingsOf(typed).map((prefixes) => matching(db, prefixes)) : [withPaymentPending(db)],
+  );
+  const ids = [...new Set(matches.flat())];
+  return {
+    members: await membersById(db, ids.slice(0, MEMBERS_FOUND), now),
+    more: ids.length > MEMBERS_FOUND || matches.some(({ length }) => length === TERMS_READ),
+  };
+}

@@ -1,0 +1,37 @@
+import { type ClassSession, OVERLAPS_LISTED, type Overlaps } from '@fitness/contract';
+import { DAY, endOf, overlaps, toInstant } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { classNamer } from '../class-types/queries';
+import { sessionsBetween } from '../classes/queries';
+import { fold } from './search-terms';
+
+/** Where and when a class would run. One that exists already has its `id`. */
+type Placement = Pick<ClassSession, 'room' | 'startsAt' | 'durationMin'> & { id?: string };
+
+/** The other scheduled classes that would be in the same room at the same time. */
+export async function overlapsWith(db: Db, placements: Placement[]): Promise<Overlaps> {
+  const nearby = await sessionsBetween(db, {
+    // No class lasts more than a day.
+    from: toInstant(Math.min(...placements.map(({ startsAt }) => Date.parse(startsAt))) - DAY),
+    until: toInstant(Math.max(...placements.map(endOf))),
+  });
+  const ownIds = new Set(placements.map(({ id }) => id));
+  const placed = placements.map((placement) => ({ ...placement, room: fold(placement.room) }));
+  const sharing = nearby.filter((other) => {
+    if (other.status === 'cancelled' || ownIds.has(other.id)) return false;
+    const room = fold(other.room);
+    return placed.some((placement) => placement.room === room && overlaps(placement, other));
+  });
+
+  const listed = sharing.slice(0, OVERLAPS_LISTED);
+  const nameOf = await classNamer(db, listed);
+  return {
+    total: sharing.length,
+    classes: listed.map((other) => ({
+      id: other.id,
+      name: nameOf(other),
+      startsAt: other.startsAt,
+      durationMin: other.durationMin,
+    })),
+  };
+}

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { backup } from './backup';
 import { demo } from './demo';
 import { map } from './map';
 import { serve } from './serve';
@@ -12,7 +13,8 @@ const program = new Command('fitness-booking')
   .addCommand(demo)
   .addCommand(serve)
   .addCommand(map)
-  .addCommand(staffKey);
+  .addCommand(staffKey)
+  .addCommand(backup);
 
 try {
   await program.parseAsync();

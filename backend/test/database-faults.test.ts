@@ -42,18 +42,26 @@ test('while the database is locked, writes get a 503 and reads go on; then it re
   expect([read.status, order[0]]).toEqual([200, 'read']);
 
   await release();
-  expect((await member.book(session)).body.sessions).toMatchObject([{ bookedCount: 1, capacity: 10 }]);
+  expect((await member.book(session)).body.sessions).toMatchObject([
+    { bookedCount: 1, capacity: 10 },
+  ]);
 });
 
 /** Makes every insert into the outbox fail as on a full disk. Returns how to make room. */
 async function fillDisk(db) {
   if (onPostgres) {
-    await sql`create function no_room() returns trigger language plpgsql as $$ begin raise disk_full; end $$`.execute(db);
-    await sql`create trigger no_room before insert on outbox execute function no_room()`.execute(db);
+    await sql`create function no_room() returns trigger language plpgsql as $$ begin raise disk_full; end $$`.execute(
+      db,
+    );
+    await sql`create trigger no_room before insert on outbox execute function no_room()`.execute(
+      db,
+    );
     return () => sql`drop trigger no_room on outbox`.execute(db);
   }
   await sql`create table ballast (bytes blob)`.execute(db);
-  await sql`create trigger no_room before insert on outbox begin insert into ballast values (zeroblob(1000000)); end`.execute(db);
+  await sql`create trigger no_room before insert on outbox begin insert into ballast values (zeroblob(1000000)); end`.execute(
+    db,
+  );
   await sql`pragma max_page_count = 1`.execute(db);
   return () => sql`pragma max_page_count = 100000`.execute(db);
 }
@@ -77,11 +85,20 @@ test('a disk that fills up in mid-write leaves nothing half-written, and needs n
 test('a command that breaks its batch fails alone', async () => {
   const centre = await openCentre();
   const [sound, damaged] = [await centre.addClass(), await centre.addClass()];
-  await centre.db.updateTable('classSessions').set({ waitlistCount: 1 }).where('id', '=', damaged.id).execute();
+  await centre.db
+    .updateTable('classSessions')
+    .set({ waitlistCount: 1 })
+    .where('id', '=', damaged.id)
+    .execute();
   const members = await centre.members(5);
-  const answers = await Promise.all(members.map((member, index) => member.book(index === 2 ? damaged : sound)));
+  const answers = await Promise.all(
+    members.map((member, index) => member.book(index === 2 ? damaged : sound)),
+  );
   expect(answers.map(({ status }) => status)).toEqual([200, 200, 500, 200, 200]);
-  expect(answers[2].body).toEqual({ code: 'internal', message: 'Something went wrong on our side. Try again' });
+  expect(answers[2].body).toEqual({
+    code: 'internal',
+    message: 'Something went wrong on our side. Try again',
+  });
 });
 
 test('past the queue’s bound the answer is a 503 at once, and those in the queue are served', async () => {
@@ -100,7 +117,9 @@ test('past the queue’s bound the answer is a 503 at once, and those in the que
 
   const served = tally(answers.map(({ status }) => status))[200];
   expect(served).toBeGreaterThanOrEqual(5);
-  expect((await centre.visitor.get(`/classes/${session.id}`)).body.session.bookedCount).toBe(served);
+  expect((await centre.visitor.get(`/classes/${session.id}`)).body.session.bookedCount).toBe(
+    served,
+  );
   expect(await brokenInvariants(centre.db, centre.clock.now)).toEqual([]);
 });
 
@@ -116,33 +135,42 @@ test('SIGTERM finishes the writes in flight, then exits cleanly', async () => {
   // Two round trips later, the booking above has been read and is waiting for the lock.
   for (const _ of [1, 2]) await server.send(members[0].token, 'GET', '/me');
   const ended = server.signal('SIGTERM');
-  await vi.waitUntil(async () => (await server.send(null, 'GET', '/health')).status === 0, { timeout: 30_000, interval: 10 });
+  await vi.waitUntil(async () => (await server.send(null, 'GET', '/health')).status === 0, {
+    timeout: 30_000,
+    interval: 10,
+  });
   await release();
 
   expect((await inFlight).body.booking.status).toBe('booked');
   expect(await ended).toMatchObject({ code: 0, stderr: '' });
 });
 
-test.runIf(onPostgres && postgresPrograms)('PostgreSQL crashing under load loses nothing, and the server recovers', async () => {
-  const cluster = await startPostgres();
-  onTestFinished(cluster.remove);
-  const centre = await openCentre({ now: Date.now(), url: cluster.url });
-  const requests = await crowd(centre);
-  const server = await startProgram(['serve'], { env: { DATABASE_URL: cluster.url } });
+test.runIf(onPostgres && postgresPrograms)(
+  'PostgreSQL crashing under load loses nothing, and the server recovers',
+  async () => {
+    const cluster = await startPostgres();
+    onTestFinished(cluster.remove);
+    const centre = await openCentre({ now: Date.now(), url: cluster.url });
+    const requests = await crowd(centre);
+    const server = await startProgram(['serve'], { env: { DATABASE_URL: cluster.url } });
 
-  let crashed;
-  const during = await rush(server, requests.slice(0, -10), (count) => {
-    if (count === 30) crashed = cluster.crash();
-  });
-  await crashed;
-  const after = await rush(server, requests.slice(-10));
-  expect(tally(after.map(refusal))).toEqual({ '503 unavailable': 10 });
-  expect(during.filter(({ status }) => status !== 200 && status !== 503)).toEqual([]);
-  expect((await server.send(null, 'GET', '/health')).status).toBe(200);
+    let crashed;
+    const during = await rush(server, requests.slice(0, -10), (count) => {
+      if (count === 30) crashed = cluster.crash();
+    });
+    await crashed;
+    const after = await rush(server, requests.slice(-10));
+    expect(tally(after.map(refusal))).toEqual({ '503 unavailable': 10 });
+    expect(during.filter(({ status }) => status !== 200 && status !== 503)).toEqual([]);
+    expect((await server.send(null, 'GET', '/health')).status).toBe(200);
 
-  await cluster.start();
-  await expectKept(centre.db, during);
-  const retried = await rush(server, requests);
-  expect(tally(retried.map(({ body }) => body.booking?.status))).toEqual({ booked: 180, waitlisted: 120 });
-  await expectKept(centre.db, retried);
-});
+    await cluster.start();
+    await expectKept(centre.db, during);
+    const retried = await rush(server, requests);
+    expect(tally(retried.map(({ body }) => body.booking?.status))).toEqual({
+      booked: 180,
+      waitlisted: 120,
+    });
+    await expectKept(centre.db, retried);
+  },
+);

@@ -7,12 +7,15 @@ import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 
 const DEBIAN = '/usr/lib/postgresql';
-const debianFolders = existsSync(DEBIAN) ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin')) : [];
+const debianFolders = existsSync(DEBIAN)
+  ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin'))
+  : [];
 
 /** The folder of PostgreSQL's server programs, if they are installed. */
-export const postgresPrograms = [...(process.env.PATH ?? '').split(delimiter), ...debianFolders].find((folder) =>
-  existsSync(join(folder, 'initdb')),
-);
+export const postgresPrograms = [
+  ...(process.env.PATH ?? '').split(delimiter),
+  ...debianFolders,
+].find((folder) => existsSync(join(folder, 'initdb')));
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -33,7 +36,10 @@ export async function startPostgres() {
   if (user.uid) chownSync(folder, user.uid, user.gid);
 
   const run = (program, ...args) =>
-    promisify(execFile)(join(postgresPrograms, program), ['-D', data, ...args], { cwd: folder, ...user });
+    promisify(execFile)(join(postgresPrograms, program), ['-D', data, ...args], {
+      cwd: folder,
+      ...user,
+    });
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200`;
   const start = () => run('pg_ctl', '-l', join(folder, 'log'), '-o', options, 'start');
   const crash = () => run('pg_ctl', '-m', 'immediate', 'stop');

@@ -49,7 +49,11 @@ export async function startProgram(args, options) {
       const answer = await fetch(api + path, {
         method,
         body: JSON.stringify(body),
-        headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }), ...headers },
+        headers: {
+          'content-type': 'application/json',
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...headers,
+        },
       });
       const text = await answer.text();
       return { status: answer.status, headers: answer.headers, body: text && JSON.parse(text) };
@@ -62,7 +66,8 @@ export async function startProgram(args, options) {
     api,
     printed,
     send,
-    book: (member, session, headers) => send(member.token, 'POST', '/bookings', { sessionId: session.id }, headers),
+    book: (member, session, headers) =>
+      send(member.token, 'POST', '/bookings', { sessionId: session.id }, headers),
     signal: (name) => child.kill(name) && ended,
   };
 }

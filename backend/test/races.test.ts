@@ -15,7 +15,9 @@ async function twoServers(...args) {
 
   /** Sends the requests at once, dealt to the two servers in turn. */
   async function race(requests) {
-    const answers = await Promise.all(requests.map((request, index) => servers[index % 2].book(...request)));
+    const answers = await Promise.all(
+      requests.map((request, index) => servers[index % 2].book(...request)),
+    );
     return {
       answers: tally(answers.map(({ body }) => body.booking?.status ?? body.code)),
       broken: await brokenInvariants(centre.db, Date.now()),
@@ -36,7 +38,12 @@ const RACES = {
     fair: { answers: { booked: 3, booking_limit: 3 }, broken: [] },
     async requests(centre) {
       const member = await centre.member();
-      return Promise.all(Array.from({ length: 6 }, async () => [member, await centre.addClass({ classTypeId: (await centre.addClassType()).id })]));
+      return Promise.all(
+        Array.from({ length: 6 }, async () => [
+          member,
+          await centre.addClass({ classTypeId: (await centre.addClassType()).id }),
+        ]),
+      );
     },
   },
 };
@@ -48,18 +55,24 @@ test.each(Object.keys(RACES))('%s, between two processes', async (name) => {
   }
 });
 
-test.each(Object.keys(RACES))('control: without the lock, %s breaks the invariants', async (name) => {
-  const { centre, race } = await twoServers('unlocked');
-  let broken = [];
-  for (let round = 0; round < 10 && broken.length === 0; round += 1) {
-    ({ broken } = await race(await RACES[name].requests(centre)));
-  }
-  expect(broken).not.toEqual([]);
-});
+test.each(Object.keys(RACES))(
+  'control: without the lock, %s breaks the invariants',
+  async (name) => {
+    const { centre, race } = await twoServers('unlocked');
+    let broken = [];
+    for (let round = 0; round < 10 && broken.length === 0; round += 1) {
+      ({ broken } = await race(await RACES[name].requests(centre)));
+    }
+    expect(broken).not.toEqual([]);
+  },
+);
 
 test('several processes can start at once on an empty database', async () => {
   const { url, drop } = await scratchDatabase();
   onTestFinished(drop);
-  const servers = await Promise.all([1, 2, 3].map(() => startProgram(['serve'], { env: { DATABASE_URL: url } })));
-  for (const server of servers) expect((await server.send(null, 'GET', '/classes')).status).toBe(200);
+  const servers = await Promise.all(
+    [1, 2, 3].map(() => startProgram(['serve'], { env: { DATABASE_URL: url } })),
+  );
+  for (const server of servers)
+    expect((await server.send(null, 'GET', '/classes')).status).toBe(200);
 });

@@ -4,7 +4,8 @@ import { brokenInvariants } from './invariants';
 /** A centre with enough members and classes to keep a server busy. */
 export async function crowd(centre, count = 300) {
   const sessions = [];
-  for (let index = 0; index < 12; index += 1) sessions.push(await centre.addClass({ capacity: 15 }));
+  for (let index = 0; index < 12; index += 1)
+    sessions.push(await centre.addClass({ capacity: 15 }));
   const members = await centre.members(count);
   return members.map((member, index) => ({ member, session: sessions[index % sessions.length] }));
 }
@@ -28,7 +29,9 @@ export async function expectKept(db, answers) {
   const acknowledged = answers.flatMap(({ body }) => body.booking ?? []);
   const stored = await db.selectFrom('bookings').select(['id', 'status']).execute();
   expect(acknowledged.length).toBeGreaterThan(0);
-  expect(stored).toEqual(expect.arrayContaining(acknowledged.map(({ id, status }) => ({ id, status }))));
+  expect(stored).toEqual(
+    expect.arrayContaining(acknowledged.map(({ id, status }) => ({ id, status }))),
+  );
   expect(await db.selectFrom('idempotency').select('key').execute()).toHaveLength(stored.length);
   expect(await brokenInvariants(db, Date.now())).toEqual([]);
 }

@@ -9,7 +9,10 @@ import { readSettings } from '../src/settings';
 
 const settings = readSettings(process.env);
 const database = await Database.open(engineFor(settings.DATABASE_URL));
-const pause = { transformQuery: ({ node }) => node, transformResult: ({ result }) => sleep(25, result) };
+const pause = {
+  transformQuery: ({ node }) => node,
+  transformResult: ({ result }) => sleep(25, result),
+};
 
 let transact = database.locked.bind(database);
 if (process.argv.includes('unlocked')) {

@@ -20,18 +20,27 @@ function emptyFolder() {
   return folder;
 }
 
-test.skipIf(onPostgres)('serve starts with no settings, says what is off, and has nothing of the demo', async () => {
-  const cwd = emptyFolder();
-  const server = await startProgram(['serve'], { cwd });
-  expect(server.printed.stdout).toContain('Sign-in is off: set APPLE_CLIENT_IDS');
-  expect(existsSync(join(cwd, 'data/centre.sqlite'))).toBe(true);
-  expect((await server.send(null, 'GET', '/classes')).body).toEqual({ sessions: [], classTypes: [] });
-  expect((await server.send(null, 'GET', '/demo/members')).status).toBe(404);
-});
+test.skipIf(onPostgres)(
+  'serve starts with no settings, says what is off, and has nothing of the demo',
+  async () => {
+    const cwd = emptyFolder();
+    const server = await startProgram(['serve'], { cwd });
+    expect(server.printed.stdout).toContain('Sign-in is off: set APPLE_CLIENT_IDS');
+    expect(existsSync(join(cwd, 'data/centre.sqlite'))).toBe(true);
+    expect((await server.send(null, 'GET', '/classes')).body).toEqual({
+      sessions: [],
+      classTypes: [],
+    });
+    expect((await server.send(null, 'GET', '/demo/members')).status).toBe(404);
+  },
+);
 
 test('a staff key works until it is revoked, and is never stored, listed or logged', async () => {
   const options = await emptyDatabase();
-  const key = (await runProgram(['staff-key', 'add', 'Síle at the desk'], options)).stdout.trim().split('\n').at(-1);
+  const key = (await runProgram(['staff-key', 'add', 'Síle at the desk'], options)).stdout
+    .trim()
+    .split('\n')
+    .at(-1);
   const server = await startProgram(['serve'], options);
   const ask = async () => (await server.send(key, 'GET', '/admin/class-types')).status;
   expect(await ask()).toBe(200);
@@ -59,8 +68,14 @@ test('demo prints a working staff key; it and serve refuse each other’s databa
   expect((await demo.send(key, 'GET', '/admin/class-types')).status).toBe(200);
   await runProgram(['staff-key', 'add', 'desk'], real);
 
-  expect(await runProgram(['serve'], sample)).toMatchObject({ code: 1, stderr: expect.stringContaining('a demo’s database') });
-  expect(await runProgram(['demo'], real)).toMatchObject({ code: 1, stderr: expect.stringContaining('a real centre’s database') });
+  expect(await runProgram(['serve'], sample)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('a demo’s database'),
+  });
+  expect(await runProgram(['demo'], real)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('a real centre’s database'),
+  });
 });
 
 test.skipIf(onPostgres).each([
@@ -78,34 +93,45 @@ test('a database from a newer release is refused untouched', async () => {
   const centre = await openCentre({ url });
   await centre.db.updateTable('meta').set({ value: '999' }).where('key', '=', 'schema').execute();
   if (!onPostgres) await centre.close();
-  const contents = () => (onPostgres ? centre.db.selectFrom('meta').selectAll().execute() : readFileSync(sqlitePath(url), 'hex'));
+  const contents = () =>
+    onPostgres
+      ? centre.db.selectFrom('meta').selectAll().execute()
+      : readFileSync(sqlitePath(url), 'hex');
   const before = await contents();
 
-  expect(await runProgram(['serve'], options)).toMatchObject({ code: 1, stderr: expect.stringContaining('from a newer release') });
+  expect(await runProgram(['serve'], options)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('from a newer release'),
+  });
   expect(await contents()).toEqual(before);
 });
 
-test.skipIf(onPostgres)('a backup made under load restores whole, and overwrites nothing', async () => {
-  const centre = await openCentre({ now: Date.now() });
-  const options = { env: { DATABASE_URL: centre.url } };
-  const requests = await crowd(centre);
-  const server = await startProgram(['serve'], options);
-  const before = await rush(server, requests.slice(0, 20));
-  const copy = join(emptyFolder(), 'nightly', 'copy.sqlite');
+test.skipIf(onPostgres)(
+  'a backup made under load restores whole, and overwrites nothing',
+  async () => {
+    const centre = await openCentre({ now: Date.now() });
+    const options = { env: { DATABASE_URL: centre.url } };
+    const requests = await crowd(centre);
+    const server = await startProgram(['serve'], options);
+    const before = await rush(server, requests.slice(0, 20));
+    const copy = join(emptyFolder(), 'nightly', 'copy.sqlite');
 
-  let result;
-  runProgram(['backup', copy], options).then((ended) => {
-    result = ended;
-  });
-  for (let next = 20; !result; next = Math.min(next + 1, requests.length - 1)) {
-    const { member, session } = requests[next];
-    const { booking } = (await server.book(member, session, { 'idempotency-key': `${Math.random()}` })).body;
-    await server.send(member.token, 'DELETE', `/bookings/${booking.id}`);
-  }
-  expect(result.code).toBe(0);
+    let result;
+    runProgram(['backup', copy], options).then((ended) => {
+      result = ended;
+    });
+    for (let next = 20; !result; next = Math.min(next + 1, requests.length - 1)) {
+      const { member, session } = requests[next];
+      const { booking } = (
+        await server.book(member, session, { 'idempotency-key': `${Math.random()}` })
+      ).body;
+      await server.send(member.token, 'DELETE', `/bookings/${booking.id}`);
+    }
+    expect(result.code).toBe(0);
 
-  const restored = join(emptyFolder(), 'centre.sqlite');
-  copyFileSync(copy, restored);
-  await expectKept((await openCentre({ url: `file:${restored}` })).db, before);
-  expect((await runProgram(['backup', copy], options)).stderr).toContain('already exists');
-});
+    const restored = join(emptyFolder(), 'centre.sqlite');
+    copyFileSync(copy, restored);
+    await expectKept((await openCentre({ url: `file:${restored}` })).db, before);
+    expect((await runProgram(['backup', copy], options)).stderr).toContain('already exists');
+  },
+);

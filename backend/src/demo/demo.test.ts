@@ -22,9 +22,17 @@ test('the sample always has 14 full days, each state of a class and its sample m
     expect(perDay).toHaveLength(14);
     expect(Math.min(...perDay)).toBeGreaterThanOrEqual(6);
 
-    const open = sessions.filter(({ opensAt, closesAt }) => Date.parse(opensAt) <= centre.clock.now && centre.clock.now < Date.parse(closesAt));
-    const having = (left, waiting) => open.find((session) => session.capacity - session.bookedCount === left && session.waitlistCount === waiting);
-    const book = async (id, session) => (await signIn(centre, id)).post('/bookings', { sessionId: session.id });
+    const open = sessions.filter(
+      ({ opensAt, closesAt }) =>
+        Date.parse(opensAt) <= centre.clock.now && centre.clock.now < Date.parse(closesAt),
+    );
+    const having = (left, waiting) =>
+      open.find(
+        (session) =>
+          session.capacity - session.bookedCount === left && session.waitlistCount === waiting,
+      );
+    const book = async (id, session) =>
+      (await signIn(centre, id)).post('/bookings', { sessionId: session.id });
     expect(refusal(await book('at-limit', having(1, 0)))).toBe('409 booking_limit');
     expect(refusal(await book('no-membership', having(0, 0)))).toBe('409 membership_required');
     expect(refusal(await book('paid-up', having(0, 10)))).toBe('409 waitlist_full');

@@ -6,7 +6,9 @@ import { brokenInvariants } from '../../../test/invariants';
 import { promoteWaiters } from './jobs';
 
 const MEMBERS = 14;
-const CLASSES = 7;
+/** The first two are the most wanted: one is soon, and one is tomorrow. */
+const HOURS_AWAY = [4, 22, 3, 6, 9, 14, 18];
+const CLASSES = HOURS_AWAY.length;
 
 const member = fc.oneof(fc.nat(3), fc.nat(MEMBERS - 1));
 const session = fc.oneof(fc.nat(1), fc.nat(CLASSES - 1));
@@ -31,18 +33,18 @@ const stampede = session.map((target) =>
 
 /** Some commands sent at once, and then the clock moves. */
 const round = fc.record({
-  commands: fc.oneof({ weight: 12, arbitrary: fc.array(command, { minLength: 1, maxLength: 12, size: 'max' }) }, stampede),
-  minutes: fc.oneof(
-    fc.constant(0),
-    fc.integer({ min: 0, max: 8 }).map((halves) => halves * 30),
+  commands: fc.oneof(
+    { weight: 12, arbitrary: fc.array(command, { minLength: 1, maxLength: 12, size: 'max' }) },
+    stampede,
   ),
+  minutes: fc.constantFrom(0, 0, 0, 0, 1, 15, 30, 30, 60, 120),
 });
 
 async function play(rounds, seen) {
-  const centre = await openCentre();
+  const centre = await openCentre({ now: '2027-01-11T17:00:00Z' });
   const sessions = [];
   for (let index = 0; index < CLASSES; index += 1) {
-    sessions.push(await centre.addClass({ capacity: 1 + (index % 3), inHours: 40 - 6 * index }));
+    sessions.push(await centre.addClass({ capacity: 1 + (index % 3), inHours: HOURS_AWAY[index] }));
   }
   // One member's membership ends tonight, and one has none.
   const members = await centre.members(MEMBERS - 2);
@@ -104,7 +106,7 @@ test('the invariants hold over random commands and clock moves', { timeout: 600_
     fc.asyncProperty(fc.array(round, { minLength: 20, maxLength: 40 }), (rounds) =>
       play(rounds, seen),
     ),
-    { seed: 20_270_111, numRuns: 15, endOnFailure: true },
+    { seed: 20_270_111, numRuns: 20, endOnFailure: true },
   );
   // The runs reached the states that matter.
   expect([...seen]).toEqual(

@@ -1,6 +1,7 @@
 import type { Module } from '../server/context';
 import { accounts } from './accounts/routes';
 import { bookings } from './bookings/routes';
+import { centre } from './centre/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
 import { memberships } from './memberships/routes';
@@ -23,4 +24,5 @@ export const centreModules: Module[] = [
   swim,
   push,
   staff,
+  centre,
 ];

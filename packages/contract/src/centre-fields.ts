@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Coordinates } from './coordinates';
 import { line, says } from './fields';
 
 export function listOf<Item extends z.ZodType>(item: Item, max: number): z.ZodArray<Item> {
@@ -38,10 +39,7 @@ function inIreland(lat: number, lng: number): boolean {
 }
 
 /** Catches the two slips that would send every visitor abroad. */
-export function checkCoordinates(
-  { lat, lng }: { lat: number; lng: number },
-  context: z.RefinementCtx,
-): void {
+export function checkCoordinates({ lat, lng }: Coordinates, context: z.RefinementCtx): void {
   if (inIreland(lng, -Math.abs(lat))) {
     const message = 'Latitude and longitude look swapped. In Ireland the latitude is about 53';
     context.addIssue({ code: 'custom', path: ['lat'], message });

@@ -1,0 +1,52 @@
+import {
+  type Centre,
+  type Contact,
+  invalid,
+  type Received,
+  type saveCentre,
+} from '@fitness/contract';
+import { displayPhone, readPhone } from '../../lib/phone';
+
+/** The table holds one row, because a server has one centre. */
+export const CENTRE_ID = 1;
+
+/** The centre as it is stored, without what is derived for each answer. */
+interface CentreDocument extends Omit<Centre, 'version' | 'phoneDisplay' | 'contacts'> {
+  contacts: Omit<Contact, 'phoneDisplay'>[];
+}
+
+/** Reads the phones, which the contract cannot. One refusal names every number at fault. */
+export function toDocument(input: Received<typeof saveCentre, 'body'>): string {
+  const problems: Record<string, string> = {};
+  const read = (field: string, typed: string): string => {
+    const reading = readPhone(typed);
+    if ('phone' in reading) return reading.phone;
+    problems[field] = reading.problem;
+    return typed;
+  };
+  const document: CentreDocument = {
+    ...input,
+    eircode: input.eircode ?? null,
+    phone: read('phone', input.phone),
+    contacts: input.contacts.map(({ label, phone, email }, index) => ({
+      label,
+      phone: phone ? read(`contacts.${index}.phone`, phone) : null,
+      email: email ?? null,
+    })),
+  };
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+  return JSON.stringify(document);
+}
+
+export function toCentre({ document, version }: { document: string; version: number }): Centre {
+  const stored: CentreDocument = JSON.parse(document);
+  return {
+    ...stored,
+    phoneDisplay: displayPhone(stored.phone),
+    contacts: stored.contacts.map((contact) => ({
+      ...contact,
+      phoneDisplay: contact.phone && displayPhone(contact.phone),
+    })),
+    version,
+  };
+}

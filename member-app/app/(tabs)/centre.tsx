@@ -1,6 +1,19 @@
+import { Skeleton } from '@fitness/look';
 import type { ReactNode } from 'react';
+import { CentreGuide } from '@/components/centre/CentreGuide';
+import { centreTitle } from '@/components/centre/centre-title';
+import { NoCentreYet } from '@/components/centre/NoCentreYet';
+import { Loaded } from '@/components/shell/Loaded';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { useCentre } from '@/hooks/useCentre';
 
 export default function Centre(): ReactNode {
-  return <TabScreen label="Visit" title="The" accent="centre" />;
+  const read = useCentre();
+  return (
+    <TabScreen label="Visit" {...centreTitle(read.data?.centre?.name)} reads={[read]}>
+      <Loaded read={read} skeleton={<Skeleton rows={3} height={140} />}>
+        {({ centre }) => (centre ? <CentreGuide centre={centre} /> : <NoCentreYet />)}
+      </Loaded>
+    </TabScreen>
+  );
 }

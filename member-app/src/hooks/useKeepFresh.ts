@@ -1,6 +1,7 @@
 import {
   type Endpoint,
   getAccount,
+  getCentre,
   getHealth,
   getOwnBookings,
   getTimetable,
@@ -15,7 +16,7 @@ import { useOffline } from '@/stores/connection';
 import { useSignedIn } from '@/stores/session';
 
 /** Read ahead, so that they are there offline even if their screens were never opened. */
-const READ_AHEAD: Endpoint[] = [getTimetable, getOwnBookings, getAccount];
+const READ_AHEAD: Endpoint[] = [getTimetable, getCentre, getOwnBookings, getAccount];
 const PROBE_MS = 3000;
 
 /** Refreshes at launch, at sign-in, on coming to the front and when the connection returns. */

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { CopyOfferSheet } from '@/components/centre/CopyOfferSheet';
 import { useKeepFresh } from '@/hooks/useKeepFresh';
 
 /** The stack of screens, in a centred column. What runs for the app's whole life is hooked in here. */
@@ -17,6 +18,7 @@ export function Screens(): ReactNode {
       <View style={styles.column}>
         <Stack screenOptions={{ headerShown: false, contentStyle }} />
       </View>
+      <CopyOfferSheet />
     </SafeAreaView>
   );
 }

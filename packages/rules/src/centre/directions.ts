@@ -1,3 +1,5 @@
+import type { Coordinates } from '@fitness/contract';
+
 export const TRAVEL_MODES = ['walk', 'cycle', 'transit', 'drive'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
@@ -10,10 +12,8 @@ export interface LinkPlatform {
   version: string;
 }
 
-export interface Destination {
+export interface Destination extends Coordinates {
   name: string;
-  lat: number;
-  lng: number;
 }
 
 /** What each platform offers, its own app first. */
@@ -44,7 +44,7 @@ export function mapsAppFor(
 }
 
 /** Six decimals are about 10 cm. */
-export function coordinates({ lat, lng }: Omit<Destination, 'name'>, separator = ','): string {
+export function coordinatesText({ lat, lng }: Coordinates, separator = ','): string {
   return [lat, lng].map((degrees) => Number(degrees.toFixed(6))).join(separator);
 }
 
@@ -68,7 +68,7 @@ export function directionsLinks(
   { platform, app, mode }: { platform: LinkPlatform; app: MapsApp; mode: TravelMode },
 ): string[] {
   const names = MODE_NAMES[mode];
-  const point = coordinates(to);
+  const point = coordinatesText(to);
   const encoded = encodeURIComponent(point);
   const web = `https://www.google.com/maps/dir/?api=1&destination=${encoded}&travelmode=${names.google}`;
 

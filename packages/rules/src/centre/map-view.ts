@@ -27,7 +27,7 @@ export function pinOnMap(
 export function zoomRange(image: Size, frame: Size): { whole: number; fill: number; max: number } {
   const byHeight = (frame.height * image.width) / image.height;
   const fill = Math.max(frame.width, byHeight);
-  return { whole: Math.min(frame.width, byHeight), fill, max: Math.max(fill, image.width) * 2 };
+  return { whole: Math.min(frame.width, byHeight), fill, max: Math.max(fill * 2, image.width) };
 }
 
 /** An image larger than the frame leaves no gap at its edge, and a smaller one is centred. */

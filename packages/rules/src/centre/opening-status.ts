@@ -16,6 +16,8 @@ export interface OpeningStatus {
   label: string;
   /** The instant at which it next opens or closes, if one is in sight. */
   changesAt: number | null;
+  /** While it is closed, when it opens: "Mon 07:00". */
+  opens?: string;
   /** Today's exception. */
   note: string | null;
 }
@@ -56,7 +58,8 @@ function closedStatus(hours: Hours, opens: Edge, now: number): Omit<OpeningStatu
   );
   const dated = afterClosure || daysBetween(today, opens.date) >= 7;
   const day = opens.date === today ? 'today' : (dated ? dayLabel : weekdayLabel)(opens.date);
-  return { state: 'closed', label: `Closed · opens ${day} ${opens.time}`, changesAt: opens.at };
+  const when = `${day} ${opens.time}`;
+  return { state: 'closed', label: `Closed · opens ${when}`, opens: when, changesAt: opens.at };
 }
 
 function openStatus(closes: Edge, now: number): Omit<OpeningStatus, 'note'> {

@@ -1,0 +1,23 @@
+import { Row, RowGroup } from '@fitness/look';
+import { addressLine } from '@fitness/rules';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { useCentre } from '@/hooks/useCentre';
+import { openDirections } from '@/lib/reach-centre';
+
+/** Directions in one tap, for screens other than the Centre tab. */
+export function DirectionsRow(): ReactNode {
+  const centre = useCentre().data?.centre;
+  return (
+    centre && (
+      <RowGroup>
+        <Row
+          icon={Navigation}
+          title="Directions"
+          detail={addressLine(centre)}
+          onPress={() => openDirections(centre)}
+        />
+      </RowGroup>
+    )
+  );
+}

@@ -1,0 +1,13 @@
+import { Empty } from '@fitness/look';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+
+export function NoCentreYet(): ReactNode {
+  return (
+    <Empty
+      icon={MapPin}
+      title="No details yet"
+      detail="The centre hasn’t added its address, contacts or opening hours. Check back soon."
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { Point } from '@fitness/rules';
+import type { View } from 'react-native';
+
+export interface MapControls {
+  panBy: (shift: Point) => void;
+  /** About a point in the frame, or else its middle. */
+  zoomBy: (factor: number, about?: Point) => void;
+}
+
+/** Only a browser has a wheel and arrow keys to listen to. The result stops listening. */
+export function attachDeskControls(_frame: View, _controls: MapControls): () => void {
+  return () => {};
+}

@@ -1,0 +1,12 @@
+import type { MapBounds, Size } from '@fitness/rules';
+import facts from '../../assets/map/map.json';
+
+interface BundledMap extends Size {
+  image: number;
+  bounds: MapBounds;
+  attribution: string;
+  sample: boolean;
+}
+
+/** What `fitness-booking map` last drew. */
+export const bundledMap: BundledMap = { ...facts, image: require('../../assets/map/map.png') };

@@ -151,6 +151,23 @@ test('inks the letters of every cut, which vanish silently without their font', 
   expect([...seen]).toEqual(expect.arrayContaining(['centreText', 'greenText', 'streetText']));
 });
 
+test('gives a row of bike stands one badge, and keeps to the six nearest stops', () => {
+  const sketch = new Sketch().way({ highway: 'primary' }, line(-300, 80, 300, 80));
+  for (const east of [40, 50, 60]) sketch.node({ amenity: 'bicycle_parking' }, [east, 0]);
+  for (const east of [-200, -160, -120, -80, -40, 10, 40, 80]) {
+    sketch.node({ highway: 'bus_stop' }, [east, 70]);
+  }
+  const { labels } = makeMap(sketch.osm, ENTRANCE, 450);
+  const metresEast = (kind: string) =>
+    labels
+      .filter(({ text }) => text === kind)
+      .map(({ boxes: [box] }) => Math.round(((box.left + box.right) / 2 - 180) / 0.8))
+      .sort((a, b) => a - b);
+
+  expect(metresEast('bikeParking')).toEqual([40]);
+  expect(metresEast('busStop')).toEqual([-120, -80, -40, 10, 40, 80]);
+});
+
 test('slides the view to stay on the export, and says that the entrance is near its edge', () => {
   const sketch = new Sketch().way({ building: 'yes' }, block(420, -420, 460, -380));
   const { details, notes } = makeMap(sketch.osm, at([450, -400]), 450);

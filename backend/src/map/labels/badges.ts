@@ -1,6 +1,6 @@
 import { mapColours as colours } from '@fitness/look/map-colours';
 import { element, stroke } from '../draw/svg';
-import { type Box, boxAround, distance, type Point } from '../geometry';
+import { type Box, boxAround, overlap, type Point } from '../geometry';
 import type { SpotKind } from '../osm/kinds';
 import type { Layout } from './layout';
 
@@ -46,7 +46,9 @@ const NUDGES: Point[] = [3, 6].flatMap((step): Point[] => [
   [0, -step],
 ]);
 /** Rows of bike stands and strips of parking are mapped one by one; one badge serves them. */
-const CLUSTER_RADIUS = 30;
+const CLUSTER_SIZE = 40;
+/** In a town centre, any more would leave no room for names. */
+const MOST_OF_A_KIND = 6;
 
 /** Puts a badge at the first of the points that has room, and gives the room that it took. */
 export function placeBadge(layout: Layout, kind: BadgeKind, points: Point[]): Box | undefined {
@@ -55,12 +57,11 @@ export function placeBadge(layout: Layout, kind: BadgeKind, points: Point[]): Bo
     ...points.slice(0, 1).flatMap(([x, y]) => NUDGES.map(([dx, dy]): Point => [x + dx, y + dy])),
   ].find((point) => layout.isFree([boxAround(point, SIZE)]));
   if (!at) return undefined;
-  const clustered = layout.labels.some(
-    ({ text, boxes: [box] }) =>
-      text === kind &&
-      box &&
-      distance([box.left + SIZE / 2, box.top + SIZE / 2], at) < CLUSTER_RADIUS,
-  );
+  const others = layout.labels
+    .filter((label) => label.kind === 'badge' && label.text === kind)
+    .flatMap(({ boxes }) => boxes);
+  if (others.length >= MOST_OF_A_KIND) return undefined;
+  const clustered = others.some((other) => overlap(other, boxAround(at, CLUSTER_SIZE)));
   // Stops on the two sides of a road are different buses.
   if (clustered && kind !== 'busStop') return undefined;
 

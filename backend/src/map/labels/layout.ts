@@ -25,14 +25,13 @@ const WITHIN_MARGINS: Box = {
   bottom: SHEET.bottom - MARGIN,
 };
 
-/** What the app lays over the picture: the pin, the north mark, the scale bar and the credit. */
+/** What the app lays over the picture: the pin, the full-screen button, and the scale bar. */
 function overlays([x, y]: Frame['entrance']): Box[] {
   const { right, bottom } = SHEET;
   return [
-    boxAround([x, y - 17], 28, 40),
+    boxAround([x, y - 18], 30, 42),
     { left: right - 40, top: 0, right, bottom: 40 },
-    { left: 0, top: bottom - 32, right: 90, bottom },
-    { left: right - 180, top: bottom - 22, right, bottom },
+    { left: 0, top: bottom - 34, right: 185, bottom },
   ];
 }
 

@@ -1,18 +1,19 @@
 import { inDublin } from '@fitness/rules';
+import type { Db } from '../src/db/tables';
 
 const TWO_HOURS = 2 * 60 * 60 * 1000;
 
-function groupBy(rows, key) {
-  const groups = new Map();
-  for (const row of rows) groups.get(row[key])?.push(row) ?? groups.set(row[key], [row]);
-  return (id) => groups.get(id) ?? [];
+function groupBy<Row>(rows: Row[], key: keyof Row) {
+  const groups = new Map<unknown, Row[]>(rows.map((row) => [row[key], []]));
+  for (const row of rows) groups.get(row[key])?.push(row);
+  return (id: string) => groups.get(id) ?? [];
 }
 
 /**
  * The booking invariants that the stored rows break, as sentences. It shares no code with the rules.
  * Call it while nothing is writing.
  */
-export async function brokenInvariants(db, now) {
+export async function brokenInvariants(db: Db, now: number) {
   const sessions = await db.selectFrom('classSessions').selectAll().execute();
   const live = await db
     .selectFrom('bookings')
@@ -27,18 +28,19 @@ export async function brokenInvariants(db, now) {
     .execute()
     .then((rows) => new Set(rows.map(({ userId }) => userId)));
   const [ofSession, ofMember] = [groupBy(live, 'sessionId'), groupBy(live, 'userId')];
-  const bookedAhead = (userId) =>
+  const bookedAhead = (userId: string) =>
     ofMember(userId).filter(
       ({ status, startsAt }) => status === 'booked' && Date.parse(startsAt) > now,
     ).length;
 
-  const broken = [];
+  const broken: string[] = [];
   for (const session of sessions) {
-    const check = (holds, sentence) => holds || broken.push(`${sentence} (class ${session.id})`);
+    const check = (holds: boolean, sentence: string) =>
+      holds || broken.push(`${sentence} (class ${session.id})`);
     const rows = ofSession(session.id);
     const waiting = rows
       .filter(({ status }) => status === 'waitlisted')
-      .sort((a, b) => a.waitlistPosition - b.waitlistPosition);
+      .sort((a, b) => Number(a.waitlistPosition) - Number(b.waitlistPosition));
     const spacesTaken = rows.length - waiting.length;
 
     check(session.bookedCount === spacesTaken, 'bookedCount is not the number of spaces taken');

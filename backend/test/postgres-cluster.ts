@@ -1,7 +1,7 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -17,10 +17,10 @@ export const postgresPrograms = [
   ...debianFolders,
 ].find((folder) => existsSync(join(folder, 'initdb')));
 
-async function freePort() {
+async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
-  const { port } = probe.address();
+  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
   return port;
 }
@@ -31,12 +31,12 @@ export async function startPostgres() {
   const data = join(folder, 'data');
   const port = await freePort();
   // PostgreSQL refuses to run as root.
-  const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']));
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
-  if (user.uid) chownSync(folder, user.uid, user.gid);
+  if (user.uid && user.gid) chownSync(folder, user.uid, user.gid);
 
-  const run = (program, ...args) =>
-    promisify(execFile)(join(postgresPrograms, program), ['-D', data, ...args], {
+  const run = (program: string, ...args: string[]) =>
+    promisify(execFile)(join(postgresPrograms ?? '', program), ['-D', data, ...args], {
       cwd: folder,
       ...user,
     });

@@ -37,6 +37,23 @@ const schema = z.object({
   WRITE_BATCH_SIZE: whole(1, 1000, 400),
   WRITE_QUEUE_SIZE: whole(1, 100_000, 5000),
 
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[A-Za-z0-9.-]+$/, 'must be the team ID, a dot and the bundle ID')
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be a package name, such as ie.example.sport')
+    .optional(),
+  ANDROID_CERT_SHA256: list.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be 32 pairs of hex digits, with colons'),
+    ),
+  ),
+
   APPLE_CLIENT_IDS: list,
   APPLE_JWKS_URL: secureAddress.default('https://appleid.apple.com/auth/keys'),
 

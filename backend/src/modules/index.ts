@@ -1,5 +1,7 @@
 import type { Module } from '../server/context';
 import { accounts } from './accounts/routes';
+import { activity } from './activity/routes';
+import { appLinks } from './app-links/routes';
 import { bookings } from './bookings/routes';
 import { centre } from './centre/routes';
 import { classTypes } from './class-types/routes';
@@ -25,4 +27,6 @@ export const centreModules: Module[] = [
   push,
   staff,
   centre,
+  activity,
+  appLinks,
 ];

@@ -1,4 +1,5 @@
 import { createRemoteJWKSet } from 'jose';
+import { appLinksOff } from '../modules/app-links/routes';
 import type { Settings } from '../settings';
 import { type AppleVerifier, appleVerifier } from './apple-identity';
 import { loadGateway, type PaymentGateway } from './payment';
@@ -19,7 +20,7 @@ export interface Connected {
 
 export async function connectOutside(settings: Settings): Promise<Connected> {
   const outside: Outside = {};
-  const featuresOff: string[] = [];
+  const featuresOff = appLinksOff(settings);
 
   if (settings.APPLE_CLIENT_IDS.length > 0) {
     const keys = createRemoteJWKSet(new URL(settings.APPLE_JWKS_URL));

@@ -1,4 +1,4 @@
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Db } from '../db/tables';
 import type { Writer } from '../db/writer';
 import type { Outside } from '../outside';
@@ -29,5 +29,7 @@ export interface Job {
 /** One domain's part of the server. */
 export interface Module {
   routes?(routes: Routes, context: Context): void;
+  /** For addresses that others fix, outside `/api`. */
+  rootRoutes?(root: FastifyInstance, context: Context): void;
   jobs?: Job[];
 }

@@ -68,6 +68,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   const modules = demo ? [...centreModules, demo] : centreModules;
 
   await app.register((api) => mountApi(api, context, modules), { prefix: '/api' });
+  for (const module of modules) module.rootRoutes?.(app, context);
   if (web) {
     await app.register((site) => mountWebApp(site, web.staff), { prefix: '/staff' });
     await app.register((site) => mountWebApp(site, web.member));

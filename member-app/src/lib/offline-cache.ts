@@ -17,8 +17,8 @@ export const CACHE_KEY = 'offline-cache';
 const KEPT_FOR = 30 * DAY;
 
 const readsByPath = new Map<unknown, contract.Endpoint>(
-  Object.values<object>(contract)
-    .filter((item): item is contract.Endpoint => 'method' in item && item.method === 'GET')
+  Object.values<unknown>(contract)
+    .filter((item): item is contract.Endpoint => (item as contract.Endpoint).method === 'GET')
     .map((endpoint) => [endpoint.path, endpoint]),
 );
 

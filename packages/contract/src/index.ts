@@ -1,4 +1,5 @@
 export * from './account';
+export * from './activity';
 export * from './bookings';
 export * from './centre';
 export * from './class-types';
@@ -14,6 +15,8 @@ export * from './offers';
 export * from './opening-hours';
 export * from './push';
 export * from './service';
+// JSON, so that the app's build configuration can read it too.
+export { default as SHARED_PATHS } from './shared-paths.json';
 export * from './staff';
 export * from './swim';
 export { timeOfDay } from './time-of-day';

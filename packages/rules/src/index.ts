@@ -1,3 +1,4 @@
+export * from './activity';
 export * from './booking/ledger';
 export * from './booking/member-commands';
 export * from './booking/member-view';

@@ -58,6 +58,14 @@ test('a held push follows an edit', async () => {
   ]);
 });
 
+test('an edit in mid-broadcast corrects the rest, which carries on from where it was', async () => {
+  const { publish, staff, queued, db } = await openNewsDesk();
+  const { id } = await publish();
+  await db.updateTable('outbox').set({ addressedTo: 'device-250' }).execute();
+  await staff.patch(`/admin/news/${id}`, { title: 'Corrected' });
+  expect(await queued()).toMatchObject([{ title: 'Corrected', addressedTo: 'device-250' }]);
+});
+
 test('an edit never repeats a push that has gone', async () => {
   const { publish, staff, queued, db } = await openNewsDesk();
   const { id } = await publish();

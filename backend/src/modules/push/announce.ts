@@ -10,6 +10,10 @@ interface Published {
   active: boolean;
 }
 
+function isWanted(record: Published, push: Announcement, now: number): boolean {
+  return record.active && push.expiresAt > toInstant(now);
+}
+
 /** Queues a new record's push, unless the record is withdrawn or its time has passed. */
 export async function announce(
   trx: Db,
@@ -17,16 +21,19 @@ export async function announce(
   push: Announcement,
   now: number,
 ): Promise<void> {
-  if (!record.active || push.expiresAt <= toInstant(now)) return;
-  await queuePushes(trx, [{ ...push, subject: record.id }], now);
+  if (isWanted(record, push, now)) await queuePushes(trx, [{ ...push, subject: record.id }], now);
 }
 
-/** A push that has not gone follows its record's edit. One that has gone is never sent again. */
+/** Rewrites the push in place, so that an edit in mid-broadcast neither repeats it nor ends it. */
 export async function amendAnnouncement(
   trx: Db,
   record: Published,
   push: Announcement,
   now: number,
 ): Promise<void> {
-  if (await recallPushes(trx, [record.id])) await announce(trx, record, push, now);
+  if (isWanted(record, push, now)) {
+    await trx.updateTable('outbox').set(push).where('subject', '=', record.id).execute();
+  } else {
+    await recallPushes(trx, [record.id]);
+  }
 }

@@ -33,21 +33,11 @@ export async function queuePushes(trx: Db, pushes: Push[], now: number): Promise
   for (const some of chunks(rows)) await trx.insertInto('outbox').values(some).execute();
 }
 
-/**
- * Drops the unsent pushes about these records. Says whether any had not begun to go: only such a
- * push can be queued again without reaching a device twice.
- */
-export async function recallPushes(trx: Db, subjects: string[]): Promise<boolean> {
-  let any = false;
+/** Drops the unsent pushes about these records. */
+export async function recallPushes(trx: Db, subjects: string[]): Promise<void> {
   for (const some of chunks(subjects)) {
-    const dropped = await trx
-      .deleteFrom('outbox')
-      .where('subject', 'in', some)
-      .returning(['addressed', 'addressedTo'])
-      .execute();
-    any ||= dropped.some(({ addressed, addressedTo }) => !addressed && !addressedTo);
+    await trx.deleteFrom('outbox').where('subject', 'in', some).execute();
   }
-  return any;
 }
 
 /** Of these pushes, drops those that are owed to no device. */

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { date, says, whole } from './fields';
+
+export const GOAL_MINUTES = 150;
+export const MINUTES_IN_A_WEEK = 7 * 24 * 60;
+/** How far back a week can be uploaded or is listed, and the most weeks in one upload. */
+export const ACTIVITY_WEEKS = 53;
+
+export const badge = z.enum(['Goal met', 'Streak 4', '10 workouts']);
+export type Badge = z.infer<typeof badge>;
+
+export const activityWeek = z.object({
+  /** A Monday. */
+  weekStart: z.string(),
+  activeMinutes: z.int(),
+  workouts: z.int(),
+  goalMinutes: z.int(),
+  badges: z.array(badge),
+});
+export type ActivityWeek = z.infer<typeof activityWeek>;
+
+const weekTotals = z.object({
+  weekStart: date.refine((value) => new Date(value).getUTCDay() === 1, 'Must be a Monday'),
+  activeMinutes: whole(0, MINUTES_IN_A_WEEK),
+  workouts: whole(0, 10_000),
+  goalMinutes: whole(1, MINUTES_IN_A_WEEK).default(GOAL_MINUTES),
+});
+/** All that ever leaves the phone. */
+export type WeekTotals = z.infer<typeof weekTotals>;
+
+const storedWeeks = z.object({ weeks: z.array(activityWeek) });
+
+export const getActivityWeeks = endpoint({
+  method: 'GET',
+  path: '/me/activity-weeks',
+  summary: `The member's latest ${ACTIVITY_WEEKS} uploaded weeks, oldest first`,
+  access: 'member',
+  answer: storedWeeks,
+});
+
+export const uploadActivityWeeks = endpoint({
+  method: 'PUT',
+  path: '/me/activity-weeks',
+  summary: 'Store weekly totals, after consent. A stored total never falls; badges are worked out',
+  access: 'member',
+  body: z.object({
+    weeks: z
+      .array(weekTotals, says('Must be a list'))
+      .max(ACTIVITY_WEEKS, `At most ${ACTIVITY_WEEKS} weeks`),
+  }),
+  answer: storedWeeks,
+});
+
+export const deleteActivityWeeks = endpoint({
+  method: 'DELETE',
+  path: '/me/activity-weeks',
+  summary: "Delete all of the member's uploaded weeks, when consent is withdrawn",
+  access: 'member',
+});

@@ -11,6 +11,9 @@ autoInstallPeers: false
 onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
+patchedDependencies:
+  # It calls setBridge:, which this React Native no longer has.
+  react-native-health@1.19.0: patches/react-native-health@1.19.0.patch
 catalog:
   "@expo/metro-runtime": ~57.0.19
   "@hookform/resolvers": ^5.2.0

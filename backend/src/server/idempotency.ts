@@ -11,6 +11,7 @@ const KEPT_FOR = 2 * DAY;
 /** A request that carries an `Idempotency-Key`. */
 export interface Intent {
   owner: string;
+  /** The header's value under its owner's id, so that two callers' keys never meet. */
   key: string;
   /** A digest of what was asked. */
   request: string;
@@ -23,12 +24,11 @@ export function intentOf(request: FastifyRequest): Intent | undefined {
     throw invalid({ 'Idempotency-Key': `At most ${MAX_KEY_LENGTH} characters` });
   }
   const asked = `${request.method} ${request.url} ${JSON.stringify(request.body)}`;
-  return { owner: request.caller.id, key, request: sha256(asked) };
+  const owner = request.caller.id;
+  return { owner, key: `${owner} ${key}`, request: sha256(asked) };
 }
 
 type Stored = Intent & { answer: string };
-
-const slot = ({ owner, key }: Intent): string => `${owner} ${key}`;
 
 /** What some intents were answered before, and what they are answered in this transaction. */
 export class Answers<Answer> {
@@ -36,23 +36,15 @@ export class Answers<Answer> {
   private readonly fresh: Stored[] = [];
 
   private constructor(rows: Stored[]) {
-    this.known = new Map(rows.map((row) => [slot(row), row]));
+    this.known = new Map(rows.map((row) => [row.key, row]));
   }
 
   static async load<Answer>(trx: Db, intents: (Intent | undefined)[]): Promise<Answers<Answer>> {
-    const keyed = intents.filter((intent) => intent !== undefined);
-    if (keyed.length === 0) return new Answers([]);
-    const wanted = new Set(keyed.map(slot));
-    const rows = await trx
-      .selectFrom('idempotency')
-      .select(['owner', 'key', 'request', 'answer'])
-      .where(
-        'owner',
-        'in',
-        keyed.map(({ owner }) => owner),
-      )
-      .execute();
-    return new Answers(rows.filter((row) => wanted.has(slot(row))));
+    const keys = intents.flatMap((intent) => intent?.key ?? []);
+    if (keys.length === 0) return new Answers([]);
+    return new Answers(
+      await trx.selectFrom('idempotency').selectAll().where('key', 'in', keys).execute(),
+    );
   }
 
   all(): Answer[] {
@@ -60,7 +52,7 @@ export class Answers<Answer> {
   }
 
   earlier(intent: Intent | undefined): Answer | undefined {
-    const stored = intent && this.known.get(slot(intent));
+    const stored = intent && this.known.get(intent.key);
     if (!stored) return undefined;
     if (stored.request !== intent.request) throw new Refusal('idempotency_mismatch');
     return JSON.parse(stored.answer);
@@ -69,7 +61,7 @@ export class Answers<Answer> {
   record(intent: Intent | undefined, answer: Answer): void {
     if (!intent) return;
     const stored = { ...intent, answer: JSON.stringify(answer ?? null) };
-    this.known.set(slot(intent), stored);
+    this.known.set(intent.key, stored);
     this.fresh.push(stored);
   }
 

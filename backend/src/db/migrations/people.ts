@@ -48,12 +48,11 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
 
   await schema
     .createTable('idempotency')
+    .addColumn('key', 'text', key)
     .addColumn('owner', 'text', required)
-    .addColumn('key', 'text', required)
     .addColumn('request', 'text', required)
     .addColumn('answer', 'text', required)
     .addColumn('createdAt', 'text', required)
-    .addPrimaryKeyConstraint('idempotencyKey', ['owner', 'key'])
     .execute();
 
   await schema

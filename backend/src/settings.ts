@@ -9,7 +9,7 @@ const webAddress = z.url({
 });
 
 /** The address of a service that is trusted with secrets or keys. */
-const secureAddress = webAddress.refine((value) => {
+export const secureAddress = webAddress.refine((value) => {
   const { protocol, hostname } = new URL(value);
   return protocol === 'https:' || LOOPBACK.has(hostname);
 }, 'must be https; plain http is accepted for loopback only');
@@ -53,6 +53,15 @@ const schema = z.object({
         .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be 32 pairs of hex digits, with colons'),
     ),
   ),
+
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_URL: z
+    .url({ protocol: /^https$/, error: 'must be an https address' })
+    .default('https://api.push.apple.com'),
+  APNS_CA_FILE: z.string().optional(),
+  FCM_KEY_FILE: z.string().optional(),
+  FCM_URL: secureAddress.default('https://fcm.googleapis.com'),
 
   APPLE_CLIENT_IDS: list,
   APPLE_JWKS_URL: secureAddress.default('https://appleid.apple.com/auth/keys'),

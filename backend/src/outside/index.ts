@@ -4,6 +4,7 @@ import type { Settings } from '../settings';
 import { type AppleVerifier, appleVerifier } from './apple-identity';
 import { loadGateway, type PaymentGateway } from './payment';
 import type { PushSenders } from './push';
+import { connectPush } from './push-senders';
 
 /** The services beyond this program. One that is missing is a feature switched off. */
 export interface Outside {
@@ -34,6 +35,8 @@ export async function connectOutside(settings: Settings): Promise<Connected> {
   } else {
     featuresOff.push('Online payment is off, so members pay at reception: set PAYMENT_GATEWAY');
   }
+
+  outside.push = connectPush(settings, featuresOff);
 
   return { outside, featuresOff };
 }

@@ -21,12 +21,13 @@ function report({ log }: Context, { platform }: Route, attempts: Attempt[]): voi
   log.warn({ platform, count: failures.length, reasons: [...new Set(failures)] }, 'pushes failed');
 }
 
-/** Says whether to go straight on. A service that is down gets one batch a second. */
-async function sendBatch(context: Context, route: Route, sender: PushSender): Promise<boolean> {
+type Progress = 'idle' | 'moving' | 'failing';
+
+async function sendBatch(context: Context, route: Route, sender: PushSender): Promise<Progress> {
   const { db, writer, now } = context;
-  if ((await dueDeliveries(db, route, now())).length === 0) return false;
+  if ((await dueDeliveries(db, route, now())).length === 0) return 'idle';
   const claims = await writer.run((trx, at) => claimDeliveries(trx, route, at));
-  if (claims.length === 0) return true;
+  if (claims.length === 0) return 'moving';
 
   const attempts = await Promise.all(
     claims.map(async (claim) => ({
@@ -38,7 +39,7 @@ async function sendBatch(context: Context, route: Route, sender: PushSender): Pr
   );
   report(context, route, attempts);
   await writer.run((trx, at) => settleDeliveries(trx, attempts, at));
-  return attempts.some(({ outcome }) => outcome !== 'retry');
+  return attempts.every(({ outcome }) => outcome === 'retry') ? 'failing' : 'moving';
 }
 
 function courier(route: Route): Job {
@@ -50,8 +51,9 @@ function courier(route: Route): Job {
       if (!sender) return;
       while (!stopping?.aborted) {
         const addressed = await addressPage(context, route.lane);
-        const sent = await sendBatch(context, route, sender);
-        if (!addressed && !sent) return;
+        const progress = await sendBatch(context, route, sender);
+        // A service that is down is offered one batch a second.
+        if (progress === 'failing' || (progress === 'idle' && !addressed)) return;
       }
     },
   };

@@ -1,0 +1,286 @@
+import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import { expect, test, vi } from 'vitest';
+import { MONDAY, openCentre } from '../../../test/centre';
+import { fakeApns } from '../../../test/fake-apns';
+import { fakeFcm } from '../../../test/fake-fcm';
+import { chunks } from '../../lib/chunks';
+import { connectOutside } from '../../outside';
+import { readSettings } from '../../settings';
+import { PAGE } from './addressing';
+import { BATCH, LEASE_MS } from './deliveries';
+import { pushJobs } from './jobs';
+import { queuePushes, recallPushes } from './outbox';
+
+const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 10 });
+const SENT = { outcome: 'sent' };
+const DOWN = { outcome: 'retry', reason: 'down' };
+
+/** A sender that records each attempt, and answers as `answer` says. */
+function scripted() {
+  const sender = {
+    parcels: [],
+    answer: () => SENT,
+    tokens: () => sender.parcels.map(({ token }) => token).sort(),
+    async send(parcel) {
+      sender.parcels.push(parcel);
+      return sender.answer(parcel);
+    },
+  };
+  return sender;
+}
+
+async function openPushing(options) {
+  const [ios, android] = [scripted(), scripted()];
+  const centre = await openCentre({ outside: { push: { ios, android } }, ...options });
+  const { context, visitor, db } = centre;
+  const news = { topic: 'news', title: 'News', body: '', path: '/' };
+  return {
+    ...centre,
+    ios,
+    android,
+    register: (token, { as = visitor, platform = 'ios', topics = ['news'] } = {}) =>
+      as.put('/me/device-token', { token, platform, topics }),
+    queue: (push) =>
+      context.writer.run((trx, at) =>
+        queuePushes(trx, [{ ...news, expiresAt: toInstant(at + HOUR), ...push }], at),
+      ),
+    deliver: (stopping) => Promise.all(pushJobs.map((job) => job.run(context, stopping))),
+    owed: async () => (await db.selectFrom('deliveries').select('id').execute()).length,
+    /** Followers of News, half on each service. */
+    crowd: (count) =>
+      context.writer.run(async (trx, at) => {
+        const devices = Array.from({ length: count }, (_, index) => ({
+          token: `crowd${index}`,
+          platform: index % 2 ? 'ios' : 'android',
+          ...{ news: 1, events: 0, offers: 0, reminders: 0, updatedAt: toInstant(at) },
+        }));
+        for (const some of chunks(devices)) await trx.insertInto('devices').values(some).execute();
+      }),
+  };
+}
+
+/** A full class, whose waiting member is promoted when `release` is called. */
+async function waitlist({ members, addClass }) {
+  const [holder, waiter] = await members(2);
+  const session = await addClass({ capacity: 1 });
+  const { booking } = (await holder.book(session)).body;
+  await waiter.book(session);
+  return { holder, waiter, session, release: () => holder.delete(`/bookings/${booking.id}`) };
+}
+
+test('a promotion reaches each of the member’s phones over APNs and FCM, whatever their topics', async () => {
+  const [apns, fcm] = [await fakeApns(), await fakeFcm()];
+  const { outside } = await connectOutside(readSettings({ ...apns.env, ...fcm.env }));
+  const centre = await openPushing({ outside });
+  const { holder, waiter, session, release } = await waitlist(centre);
+  await centre.register('iphone', { as: waiter, topics: [] });
+  await centre.register('pixel', { as: waiter, topics: [], platform: 'android' });
+  await centre.register('other', { as: holder, topics: [] });
+  await release();
+  await centre.deliver();
+
+  const push = { title: 'You’re in: Spin', path: `/class/${session.id}` };
+  expect(apns.accepted).toMatchObject([{ token: 'iphone', ...push }]);
+  expect(fcm.accepted).toMatchObject([{ token: 'pixel', ...push }]);
+  expect(await centre.queued()).toEqual([]);
+});
+
+test('a member’s push with a topic goes only to their devices that follow it', async () => {
+  const { member, register, queue, deliver, ios } = await openPushing();
+  const as = await member();
+  await register('on', { as, topics: ['reminders'] });
+  await register('off', { as });
+  await register('visitor', { topics: ['reminders'] });
+  await queue({ userId: as.id, topic: 'reminders' });
+  await deliver();
+  expect(ios.tokens()).toEqual(['on']);
+});
+
+test('a push is held until its time, and an idle worker writes nothing', async () => {
+  const { register, queue, deliver, ios, clock, context } = await openPushing();
+  await register('a');
+  await queue({ sendAt: toInstant(MONDAY + MINUTE) });
+  const { commits } = context.writer;
+  await deliver();
+  expect([ios.tokens(), context.writer.commits]).toEqual([[], commits]);
+  clock.now += MINUTE;
+  await deliver();
+  expect(ios.tokens()).toEqual(['a']);
+});
+
+test('a failing device is retried alone, at doubling gaps, with the same id, until expiry', async () => {
+  const { register, queue, deliver, ios, clock, queued, owed } = await openPushing();
+  await Promise.all([register('good'), register('bad')]);
+  const tries = [];
+  ios.answer = ({ token }) => {
+    if (token === 'good') return SENT;
+    tries.push((clock.now - MONDAY) / 1000);
+    throw new Error('socket hang up');
+  };
+  await queue({ expiresAt: toInstant(MONDAY + 30_000) });
+  for (; clock.now <= MONDAY + 31_000; clock.now += 1000) await deliver();
+
+  expect(tries).toEqual([0, 2, 6, 14]);
+  expect(ios.tokens().filter((token) => token === 'good')).toHaveLength(1);
+  expect(new Set(ios.parcels.map(({ id }) => id)).size).toBe(1);
+  expect([await queued(), await owed()]).toEqual([[], 0]);
+});
+
+test('a service’s Retry-After is obeyed', async () => {
+  const { register, queue, deliver, ios, clock } = await openPushing();
+  await register('a');
+  ios.answer = () => ({ ...DOWN, afterMs: MINUTE });
+  await queue();
+  const counts = [];
+  for (const step of [0, MINUTE - 1, 1]) {
+    clock.now += step;
+    await deliver();
+    counts.push(ios.parcels.length);
+  }
+  expect(counts).toEqual([1, 1, 2]);
+});
+
+test('a dead token is dropped, a refused one is kept, and neither is retried', async () => {
+  const { register, queue, deliver, ios, db, queued } = await openPushing();
+  await Promise.all([register('dead'), register('refused')]);
+  ios.answer = ({ token }) => ({ outcome: token, reason: 'no' });
+  await queue();
+  await deliver();
+  expect(await db.selectFrom('devices').select('token').execute()).toEqual([{ token: 'refused' }]);
+  expect(await queued()).toEqual([]);
+});
+
+test('a retry is dropped once the device has changed hands or left the topic', async () => {
+  const { members, register, queue, deliver, ios, clock, owed } = await openPushing();
+  const [first, second] = await members(2);
+  await register('shared', { as: first });
+  ios.answer = () => DOWN;
+  await queue({ userId: first.id, topic: undefined });
+  await queue();
+  await deliver();
+  expect(await owed()).toBe(2);
+
+  await register('shared', { as: second, topics: [] });
+  clock.now += MINUTE;
+  await deliver();
+  expect([ios.parcels.length, await owed()]).toEqual([2, 0]);
+});
+
+test('pushes about one class keep their order through a retry; others do not wait', async () => {
+  const { member, register, queue, deliver, ios, clock } = await openPushing();
+  const as = await member();
+  await register('a', { as });
+  ios.answer = () => (ios.parcels.length === 1 ? DOWN : SENT);
+  await queue({ userId: as.id, title: 'In', path: '/class/1' });
+  await deliver();
+  await queue({ userId: as.id, title: 'Cancelled', path: '/class/1' });
+  await queue({ userId: as.id, title: 'Other', path: '/class/2' });
+  await deliver();
+  clock.now += MINUTE;
+  await deliver();
+  expect(ios.parcels.map(({ title }) => title)).toEqual(['In', 'Other', 'In', 'Cancelled']);
+});
+
+test('a recall stops a push, and says whether it can be queued afresh', async () => {
+  const { register, queue, deliver, ios, context, owed } = await openPushing();
+  const recall = (subject) => context.writer.run((trx) => recallPushes(trx, [subject]));
+  await register('a');
+  ios.answer = () => DOWN;
+  await queue({ subject: 'begun' });
+  await deliver();
+  await queue({ subject: 'waiting' });
+  expect([await recall('begun'), await recall('waiting'), await owed()]).toEqual([false, true, 0]);
+});
+
+test('two processes send each device one push between them', async () => {
+  const first = await openPushing();
+  const second = await openPushing({ url: first.url });
+  await first.crowd(4 * PAGE);
+  await first.queue();
+  await Promise.all([first.deliver(), second.deliver()]);
+  const tokens = [first, second].flatMap(({ ios, android }) => [
+    ...ios.tokens(),
+    ...android.tokens(),
+  ]);
+  expect([tokens.length, new Set(tokens).size]).toEqual([4 * PAGE, 4 * PAGE]);
+  expect(await first.queued()).toEqual([]);
+});
+
+test('a push held by a process that stopped dead is sent by another when its lease ends', async () => {
+  const stuck = await openPushing();
+  const other = await openPushing({ url: stuck.url });
+  await stuck.register('a');
+  await stuck.queue();
+  stuck.ios.answer = () => new Promise(() => {});
+  void stuck.deliver();
+  await eventually(() => expect(stuck.ios.parcels).toHaveLength(1));
+
+  other.clock.now += LEASE_MS - 1;
+  await other.deliver();
+  expect(other.ios.parcels).toEqual([]);
+  other.clock.now += 1;
+  await other.deliver();
+  expect(other.ios.parcels).toEqual(stuck.ios.parcels);
+});
+
+test('a service that is down is offered one batch a run, and gets the rest when it is back', async () => {
+  const { crowd, queue, deliver, ios, android, clock, owed } = await openPushing();
+  await crowd(2 * BATCH + 2);
+  await queue();
+  ios.answer = android.answer = () => DOWN;
+  await deliver();
+  expect(ios.parcels).toHaveLength(BATCH);
+  ios.answer = android.answer = () => SENT;
+  clock.now += MINUTE;
+  await deliver();
+  expect([new Set(ios.tokens()).size, await owed()]).toEqual([BATCH + 1, 0]);
+});
+
+test('a shutdown ends a broadcast after its batch, and the next start finishes it', async () => {
+  const { crowd, queue, deliver, ios } = await openPushing();
+  await crowd(4 * PAGE);
+  await queue();
+  const stopping = new AbortController();
+  ios.answer = () => stopping.abort() ?? SENT;
+  await deliver(stopping.signal);
+  expect(ios.parcels.length).toBeLessThanOrEqual(BATCH);
+  await deliver();
+  expect(ios.parcels).toHaveLength(2 * PAGE);
+});
+
+test('a broadcast to 20,000 devices holds up neither a booking nor a promotion’s push', async () => {
+  const centre = await openPushing();
+  const { crowd, register, queue, deliver, ios, android, context, db } = centre;
+  const { waiter, release } = await waitlist(centre);
+  await register('waiter', { as: waiter, topics: [] });
+  await deliver();
+  await crowd(20_000);
+  await queue();
+
+  // APNs answers none of the broadcast until the end of the test.
+  let resume;
+  const stalled = new Promise((resolve) => {
+    resume = () => resolve(SENT);
+  });
+  const cancelled = new Promise((resolve) => {
+    ios.answer = ({ token }) => {
+      if (token === 'waiter') return SENT;
+      if (ios.parcels.length === 1) {
+        const unpaged = db.selectFrom('outbox').select('addressed').where('userId', 'is', null);
+        resolve(release().then(async ({ status }) => [status, await unpaged.execute()]));
+      }
+      return stalled;
+    };
+  });
+  const broadcast = deliver();
+  expect(await cancelled).toEqual([200, [{ addressed: 0 }]]);
+
+  await pushJobs.find(({ name }) => name === 'send personal pushes to ios devices').run(context);
+  expect(ios.parcels.slice(BATCH)).toMatchObject([{ token: 'waiter', title: 'You’re in: Spin' }]);
+
+  await eventually(() => expect(android.parcels.length).toBe(10_000));
+  expect(ios.parcels.length).toBe(BATCH + 1);
+  resume();
+  await broadcast;
+  expect([ios.parcels.length, new Set(ios.tokens()).size]).toEqual([10_001, 10_001]);
+}, 180_000);

@@ -10,6 +10,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { call } from '@/lib/api';
+import { fetchMapAhead } from '@/lib/bundled-map';
 import { queryClient } from '@/lib/query-client';
 import { readOf } from '@/lib/reads';
 import { useOffline } from '@/stores/connection';
@@ -41,6 +42,7 @@ export function useKeepFresh(): void {
       }
     };
     readAhead();
+    fetchMapAhead();
     return focusManager.subscribe((focused) => focused && readAhead());
   }, [offline, signedIn]);
 

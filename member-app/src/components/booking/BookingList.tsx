@@ -3,6 +3,7 @@ import { Button, Empty, Skeleton } from '@fitness/look';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
+import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import { Loaded } from '@/components/shell/Loaded';
 import type { OwnBookings } from '@/hooks/useMember';
 import { useRead } from '@/hooks/useRead';
@@ -33,6 +34,7 @@ function Cards({ page, ...list }: ListProps & { page: OwnBookings }): ReactNode 
           write={write}
         />
       ))}
+      {period === 'upcoming' && <DirectionsRow />}
       {period === 'past' && page.next && <Earlier key={page.next} before={page.next} {...list} />}
     </>
   );

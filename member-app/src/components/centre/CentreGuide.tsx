@@ -2,25 +2,28 @@ import type { Centre } from '@fitness/contract';
 import { openingStatus } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
-import { CentreTop } from './CentreTop';
 import { Contacts } from './Contacts';
 import { Facilities } from './Facilities';
 import { GettingHere } from './GettingHere';
 import { JourneyPicker } from './JourneyPicker';
 import { OpeningHours } from './OpeningHours';
 import { PlaceCard } from './PlaceCard';
+import { QuickActions } from './QuickActions';
+import { StatusLine } from './StatusLine';
 
 export function CentreGuide({ centre }: { centre: Centre }): ReactNode {
   const now = useNow();
   const status = openingStatus(centre, now);
+  const hours = <OpeningHours hours={centre} now={now} />;
   return (
     <>
-      <CentreTop centre={centre} status={status} />
+      <StatusLine status={status} hours={hours} />
+      <QuickActions centre={centre} status={status} />
       <PlaceCard centre={centre} />
       <JourneyPicker centre={centre} />
       <GettingHere notes={centre.gettingHere} />
       <Contacts centre={centre} status={status} />
-      <OpeningHours hours={centre} now={now} />
+      {hours}
       <Facilities facilities={centre.facilities} />
     </>
   );

@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
     gap: 10,
     borderRadius: radius.field,
   },
-  value: { flex: 1 },
+  // Without a minimum, a browser will not break a long address.
+  value: { flex: 1, minWidth: 0 },
 });

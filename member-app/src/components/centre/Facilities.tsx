@@ -23,5 +23,5 @@ export function Facilities({ facilities }: { facilities: string[] }): ReactNode 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
   item: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

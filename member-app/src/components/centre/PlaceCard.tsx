@@ -57,7 +57,7 @@ const useStyles = themed((palette) => ({
   details: { gap: space.md, padding: space.lg },
   underMap: { paddingTop: 0 },
   address: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  lines: { flex: 1 },
+  lines: { flex: 1, minWidth: 0 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,

@@ -5,6 +5,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import type { ClassDetails } from '@/hooks/useTimetable';
 import { SpacesMeter } from './SpacesMeter';
 
@@ -36,6 +37,7 @@ export function ClassAbout({ session, classType, held, now }: ClassAboutProps): 
           { icon: Timer, label: 'Duration', value: `${session.durationMin} min` },
         ]}
       />
+      <DirectionsRow />
       {!!classType.description && (
         <Section title="About this class">
           <Text>{classType.description}</Text>

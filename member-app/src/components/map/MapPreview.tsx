@@ -22,32 +22,34 @@ export function MapPreview({ centre, pin }: { centre: Centre; pin: MapPosition }
   const view = placeMap(bundledMap, frame, { width, anchor: pin, at: middleOf(frame) });
   const tip = pointInFrame(view, pin);
   return (
-    <Tappable
-      role="link"
-      aria-label={`Open the map. ${describeMap(centre)}`}
-      onPress={() => router.push('/map')}
-      style={styles.corners}
-    >
-      <View
-        aria-hidden
-        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-        style={[styles.frame, styles.corners]}
+    <View>
+      <Tappable
+        role="link"
+        aria-label={`Open the map. ${describeMap(centre)}`}
+        onPress={() => router.push('/map')}
+        style={styles.corners}
       >
-        <Image
-          testID="map-picture"
-          source={bundledMap.image}
-          alt=""
-          style={[styles.placed, { left: view.x, top: view.y, width, height: view.height }]}
-        />
-        <View testID="map-pin" style={[styles.placed, { left: tip.x, top: tip.y }]}>
-          <Pin />
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+          style={[styles.frame, styles.corners]}
+        >
+          <Image
+            testID="map-picture"
+            source={bundledMap.image}
+            alt=""
+            style={[styles.placed, { left: view.x, top: view.y, width, height: view.height }]}
+          />
+          <View testID="map-pin" style={[styles.placed, { left: tip.x, top: tip.y }]}>
+            <Pin />
+          </View>
+          <View style={styles.expand}>
+            <Icon glyph={Maximize} size={16} color={mapColours.text} />
+          </View>
         </View>
-        <Bearings width={width} />
-        <View style={styles.expand}>
-          <Icon glyph={Maximize} size={16} color={mapColours.text} />
-        </View>
-      </View>
-    </Tappable>
+      </Tappable>
+      <Bearings width={width} />
+    </View>
   );
 }
 

@@ -9,7 +9,7 @@ import { bundledMap } from '@/lib/bundled-map';
 // The picture is the same in dark mode, so what lies on it keeps the picture's colours.
 
 const PIN = { width: 32, height: 44, tip: 40 };
-const SCALE_ROOM = 96;
+const SCALE_ROOM = 72;
 
 /** Its tip is on the top left corner of its parent. */
 export function Pin(): ReactNode {

@@ -1,17 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import {
-  type Glyph,
-  Icon,
-  radius,
-  space,
-  Tappable,
-  Text,
-  type Tone,
-  themed,
-  usePalette,
-} from '@fitness/look';
+import { type Glyph, Icon, radius, space, Tappable, Text, themed, usePalette } from '@fitness/look';
 import { addressLine, type OpeningStatus } from '@fitness/rules';
-import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
@@ -20,12 +9,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShare } from '@/hooks/useShare';
 import { dial, openDirections, writeTo } from '@/lib/reach-centre';
-
-const TONES: Record<OpeningStatus['state'], Tone> = {
-  open: 'good',
-  closing: 'caution',
-  closed: 'bad',
-};
 
 interface ActionProps {
   icon: Glyph;
@@ -59,8 +42,8 @@ function Action({ icon, label, detail, main, onPress }: ActionProps): ReactNode 
   );
 }
 
-/** Whether the centre is open, and the four things that most visitors came to do. */
-export function CentreTop({
+/** The four things that most visitors came to do. */
+export function QuickActions({
   centre,
   status,
 }: {
@@ -69,46 +52,27 @@ export function CentreTop({
 }): ReactNode {
   const styles = useStyles();
   const share = useShare();
-  const tone = TONES[status.state];
   const summary = `${addressLine(centre)} · ${centre.phoneDisplay}`;
   return (
-    <View style={styles.top}>
-      <View style={styles.status}>
-        <Icon glyph={Clock} size={20} color={usePalette()[tone].text} />
-        <View style={styles.words}>
-          <Text variant="strong" tone={tone}>
-            {status.label}
-          </Text>
-          {!!status.note && (
-            <Text variant="small" tone="secondary">
-              Today: {status.note}
-            </Text>
-          )}
-        </View>
-      </View>
-      <View style={styles.actions}>
-        <Action
-          icon={Phone}
-          label="Call"
-          detail={status.opens && `Opens ${status.opens}`}
-          onPress={() => dial(centre.phone, centre.phoneDisplay)}
-        />
-        <Action icon={Mail} label="E-mail" onPress={() => writeTo(centre.email, centre.name)} />
-        <Action main icon={Navigation} label="Directions" onPress={() => openDirections(centre)} />
-        <Action
-          icon={Share}
-          label="Share"
-          onPress={() => share({ title: centre.name, summary, path: '/centre' })}
-        />
-      </View>
+    <View style={styles.actions}>
+      <Action
+        icon={Phone}
+        label="Call"
+        detail={status.opens && `Opens\n${status.opens}`}
+        onPress={() => dial(centre.phone, centre.phoneDisplay)}
+      />
+      <Action icon={Mail} label="E-mail" onPress={() => writeTo(centre.email, centre.name)} />
+      <Action main icon={Navigation} label="Directions" onPress={() => openDirections(centre)} />
+      <Action
+        icon={Share}
+        label="Share"
+        onPress={() => share({ title: centre.name, summary, path: '/centre' })}
+      />
     </View>
   );
 }
 
 const useStyles = themed((palette) => ({
-  top: { gap: space.md },
-  status: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1 },
   actions: { flexDirection: 'row', marginHorizontal: -space.md },
   action: { flex: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.field },
   disc: {

@@ -1,0 +1,64 @@
+import { Icon, radius, Sheet, space, Tappable, Text, type Tone, usePalette } from '@fitness/look';
+import type { OpeningStatus } from '@fitness/rules';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const TONES: Record<OpeningStatus['state'], Tone> = {
+  open: 'good',
+  closing: 'caution',
+  closed: 'bad',
+};
+
+/** Whether the centre is open. A tap brings up `hours`, which are otherwise a long scroll away. */
+export function StatusLine({
+  status,
+  hours,
+}: {
+  status: OpeningStatus;
+  hours: ReactNode;
+}): ReactNode {
+  const [showing, setShowing] = useState(false);
+  const tone = TONES[status.state];
+  const { text } = usePalette()[tone];
+  return (
+    <>
+      <Tappable
+        accessibilityHint="Shows the opening hours"
+        onPress={() => setShowing(true)}
+        style={styles.line}
+      >
+        <Icon glyph={Clock} color={text} />
+        <View style={styles.words}>
+          <Text variant="strong" tone={tone}>
+            {status.label}
+          </Text>
+          {!!status.note && (
+            <Text variant="small" tone="secondary">
+              Today: {status.note}
+            </Text>
+          )}
+        </View>
+        <Icon glyph={ChevronDown} size={18} color={text} />
+      </Tappable>
+      {showing && (
+        <Sheet title={status.label} onClose={() => setShowing(false)}>
+          {hours}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: -space.md,
+    marginBottom: -space.sm,
+    borderRadius: radius.field,
+  },
+  words: { flexShrink: 1 },
+});

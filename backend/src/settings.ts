@@ -65,6 +65,15 @@ const schema = z.object({
 
   APPLE_CLIENT_IDS: list,
   APPLE_JWKS_URL: secureAddress.default('https://appleid.apple.com/auth/keys'),
+  APPLE_URL: secureAddress.default('https://appleid.apple.com'),
+  APPLE_SERVICES_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_KEY_FILE: z.string().optional(),
+  APP_SCHEME: z
+    .string()
+    .regex(/^(?!https?$)[a-z][a-z\d+.-]*$/, 'must be the app’s own scheme, such as sportscentre')
+    .default('sportscentre'),
 
   PAYMENT_GATEWAY: z.string().optional(),
 });

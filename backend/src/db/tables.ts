@@ -37,6 +37,25 @@ export interface Tables {
   /** What staff can find a member by, folded. */
   memberTerms: { term: Buffer; userId: string };
   signIns: { tokenHash: string; userId: string; expiresAt: string };
+  /** A sign-in on its way through Apple's web page. */
+  webSignIns: {
+    /** Of the `state` until Apple answers, and then of the one-time code. */
+    secretHash: string;
+    nonceHash: string;
+    fromPath: string | null;
+    /** Apple's answer, encrypted with the one-time code. */
+    sealed: string | null;
+    expiresAt: string;
+  };
+  appleGrants: {
+    id: string;
+    /** Null once the account is deleted, until Apple has revoked the grant. */
+    userId: string | null;
+    clientId: string;
+    refreshToken: string;
+    attempts: Generated<number>;
+    retryAt: Generated<string>;
+  };
   staffKeys: {
     id: string;
     name: string;

@@ -1,14 +1,12 @@
-import { createRemoteJWKSet } from 'jose';
 import { appLinksOff } from '../modules/app-links/routes';
 import type { Settings } from '../settings';
-import { type AppleVerifier, appleVerifier } from './apple-identity';
+import { type Apple, connectApple } from './apple';
 import { loadGateway, type PaymentGateway } from './payment';
 import type { PushSenders } from './push';
 import { connectPush } from './push-senders';
 
 /** The services beyond this program. One that is missing is a feature switched off. */
-export interface Outside {
-  verifyApple?: AppleVerifier;
+export interface Outside extends Apple {
   gateway?: PaymentGateway;
   push?: PushSenders;
 }
@@ -20,15 +18,8 @@ export interface Connected {
 }
 
 export async function connectOutside(settings: Settings): Promise<Connected> {
-  const outside: Outside = {};
   const featuresOff = appLinksOff(settings);
-
-  if (settings.APPLE_CLIENT_IDS.length > 0) {
-    const keys = createRemoteJWKSet(new URL(settings.APPLE_JWKS_URL));
-    outside.verifyApple = appleVerifier(keys, settings.APPLE_CLIENT_IDS);
-  } else {
-    featuresOff.push('Sign-in is off: set APPLE_CLIENT_IDS');
-  }
+  const outside: Outside = await connectApple(settings, featuresOff);
 
   if (settings.PAYMENT_GATEWAY) {
     outside.gateway = await loadGateway(settings.PAYMENT_GATEWAY);

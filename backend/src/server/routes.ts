@@ -77,6 +77,11 @@ function asked<E extends Endpoint>(request: FastifyRequest): Asked<E> {
   return { params, query, body, caller, request } as Asked<E>;
 }
 
+/** How a request fails when its member's rows have gone since it was admitted. */
+function mayBeErased(error: unknown): boolean {
+  return !(error instanceof Refusal) || ['not_found', 'membership_required'].includes(error.code);
+}
+
 export function routesOn(api: FastifyInstance, context: Context): Routes {
   const identify = identifier(context);
   const limit = rateLimiter(api);
@@ -101,7 +106,15 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
       ...(!compresses && { compress: false }),
       handler: async (request, reply) => {
         if (!endpoint.answer) reply.code(204);
-        return reply.send((await respond(request, reply)) ?? undefined);
+        try {
+          return reply.send((await respond(request, reply)) ?? undefined);
+        } catch (error) {
+          // A deleted account makes this a 401.
+          if (access === 'member' && mayBeErased(error)) {
+            await identify(access, request.headers.authorization);
+          }
+          throw error;
+        }
       },
     });
   }

@@ -30,6 +30,26 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
   await schema.createIndex('signInsByUser').on('signIns').column('userId').execute();
 
   await schema
+    .createTable('webSignIns')
+    .addColumn('secretHash', 'text', key)
+    .addColumn('nonceHash', 'text', required)
+    .addColumn('fromPath', 'text')
+    .addColumn('sealed', 'text')
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+
+  await schema
+    .createTable('appleGrants')
+    .addColumn('id', 'text', key)
+    .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('set null'))
+    .addColumn('clientId', 'text', required)
+    .addColumn('refreshToken', 'text', required)
+    .addColumn('attempts', 'integer', startingAt(0))
+    .addColumn('retryAt', 'text', startingAt(''))
+    .addUniqueConstraint('oneGrantPerClient', ['userId', 'clientId'])
+    .execute();
+
+  await schema
     .createTable('staffKeys')
     .addColumn('id', 'text', key)
     .addColumn('name', 'text', required)

@@ -1,13 +1,18 @@
-import { getAccount, Refusal, signInWithApple, signOut } from '@fitness/contract';
+import { deleteAccount, getAccount, Refusal, signInWithApple, signOut } from '@fitness/contract';
 import type { Module } from '../../server/context';
 import { latestMembership, toMembership } from '../memberships/rows';
-import { signIn } from './sign-in';
+import { eraseMember } from './erase';
+import { revokeGrants } from './grants';
+import { forgetExpiredSignIns, signIn } from './sign-in';
+import { webSignInRoutes } from './web-sign-in';
 
 export const accounts: Module = {
   routes(routes, context) {
     const { db, writer, now } = context;
 
     routes.add(signInWithApple, ({ body }) => signIn(context, body));
+
+    webSignInRoutes(routes, context);
 
     routes.add(signOut, ({ caller: { id, tokenHash } }) =>
       writer.run(async (trx) => {
@@ -31,5 +36,10 @@ export const accounts: Module = {
       const latest = await latestMembership(db, user.id);
       return { user, membership: latest ? toMembership(latest, now()) : null };
     });
+
+    routes.add(deleteAccount, ({ caller }) =>
+      writer.run((trx, at) => eraseMember(trx, caller.id, at)),
+    );
   },
+  jobs: [revokeGrants, forgetExpiredSignIns],
 };

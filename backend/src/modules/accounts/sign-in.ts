@@ -3,8 +3,9 @@ import { DAY, toInstant } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
-import type { Context } from '../../server/context';
+import type { Context, Job } from '../../server/context';
 import { makeFindable } from '../staff/search-terms';
+import { keepGrant, obtainGrant } from './grants';
 
 const SIGN_IN_LASTS = 365 * DAY;
 
@@ -41,14 +42,32 @@ export async function admit(trx: Db, person: Person, now: number): Promise<Signe
   return { token, user };
 }
 
-export async function signIn(context: Context, credential: AppleCredential): Promise<SignedIn> {
+/** Every way of signing in ends here. `redirectUri` is the one that a web sign-in gave to Apple. */
+export async function signIn(
+  context: Context,
+  { identityToken, nonce, authorizationCode, name }: AppleCredential,
+  redirectUri?: string,
+): Promise<SignedIn> {
   const { verifyApple } = context.outside;
   if (!verifyApple) throw new Refusal('unavailable', 'This centre has not set up sign-in yet');
-  const { sub, email } = await verifyApple(
-    credential.identityToken,
-    credential.nonce,
-    context.now(),
-  );
-  const person = { appleSub: sub, email, name: credential.name ?? null };
-  return context.writer.run((trx, now) => admit(trx, person, now));
+  const { sub, email, clientId } = await verifyApple(identityToken, nonce, context.now());
+  const grant = authorizationCode
+    ? await obtainGrant(context, { code: authorizationCode, clientId, redirectUri })
+    : undefined;
+  return context.writer.run(async (trx, now) => {
+    const signedIn = await admit(trx, { appleSub: sub, email, name: name ?? null }, now);
+    if (grant) await keepGrant(trx, signedIn.user.id, grant);
+    return signedIn;
+  });
 }
+
+export const forgetExpiredSignIns: Job = {
+  name: 'forget expired sign-ins',
+  schedule: '0 17 * * * *',
+  run: ({ writer }) =>
+    writer.run(async (trx, now) => {
+      for (const table of ['signIns', 'webSignIns'] as const) {
+        await trx.deleteFrom(table).where('expiresAt', '<=', toInstant(now)).execute();
+      }
+    }),
+};

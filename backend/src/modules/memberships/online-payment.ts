@@ -4,7 +4,7 @@ import { found } from '../../lib/records';
 import type { Order, Outcome, PaymentGateway } from '../../outside/payment';
 import type { Context, Job } from '../../server/context';
 import { amendMembership, type MembershipRow, membershipById } from './rows';
-import { settle } from './settle';
+import { hasTermEnded, settle } from './settle';
 
 /** Until then, a charge that the gateway has not heard of may still be on its way there. */
 const CHARGE_ARRIVES_WITHIN = 2 * MINUTE;
@@ -38,11 +38,8 @@ function record({ writer, log }: Context, id: string, outcome: Outcome): Promise
       });
     }
     const paid = outcome.status === 'paid';
-    if (paid && !isAwaited) {
-      log.error(
-        { membershipId: id, paymentRef },
-        'paid online after reception settled it or the account was deleted: a refund may be due',
-      );
+    if (paid && (!isAwaited || hasTermEnded(row, now))) {
+      log.error({ membershipId: id, paymentRef }, 'an online payment came too late: refund it');
     }
     const closed = await amendMembership(trx, id, { checkAt: null });
     if (row.status !== 'pending') return closed;

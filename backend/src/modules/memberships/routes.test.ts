@@ -109,7 +109,7 @@ test('a term with an end date ends then, and is neither sold nor paid for afterw
   clock.now += 10 * DAY;
   expect((await visitor.get('/memberships')).body.membershipTypes).toEqual([]);
   expect((await join()).body.message).toBe('This membership is no longer on sale');
-  expect((await settle(slow)).body.message).toContain('This term ended on 20 January 2027');
+  expect((await settle(slow)).body.message).toContain('This term has ended');
   expect((await settle(slow, 'failed')).body.membership.status).toBe('failed');
 });
 

@@ -1,10 +1,14 @@
 import { Refusal } from '@fitness/contract';
-import { dateLabel, inDublin, membershipEnd, reconsider } from '@fitness/rules';
+import { inDublin, membershipEnd, reconsider } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 import { amendMembership, type MembershipRow } from './rows';
 
 type Verdict = { paid: boolean; paymentRef: string | null; reason?: string | null };
+
+export function hasTermEnded({ termEnd }: MembershipRow, now: number): boolean {
+  return termEnd !== null && termEnd < inDublin(now).date;
+}
 
 /** Ends a pending payment. A membership that starts lets its member into the spaces they wait for. */
 export async function settle(
@@ -40,10 +44,10 @@ export async function settleAtReception(
     if (agrees) return row;
     throw new Refusal('payment_settled');
   }
-  if (paid && row.termEnd && row.termEnd < inDublin(now).date) {
+  if (paid && hasTermEnded(row, now)) {
     throw new Refusal(
       'invalid',
-      `This term ended on ${dateLabel(row.termEnd)}. Mark the payment failed, so that the member can choose again`,
+      'This term has ended. Mark the payment failed, so that the member can choose again',
     );
   }
   return settle(trx, now, row, {

@@ -14,7 +14,7 @@ export const service: Module = {
     routes.add(getConfig, async () => ({
       demo,
       publicUrl: publicUrl(),
-      signIn: { native: outside.verifyApple !== undefined, web: false },
+      signIn: { native: outside.verifyApple !== undefined, web: outside.appleWeb !== undefined },
       payment: paymentKind(),
     }));
   },

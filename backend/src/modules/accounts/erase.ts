@@ -1,0 +1,58 @@
+import { Refusal } from '@fitness/contract';
+import { withdrawMember } from '@fitness/rules';
+import { sql } from 'kysely';
+import type { Db } from '../../db/tables';
+import { withLedger } from '../bookings/ledger-store';
+
+/** Frees future spaces and promotes. Past classes lose the member's rows too, so their counts fall. */
+async function leaveClasses(trx: Db, userId: string, now: number): Promise<void> {
+  const held = await trx
+    .selectFrom('bookings')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '<>', 'cancelled')
+    .execute();
+  const scope = { leavers: [userId], bookings: held.map(({ id }) => id) };
+  await withLedger(trx, now, scope, (ledger) => {
+    withdrawMember(ledger, userId);
+    for (const past of ledger.heldBy(userId)) ledger.setStatus(past, 'cancelled');
+  });
+}
+
+/** A membership stays only for its payment reference, or while the gateway may yet give it one. */
+async function anonymisePayments(trx: Db, userId: string): Promise<void> {
+  await trx
+    .deleteFrom('memberships')
+    .where('userId', '=', userId)
+    .where('paymentRef', 'is', null)
+    .where('checkAt', 'is', null)
+    .execute();
+  await trx
+    .updateTable('memberships')
+    .set({ userId: null, paymentUrl: null, declineReason: null })
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** Staff requests and their remembered answers can quote a member, with no key to say so. */
+async function forgetMentions(trx: Db, userId: string): Promise<void> {
+  const mention = `%${userId}%`;
+  await trx
+    .deleteFrom('idempotency')
+    .where((eb) => eb('owner', '=', userId).or('answer', 'like', mention))
+    .execute();
+  await trx
+    .updateTable('staffWrites')
+    .set({ request: sql`replace(request, ${userId}, 'deleted')` })
+    .where('request', 'like', mention)
+    .execute();
+}
+
+export async function eraseMember(trx: Db, userId: string, now: number): Promise<void> {
+  await leaveClasses(trx, userId, now);
+  await anonymisePayments(trx, userId);
+  await forgetMentions(trx, userId);
+  // The schema's foreign keys take everything else.
+  const erased = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
+  if (erased.numDeletedRows === 0n) throw new Refusal('unauthorized');
+}

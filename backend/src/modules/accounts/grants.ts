@@ -1,0 +1,66 @@
+import { MINUTE, toInstant } from '@fitness/rules';
+import type { Db } from '../../db/tables';
+import { newId } from '../../lib/ids';
+import type { Authorization, Grant } from '../../outside/apple-grants';
+import type { Context, Job } from '../../server/context';
+
+/** The wait doubles from a minute, so the last comes after about a day and a half. */
+const MOST_ATTEMPTS = 12;
+const REVOKED_AT_ONCE = 20;
+
+/** The code lasts five minutes, so it is exchanged now. A failure never stops the sign-in. */
+export async function obtainGrant(
+  { outside, now, log }: Context,
+  authorization: Authorization,
+): Promise<Grant | undefined> {
+  try {
+    return await outside.appleGrants?.exchange(authorization, now());
+  } catch (error) {
+    log.warn({ cause: String(error) }, 'could not exchange Apple’s authorization code');
+    return undefined;
+  }
+}
+
+export async function keepGrant(trx: Db, userId: string, grant: Grant): Promise<void> {
+  await trx
+    .insertInto('appleGrants')
+    .values({ id: newId(), userId, ...grant })
+    .onConflict((conflict) => conflict.columns(['userId', 'clientId']).doUpdateSet(grant))
+    .execute();
+}
+
+/** A deletion leaves its grants behind with no owner, and so never waits for Apple. */
+export const revokeGrants: Job = {
+  name: 'revoke deleted accounts’ Apple grants',
+  schedule: '*/5 * * * * *',
+  async run({ db, writer, outside: { appleGrants }, now, log }) {
+    if (!appleGrants) return;
+    const due = await db
+      .selectFrom('appleGrants')
+      .selectAll()
+      .where('userId', 'is', null)
+      .where('retryAt', '<=', toInstant(now()))
+      .limit(REVOKED_AT_ONCE)
+      .execute();
+
+    await Promise.all(
+      due.map(async (grant) => {
+        const attempts = grant.attempts + 1;
+        let isDone = true;
+        try {
+          await appleGrants.revoke(grant, now());
+        } catch (error) {
+          log.warn({ attempts, cause: String(error) }, 'could not revoke an Apple grant');
+          isDone = attempts >= MOST_ATTEMPTS;
+        }
+        await writer.run(async (trx, at) => {
+          const retryAt = toInstant(at + MINUTE * 2 ** grant.attempts);
+          await (isDone
+            ? trx.deleteFrom('appleGrants').where('id', '=', grant.id)
+            : trx.updateTable('appleGrants').set({ attempts, retryAt }).where('id', '=', grant.id)
+          ).execute();
+        });
+      }),
+    );
+  },
+};

@@ -1,0 +1,131 @@
+import { beginWebSignIn, finishWebSignIn, Refusal, type WebSignInReturn } from '@fitness/contract';
+import { MINUTE, toInstant } from '@fitness/rules';
+import { newSecret, sha256 } from '../../lib/secrets';
+import type { Context } from '../../server/context';
+import type { Routes } from '../../server/routes';
+import { readApplePost, seal, unseal } from './apple-post';
+import { signIn } from './sign-in';
+
+/** Long enough to find another device for Apple's second factor, or to reset a password. */
+const STATE_LASTS = 30 * MINUTE;
+const CODE_LASTS = 2 * MINUTE;
+const CALLBACK = '/auth/apple/web/callback';
+
+const callbackUrl = ({ publicUrl }: Context): string => `${publicUrl()}/api${CALLBACK}`;
+
+/** One of the app's two own addresses. The state names it, so that an expired one still leads home. */
+function returnUrl({ settings, publicUrl }: Context, state: string): string {
+  return state.startsWith('phone_') ? `${settings.APP_SCHEME}://sign-in` : `${publicUrl()}/sign-in`;
+}
+
+/** Spends the state. If Apple sent an identity, it waits under a one-time code. */
+async function receive(
+  context: Context,
+  state: string,
+  form: URLSearchParams,
+): Promise<WebSignInReturn> {
+  const secretHash = sha256(state);
+  // Anyone can post here, so a state that was never issued does not reach the writer.
+  const begun = await context.db
+    .selectFrom('webSignIns')
+    .selectAll()
+    .where('secretHash', '=', secretHash)
+    .where('sealed', 'is', null)
+    .executeTakeFirst();
+  if (!begun) return { error: 'expired' };
+
+  const from = begun.fromPath ? { from: begun.fromPath } : {};
+  const posted = readApplePost(form);
+  const code = newSecret('');
+  const sealed = 'identityToken' in posted && (await seal(posted, code));
+  return context.writer.run(async (trx, now) => {
+    const spent = await trx
+      .deleteFrom('webSignIns')
+      .where('secretHash', '=', secretHash)
+      .where('expiresAt', '>', toInstant(now))
+      .executeTakeFirst();
+    if (spent.numDeletedRows === 0n) return { error: 'expired', ...from };
+    if (!sealed) return { ...posted, ...from };
+    await trx
+      .insertInto('webSignIns')
+      .values({
+        ...begun,
+        secretHash: sha256(code),
+        sealed,
+        expiresAt: toInstant(now + CODE_LASTS),
+      })
+      .execute();
+    return { code, ...from };
+  });
+}
+
+export function webSignInRoutes(routes: Routes, context: Context): void {
+  const { writer, outside } = context;
+
+  routes.add(beginWebSignIn, async ({ body: { nonceHash, app, from } }) => {
+    if (!outside.appleWeb) {
+      throw new Refusal('unavailable', 'This centre has not set up sign-in for this device yet');
+    }
+    const state = newSecret(`${app}_`);
+    await writer.run((trx, now) =>
+      trx
+        .insertInto('webSignIns')
+        .values({
+          secretHash: sha256(state),
+          nonceHash,
+          fromPath: from,
+          expiresAt: toInstant(now + STATE_LASTS),
+        })
+        .execute(),
+    );
+    const query = new URLSearchParams({
+      client_id: outside.appleWeb.clientId,
+      redirect_uri: callbackUrl(context),
+      response_type: 'code id_token',
+      response_mode: 'form_post',
+      scope: 'name email',
+      state,
+      nonce: nonceHash,
+    });
+    return {
+      // Only %20 is a space to every reader of a query.
+      url: `${outside.appleWeb.url}?${String(query).replaceAll('+', '%20')}`,
+      returnUrl: returnUrl(context, state),
+    };
+  });
+
+  routes.api.register(async (forms) => {
+    forms.removeAllContentTypeParsers();
+    forms.addContentTypeParser(
+      'application/x-www-form-urlencoded',
+      { parseAs: 'string' },
+      (_request, text, done) => done(null, text),
+    );
+    forms.post<{ Body?: string }>(CALLBACK, { schema: { hide: true } }, async (request, reply) => {
+      const form = new URLSearchParams(request.body);
+      const state = form.get('state') ?? '';
+      const query = new URLSearchParams(await receive(context, state, form));
+      return reply.redirect(`${returnUrl(context, state)}?${query}`, 303);
+    });
+  });
+
+  routes.add(finishWebSignIn, async ({ body: { code, nonce } }) => {
+    const waiting = await writer.run((trx, now) =>
+      trx
+        .deleteFrom('webSignIns')
+        .where('secretHash', '=', sha256(code))
+        .where('nonceHash', '=', sha256(nonce))
+        .where('expiresAt', '>', toInstant(now))
+        .returning('sealed')
+        .executeTakeFirst(),
+    );
+    if (!waiting?.sealed) {
+      throw new Refusal('unauthorized', 'This sign-in has expired, or was begun somewhere else');
+    }
+    return signIn(
+      context,
+      { ...(await unseal(waiting.sealed, code)), nonce },
+      callbackUrl(context),
+    );
+  });
+}

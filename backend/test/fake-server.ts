@@ -2,7 +2,6 @@
 // can be moved and faults that can be forced. It prints its address, and exits when stdin closes.
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { errors } from '@fitness/contract';
 import { Database, engineFor } from '../src/db/database';
 import { sampleCentre, topUpSample } from '../src/demo';
@@ -11,8 +10,7 @@ import { startJobs } from '../src/server/jobs';
 import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 import { addMember } from './people';
-
-const built = (app) => fileURLToPath(new URL(`../../${app}/dist`, import.meta.url));
+import { EXPORTED_WEB } from './web-roots';
 
 let server;
 let jobs;
@@ -34,7 +32,7 @@ const controls = {
     const fresh = await buildServer({
       database: await Database.open(engineFor('file::memory:')),
       settings: readSettings({ PUBLIC_URL: address(), LOG_LEVEL: 'error' }),
-      web: { member: built('member-app'), staff: built('staff-console') },
+      web: EXPORTED_WEB,
       now,
       ...(await sampleCentre()),
     });

@@ -1,6 +1,5 @@
 import { Refusal } from '@fitness/contract';
 import { withdrawMember } from '@fitness/rules';
-import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 
@@ -34,24 +33,18 @@ async function anonymisePayments(trx: Db, userId: string): Promise<void> {
     .execute();
 }
 
-/** Staff requests and their remembered answers can quote a member, with no key to say so. */
-async function forgetMentions(trx: Db, userId: string): Promise<void> {
-  const mention = `%${userId}%`;
+/** Answers remembered for staff can quote a member too, with no foreign key to say so. */
+async function forgetAnswers(trx: Db, userId: string): Promise<void> {
   await trx
     .deleteFrom('idempotency')
-    .where((eb) => eb('owner', '=', userId).or('answer', 'like', mention))
-    .execute();
-  await trx
-    .updateTable('staffWrites')
-    .set({ request: sql`replace(request, ${userId}, 'deleted')` })
-    .where('request', 'like', mention)
+    .where((eb) => eb('owner', '=', userId).or('answer', 'like', `%${userId}%`))
     .execute();
 }
 
 export async function eraseMember(trx: Db, userId: string, now: number): Promise<void> {
   await leaveClasses(trx, userId, now);
   await anonymisePayments(trx, userId);
-  await forgetMentions(trx, userId);
+  await forgetAnswers(trx, userId);
   // The schema's foreign keys take everything else.
   const erased = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
   if (erased.numDeletedRows === 0n) throw new Refusal('unauthorized');

@@ -1,5 +1,5 @@
+import sharedPaths from '@fitness/contract/shared-paths.json';
 import type { ExpoConfig } from 'expo/config';
-import sharedPaths from '../packages/contract/src/shared-paths.json';
 
 const { env } = process;
 const name = env.APP_NAME ?? 'Sports Centre';

@@ -15,8 +15,6 @@ export * from './offers';
 export * from './opening-hours';
 export * from './push';
 export * from './service';
-// JSON, so that the app's build configuration can read it too.
-export { default as SHARED_PATHS } from './shared-paths.json';
 export * from './staff';
 export * from './swim';
 export { timeOfDay } from './time-of-day';

@@ -1,11 +1,11 @@
-import { SHARED_PATHS } from '@fitness/contract';
+import sharedPaths from '@fitness/contract/shared-paths.json';
 import { found } from '../../lib/records';
 import type { Module } from '../../server/context';
 import type { Settings } from '../../settings';
 
 function appleFile({ IOS_APP_ID }: Settings): object | undefined {
   if (!IOS_APP_ID) return undefined;
-  const components = SHARED_PATHS.map((path) => ({ '/': path }));
+  const components = sharedPaths.map((path) => ({ '/': path }));
   return { applinks: { details: [{ appIDs: [IOS_APP_ID], components }] } };
 }
 

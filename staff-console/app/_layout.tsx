@@ -1,11 +1,15 @@
 import { LookProvider } from '@fitness/look';
-import { Slot } from 'expo-router';
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { Desk } from '@/components/shell/Desk';
+import { queryClient } from '@/lib/api';
 
 export default function RootLayout(): ReactNode {
   return (
-    <LookProvider>
-      <Slot />
-    </LookProvider>
+    <QueryClientProvider client={queryClient}>
+      <LookProvider>
+        <Desk />
+      </LookProvider>
+    </QueryClientProvider>
   );
 }

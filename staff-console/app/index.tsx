@@ -1,6 +1,6 @@
-import { Title } from '@fitness/look';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 export default function Start(): ReactNode {
-  return <Title title="Staff" accent="console" />;
+  return <Redirect href="/classes" />;
 }

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './activity';
+export { birthDate as dayFirstDate } from './birth-date';
 export * from './bookings';
 export * from './centre';
 export * from './class-types';

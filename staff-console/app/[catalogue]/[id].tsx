@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EditEntry, NewEntry } from '@/components/catalogue/CatalogueEditor';
+import { catalogueNamed } from '@/components/catalogue/catalogues';
+import { Missing } from '@/components/shell/Missing';
+import { useIdParam } from '@/hooks/useIdParam';
+
+export default function EntryRoute(): ReactNode {
+  const catalogue = catalogueNamed(useLocalSearchParams().catalogue);
+  const id = useIdParam();
+  if (!catalogue) return <Missing />;
+  return id === 'new' ? (
+    <NewEntry key={catalogue.path} catalogue={catalogue} />
+  ) : (
+    <EditEntry key={id} catalogue={catalogue} id={id} />
+  );
+}

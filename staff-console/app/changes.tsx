@@ -1,0 +1,1 @@
+export { Changes as default } from '@/components/changes/Changes';

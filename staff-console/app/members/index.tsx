@@ -1,0 +1,1 @@
+export { MemberSearch as default } from '@/components/members/MemberSearch';

@@ -1,0 +1,1 @@
+export { PushEditor as default } from '@/components/push/PushEditor';

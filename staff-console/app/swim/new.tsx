@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { NewSwim } from '@/components/swim/NewSwim';
+import { useDateParam } from '@/hooks/useDateParam';
+
+export default function NewSwimRoute(): ReactNode {
+  return <NewSwim date={useDateParam()} />;
+}

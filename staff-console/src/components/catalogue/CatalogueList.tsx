@@ -1,0 +1,83 @@
+import { Button, Empty, Row, RowGroup, Text, toast } from '@fitness/look';
+import { Loaded, serverNow } from '@fitness/queries';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Actions } from '@/components/shell/Actions';
+import { Page } from '@/components/shell/Page';
+import { RowPill } from '@/components/shell/RowPill';
+import { useStaffRead } from '@/hooks/useStaffRead';
+import { useStaffWrite } from '@/hooks/useStaffWrite';
+import { call } from '@/lib/api';
+import type { Catalogue, Entry } from './catalogue';
+
+function EntryRow({ catalogue, entry }: { catalogue: Catalogue; entry: Entry }): ReactNode {
+  const { record, name, detail } = entry;
+  const state = record.active ? entry.state : { label: 'Withdrawn' };
+  const action = record.active ? 'Withdraw' : 'Restore';
+  const write = useStaffWrite({
+    send: (active: boolean, idempotencyKey) =>
+      call(catalogue.edit, {
+        params: { id: record.id },
+        body: { active },
+        ifMatch: record.version,
+        idempotencyKey,
+      }),
+    onDone: (_, active) => toast.done(active ? 'Restored' : 'Withdrawn', name),
+  });
+  const actions = (
+    <Actions>
+      {state && <RowPill {...state} />}
+      <Button
+        label="Edit"
+        aria-label={`Edit ${name}`}
+        kind="secondary"
+        compact
+        onPress={() => router.push(`${catalogue.path}/${record.id}`)}
+      />
+      <Button
+        label={action}
+        aria-label={`${action} ${name}`}
+        kind="quiet"
+        compact
+        busy={write.busy}
+        onPress={() => write.run(!record.active)}
+      />
+    </Actions>
+  );
+  return <Row title={name} detail={detail} end={actions} />;
+}
+
+export function CatalogueList({ catalogue }: { catalogue: Catalogue }): ReactNode {
+  const { title, path, noun, icon, about } = catalogue;
+  const read = useStaffRead(catalogue.list);
+  const add = (
+    <Button label={`Add ${noun}`} icon={Plus} compact onPress={() => router.push(`${path}/new`)} />
+  );
+  return (
+    <Page narrow label="In the app" title={title} actions={add}>
+      <Text tone="secondary">{about}</Text>
+      <Loaded read={read}>
+        {(answer) => {
+          const entries = catalogue.entriesOf(answer, serverNow());
+          if (entries.length === 0) {
+            return (
+              <Empty
+                icon={icon}
+                title="None yet"
+                detail={`Choose Add ${noun} to make the first.`}
+              />
+            );
+          }
+          return (
+            <RowGroup>
+              {entries.map((entry) => (
+                <EntryRow key={entry.record.id} catalogue={catalogue} entry={entry} />
+              ))}
+            </RowGroup>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+}

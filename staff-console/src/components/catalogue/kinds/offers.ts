@@ -1,0 +1,38 @@
+import { addOffer, editOffer, listOffers, type Offer } from '@fitness/contract';
+import type { PillProps } from '@fitness/look';
+import { inDublin } from '@fitness/rules';
+import Tag from 'lucide-react-native/icons/tag';
+import { datedDay } from '@/lib/words';
+import type { Catalogue } from '../catalogue';
+import { IMAGE } from './image';
+
+function stateOf({ validFrom, validTo }: Offer, today: string): PillProps {
+  if (today < validFrom) return { label: 'Not live yet', tone: 'caution' };
+  return today > validTo ? { label: 'Ended' } : { label: 'Live', tone: 'good' };
+}
+
+export const offers: Catalogue<typeof listOffers> = {
+  path: '/offers',
+  title: 'Offers',
+  noun: 'offer',
+  icon: Tag,
+  about: 'Members see an offer on Home from its first day to its last. Withdrawing one hides it.',
+  pushNote: 'It is pushed once, when it goes live, to those who follow Offers.',
+  fields: [
+    { name: 'title', kind: 'line', label: 'Title' },
+    { name: 'body', kind: 'prose', label: 'Text' },
+    { name: 'validFrom', kind: 'date', label: 'First day', width: 'half' },
+    { name: 'validTo', kind: 'date', label: 'Last day', width: 'half' },
+    IMAGE,
+  ],
+  list: listOffers,
+  entriesOf: (answer, now) =>
+    answer.offers.map((record) => ({
+      record,
+      name: record.title,
+      detail: `${datedDay(record.validFrom)} to ${datedDay(record.validTo)}`,
+      state: stateOf(record, inDublin(now).date),
+    })),
+  add: addOffer,
+  edit: editOffer,
+};

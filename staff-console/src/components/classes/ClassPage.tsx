@@ -1,0 +1,67 @@
+import { type ClassSession, type ClassType, getRoster } from '@fitness/contract';
+import { Button, Notice, Text } from '@fitness/look';
+import { Loaded, useNow } from '@fitness/queries';
+import { endOf, hasStarted } from '@fitness/rules';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Page } from '@/components/shell/Page';
+import { weekOf } from '@/components/timetable/scheduling';
+import { useStaffRead } from '@/hooks/useStaffRead';
+import { datedSlot, joined } from '@/lib/words';
+import { CancelClass } from './CancelClass';
+import { Register } from './Register';
+
+export function ClassPage({
+  session,
+  classType,
+}: {
+  session: ClassSession;
+  classType: ClassType;
+}): ReactNode {
+  const now = useNow();
+  const roster = useStaffRead(getRoster, { params: { id: session.id } }, { live: true });
+  const [cancelling, setCancelling] = useState(false);
+  const scheduled = session.status === 'scheduled';
+  const actions = (
+    <>
+      <Button
+        label="Back to the week"
+        kind="quiet"
+        compact
+        onPress={() => router.push(weekOf('/classes', session.startsAt))}
+      />
+      {scheduled && (
+        <Button
+          label="Edit or move"
+          kind="secondary"
+          compact
+          onPress={() => router.push(`/classes/${session.id}/edit`)}
+        />
+      )}
+      {scheduled && now < endOf(session) && (
+        <Button label="Cancel class" kind="danger" compact onPress={() => setCancelling(true)} />
+      )}
+    </>
+  );
+  return (
+    <Page narrow label={datedSlot(session)} title={classType.name} actions={actions}>
+      <Text tone="secondary">
+        {joined(session.room, session.instructorName, session.seriesId && 'Weekly')}
+      </Text>
+      {scheduled ? (
+        <Loaded read={roster}>
+          {(register) => <Register {...register} started={hasStarted(session, now)} />}
+        </Loaded>
+      ) : (
+        <Notice
+          tone="bad"
+          title="This class was cancelled"
+          detail="Its bookings were cancelled with it."
+        />
+      )}
+      {cancelling && (
+        <CancelClass session={session} name={classType.name} onClose={() => setCancelling(false)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  type ClassType,
+  getNewClassOverlaps,
+  type Received,
+  scheduleClasses,
+} from '@fitness/contract';
+import { Button, Empty, Text } from '@fitness/look';
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import type { ReactNode } from 'react';
+import { Editor, type ReviewProps } from '@/components/editor/Editor';
+import { SeriesReview } from '@/components/timetable/SeriesReview';
+import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
+import { useStaffRead } from '@/hooks/useStaffRead';
+import { call } from '@/lib/api';
+import { counted } from '@/lib/words';
+import { OverlapWarning } from './Consequence';
+import { CLASS_FIELDS } from './class-fields';
+
+type Plan = Received<typeof scheduleClasses, 'body'>;
+
+function NewClassReview({
+  classTypes,
+  ...review
+}: ReviewProps<Plan> & { classTypes: ClassType[] }): ReactNode {
+  const { classTypeId, instructorName, capacity: _, ...query } = review.proposal.body;
+  const overlaps = useStaffRead(getNewClassOverlaps, { query });
+  const name = classTypes.find(({ id }) => id === classTypeId)?.name;
+  return (
+    <SeriesReview
+      {...review}
+      noun="class"
+      name={`${name} with ${instructorName}, in ${query.room}`}
+      disabled={!overlaps.data}
+    >
+      <OverlapWarning read={overlaps} />
+      <Text tone="secondary">Members who follow News get one push about it.</Text>
+    </SeriesReview>
+  );
+}
+
+interface NewClassProps {
+  classTypes: ClassType[];
+  date: string | undefined;
+}
+
+export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
+  const types = classTypes
+    .filter(({ active }) => active)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  if (types.length === 0) {
+    return (
+      <Empty
+        icon={Dumbbell}
+        title="Add a class type first"
+        detail="It gives a class its name and description."
+      >
+        <Button label="Add class type" onPress={() => router.push('/class-types/new')} />
+      </Empty>
+    );
+  }
+  const options = [{ value: '', label: 'Choose…' }, ...types];
+  return (
+    <Editor
+      label="Classes"
+      title="New class"
+      parent={{ pathname: '/classes', params: { date } }}
+      saveLabel="Continue"
+      fields={[
+        { name: 'classTypeId', kind: 'choice', label: 'Class type', options },
+        ...CLASS_FIELDS,
+        REPEAT,
+      ]}
+      schema={scheduleClasses.body}
+      record={{ startsAt: { date } }}
+      check={({ body }) => startsOf(body)}
+      review={(review) => <NewClassReview {...review} classTypes={classTypes} />}
+      send={async ({ body }, idempotencyKey) => {
+        const { sessions } = await call(scheduleClasses, { body, idempotencyKey });
+        const message = `Added ${counted(sessions.length, 'class')}`;
+        return { message, next: weekOf('/classes', body.startsAt) };
+      }}
+    />
+  );
+}

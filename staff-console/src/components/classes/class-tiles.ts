@@ -1,0 +1,19 @@
+import type { ClassSession, Timetable } from '@fitness/contract';
+import type { PillProps } from '@fitness/look';
+import { spacesLeft } from '@fitness/rules';
+import type { Tile } from '@/components/timetable/SessionTile';
+
+function takeUp(session: ClassSession): PillProps {
+  const { bookedCount, capacity, waitlistCount } = session;
+  if (spacesLeft(session) > 0) return { label: `${bookedCount} of ${capacity}` };
+  return { label: waitlistCount > 0 ? `Full +${waitlistCount}` : 'Full', tone: 'caution' };
+}
+
+export function classTiles({ sessions, classTypes }: Timetable): Tile[] {
+  return sessions.map((session) => ({
+    session,
+    name: classTypes.find(({ id }) => id === session.classTypeId)?.name ?? '',
+    detail: `${session.room}\n${session.instructorName}`,
+    state: takeUp(session),
+  }));
+}

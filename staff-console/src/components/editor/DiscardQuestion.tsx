@@ -1,0 +1,24 @@
+import { Confirm, Text } from '@fitness/look';
+import type { ReactNode } from 'react';
+
+interface DiscardQuestionProps {
+  /** The title of each form whose text would go. */
+  what: string;
+  onDiscard: () => void;
+  onClose: () => void;
+}
+
+export function DiscardQuestion({ what, onDiscard, onClose }: DiscardQuestionProps): ReactNode {
+  return (
+    <Confirm
+      destructive
+      title="Discard what you typed?"
+      confirmLabel="Discard"
+      keepLabel="Keep it"
+      onConfirm={onDiscard}
+      onClose={onClose}
+    >
+      <Text>Not saved yet: {what}.</Text>
+    </Confirm>
+  );
+}

@@ -1,0 +1,54 @@
+import { FormText } from '@fitness/look';
+import { fullDayLabel } from '@fitness/rules';
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Draft, TextKind } from '@/forms/fields';
+import { typedDate } from '@/forms/typed';
+
+interface TypedInputProps {
+  control: Control<Draft>;
+  name: string;
+  kind: TextKind;
+  label: string;
+  hint?: string;
+  style: StyleProp<ViewStyle>;
+  onEnter?: () => void;
+}
+
+const KEYPADS: Partial<Record<TextKind, 'numeric' | 'decimal'>> = {
+  whole: 'numeric',
+  euro: 'decimal',
+};
+
+const LINE_LENGTH = 80;
+const MOST_LINES = 16;
+
+/** About how tall a box must be to show this text. */
+function linesIn(text: string): number {
+  const wrapped = text.split('\n').map(({ length }) => Math.floor(length / LINE_LENGTH) + 1);
+  return Math.min(
+    MOST_LINES,
+    wrapped.reduce((sum, lines) => sum + lines),
+  );
+}
+
+/** A text field. A date is read back in words, so that a slip shows before it is saved. */
+export function TypedInput({ kind, hint, onEnter, ...bound }: TypedInputProps): ReactNode {
+  const typed = useWatch({ control: bound.control, name: bound.name });
+  const date = kind === 'date' ? typedDate.safeParse(typed).data : undefined;
+  const multiline = kind === 'prose' || kind === 'lines';
+  return (
+    <FormText
+      {...bound}
+      hint={date ? `${fullDayLabel(date)} ${date.slice(0, 4)}` : hint}
+      placeholder={kind === 'date' ? 'dd/mm/yyyy' : undefined}
+      inputMode={KEYPADS[kind]}
+      autoComplete="off"
+      multiline={multiline}
+      numberOfLines={multiline ? linesIn(typed ?? '') : undefined}
+      blurOnSubmit={false}
+      onSubmitEditing={multiline ? undefined : onEnter}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { MemberDetails } from '@fitness/contract';
+import { Facts, Row, RowGroup } from '@fitness/look';
+import { dateLabel, priceLabel } from '@fitness/rules';
+import Cake from 'lucide-react-native/icons/cake';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { RowPill } from '@/components/shell/RowPill';
+import { joined } from '@/lib/words';
+import { standingOf } from './membership-words';
+
+const UNKNOWN = 'Not given';
+
+export function MemberFacts({ member }: { member: MemberDetails }): ReactNode {
+  const { email, phoneDisplay, dateOfBirth, membership } = member;
+  const { startDate, endDate, paymentRef } = membership ?? {};
+  return (
+    <>
+      <Facts
+        facts={[
+          { icon: Mail, label: 'E-mail', value: email ?? UNKNOWN },
+          { icon: Phone, label: 'Phone', value: phoneDisplay ?? UNKNOWN },
+          {
+            icon: Cake,
+            label: 'Date of birth',
+            value: dateOfBirth ? dateLabel(dateOfBirth) : UNKNOWN,
+          },
+        ]}
+      />
+      <RowGroup>
+        <Row
+          title={
+            membership
+              ? joined(membership.name, priceLabel(membership.priceCents))
+              : 'Has not joined'
+          }
+          detail={joined(
+            !membership && 'They choose a membership in the app, under Account',
+            startDate && endDate && `${dateLabel(startDate)} to ${dateLabel(endDate)}`,
+            paymentRef && `Reference ${paymentRef}`,
+          )}
+          end={<RowPill {...standingOf(membership)} />}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { type MemberDetails, recordPayment } from '@fitness/contract';
+import { Confirm, Text } from '@fitness/look';
+import { priceLabel } from '@fitness/rules';
+import type { ReactNode } from 'react';
+import { Editor } from '@/components/editor/Editor';
+import { Page } from '@/components/shell/Page';
+import { choicesOf, type Field } from '@/forms/fields';
+import { call } from '@/lib/api';
+import { NO_NAME } from '@/lib/words';
+import { MemberFacts } from './MemberFacts';
+
+const FIELDS: Field[] = [
+  {
+    name: 'outcome',
+    kind: 'choice',
+    label: 'Payment at reception',
+    width: 'half',
+    options: choicesOf({ paid: 'Paid', failed: 'Failed' }),
+  },
+  {
+    name: 'paymentRef',
+    kind: 'line',
+    label: 'Receipt reference',
+    hint: 'From the till or the terminal. Never a card number',
+    width: 'half',
+  },
+];
+
+/** A member's details and, while a payment is pending, the form that settles it. */
+export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
+  const { membership } = member;
+  const name = member.name ?? NO_NAME;
+  const facts = <MemberFacts member={member} />;
+  if (membership?.status !== 'pending') {
+    return (
+      <Page narrow label="Member" title={name}>
+        {facts}
+      </Page>
+    );
+  }
+  return (
+    <Editor
+      label="Member"
+      title={name}
+      parent="/members"
+      saveLabel="Record payment"
+      fields={FIELDS}
+      schema={recordPayment.body}
+      record={{ outcome: 'paid' }}
+      review={({ proposal, onConfirm, ...question }) => {
+        const paid = proposal.body.outcome === 'paid';
+        return (
+          <Confirm
+            {...question}
+            title={
+              paid ? `Has ${priceLabel(membership.priceCents)} been paid?` : 'Did the payment fail?'
+            }
+            confirmLabel={paid ? 'Record as paid' : 'Record as failed'}
+            keepLabel="Go back"
+            destructive={!paid}
+            onConfirm={() => onConfirm(proposal)}
+          >
+            <Text>
+              {paid
+                ? `${membership.name} starts today for ${name}.`
+                : `${name} can join again in the app.`}{' '}
+              This cannot be undone.
+            </Text>
+          </Confirm>
+        );
+      }}
+      send={async ({ body }, idempotencyKey) => {
+        await call(recordPayment, { params: { id: membership.id }, body, idempotencyKey });
+        const message =
+          body.outcome === 'paid' ? 'The membership has started' : 'Recorded as failed';
+        return { message, record: { outcome: 'paid' } };
+      }}
+    >
+      {facts}
+    </Editor>
+  );
+}

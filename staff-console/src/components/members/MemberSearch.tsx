@@ -1,0 +1,63 @@
+import { findMembers, SEARCH_LENGTH } from '@fitness/contract';
+import { Empty, Row, RowGroup, Section, Text, TextField } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
+import { router } from 'expo-router';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { type ReactNode, useState } from 'react';
+import { Page } from '@/components/shell/Page';
+import { RowPill } from '@/components/shell/RowPill';
+import { useStaffRead } from '@/hooks/useStaffRead';
+import { joined, NO_NAME } from '@/lib/words';
+import { standingOf } from './membership-words';
+
+const NOBODY_FOUND = {
+  title: 'Nobody found',
+  detail:
+    'Try the start of a first name or a surname. A member must sign in to the app once to be found.',
+};
+const NONE_PENDING = {
+  title: 'No payment is pending',
+  detail: 'A member who joins in the app appears here until they have paid.',
+};
+
+export function MemberSearch(): ReactNode {
+  // Not in the address, so that a shared desk's history holds nobody's name.
+  const [typed, setTyped] = useState('');
+  const q = typed.trim();
+  const read = useStaffRead(findMembers, { query: { q } }, { live: true, steady: true });
+  return (
+    <Page narrow label="Reception" title="Members">
+      <TextField
+        label="Find a member"
+        hint="A name, an e-mail address or a phone number. Fadas and capitals do not matter"
+        inputMode="search"
+        autoComplete="off"
+        maxLength={SEARCH_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <Loaded read={read}>
+        {({ members, more }) =>
+          members.length === 0 ? (
+            <Empty icon={UserSearch} {...(q ? NOBODY_FOUND : NONE_PENDING)} />
+          ) : (
+            <Section title={q ? 'Found' : 'Waiting to pay'}>
+              <RowGroup>
+                {members.map(({ id, name, email, phoneDisplay, membership }) => (
+                  <Row
+                    key={id}
+                    title={name ?? NO_NAME}
+                    detail={joined(email, phoneDisplay, membership?.name)}
+                    end={<RowPill {...standingOf(membership)} />}
+                    onPress={() => router.push(`/members/${id}`)}
+                  />
+                ))}
+              </RowGroup>
+              {more && <Text tone="secondary">There are more. Type more to narrow the list.</Text>}
+            </Section>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import { type BroadcastTopic, getPushReach, type Received, sendPush } from '@fitness/contract';
+import { Card, Confirm, Notice, Skeleton, Text } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
+import type { ReactNode } from 'react';
+import { Editor, type ReviewProps } from '@/components/editor/Editor';
+import { choicesOf, type Field } from '@/forms/fields';
+import { useStaffRead } from '@/hooks/useStaffRead';
+import { call } from '@/lib/api';
+import { counted } from '@/lib/words';
+
+const TOPICS: Record<BroadcastTopic, string> = { news: 'News', events: 'Events', offers: 'Offers' };
+const BLANK = { topic: 'news' };
+
+const FIELDS: Field[] = [
+  { name: 'topic', kind: 'choice', label: 'Topic', options: choicesOf(TOPICS) },
+  { name: 'title', kind: 'line', label: 'Title' },
+  {
+    name: 'body',
+    kind: 'prose',
+    label: 'Message',
+    hint: 'A locked phone shows only the first few lines',
+  },
+];
+
+type Message = Received<typeof sendPush, 'body'>;
+
+function PushReview({ proposal, onConfirm, ...question }: ReviewProps<Message>): ReactNode {
+  const { topic, title, body } = proposal.body;
+  const reach = useStaffRead(getPushReach, { query: { topic } });
+  return (
+    <Confirm
+      {...question}
+      title="Send this message?"
+      confirmLabel="Send"
+      keepLabel="Go back"
+      disabled={!reach.data}
+      onConfirm={() => onConfirm(proposal)}
+    >
+      <Card>
+        <Text variant="strong">{title}</Text>
+        <Text>{body}</Text>
+      </Card>
+      <Loaded read={reach} skeleton={<Skeleton rows={1} height={62} />}>
+        {({ devices }) => (
+          <Notice
+            announce
+            tone="caution"
+            title={`It will reach ${counted(devices, 'device')}`}
+            detail={`It goes to those that follow ${TOPICS[topic]}, and cannot be called back.`}
+          />
+        )}
+      </Loaded>
+    </Confirm>
+  );
+}
+
+export function PushEditor(): ReactNode {
+  return (
+    <Editor
+      label="To members’ phones"
+      title="Push message"
+      note="For something urgent, such as a closed pool. It is not kept in the app; for that, publish news."
+      saveLabel="Continue"
+      fields={FIELDS}
+      schema={sendPush.body}
+      record={BLANK}
+      review={(review) => <PushReview {...review} />}
+      send={async ({ body }, idempotencyKey) => {
+        const { devices } = await call(sendPush, { body, idempotencyKey });
+        return { message: `On its way to ${counted(devices, 'device')}`, record: BLANK };
+      }}
+    />
+  );
+}

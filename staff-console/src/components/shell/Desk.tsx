@@ -1,0 +1,37 @@
+import { themed } from '@fitness/look';
+import { Slot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSingleClicks } from '@/hooks/useSingleClicks';
+import { useSignedIn } from '@/stores/session';
+import { Menu } from './Menu';
+import { SignIn } from './SignIn';
+
+/** From this width the menu is at the side. On a tablet held upright it is across the top. */
+const SIDE_MENU_FROM = 900;
+
+export function Desk(): ReactNode {
+  const styles = useStyles();
+  const signedIn = useSignedIn();
+  const atSide = useWindowDimensions().width >= SIDE_MENU_FROM;
+  useSingleClicks();
+  return (
+    <View style={styles.window}>
+      {!signedIn && <SignIn />}
+      {/* Hidden, not removed, so that a revoked key loses neither the page nor what was typed. */}
+      <View style={[styles.fill, atSide && styles.row, !signedIn && styles.hidden]}>
+        <Menu atSide={atSide} />
+        <View role="main" style={styles.fill}>
+          <Slot />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  window: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  hidden: { display: 'none' },
+}));

@@ -1,0 +1,79 @@
+import { Button, space, Text, themed } from '@fitness/look';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { CATALOGUES } from '@/components/catalogue/catalogues';
+import { DiscardQuestion } from '@/components/editor/DiscardQuestion';
+import { dropAllDrafts, useDrafts } from '@/stores/drafts';
+import { signOut, useSession } from '@/stores/session';
+import { MenuLink } from './MenuLink';
+import { UnsavedLinks } from './UnsavedLinks';
+
+const SECTIONS = [
+  { path: '/classes', title: 'Classes' },
+  { path: '/swim', title: 'Swim' },
+  { path: '/members', title: 'Members' },
+  ...CATALOGUES,
+  { path: '/push', title: 'Push message' },
+  { path: '/centre', title: 'Centre' },
+  { path: '/changes', title: 'Changes' },
+];
+
+export function Menu({ atSide }: { atSide: boolean }): ReactNode {
+  const styles = useStyles();
+  const here = `${usePathname()}/`;
+  const keyName = useSession(({ name }) => name);
+  const unsaved = useDrafts((drafts) =>
+    Object.values(drafts)
+      .map(({ title }) => title)
+      .join(', '),
+  );
+  const [asking, setAsking] = useState(false);
+  const leave = (): void => {
+    dropAllDrafts();
+    signOut();
+  };
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label="Menu"
+      style={[styles.menu, atSide && styles.side]}
+      contentContainerStyle={[styles.links, !atSide && styles.across]}
+    >
+      {atSide && (
+        <Text variant="headline" style={styles.name}>
+          Staff console
+        </Text>
+      )}
+      {SECTIONS.map(({ path, title }) => (
+        <MenuLink key={path} href={path} label={title} current={here.startsWith(`${path}/`)} />
+      ))}
+      <UnsavedLinks />
+      <View style={[styles.key, atSide ? styles.keyBelow : styles.keyBeside]}>
+        <Text variant="small" tone="secondary" numberOfLines={2}>
+          Signed in as {keyName}
+        </Text>
+        <Button
+          label="Sign out"
+          kind="secondary"
+          compact
+          onPress={() => (unsaved ? setAsking(true) : leave())}
+        />
+      </View>
+      {asking && (
+        <DiscardQuestion what={unsaved} onDiscard={leave} onClose={() => setAsking(false)} />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  menu: { flexGrow: 0, flexShrink: 0, backgroundColor: palette.well },
+  side: { width: 216 },
+  links: { flexGrow: 1, gap: 2, padding: space.md },
+  across: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  name: { padding: space.md },
+  key: { gap: space.sm, maxWidth: '100%' },
+  keyBelow: { marginTop: 'auto', padding: space.md },
+  keyBeside: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,54 @@
+import { Refusal } from '@fitness/contract';
+import { Button, Notice, space, TextField, Title } from '@fitness/look';
+import { messageOf } from '@fitness/queries';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { signIn } from '@/lib/api';
+import { useSession } from '@/stores/session';
+
+function problemWith(error: Error): string {
+  return error instanceof Refusal
+    ? 'This is not a staff key, or it has been revoked'
+    : messageOf(error);
+}
+
+export function SignIn(): ReactNode {
+  const revoked = useSession(({ name }) => name);
+  const [key, setKey] = useState('');
+  const { mutate, isPending, error } = useMutation({ mutationFn: signIn });
+  const submit = (): void => mutate(key.trim());
+  return (
+    <ScrollView role="main" contentContainerStyle={styles.page}>
+      <View style={styles.form}>
+        <Title label="Sports centre" title="Staff" accent="console" />
+        {revoked !== null && (
+          <Notice
+            announce
+            tone="caution"
+            title={`The key “${revoked}” no longer works`}
+            detail="Sign in with another. Anything that you were typing is kept."
+          />
+        )}
+        <TextField
+          autoFocus
+          secureTextEntry
+          autoComplete="off"
+          label="Staff key"
+          hint="Whoever runs the server makes one with “fitness-booking staff-key add”. It is kept until this tab is closed."
+          error={error ? problemWith(error) : undefined}
+          value={key}
+          onChangeText={setKey}
+          blurOnSubmit={false}
+          onSubmitEditing={submit}
+        />
+        <Button label="Sign in" busy={isPending} onPress={submit} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  form: { width: '100%', maxWidth: 420, gap: space.gutter },
+});

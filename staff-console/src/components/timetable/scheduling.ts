@@ -1,0 +1,47 @@
+import { serverNow } from '@fitness/queries';
+import { inDublin, movedStart, weeklyStarts } from '@fitness/rules';
+import type { Field } from '@/forms/fields';
+
+// What the forms for classes and for swim sessions share.
+
+export interface Series {
+  startsAt: string;
+  durationMin: number;
+  repeatWeeklyUntil?: string | null;
+}
+
+export const START: Field = {
+  name: 'startsAt',
+  kind: 'moment',
+  label: 'Date',
+  timeLabel: 'Start time',
+};
+
+export const DURATION: Field = {
+  name: 'durationMin',
+  kind: 'whole',
+  label: 'Length in minutes',
+  width: 'half',
+};
+
+export const REPEAT: Field = {
+  name: 'repeatWeeklyUntil',
+  kind: 'date',
+  label: 'Repeat weekly until',
+  hint: 'The last date, included. Leave it empty for a single session',
+};
+
+/** The start of each session, or the server's own refusal of these dates. */
+export function startsOf({ startsAt, repeatWeeklyUntil }: Series): string[] {
+  return weeklyStarts(startsAt, repeatWeeklyUntil, serverNow());
+}
+
+/** Refuses a move as the server would. */
+export function checkMove(from: string, to: string | undefined): void {
+  movedStart(from, from, to ?? from, serverNow());
+}
+
+/** The page of the week that holds this start. */
+export function weekOf(path: string, startsAt: string): string {
+  return `${path}?date=${inDublin(startsAt).date}`;
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface Session {
+  key: string | null;
+  /** The key's name. It stays when the server rejects the key, so that sign-in can say so. */
+  name: string | null;
+}
+
+/** A desk is shared, so the key lasts only as long as the browser's tab. */
+export const useSession = create<Session>()(
+  persist((): Session => ({ key: null, name: null }), {
+    name: 'staff-key',
+    storage: createJSONStorage(() => sessionStorage),
+  }),
+);
+
+export function useSignedIn(): boolean {
+  return useSession(({ key }) => key !== null);
+}
+
+/** Loads the page anew, so that nothing read or typed is left for the next person. */
+export function signOut(): void {
+  useSession.persist.clearStorage();
+  location.reload();
+}

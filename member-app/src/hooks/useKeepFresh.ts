@@ -9,8 +9,9 @@ import {
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { fetchAhead } from '@/device/fetch-ahead';
 import { call } from '@/lib/api';
-import { fetchMapAhead } from '@/lib/bundled-map';
+import { bundledMap } from '@/lib/bundled-map';
 import { queryClient } from '@/lib/query-client';
 import { readOf } from '@/lib/reads';
 import { useOffline } from '@/stores/connection';
@@ -42,7 +43,7 @@ export function useKeepFresh(): void {
       }
     };
     readAhead();
-    fetchMapAhead();
+    fetchAhead(bundledMap.image);
     return focusManager.subscribe((focused) => focused && readAhead());
   }, [offline, signedIn]);
 

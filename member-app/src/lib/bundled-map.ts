@@ -1,6 +1,4 @@
 import type { MapBounds, Size } from '@fitness/rules';
-import { Image } from 'expo-image';
-import { Platform } from 'react-native';
 import facts from '../../assets/map/map.json';
 
 interface BundledMap extends Size {
@@ -12,8 +10,3 @@ interface BundledMap extends Size {
 
 /** What `fitness-booking map` last drew. */
 export const bundledMap: BundledMap = { ...facts, image: require('../../assets/map/map.png') };
-
-/** A phone has the picture inside the app. A browser has to fetch it while it is online. */
-export function fetchMapAhead(): void {
-  if (Platform.OS === 'web') Image.loadAsync(bundledMap.image).catch(() => {});
-}

@@ -44,7 +44,10 @@ export function StatusLine({
       </Tappable>
       {showing && (
         <Sheet title={status.label} onClose={() => setShowing(false)}>
-          {hours}
+          {/* Lets the keyboard scroll a sheet that holds only words. */}
+          <View tabIndex={0} style={styles.hours}>
+            {hours}
+          </View>
         </Sheet>
       )}
     </>
@@ -60,5 +63,6 @@ const styles = StyleSheet.create({
     marginBottom: -space.sm,
     borderRadius: radius.field,
   },
+  hours: { gap: space.md },
   words: { flexShrink: 1 },
 });

@@ -70,15 +70,10 @@ export function MapCanvas({ frame, pin, description }: MapCanvasProps): ReactNod
         style={styles.surface}
       >
         <GestureDetector gesture={gestures}>
-          <View collapsable={false} style={styles.surface}>
+          <View aria-hidden collapsable={false} style={styles.surface}>
             <Animated.View style={stuckTo({ x: 0.5, y: 0.5 }, camera)}>
               <Animated.View style={[styles.picture, { transform: [{ scale }] }]}>
-                <Image
-                  testID="map-picture"
-                  source={bundledMap.image}
-                  alt=""
-                  style={styles.surface}
-                />
+                <Image testID="map-picture" source={bundledMap.image} style={styles.surface} />
               </Animated.View>
             </Animated.View>
             <Animated.View testID="map-pin" style={stuckTo(pin, camera)}>

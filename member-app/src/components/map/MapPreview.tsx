@@ -37,7 +37,6 @@ export function MapPreview({ centre, pin }: { centre: Centre; pin: MapPosition }
           <Image
             testID="map-picture"
             source={bundledMap.image}
-            alt=""
             style={[styles.placed, { left: view.x, top: view.y, width, height: view.height }]}
           />
           <View testID="map-pin" style={[styles.placed, { left: tip.x, top: tip.y }]}>

@@ -5,6 +5,8 @@ import { Screens } from '@/components/shell/Screens';
 import { useLaunch } from '@/hooks/useLaunch';
 import { queryClient } from '@/lib/query-client';
 
+export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+
 export default function RootLayout(): ReactNode {
   const ready = useLaunch();
   return (

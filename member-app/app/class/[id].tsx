@@ -11,6 +11,7 @@ import { useMember, useOwnBookings } from '@/hooks/useMember';
 import { useNow } from '@/hooks/useNow';
 import { useClassDetails } from '@/hooks/useTimetable';
 import { CATEGORIES } from '@/lib/categories';
+import { isOutdated } from '@/lib/reads';
 
 export default function ClassDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -21,7 +22,7 @@ export default function ClassDetail(): ReactNode {
   const details = read.data;
   const { label, ...artwork } = CATEGORIES[details?.classType.category ?? 'other'];
   const actions = details && member && (
-    <ClassActions key={id} {...details} member={member} now={now} stale={read.isError} />
+    <ClassActions key={id} {...details} member={member} now={now} stale={isOutdated(read)} />
   );
   return (
     <DetailScreen

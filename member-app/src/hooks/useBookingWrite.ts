@@ -5,12 +5,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { applyOutcome, fetchBookingsAfresh } from '@/lib/booking-cache';
 import { type BookingIntent, sendIntent, tookEffect } from '@/lib/booking-intent';
-import { reread } from '@/lib/reads';
+import { isOutdated, reread } from '@/lib/reads';
 import { useOwnBookings } from './useMember';
 import { useWrite, type Write } from './useWrite';
-
-/** Neither the write nor the re-read was answered, so the app cannot tell what happened. */
-export class Unconfirmed extends Unanswered {}
 
 /** The class's own screen shows the other results. */
 const DONE: Partial<Record<BookingIntent['action'], string>> = {
@@ -27,10 +24,8 @@ async function carryOut(intent: BookingIntent, idempotencyKey: string): Promise<
   } catch (error) {
     if (!(error instanceof Unanswered)) throw error;
     // The server may have committed before its answer was lost.
-    const bookings = await fetchBookingsAfresh().catch(() => {
-      throw new Unconfirmed(error.reason);
-    });
-    if (!tookEffect(intent, bookings)) throw error;
+    const bookings = await fetchBookingsAfresh().catch(() => undefined);
+    if (!bookings || !tookEffect(intent, bookings)) throw error;
     void reread(getTimetable, getClass);
   }
 }
@@ -53,7 +48,8 @@ export function useBookingWrite(onDone?: (intent: BookingIntent) => void): Write
   });
 
   const focused = useIsFocused();
-  const bookings = useOwnBookings().data?.bookings;
+  const own = useOwnBookings();
+  const bookings = own.data?.bookings;
   const { error, input, reset } = write;
   const provedLater =
     error instanceof Unanswered && input && bookings && tookEffect(input, bookings);
@@ -62,5 +58,5 @@ export function useBookingWrite(onDone?: (intent: BookingIntent) => void): Write
     // The key goes with the intent, or a later tap would be answered with this one's result.
     if (provedLater || (input && !write.busy && !focused)) reset();
   });
-  return write;
+  return { ...write, offline: write.offline || isOutdated(own) };
 }

@@ -102,3 +102,8 @@ export async function openOfflineCache(): Promise<() => void> {
   await persistQueryClientRestore(options).catch(() => {});
   return persistQueryClientSubscribe(options);
 }
+
+export function dropOfflineCache(): Promise<void> {
+  queryClient.clear();
+  return AsyncStorage.removeItem(CACHE_KEY);
+}

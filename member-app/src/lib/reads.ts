@@ -1,6 +1,6 @@
-import type { AnswerOf, Endpoint } from '@fitness/contract';
+import { type AnswerOf, type Endpoint, Refusal } from '@fitness/contract';
 import type { CallOptions } from '@fitness/http';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import { queryClient } from './query-client';
 import { keyOf } from './query-keys';
@@ -17,6 +17,16 @@ export function readOf<E extends Endpoint>(endpoint: E, request?: RequestOf<E>) 
     queryKey: keyOf(endpoint, request),
     queryFn: () => call<Endpoint>(endpoint, request) as Promise<AnswerOf<E>>,
   });
+}
+
+/** The read is showing its cached answer, because the last try got none. */
+export function isOutdated({
+  data,
+  error,
+  errorUpdatedAt,
+  dataUpdatedAt,
+}: UseQueryResult): boolean {
+  return data !== undefined && errorUpdatedAt > dataUpdatedAt && !(error instanceof Refusal);
 }
 
 /** Marks every read of these endpoints as stale, and re-reads those on screen. */

@@ -4,6 +4,7 @@ import {
   bookClass,
   type Category,
   type ClassSession,
+  cancelBooking,
   type ErrorCode,
   getClass,
   getOwnBookings,
@@ -31,6 +32,7 @@ export interface TestMember extends SignedIn {
   /** Calls the API as this member. */
   call: Call;
   book: (session: ClassSession) => Promise<Booking>;
+  cancel: (booking: Booking) => Promise<unknown>;
   bookings: () => Promise<Booking[]>;
 }
 
@@ -81,6 +83,7 @@ export class FakeCentre {
       ...signedIn,
       call,
       book: async ({ id }) => (await call(bookClass, { body: { sessionId: id } })).booking,
+      cancel: ({ id }) => call(cancelBooking, { params: { id } }),
       bookings: async () => (await call(getOwnBookings)).bookings,
     };
   }

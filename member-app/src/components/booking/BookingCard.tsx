@@ -17,7 +17,8 @@ interface BookingCardProps {
   write: Write<BookingIntent>;
 }
 
-function cancelNote(booking: OwnBooking, now: number): string | undefined {
+function noteOf(booking: OwnBooking, now: number): string | undefined {
+  if (booking.status === 'waitlisted') return `${booking.session.waitlistCount} waiting in all`;
   if (booking.status !== 'booked' || booking.lateWaived) return undefined;
   return cancelsLate(booking, booking.session, now)
     ? 'Cancelling now is marked late'
@@ -33,7 +34,7 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
   const badge = bookingBadge(booking, session, now);
   const verdict = judgeCancel(booking, session, false, now);
   const refused = verdict.action === 'refuse';
-  const note = refused ? verdict.message : cancelNote(booking, now);
+  const note = refused ? verdict.message : noteOf(booking, now);
   const leaving = booking.status === 'waitlisted' && !refused;
   const label = leaving ? 'Leave waitlist' : 'Cancel';
   const intent = write.input && 'bookingId' in write.input ? write.input : undefined;
@@ -52,7 +53,7 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
         <View style={styles.words}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="secondary">
-            {`${when} · ${session.room}`}
+            {`${when}\n${session.room}`}
           </Text>
           <View style={styles.badge}>
             <Pill {...badge} />

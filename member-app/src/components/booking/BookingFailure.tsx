@@ -2,9 +2,10 @@ import { Refusal } from '@fitness/contract';
 import { Button, Notice } from '@fitness/look';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Unconfirmed } from '@/hooks/useBookingWrite';
+import { useOwnBookings } from '@/hooks/useMember';
 import { messageOf } from '@/lib/api';
 import type { BookingIntent } from '@/lib/booking-intent';
+import { isOutdated } from '@/lib/reads';
 
 const STILL_TRUE: Record<BookingIntent['action'], string> = {
   book: 'You are not booked',
@@ -18,13 +19,14 @@ const STILL_TRUE: Record<BookingIntent['action'], string> = {
 /** Says what went wrong with a write, and what is true now. */
 export function BookingFailure(props: { error: Error; intent: BookingIntent }): ReactNode {
   const { error, intent } = props;
-  if (error instanceof Unconfirmed) {
+  const cannotTell = isOutdated(useOwnBookings());
+  if (!(error instanceof Refusal) && cannotTell) {
     return (
       <Notice
         announce
         tone="caution"
         title="Couldn’t confirm"
-        detail="It may have gone through. This screen will show it once the centre answers, and trying again is safe."
+        detail="It may have gone through. Once the centre answers, this screen will show it or let you try again."
       />
     );
   }

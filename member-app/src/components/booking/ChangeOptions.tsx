@@ -26,7 +26,7 @@ export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
     <>
       <Card>
         <Pill {...bookingBadge(booking, booking.session, now)} />
-        <Text variant="strong">{`${name} · ${whenLabel(booking.session, now)}`}</Text>
+        <Text variant="strong">{`${name}\n${whenLabel(booking.session, now)}`}</Text>
         <Text variant="small" tone="secondary">
           You keep this until the new class is confirmed.
         </Text>

@@ -1,4 +1,3 @@
-import { Unanswered } from '@fitness/http';
 import { Button, type ButtonKind, Confirm, Notice, space, Text } from '@fitness/look';
 import { type ClassAction, clashesWith, classChoices, heldOn, type Member } from '@fitness/rules';
 import { router } from 'expo-router';
@@ -40,7 +39,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
   const held = heldOn(member.bookings, session.id);
   const choices = classChoices(session, member, now);
   const clash = clashLabel(clashesWith(session, member.bookings), classTypes);
-  const justMissed = write.input?.action === 'book';
+  const justMissed = write.input?.action === 'book' || write.input?.action === 'take';
   const advice = classAdvice({ ...choices, session, held, clash, justMissed, now });
   const offline = write.offline || props.stale;
 
@@ -82,7 +81,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
           );
         })}
       </View>
-      {offline && !(write.error instanceof Unanswered) && (
+      {offline && !write.error && (
         <Text variant="small" tone="secondary" style={styles.centred}>
           Reconnect to book, change or cancel.
         </Text>

@@ -41,7 +41,7 @@ export function GiveUpQuestion(props: GiveUpQuestionProps): ReactNode {
   };
   return (
     <Confirm {...words} destructive disabled={write.offline} onConfirm={confirm} onClose={onClose}>
-      <Text variant="strong">{`${name} · ${whenLabel(session, now)}`}</Text>
+      <Text variant="strong">{`${name}\n${whenLabel(session, now)}`}</Text>
       <Text tone="secondary">{consequence}</Text>
       {action === 'cancel' && cancelsLate(booking, session, now) && (
         <Notice

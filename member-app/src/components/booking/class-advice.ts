@@ -15,7 +15,7 @@ interface Situation extends ClassChoices {
   held: Booking | undefined;
   /** The names of the member's other classes at the same time, or empty. */
   clash: string;
-  /** They pressed Book, and the server put them on the waitlist. */
+  /** They asked for a space, so a place on the waitlist means that someone else was quicker. */
   justMissed: boolean;
   now: number;
 }

@@ -1,12 +1,13 @@
 import type { Booking } from '@fitness/contract';
 import { Facts, Notice, Section, Text } from '@fitness/look';
-import { fullDayLabel, hasStarted, inDublin, momentLabel, spanLabel } from '@fitness/rules';
+import { fullDayLabel, hasStarted, inDublin, spanLabel } from '@fitness/rules';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import type { ClassDetails } from '@/hooks/useTimetable';
+import { BookingTimes } from './BookingTimes';
 import { SpacesMeter } from './SpacesMeter';
 
 interface ClassAboutProps extends ClassDetails {
@@ -44,14 +45,7 @@ export function ClassAbout({ session, classType, held, now }: ClassAboutProps): 
         </Section>
       )}
       {!cancelled && !hasStarted(session, now) && (
-        <Section title="Booking times">
-          <Text tone="secondary">
-            Booking runs from {momentLabel(session.opensAt)} until {momentLabel(session.closesAt)}.
-            {!held?.lateWaived &&
-              ` A cancellation after ${momentLabel(session.lateFrom)} is marked late.`}{' '}
-            All times are Irish time.
-          </Text>
-        </Section>
+        <BookingTimes session={session} lateWaived={!!held?.lateWaived} />
       )}
     </>
   );

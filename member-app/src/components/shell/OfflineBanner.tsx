@@ -1,9 +1,9 @@
-import { Unanswered } from '@fitness/http';
 import { Notice } from '@fitness/look';
 import { dayLabel, inDublin } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { isOutdated } from '@/lib/reads';
 import { serverNow, useClock } from '@/stores/clock';
 import { useOffline } from '@/stores/connection';
 
@@ -15,7 +15,7 @@ export function OfflineBanner({ reads }: { reads: Reads }): ReactNode {
   const offline = useOffline();
   const { offset } = useClock();
   const shown = reads.filter(({ data }) => data !== undefined);
-  const stale = offline ? shown : shown.filter(({ error }) => error instanceof Unanswered);
+  const stale = offline ? shown : shown.filter(isOutdated);
   if (stale.length === 0) {
     return offline && <Notice announce tone="caution" icon={WifiOff} title="Offline" />;
   }

@@ -1,5 +1,5 @@
 import { monthLabel, weekdayLabel } from '@fitness/rules';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themed, usePalette } from '../theme/themed';
 import { radius, space } from '../theme/tokens';
@@ -57,8 +57,25 @@ interface DateStripProps {
 /** It sits inside the page's gutters, and scrolls out to the screen's edges. */
 export function DateStrip({ dates, today, value, onChange, marks }: DateStripProps): ReactNode {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const [frame, setFrame] = useState(0);
+  const [length, setLength] = useState(0);
+  // The chosen day moves to the middle, which also brings later days within reach of a mouse.
+  const middle = (dates.indexOf(value) + 0.5) / dates.length;
+  useEffect(() => {
+    strip.current?.scrollTo({
+      x: Math.max(0, Math.min(middle * length - frame / 2, length - frame)),
+    });
+  }, [middle, length, frame]);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout.width)}
+      onContentSizeChange={setLength}
+      style={styles.strip}
+    >
       <View role="tablist" aria-label="Day" style={styles.days}>
         {dates.map((date) => (
           <DayChip
@@ -84,7 +101,7 @@ const useStyles = themed((palette) => ({
     paddingVertical: space.xs,
   },
   chip: {
-    minWidth: 54,
+    minWidth: 58,
     alignItems: 'center',
     paddingHorizontal: space.sm,
     paddingTop: 10,

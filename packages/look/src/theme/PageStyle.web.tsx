@@ -6,7 +6,7 @@ export function PageStyle(): ReactNode {
   const { page, accent } = usePalette();
   return (
     <style>
-      {`html { color-scheme: ${useScheme()}; background: ${page}; }
+      {`html { color-scheme: ${useScheme()}; background: ${page}; text-rendering: geometricPrecision; }
         :focus-visible, div:has(> select:focus-visible) {
           outline: 2px solid ${accent.text};
           outline-offset: 2px;

@@ -1,0 +1,33 @@
+import { Button, Empty, LookProvider, themed } from '@fitness/look';
+import type { ErrorBoundaryProps } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { dropOfflineCache } from '@/lib/offline-cache';
+
+function StartAgain({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <View style={useStyles().page}>
+      <Empty
+        icon={RotateCw}
+        title="Something went wrong"
+        detail="Your bookings are safe with the centre."
+      >
+        <Button label="Start again" onPress={() => dropOfflineCache().finally(retry)} />
+      </Empty>
+    </View>
+  );
+}
+
+/** Replaces the app if a screen throws. The cache goes, or it could do the same at every launch. */
+export function Crashed(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <LookProvider>
+      <StartAgain {...props} />
+    </LookProvider>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: palette.page },
+}));

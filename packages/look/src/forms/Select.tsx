@@ -98,7 +98,8 @@ const useStyles = themed((palette) => ({
   pill: { minHeight: TARGET, borderRadius: radius.pill, borderColor: palette.border },
   face: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
   chosen: { flexGrow: 1, flexShrink: 1 },
-  // Unseen, it lies over the face and takes the press. 16 stops Safari from zooming in on it.
-  menu: { ...StyleSheet.absoluteFill, opacity: 0, fontSize: 16, fontFamily: typeface.regular },
+  // Unseen, it lies over the face and takes the press. TalkBack would skip it at opacity 0, and
+  // Safari would zoom in on it below size 16.
+  menu: { ...StyleSheet.absoluteFill, opacity: 0.01, fontSize: 16, fontFamily: typeface.regular },
   wheelItem: { color: palette.text, fontFamily: typeface.regular },
 }));

@@ -1,10 +1,12 @@
 import { saveCentre } from '@fitness/contract';
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { bundledMap } from '@/lib/bundled-map';
 import { CACHE_KEY } from '@/lib/offline-cache';
 import { useCopyOffer } from '@/stores/copy-offer';
 import { useJourney } from '@/stores/journey';
@@ -198,6 +200,20 @@ describe('once the centre is entered', () => {
     expect(await screen.findByText(/^Offline – last updated 09:/)).toBeTruthy();
     expect(screen.getByText('Open until 22:00')).toBeTruthy();
     await expectLinks('Directions', [OWN_WALK]);
+  });
+
+  test('the map opens full screen, and zooms out until all of it shows', async () => {
+    const { south, west, north, east } = bundledMap.bounds;
+    await save({ lat: (south + north) / 2, lng: (west + east) / 2 });
+    await openApp('/centre');
+    await press(/^Open the map/, 'link');
+    const layout = { width: 400, height: 400 };
+    fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout } });
+    expect(screen.getByRole('img', { name: /^Map of the area around Pool & Gym/ })).toBeTruthy();
+    await press('Zoom out');
+    expect(screen.getByRole('button', { name: 'Zoom out' }).props.accessibilityState.disabled).toBe(
+      true,
+    );
   });
 
   test('Class detail and My bookings open directions in one tap', async () => {

@@ -27,6 +27,7 @@ export function FullMap({ centre, pin }: { centre: Centre; pin: MapPosition }): 
         <RoundButton icon={ArrowLeft} label="Back" onPress={() => goBack('/centre')} />
       </View>
       <GestureHandlerRootView
+        testID="map-frame"
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         // The status bar stays on the page's colour: in dark mode it would vanish over the map.
         style={[styles.frame, { marginTop: insets.top }]}

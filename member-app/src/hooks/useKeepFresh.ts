@@ -3,7 +3,10 @@ import {
   getAccount,
   getCentre,
   getHealth,
+  getNews,
+  getOffers,
   getOwnBookings,
+  getSwimTimes,
   getTimetable,
 } from '@fitness/contract';
 import { focusManager } from '@tanstack/react-query';
@@ -18,7 +21,15 @@ import { useOffline } from '@/stores/connection';
 import { useSignedIn } from '@/stores/session';
 
 /** Read ahead, so that they are there offline even if their screens were never opened. */
-const READ_AHEAD: Endpoint[] = [getTimetable, getCentre, getOwnBookings, getAccount];
+const READ_AHEAD: Endpoint[] = [
+  getTimetable,
+  getSwimTimes,
+  getNews,
+  getOffers,
+  getCentre,
+  getOwnBookings,
+  getAccount,
+];
 const PROBE_MS = 3000;
 
 /** Refreshes at launch, at sign-in, on coming to the front and when the connection returns. */

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { openOfflineCache } from '@/lib/offline-cache';
 import { restoreClock } from '@/stores/clock';
+import { restoreHealthLink } from '@/stores/health-link';
 import { restoreJourney } from '@/stores/journey';
 import { restoreSession } from '@/stores/session';
 
@@ -9,9 +10,11 @@ export function useLaunch(): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     // Storage that cannot be read leaves a visitor with an empty cache.
-    const opened = Promise.allSettled([restoreSession(), restoreClock(), restoreJourney()]).then(
-      openOfflineCache,
-    );
+    const opened = Promise.allSettled([
+      restoreSession().finally(restoreHealthLink),
+      restoreClock(),
+      restoreJourney(),
+    ]).then(openOfflineCache);
     void opened.then(() => setReady(true));
     return () => void opened.then((close) => close());
   }, []);

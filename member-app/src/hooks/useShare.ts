@@ -1,4 +1,5 @@
 import { toast } from '@fitness/look';
+import { summaryOf } from '@fitness/rules';
 import { share } from '@/device/share';
 import { useConfig } from './useConfig';
 
@@ -10,20 +11,12 @@ export interface Shareable {
   path: string;
 }
 
-const SUMMARY_LENGTH = 200;
-
-function shorten(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  if (characters.length <= SUMMARY_LENGTH) return characters.join('');
-  return `${characters.slice(0, SUMMARY_LENGTH).join('').replace(/ \S*$/, '')}…`;
-}
-
 /** Shares a link that opens in the app, or in a browser for someone without it. */
 export function useShare(): (item: Shareable) => Promise<void> {
   const config = useConfig();
   return async ({ title, summary, path }) => {
     const publicUrl = (config.data ?? (await config.refetch()).data)?.publicUrl;
-    if (publicUrl) await share({ title, summary: shorten(summary), url: publicUrl + path });
+    if (publicUrl) await share({ title, summary: summaryOf(summary), url: publicUrl + path });
     else toast.failed('Couldn’t make a link', 'Try again when you are online.');
   };
 }

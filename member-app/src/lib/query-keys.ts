@@ -4,6 +4,9 @@ import type { QueryKey } from '@tanstack/react-query';
 /** The prefix of everything that belongs to the signed-in member. */
 export const MEMBER_DATA = ['member'] as const;
 
+/** What was read from the phone's health store. It names no endpoint, so it is never saved. */
+export const HEALTH_READING = [...MEMBER_DATA, 'health'] as const;
+
 /** A read's key, from its endpoint. With no `request`, it is also the prefix of all its reads. */
 export function keyOf(endpoint: Endpoint, request?: object): QueryKey {
   const owner = endpoint.access === 'public' ? 'public' : MEMBER_DATA[0];

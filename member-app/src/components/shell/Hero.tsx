@@ -41,7 +41,7 @@ const MOTIFS: Record<Motif, { lines: string[]; disc: [x: number, y: number] }> =
   },
 };
 
-interface HeroProps {
+export interface HeroProps {
   /** Drawn over the artwork once it has loaded, so a broken or offline image leaves no hole. */
   imageUrl?: string | null;
   motif: Motif;

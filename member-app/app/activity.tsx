@@ -1,0 +1,39 @@
+import { Empty } from '@fitness/look';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { HealthPanel } from '@/components/activity/HealthPanel';
+import { HealthPrivacy } from '@/components/activity/HealthPrivacy';
+import { SamplePrompt } from '@/components/activity/SamplePrompt';
+import { Sharing } from '@/components/activity/Sharing';
+import { DetailScreen } from '@/components/shell/DetailScreen';
+import { Loaded } from '@/components/shell/Loaded';
+import { SignInFirst } from '@/components/shell/SignInFirst';
+import { useActivity } from '@/hooks/useActivity';
+import { useConfig } from '@/hooks/useConfig';
+
+export default function Activity(): ReactNode {
+  const config = useConfig();
+  const { source, ...activity } = useActivity();
+  return (
+    <DetailScreen parent="/account" title="Your" accent="activity" onRefresh={activity.refresh}>
+      <SignInFirst to="follow your weekly activity">
+        <Loaded read={config}>
+          {() =>
+            source ? (
+              <HealthPanel source={source} {...activity} />
+            ) : (
+              <Empty
+                icon={Smartphone}
+                title="Use the phone app"
+                detail="A browser can’t read health data. Connect it in the centre’s app for iPhone or Android."
+              />
+            )
+          }
+        </Loaded>
+        <Sharing reading={activity.reading.data} />
+      </SignInFirst>
+      <HealthPrivacy />
+      <SamplePrompt />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { dateLabel } from '@fitness/rules';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { Article } from '@/components/home/Article';
+import { useOffer } from '@/hooks/useNoticeboard';
+import { useNow } from '@/hooks/useNow';
+
+export default function OfferDetail(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Article
+      read={useOffer(id, useNow())}
+      kind="Offer"
+      path={`/offer/${id}`}
+      missing="This offer is no longer available"
+      facts={({ validFrom, validTo }) => [
+        { icon: CalendarDays, label: 'Valid from', value: dateLabel(validFrom) },
+        { icon: Hourglass, label: 'Valid until', value: dateLabel(validTo) },
+      ]}
+    />
+  );
+}

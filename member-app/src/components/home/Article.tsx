@@ -1,0 +1,43 @@
+import type { NewsItem, Offer } from '@fitness/contract';
+import { type Fact, Facts, Text } from '@fitness/look';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ShareButton } from '@/components/share/ShareButton';
+import { DetailScreen } from '@/components/shell/DetailScreen';
+import { Hero } from '@/components/shell/Hero';
+import { Loaded } from '@/components/shell/Loaded';
+import { artworkOf } from '@/lib/artwork';
+
+interface ArticleProps<Item> {
+  read: UseQueryResult<Item>;
+  /** "News", "Event" or "Offer". */
+  kind: string;
+  path: string;
+  missing: string;
+  facts: (item: Item) => Fact[];
+}
+
+/** The screen of a news item or an offer. */
+export function Article<Item extends NewsItem | Offer>(props: ArticleProps<Item>): ReactNode {
+  const { read, kind, path, missing, facts } = props;
+  const item = read.data;
+  return (
+    <DetailScreen
+      parent="/"
+      label={item && kind}
+      title={item?.title ?? kind}
+      hero={item && <Hero {...artworkOf(item)} />}
+      share={item && <ShareButton title={item.title} summary={item.body} path={path} />}
+      reads={[read]}
+    >
+      <Loaded read={read} missing={missing}>
+        {(data) => (
+          <>
+            <Facts facts={facts(data)} />
+            <Text selectable>{data.body}</Text>
+          </>
+        )}
+      </Loaded>
+    </DetailScreen>
+  );
+}

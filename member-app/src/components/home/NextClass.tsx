@@ -1,0 +1,40 @@
+import { Row, RowGroup, Section } from '@fitness/look';
+import { inDublin, nearDayLabel } from '@fitness/rules';
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import { ClassRow } from '@/components/classes/ClassRow';
+import type { OwnBookings } from '@/hooks/useMember';
+import { sortBookings } from '@/lib/booking-periods';
+import { bookingBadge, classNameOf } from '@/lib/class-words';
+
+/** The member's next space, or failing that their next waitlist, or else the way to book one. */
+export function NextClass({ own, now }: { own: OwnBookings | undefined; now: number }): ReactNode {
+  const { upcoming } = sortBookings(own?.bookings ?? [], now);
+  // A class that the centre cancelled comes up in its turn, so that nobody sets out for it.
+  const next = upcoming.find(({ status }) => status !== 'waitlisted') ?? upcoming[0];
+  if (!own || !next) {
+    return (
+      <RowGroup>
+        <Row
+          icon={CalendarPlus}
+          title="Book a class"
+          detail="See what’s on over the next two weeks"
+          onPress={() => router.navigate('/classes')}
+        />
+      </RowGroup>
+    );
+  }
+  const { session } = next;
+  return (
+    <Section title={`Next class: ${nearDayLabel(inDublin(session.startsAt).date, now)}`}>
+      <ClassRow
+        session={session}
+        title={classNameOf(session, own.classTypes)}
+        badges={[bookingBadge(next, session, now)]}
+        mine={next.status === 'booked'}
+        onPress={() => router.push(`/class/${session.id}`)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Offer } from '@fitness/contract';
+import { Icon, radius, Section, space, Tappable, Text, themed, usePalette } from '@fitness/look';
+import { dayLabel, inDublin } from '@fitness/rules';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ticket from 'lucide-react-native/icons/ticket-percent';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function OfferList({ offers, now }: { offers: Offer[]; now: number }): ReactNode {
+  const styles = useStyles();
+  const ink = usePalette().accent.text;
+  if (offers.length === 0) return null;
+  return (
+    <Section title="Offers">
+      {offers.map(({ id, title, validTo }) => (
+        <Tappable
+          key={id}
+          role="link"
+          onPress={() => router.push(`/offer/${id}`)}
+          style={styles.offer}
+        >
+          <Icon glyph={Ticket} size={26} color={ink} />
+          <View style={styles.words}>
+            <Text variant="strong" numberOfLines={3}>
+              {title}
+            </Text>
+            <Text variant="small" tone="accent">
+              {validTo === inDublin(now).date ? 'Ends today' : `Until ${dayLabel(validTo)}`}
+            </Text>
+          </View>
+          <Icon glyph={ChevronRight} size={18} color={ink} />
+        </Tappable>
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: palette.accent.tint,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import { Failed } from '@fitness/look';
+import { timetableDates } from '@fitness/rules';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useClock } from '@/stores/clock';
+import { Loaded } from './Loaded';
+
+interface LoadedDayProps<Data> {
+  read: UseQueryResult<Data>;
+  date: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** One day of a timetable. A copy saved on an earlier day ends before the date strip does. */
+export function LoadedDay<Data>({ read, date, children }: LoadedDayProps<Data>): ReactNode {
+  const saved = timetableDates(read.dataUpdatedAt + useClock().offset);
+  return (
+    <Loaded read={read}>
+      {(data) =>
+        saved.every((day) => day < date) ? (
+          <Failed
+            title="This day isn’t saved"
+            detail="It came onto the timetable after the last update. Reconnect to see it."
+            onRetry={read.refetch}
+          />
+        ) : (
+          children(data)
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,67 @@
+import type { SwimSession } from '@fitness/contract';
+import { Card, Empty, Pill, space, Text, themed } from '@fitness/look';
+import { inDublin, spanLabel } from '@fitness/rules';
+import Waves from 'lucide-react-native/icons/waves-ladder';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ShareButton } from '@/components/share/ShareButton';
+import { sharedSwim, swimBadge } from './swim-words';
+
+function SwimRow({ session, now }: { session: SwimSession; now: number }): ReactNode {
+  const styles = useStyles();
+  const badge = swimBadge(session, now);
+  const struck = session.status === 'cancelled' && styles.struck;
+  return (
+    <Card style={styles.row}>
+      <View accessible style={styles.words}>
+        <View style={styles.when}>
+          <Text variant="heading" style={struck}>
+            {spanLabel(session)}
+          </Text>
+          {badge && <Pill {...badge} />}
+        </View>
+        <Text variant="smallStrong" style={struck}>
+          {session.poolArea}
+        </Text>
+        {!!session.note && (
+          <Text variant="small" tone="secondary">
+            {session.note}
+          </Text>
+        )}
+      </View>
+      <ShareButton
+        label={`Share ${session.poolArea} at ${inDublin(session.startsAt).time}`}
+        {...sharedSwim(session)}
+      />
+    </Card>
+  );
+}
+
+interface DaySwimsProps {
+  sessions: SwimSession[];
+  date: string;
+  now: number;
+}
+
+export function DaySwims({ sessions, date, now }: DaySwimsProps): ReactNode {
+  const styles = useStyles();
+  const ofDay = sessions.filter(({ startsAt }) => inDublin(startsAt).date === date);
+  if (ofDay.length === 0) {
+    return <Empty icon={Waves} title="No public swims on this day" detail="Try another day." />;
+  }
+  return (
+    <View style={styles.list}>
+      {ofDay.map((session) => (
+        <SwimRow key={session.id} session={session} now={now} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  list: { gap: space.sm + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+  when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  struck: { textDecorationLine: 'line-through', color: palette.secondary },
+}));

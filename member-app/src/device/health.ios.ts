@@ -1,0 +1,67 @@
+import { openSettings } from 'expo-linking';
+import { NativeModules } from 'react-native';
+import { appName } from '@/lib/settings';
+import type { HealthSource } from './health-source';
+
+interface Sample {
+  id: string;
+  start: string;
+  end: string;
+  /** Seconds, without pauses. */
+  duration?: number;
+}
+
+interface Answers {
+  isAvailable: boolean;
+  initHealthKit: boolean;
+  getAnchoredWorkouts: { data: Sample[] };
+  getSamples: Sample[];
+}
+
+/** react-native-health's own exports are undefined on the New Architecture, but its module works. */
+function ask<Method extends keyof Answers>(
+  method: Method,
+  ...options: object[]
+): Promise<Answers[Method]> {
+  return new Promise((resolve, reject) => {
+    NativeModules.AppleHealthKit[method](...options, (error: unknown, answer: Answers[Method]) =>
+      error ? reject(new Error('HealthKit failed', { cause: error })) : resolve(answer),
+    );
+  });
+}
+
+/** HealthKit writes offsets as `+0100`, which is not a form that `Date` promises to read. */
+function parseTime(text: string): number {
+  return Date.parse(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
+}
+
+export const phoneHealth: HealthSource = {
+  name: 'Apple Health',
+  advice: {
+    denied: `In Settings, open Privacy & Security, then Health, then ${appName}, and turn on Workouts.`,
+    unavailable: 'This device has no Health app. Connect on your iPhone instead.',
+  },
+
+  async requestAccess() {
+    if (await ask('isAvailable')) {
+      await ask('initHealthKit', { permissions: { read: ['Workout'], write: [] } });
+    }
+  },
+
+  async readWorkouts(startDate, endDate) {
+    if (!(await ask('isAvailable'))) return 'unavailable';
+    // The first query has no durations. The second skips any workout that has no metadata.
+    const [every, timed] = await Promise.all([
+      ask('getSamples', { type: 'Workout', startDate, endDate }),
+      ask('getAnchoredWorkouts', { startDate, endDate }),
+    ]);
+    const byId = new Map([...every, ...timed.data].map((sample) => [sample.id, sample]));
+    return [...byId.values()].map(({ start, end, duration }) => ({
+      start: parseTime(start),
+      end: parseTime(end),
+      duration: duration === undefined ? undefined : duration * 1000,
+    }));
+  },
+
+  openSettings,
+};

@@ -5,6 +5,7 @@ test.beforeEach(({ centre }) => centre.reset({ sample: true }));
 const SHARES = [
   ['check 12: news', '/news/new-racks', 'Six new racks in the weights room', 'has reopened'],
   ['an offer', '/offer/bring-a-friend', 'Bring a friend for free', 'one guest'],
+  ['a class', '/class/spin-2027-03-02-0715', 'Spin', 'Tue 2 Mar, 07:15–08:00'],
   ['a swim', '/swim/swim-2027-03-01-0700', 'Lane swim', 'Mon 1 Mar, 07:00–09:00', '/swim'],
 ] as const;
 

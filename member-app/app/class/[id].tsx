@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ClassActions } from '@/components/booking/ClassActions';
 import { UnknownStanding } from '@/components/booking/UnknownStanding';
 import { ClassAbout } from '@/components/classes/ClassAbout';
+import { ShareClass } from '@/components/share/ShareClass';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
 import { Loaded } from '@/components/shell/Loaded';
@@ -29,6 +30,7 @@ export default function ClassDetail(): ReactNode {
       parent="/classes"
       label={details && label}
       title={details?.classType.name ?? 'Class'}
+      share={details && <ShareClass {...details} />}
       hero={<Hero {...artwork} imageUrl={details?.classType.imageUrl} />}
       reads={[read, own]}
       footer={details && (actions ?? <UnknownStanding />)}

@@ -1,6 +1,7 @@
 import type { SwimSession } from '@fitness/contract';
 import type { PillProps } from '@fitness/look';
-import { dayLabel, endOf, hasStarted, inDublin, spanLabel } from '@fitness/rules';
+import { endOf, hasStarted } from '@fitness/rules';
+import { sessionSummary } from '@/components/share/session-summary';
 import type { Shareable } from '@/hooks/useShare';
 
 /** A session that is still to come needs none. */
@@ -11,11 +12,9 @@ export function swimBadge(session: SwimSession, now: number): PillProps | undefi
 }
 
 export function sharedSwim(session: SwimSession): Shareable {
-  const when = `${dayLabel(inDublin(session.startsAt).date)}, ${spanLabel(session)}`;
-  const cancelled = session.status === 'cancelled' && 'Cancelled';
   return {
     title: session.poolArea,
-    summary: [cancelled, when, session.note].filter(Boolean).join(' · '),
+    summary: sessionSummary(session, session.note),
     path: `/swim/${session.id}`,
   };
 }

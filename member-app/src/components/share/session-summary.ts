@@ -1,0 +1,8 @@
+import type { ClassSession, SwimSession } from '@fitness/contract';
+import { dayLabel, inDublin, spanLabel } from '@fitness/rules';
+
+/** "Tue 12 Jan, 18:00–18:45 · Niamh Kelly". Never "Today", since a message may be read any day. */
+export function sessionSummary(session: ClassSession | SwimSession, detail: string | null): string {
+  const when = `${dayLabel(inDublin(session.startsAt).date)}, ${spanLabel(session)}`;
+  return [session.status === 'cancelled' && 'Cancelled', when, detail].filter(Boolean).join(' · ');
+}

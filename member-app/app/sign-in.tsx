@@ -1,25 +1,27 @@
 import { Skeleton, Text } from '@fitness/look';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
 import { Loaded } from '@/components/shell/Loaded';
 import { SignInChoices } from '@/components/sign-in/SignInChoices';
 import { useConfig } from '@/hooks/useConfig';
-import { goBack } from '@/lib/navigation';
+import { goBack, ownPath } from '@/lib/navigation';
 import { useSignedIn } from '@/stores/session';
 
 export default function SignIn(): ReactNode {
   const config = useConfig();
   const signedIn = useSignedIn();
+  // A browser loses the screens behind this one on its way through Apple's page.
+  const parent = ownPath(useLocalSearchParams().from) ?? '/account';
   useFocusEffect(
     useCallback(() => {
-      if (signedIn) goBack('/account');
-    }, [signedIn]),
+      if (signedIn) goBack(parent);
+    }, [signedIn, parent]),
   );
   return (
     <DetailScreen
-      parent="/account"
+      parent={parent}
       title="Sign"
       accent="in"
       hero={<Hero motif="track" tone="accent" />}

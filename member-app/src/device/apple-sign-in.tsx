@@ -1,4 +1,34 @@
+import {
+  beginWebSignIn,
+  finishWebSignIn,
+  Refusal,
+  type SignedIn,
+  WEB_SIGN_IN_LAPSED,
+  type WebSignInReturn,
+} from '@fitness/contract';
+import { Button } from '@fitness/look';
+import { call } from '@/lib/api';
+import { newNonce, SignInCancelled } from '@/lib/sign-in';
 import type { AppleSignIn } from './apple-sign-in.types';
+import { signInBrowser } from './sign-in-browser';
 
-/** Apple's own sheet exists only on iOS. */
-export const appleSignIn: AppleSignIn | undefined = undefined;
+async function finish({ code, error }: WebSignInReturn): Promise<SignedIn> {
+  if (error === 'cancelled') throw new SignInCancelled();
+  if (error === 'refused') throw new Refusal('unauthorized', 'Apple could not sign you in');
+  const nonce = await signInBrowser.readNonce();
+  if (!code || !nonce) throw new Refusal('unauthorized', WEB_SIGN_IN_LAPSED);
+  return call(finishWebSignIn, { body: { code, nonce } });
+}
+
+/** Apple's own sheet exists only on iOS. Android and browsers go through its web page. */
+export const appleSignIn: AppleSignIn = {
+  needs: 'web',
+  async signIn(from) {
+    const { nonce, nonceHash } = await newNonce();
+    const page = await call(beginWebSignIn, { body: { nonceHash, app: signInBrowser.app, from } });
+    await signInBrowser.keepNonce(nonce);
+    return finish(await signInBrowser.visit(page));
+  },
+  finish,
+  Button: (props) => <Button kind="secondary" label="Sign in with Apple" {...props} />,
+};

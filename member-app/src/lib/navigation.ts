@@ -1,3 +1,4 @@
+import { screenPath } from '@fitness/contract';
 import { type Href, router } from 'expo-router';
 
 /** A screen opened from a link has nothing behind it, and goes to `parent` instead. */
@@ -9,4 +10,9 @@ export function goBack(parent: Href): void {
 /** Sign in comes back to the screen that opened it. */
 export function openSignIn(): void {
   router.navigate('/sign-in');
+}
+
+/** A link's parameter, if it names one of the app's own screens. */
+export function ownPath(parameter: unknown): string | undefined {
+  return screenPath.safeParse(parameter).data;
 }

@@ -13,9 +13,14 @@ export class SignInCancelled extends Error {}
 type Identify = (nonceHash: string) => Promise<Omit<AppleCredential, 'nonce'>>;
 
 /** Apple is given only the nonce's hash, so a stolen identity token is no use without this phone. */
-export async function signInWithIdentity(identify: Identify): Promise<SignedIn> {
+export async function newNonce(): Promise<{ nonce: string; nonceHash: string }> {
   const nonce = randomUUID();
-  const identity = await identify(await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce));
+  return { nonce, nonceHash: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce) };
+}
+
+export async function signInWithIdentity(identify: Identify): Promise<SignedIn> {
+  const { nonce, nonceHash } = await newNonce();
+  const identity = await identify(nonceHash);
   return call(signInWithApple, { body: { ...identity, nonce } });
 }
 

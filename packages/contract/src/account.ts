@@ -41,7 +41,7 @@ export const signInWithApple = endpoint({
 export const screenPath = z
   .string(says('Must be text'))
   .max(500, 'At most 500 characters')
-  .regex(/^\/([\w-]+(\/[\w-]+)*)?(\?[\w%=&-]*)?$/, 'Must be a screen’s path, such as /classes');
+  .regex(/^\/([\w-]+(\/[\w-]+)*)?(\?[\w%=&/-]*)?$/, 'Must be a screen’s path, such as /classes');
 
 export const beginWebSignIn = endpoint({
   method: 'POST',
@@ -65,6 +65,8 @@ export type WebSignInReturn = {
   error?: 'cancelled' | 'expired' | 'refused';
   from?: string;
 };
+
+export const WEB_SIGN_IN_LAPSED = 'This sign-in has expired, or was begun somewhere else';
 
 export const finishWebSignIn = endpoint({
   method: 'POST',

@@ -8,8 +8,11 @@ export interface RunningServer {
 }
 
 /** Starts the real server on an in-memory database and a free port. `root` is the checkout. */
-export async function launchFakeServer(root: string): Promise<RunningServer> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/test/fake-server.ts'], {
+export async function launchFakeServer(
+  root: string,
+  script = 'backend/test/fake-server.ts',
+): Promise<RunningServer> {
+  const child = spawn(process.execPath, ['--import', 'tsx', script], {
     cwd: root,
     stdio: ['pipe', 'pipe', 'inherit'],
   });

@@ -1,4 +1,10 @@
-import { beginWebSignIn, finishWebSignIn, Refusal, type WebSignInReturn } from '@fitness/contract';
+import {
+  beginWebSignIn,
+  finishWebSignIn,
+  Refusal,
+  WEB_SIGN_IN_LAPSED,
+  type WebSignInReturn,
+} from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/rules';
 import { newSecret, sha256 } from '../../lib/secrets';
 import type { Context } from '../../server/context';
@@ -120,7 +126,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
         .executeTakeFirst(),
     );
     if (!waiting?.sealed) {
-      throw new Refusal('unauthorized', 'This sign-in has expired, or was begun somewhere else');
+      throw new Refusal('unauthorized', WEB_SIGN_IN_LAPSED);
     }
     return signIn(
       context,

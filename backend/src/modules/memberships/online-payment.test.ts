@@ -40,7 +40,7 @@ test('a payment page can be opened again, and paying on it starts the membership
     amountCents: 2500,
     currency: 'EUR',
     description: 'Monthly',
-    returnUrl: 'https://sport.example.ie/memberships',
+    returnUrl: 'https://sport.example.ie/memberships?after=payment',
   });
   expect(payment).toMatchObject({ status: 'pending', url: order.pageUrl });
   expect((await check(membership)).body.payment).toEqual(payment);

@@ -61,7 +61,7 @@ async function consult(
     amountCents: row.priceCents,
     currency: 'EUR',
     description: row.name,
-    returnUrl: `${context.publicUrl()}/memberships`,
+    returnUrl: `${context.publicUrl()}/memberships?after=payment`,
     reference: row.paymentRef,
   }).catch((error: unknown) => {
     context.log.error({ membershipId: row.id, cause: String(error) }, 'the payment gateway failed');

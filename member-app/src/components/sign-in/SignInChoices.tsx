@@ -2,6 +2,7 @@ import { Refusal, type ServerConfig } from '@fitness/contract';
 import { Button, Notice } from '@fitness/look';
 import type { ReactNode } from 'react';
 import { appleSignIn } from '@/device/apple-sign-in';
+import { useAppleSignIn } from '@/hooks/useAppleSignIn';
 import { useSignIn } from '@/hooks/useSignIn';
 import { messageOf } from '@/lib/api';
 import { SignInCancelled } from '@/lib/sign-in';
@@ -24,13 +25,12 @@ function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): Rea
 export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
   const write = useSignIn();
   const { error, input } = write;
-  const apple = appleSignIn && config.signIn[appleSignIn.needs] ? appleSignIn : undefined;
+  const startApple = useAppleSignIn(write);
 
   const choices = (): ReactNode => {
     if (config.demo) return <SampleMembers write={write} />;
-    if (apple) {
-      const start = (): void => write.run({ id: 'apple', signIn: apple.signIn });
-      return <apple.Button busy={write.busy} onPress={start} />;
+    if (config.signIn[appleSignIn.needs]) {
+      return <appleSignIn.Button busy={write.busy} onPress={startApple} />;
     }
     return (
       <Notice
@@ -41,7 +41,9 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
   };
   return (
     <>
-      {error && input && <Failure error={error} onRetry={() => write.run(input)} />}
+      {error && input && (
+        <Failure error={error} onRetry={config.demo ? () => write.run(input) : startApple} />
+      )}
       {choices()}
     </>
   );

@@ -1,0 +1,46 @@
+import { Section, Text } from '@fitness/look';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { DeleteButton } from '@/components/account/DeleteButton';
+import { DeletionWarning } from '@/components/account/DeletionWarning';
+import { DetailScreen } from '@/components/shell/DetailScreen';
+import { Loaded } from '@/components/shell/Loaded';
+import { Points } from '@/components/shell/Points';
+import { SignInFirst } from '@/components/shell/SignInFirst';
+import { useAccount } from '@/hooks/useAccount';
+
+const REMOVED = [
+  'Your name, contact details and date of birth',
+  'Your bookings and waitlist places, which go to other members',
+  'Your weekly activity totals',
+  'Your sign-in and notifications on every device',
+];
+
+export default function DeleteAccount(): ReactNode {
+  const account = useAccount();
+  return (
+    <DetailScreen
+      parent="/account"
+      title="Delete"
+      accent="account"
+      reads={[account]}
+      footer={account.data && <DeleteButton membership={account.data.membership} />}
+    >
+      <SignInFirst to="delete your account">
+        <Loaded read={account}>
+          {({ membership }) => (
+            <>
+              <DeletionWarning membership={membership} />
+              <Section title="What is removed">
+                <Points points={REMOVED} icon={X} tone="bad" />
+              </Section>
+              <Section title="What is kept">
+                <Text>The centre keeps a record of each payment, with no link to you.</Text>
+              </Section>
+            </>
+          )}
+        </Loaded>
+      </SignInFirst>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Membership } from '@fitness/contract';
+import { Button, Confirm, Notice, Text } from '@fitness/look';
+import { type ReactNode, useState } from 'react';
+import { useDeleteAccount } from '@/hooks/useDeleteAccount';
+import { messageOf } from '@/lib/api';
+import { DeletionWarning } from './DeletionWarning';
+
+export function DeleteButton({ membership }: { membership: Membership | null }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const { run, reset, busy, error, offline } = useDeleteAccount();
+  const ask = (): void => {
+    reset();
+    setAsking(true);
+  };
+  return (
+    <>
+      <Button label="Delete my account" kind="danger" disabled={offline} onPress={ask} />
+      {asking && (
+        <Confirm
+          destructive
+          title="Delete your account?"
+          confirmLabel="Delete for good"
+          keepLabel="Keep my account"
+          busy={busy}
+          disabled={offline}
+          onConfirm={() => run()}
+          onClose={() => busy || setAsking(false)}
+        >
+          <Text tone="secondary">This cannot be undone.</Text>
+          <DeletionWarning membership={membership} />
+          {error && (
+            <Notice tone="bad" title="Couldn’t confirm the deletion" detail={messageOf(error)} />
+          )}
+        </Confirm>
+      )}
+    </>
+  );
+}

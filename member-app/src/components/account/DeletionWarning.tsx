@@ -1,0 +1,23 @@
+import type { Membership } from '@fitness/contract';
+import { Notice } from '@fitness/look';
+import { blocksJoining, dateLabel, inDublin } from '@fitness/rules';
+import type { ReactNode } from 'react';
+import { useNow } from '@/hooks/useNow';
+
+/** What deleting the account would cost a member who has paid, or may be paying. */
+export function DeletionWarning({ membership }: { membership: Membership | null }): ReactNode {
+  const today = inDublin(useNow()).date;
+  if (!membership || !blocksJoining(membership, today)) return null;
+  const { name, endDate } = membership;
+  return (
+    <Notice
+      tone="caution"
+      title="You will lose your membership"
+      detail={
+        endDate
+          ? `${name} is paid for until ${dateLabel(endDate)}. Deleting your account does not refund it.`
+          : `${name} is awaiting payment. If you have already paid, ask at reception first.`
+      }
+    />
+  );
+}

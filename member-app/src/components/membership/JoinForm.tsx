@@ -1,0 +1,78 @@
+import { type MembershipType, Refusal, type ServerConfig } from '@fitness/contract';
+import { Button, Notice, Text } from '@fitness/look';
+import { priceLabel } from '@fitness/rules';
+import type { ReactNode } from 'react';
+import { DetailScreen } from '@/components/shell/DetailScreen';
+import type { Reads } from '@/components/shell/OfflineBanner';
+import type { Account } from '@/hooks/useAccount';
+import { useJoin } from '@/hooks/useJoin';
+import { JoinFields } from './JoinFields';
+import { PaymentNotice } from './PaymentNotice';
+import { Price } from './Price';
+
+type PayingBy = ServerConfig['payment'] | 'nothing';
+
+function wordingOf(by: PayingBy, price: string): { action: string; terms: string } {
+  return {
+    nothing: { action: 'Join', terms: 'It starts today' },
+    reception: {
+      action: 'Join and pay at reception',
+      terms: 'It starts when you pay by card at reception',
+    },
+    gateway: { action: `Pay ${price} by card`, terms: 'It starts as soon as you pay' },
+    'test-cards': { action: `Pay ${price}`, terms: 'No real money moves. It starts today' },
+  }[by];
+}
+
+function Failure({ error }: { error: Error }): ReactNode {
+  if (error instanceof Refusal) return !error.fields && <Notice tone="bad" title={error.message} />;
+  return (
+    <Notice
+      tone="bad"
+      title="Couldn’t confirm your membership"
+      detail="Try again. You will not be charged twice."
+    />
+  );
+}
+
+interface JoinFormProps {
+  type: MembershipType;
+  account: Account;
+  payment: ServerConfig['payment'];
+  reads: Reads;
+}
+
+export function JoinForm({ type, account, payment, reads }: JoinFormProps): ReactNode {
+  const payingBy = type.priceCents === 0 ? 'nothing' : payment;
+  const { control, submit, write } = useJoin(type, account.user);
+  const { action, terms } = wordingOf(payingBy, priceLabel(type.priceCents));
+
+  const problem = (): ReactNode => {
+    if (write.error) return <Failure error={write.error} />;
+    const { membership } = account;
+    return (
+      !write.busy && membership?.status === 'failed' && <PaymentNotice membership={membership} />
+    );
+  };
+  const footer = (
+    <>
+      {problem()}
+      <Button label={action} busy={write.busy} disabled={write.offline} onPress={submit} />
+    </>
+  );
+  return (
+    <DetailScreen
+      parent="/memberships"
+      label="Join"
+      title={type.name}
+      reads={reads}
+      footer={footer}
+    >
+      <Price type={type} />
+      <JoinFields control={control} hasTestCards={payingBy === 'test-cards'} onSubmit={submit} />
+      <Text variant="small" tone="secondary">
+        {terms}, and does not renew by itself.
+      </Text>
+    </DetailScreen>
+  );
+}

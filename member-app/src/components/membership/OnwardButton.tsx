@@ -1,0 +1,20 @@
+import type { Membership } from '@fitness/contract';
+import { Button } from '@fitness/look';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+interface OnwardButtonProps {
+  membership: Membership;
+  classPath: string | undefined;
+}
+
+/** Leaves the joining screens behind, for the class that led here or else for the Account tab. */
+export function OnwardButton({ membership, classPath }: OnwardButtonProps): ReactNode {
+  return (
+    <Button
+      label={classPath ? 'Back to the class' : 'Done'}
+      kind={membership.status === 'active' ? 'primary' : 'secondary'}
+      onPress={() => router.dismissTo(classPath ?? '/account')}
+    />
+  );
+}

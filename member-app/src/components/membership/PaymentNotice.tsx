@@ -1,0 +1,25 @@
+import type { Membership } from '@fitness/contract';
+import { Button, Notice, toast } from '@fitness/look';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+import { usePayment } from '@/hooks/usePayment';
+
+/** Why a membership has not started, and what the member can do about it. */
+export function PaymentNotice({ membership }: { membership: Membership }): ReactNode {
+  const { data, error } = usePayment(membership);
+  const { status, message, url } = data?.payment ?? {};
+
+  if (membership.status === 'failed') {
+    const reason = status === 'declined' ? message : undefined;
+    return <Notice tone="bad" title="Payment failed. You can try again" detail={reason} />;
+  }
+  const open = (page: string): void => {
+    openBrowserAsync(page).catch(() => toast.failed('Couldn’t open the payment page'));
+  };
+  const unknown = error ? 'Couldn’t check on the payment. Trying again…' : 'Checking the payment…';
+  return (
+    <Notice announce tone="caution" title="Awaiting payment" detail={message ?? unknown}>
+      {url ? <Button label="Open payment page" onPress={() => open(url)} /> : undefined}
+    </Notice>
+  );
+}

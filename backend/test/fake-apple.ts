@@ -14,28 +14,36 @@ const signing = await generateKeyPair('RS256');
 const centreKey = await generateKeyPair('ES256', { extractable: true });
 
 /** Apple's keys, sign-in page, token exchange and revocation, as documented. `env` points a server at it. */
-export async function fakeApple(now) {
+export async function fakeApple(now: () => number) {
   const codes = new Map();
   /** The client of each refresh token that is still live. */
   const grants = new Map();
 
-  function identityToken(claims, { key = signing.privateKey, ...header } = {}) {
+  function identityToken(claims?: object, { key = signing.privateKey, ...header } = {}) {
     const exp = Math.floor(now() / 1000) + 600;
     return new SignJWT({ iss: ISSUER, aud: BUNDLE_ID, exp, ...PERSON, ...claims })
       .setProtectedHeader({ alg: 'RS256', kid: 'apple-1', ...header })
       .sign(key);
   }
 
-  function authorizationCode(clientId = BUNDLE_ID, redirectUri = null) {
+  function authorizationCode(clientId = BUNDLE_ID, redirectUri: string | null = null) {
     const code = randomUUID();
     codes.set(code, { clientId, redirectUri });
     return code;
   }
 
   /** The form that the page at this address posts once the member agrees. */
-  async function agree(address) {
+  async function agree(address: string | URL) {
     const query = Object.fromEntries(new URL(address).searchParams);
-    const { client_id, response_type, response_mode, scope, state, nonce, redirect_uri } = query;
+    const {
+      client_id,
+      response_type,
+      response_mode,
+      scope,
+      state = '',
+      nonce,
+      redirect_uri,
+    } = query;
     const asked = [client_id, response_type, response_mode, scope].join();
     if (asked !== `${SERVICES_ID},code id_token,form_post,name email`) throw new Error(asked);
     return {
@@ -46,25 +54,25 @@ export async function fakeApple(now) {
     };
   }
 
-  async function isCentre(form) {
-    const verified = await jwtVerify(form.get('client_secret'), centreKey.publicKey, {
+  async function isCentre(form: URLSearchParams) {
+    const verified = await jwtVerify(form.get('client_secret') ?? '', centreKey.publicKey, {
       issuer: 'TEAM123456',
       audience: ISSUER,
-      subject: form.get('client_id'),
+      subject: form.get('client_id') ?? '',
       requiredClaims: ['iat', 'exp'],
       currentDate: new Date(now()),
     }).catch(() => undefined);
     return verified?.protectedHeader.kid === 'KEY1234567';
   }
 
-  const refused = (error) => ({ status: 400, json: { error } });
-  const routes = {
+  const refused = (error: string) => ({ status: 400, json: { error } });
+  const routes: Record<string, (form: URLSearchParams, url: URL) => Promise<object>> = {
     '/auth/keys': async () => ({
       json: { keys: [{ ...(await exportJWK(signing.publicKey)), kid: 'apple-1', alg: 'RS256' }] },
     }),
     '/auth/authorize': async (_form, url) => {
       const form = await agree(url);
-      const action = url.searchParams.get('redirect_uri');
+      const action = url.searchParams.get('redirect_uri') ?? '';
       const cancelled = { state: form.state, error: 'user_cancelled_authorize' };
       return {
         html: postButton('Continue', action, form) + postButton('Cancel', action, cancelled),

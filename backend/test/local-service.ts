@@ -1,18 +1,23 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
+type Answer = { status?: number; json?: unknown; html?: string; redirect?: string };
+type Asked = Pick<IncomingMessage, 'method' | 'headers'> & { url: URL; body: string };
+
 /**
- * A stand-in's HTTP server on loopback. `respond` answers `{ status?, json?, html?, redirect? }`.
- * Set `fault` to `down` to drop each connection, or to `silent` never to answer.
+ * A stand-in's HTTP server on loopback. Set `fault` to `down` to drop each connection, or to
+ * `silent` never to answer.
  */
-export async function localService(respond) {
-  const service = { fault: undefined };
+export async function localService(
+  respond: (asked: Asked) => Promise<Answer> | Answer | undefined,
+) {
   const server = createServer(async (request, response) => {
     if (service.fault === 'down') return request.socket.destroy();
     if (service.fault === 'silent') return;
     const { method, headers } = request;
-    const url = new URL(request.url, service.url);
+    const url = new URL(request.url ?? '', service.url);
     const answer = await respond({ method, url, headers, body: await text(request) });
     const { status = 200, json, html, redirect } = answer ?? { status: 404 };
     if (redirect) return response.writeHead(303, { location: redirect }).end();
@@ -21,14 +26,16 @@ export async function localService(respond) {
       .end(html ?? JSON.stringify(json));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  service.url = `http://127.0.0.1:${server.address().port}`;
-  service.close = () => server.close().closeAllConnections();
+  const service: { url: string; fault?: 'down' | 'silent'; close(): void } = {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
   return service;
 }
 
 /** A button that posts these fields. */
-export function postButton(label, action, fields = {}) {
-  const quoted = (value) => `"${value.replaceAll('&', '&amp;').replaceAll('"', '&quot;')}"`;
+export function postButton(label: string, action: string, fields: Record<string, string> = {}) {
+  const quoted = (value: string) => `"${value.replaceAll('&', '&amp;').replaceAll('"', '&quot;')}"`;
   const inputs = Object.entries(fields).map(
     ([name, value]) => `<input type="hidden" name="${name}" value=${quoted(value)}>`,
   );

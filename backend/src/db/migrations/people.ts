@@ -19,7 +19,7 @@ export async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('userId', 'text', memberOwned)
     .addPrimaryKeyConstraint('memberTerm', ['term', 'userId'])
     .execute();
-  await schema.createIndex('termsByUser').on('memberTerms').columns(['userId', 'term']).execute();
+  await schema.createIndex('termsByUser').on('memberTerms').column('userId').execute();
 
   await schema
     .createTable('signIns')

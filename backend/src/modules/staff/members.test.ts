@@ -48,7 +48,7 @@ test('a member is found by name, e-mail or phone, however it is typed', async ()
   const finds = {
     [SEAN]: [
       ...['sean', 'SEÁN', 'Sea\u0301n', 'pol', "O'Brien", 'o brien', 'obrien', 'brien', 'dhuibh'],
-      ...["O'Brien, Sean", 'sean ni dhuibh', 'se obr', SEAN],
+      ...['Ní Dhuibh, Seán', 'sean ni dhuibh', 'sean o br', SEAN],
       ...['s.obrien22@student.example.ie', 'S.OBRIEN22'],
       ...['087 123 4567', '0871234567', '+353 (0)87 123 4567', '00353871234567', '+353 087 123'],
       ...['\u202a087\u2011123 4567\u202c', '123 4567', '4567'],

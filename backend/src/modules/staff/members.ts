@@ -8,31 +8,22 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import { displayPhone } from '../../lib/phone';
 import { toMembership } from '../memberships/rows';
-import { readingsOf } from './search-terms';
+import { prefixOf } from './search-terms';
 
 /** One member can match by several terms, so more are read than members are shown. */
-const TERMS_READ = MEMBERS_FOUND * 4;
+const TERMS_READ = MEMBERS_FOUND * 6;
 
-/** No UTF-8 text holds this byte, so it sorts after everything that begins with the prefix. */
-const endOfRange = (prefix: Buffer): Buffer => Buffer.concat([prefix, Buffer.of(0xff)]);
-
-async function matching(db: Db, prefixes: Buffer[]): Promise<string[]> {
-  let query = db.selectFrom('memberTerms as led').select('led.userId');
-  for (const [index, prefix] of prefixes.entries()) {
-    query =
-      index === 0
-        ? query.where('led.term', '>=', prefix).where('led.term', '<', endOfRange(prefix))
-        : query.where(({ exists, selectFrom }) =>
-            exists(
-              selectFrom('memberTerms')
-                .select('userId')
-                .whereRef('userId', '=', 'led.userId')
-                .where('term', '>=', prefix)
-                .where('term', '<', endOfRange(prefix)),
-            ),
-          );
-  }
-  const rows = await query.orderBy('led.term').limit(TERMS_READ).execute();
+async function matching(db: Db, prefix: Buffer): Promise<string[]> {
+  if (prefix.length === 0) return [];
+  const rows = await db
+    .selectFrom('memberTerms')
+    .select('userId')
+    .where('term', '>=', prefix)
+    // No UTF-8 text holds this byte, so it sorts after everything that begins with the prefix.
+    .where('term', '<', Buffer.concat([prefix, Buffer.of(0xff)]))
+    .orderBy('term')
+    .limit(TERMS_READ)
+    .execute();
   return rows.map(({ userId }) => userId);
 }
 
@@ -73,12 +64,10 @@ export async function searchMembers(
   typed: string | null | undefined,
   now: number,
 ): Promise<AnswerOf<typeof findMembers>> {
-  const matches = await Promise.all(
-    typed ? readingsOf(typed).map((prefixes) => matching(db, prefixes)) : [withPaymentPending(db)],
-  );
-  const ids = [...new Set(matches.flat())];
+  const matches = await (typed ? matching(db, prefixOf(typed)) : withPaymentPending(db));
+  const ids = [...new Set(matches)];
   return {
     members: await membersById(db, ids.slice(0, MEMBERS_FOUND), now),
-    more: ids.length > MEMBERS_FOUND || matches.some(({ length }) => length === TERMS_READ),
+    more: ids.length > MEMBERS_FOUND || matches.length === TERMS_READ,
   };
 }

@@ -8,9 +8,7 @@ import { chunks } from '../../lib/chunks';
 type Findable = Pick<User, 'id' | 'name' | 'email' | 'phone'>;
 
 const TERM_LENGTH = 64;
-const WORDS_SEARCHED = 6;
 const PUNCTUATION = /['’‘`´.,()\p{Pd}]/gu;
-const PHONE_LIKE = /^\+?[\d ().-]+$/;
 /** Letters that Unicode does not split into a base and an accent. */
 const PLAIN: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 
@@ -24,15 +22,22 @@ export function fold(text: string): string {
     .replace(/[łøđıßæœ]/g, (letter) => PLAIN[letter] ?? letter);
 }
 
-const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
+const wordsOf = (text: string): string[] =>
+  fold(text).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
 
 /** Bytes, since they sort alike in every database and text follows its locale. */
 const toTerm = (text: string): Buffer => Buffer.from(text).subarray(0, TERM_LENGTH);
 
-/** From each word on, run together, so that "O'Brien", "O Brien", "obrien" and "brien" all match. */
-function tailsOf(text: string): string[] {
-  const words = wordsOf(fold(text).replace(PUNCTUATION, ' '));
-  return words.map((_, from) => words.slice(from).join(''));
+/**
+ * A name from each of its words on and round again, and with middle names left out. The words are
+ * run together, so that "O'Brien", "O Brien" and "obrien" are one.
+ */
+function ordersOf(name: string): string[] {
+  const words = wordsOf(name);
+  return words.flatMap((_, at) => {
+    const [before, from] = [words.slice(0, at), words.slice(at)];
+    return [[...from, ...before].join(''), [...before.slice(0, 1), ...from].join('')];
+  });
 }
 
 /** With and without the country code and the 0, and the last seven and four digits. */
@@ -45,24 +50,16 @@ function formsOf(phone: string): string[] {
 
 function termsOf({ name, email, phone }: Findable): string[] {
   // Only the whole address, or "example" would find everyone at example.com.
-  const address = fold(email ?? '').replace(PUNCTUATION, '');
-  return [...tailsOf(name ?? ''), address, ...formsOf(phone ?? '')].filter(Boolean);
+  const address = wordsOf(email ?? '').join('');
+  return [...ordersOf(name ?? ''), address, ...formsOf(phone ?? '')].filter(Boolean);
 }
 
-/** The ways to read what staff typed. In each, every prefix must begin one of the member's terms. */
-export function readingsOf(typed: string): Buffer[][] {
-  const text = fold(typed).replace(/\p{Pd}/gu, '-');
-  if (PHONE_LIKE.test(text)) {
-    const digits = text.replace(/\(0\)|\D/g, '').replace(/^00/, '');
-    return digits ? [[toTerm(digits.replace(/^3530/, '353'))]] : [];
-  }
-  const words = wordsOf(text.replaceAll(',', ' ').replace(PUNCTUATION, ''));
-  if (words.length === 0) return [];
-  const together = [toTerm(words.join(''))];
-  if (words.length === 1) return [together];
-  // The longest word is likely the rarest, so it leads the search.
-  const apart = words.toSorted((a, b) => b.length - a.length).slice(0, WORDS_SEARCHED);
-  return [together, apart.map(toTerm)];
+/** What staff typed, as the beginning of a term. It is empty if they typed only punctuation. */
+export function prefixOf(typed: string): Buffer {
+  const text = wordsOf(typed.replace('(0)', '')).join('');
+  return toTerm(
+    /^\+?\d+$/.test(text) ? text.replace(/^(\+|00)/, '').replace(/^3530/, '353') : text,
+  );
 }
 
 /** Call wherever a member's name, e-mail or phone is written. */

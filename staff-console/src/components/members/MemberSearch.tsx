@@ -53,7 +53,9 @@ export function MemberSearch(): ReactNode {
                   />
                 ))}
               </RowGroup>
-              {more && <Text tone="secondary">There are more. Type more to narrow the list.</Text>}
+              {more && (
+                <Text tone="secondary">There may be more. Type more to narrow the list.</Text>
+              )}
             </Section>
           )
         }

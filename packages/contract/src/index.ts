@@ -1,11 +1,11 @@
 export * from './account';
 export * from './activity';
-export { birthDate as dayFirstDate } from './birth-date';
 export * from './bookings';
 export * from './centre';
 export * from './class-types';
 export * from './classes';
 export * from './coordinates';
+export * from './day-first-date';
 export * from './demo';
 export * from './endpoint';
 export * from './errors';

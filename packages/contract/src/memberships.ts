@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { birthDate } from './birth-date';
+import { dayFirstDate } from './day-first-date';
 import { endpoint } from './endpoint';
 import { blankable, date, id, line, oneOf, says, version, whole } from './fields';
 
@@ -58,7 +58,11 @@ export const testCard = oneOf(['approves', 'declines']);
 export type TestCard = z.infer<typeof testCard>;
 
 /** The server alone reads the phone, since the numbering plans are too large to ship in the app. */
-export const joinerDetails = z.object({ name: line(200), dateOfBirth: birthDate, phone: line(40) });
+export const joinerDetails = z.object({
+  name: line(200),
+  dateOfBirth: dayFirstDate,
+  phone: line(40),
+});
 
 const priceCents = whole(0, 10_000_000);
 

@@ -66,10 +66,12 @@ function read(typed: string): Reading {
   return date.safeParse(written).success ? { date: written } : { problem: 'There is no such date' };
 }
 
-/** A date of birth as people type it, day first unless it starts with the year. It comes out as `YYYY-MM-DD`. */
-export const birthDate = line(40).transform((typed: string, context: z.RefinementCtx): string => {
-  const reading = read(typed);
-  if ('date' in reading) return reading.date;
-  context.addIssue({ code: 'custom', message: reading.problem });
-  return typed;
-});
+/** A date as people type it, day first unless it starts with the year. It comes out as `YYYY-MM-DD`. */
+export const dayFirstDate = line(40).transform(
+  (typed: string, context: z.RefinementCtx): string => {
+    const reading = read(typed);
+    if ('date' in reading) return reading.date;
+    context.addIssue({ code: 'custom', message: reading.problem });
+    return typed;
+  },
+);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { birthDate } from './birth-date';
+import { dayFirstDate } from './day-first-date';
 
 test.each([
   '04/03/2005',
@@ -22,7 +22,7 @@ test.each([
   '０４／０３／２００５',
   '\u200e04/\u200e03/\u200e2005',
 ])('%s is 4 March 2005', (typed) => {
-  expect(birthDate.parse(typed)).toBe('2005-03-04');
+  expect(dayFirstDate.parse(typed)).toBe('2005-03-04');
 });
 
 test.each([
@@ -35,7 +35,7 @@ test.each([
   ['21 August 2001', '2001-08-21'],
   ['1 Deireadh Fómhair 2001', '2001-10-01'],
 ])('%s is %s', (typed, date) => {
-  expect(birthDate.parse(typed)).toBe(date);
+  expect(dayFirstDate.parse(typed)).toBe(date);
 });
 
 test.each([
@@ -54,5 +54,7 @@ test.each([
   ['4 Ju 2005', 'Write the day, month and year, such as 25/03/2005'],
   ['4/3/2005/6', 'Write the day, month and year, such as 25/03/2005'],
 ])('%j is refused: %s', (typed, problem) => {
-  expect(birthDate.safeParse(typed).error?.issues.map(({ message }) => message)).toEqual([problem]);
+  expect(dayFirstDate.safeParse(typed).error?.issues.map(({ message }) => message)).toEqual([
+    problem,
+  ]);
 });

@@ -1,0 +1,91 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** A reception monitor, on a computer whose zone is not Dublin's. */
+export const AT_THE_DESK = {
+  viewport: { width: 1280, height: 800 },
+  timezoneId: 'America/New_York',
+};
+
+/** Uses the staff console as staff do: by the words on the page. */
+export class Desk {
+  readonly page: Page;
+  readonly main: Locator;
+  readonly dialog: Locator;
+
+  constructor(page: Page) {
+    this.page = page;
+    this.main = page.getByRole('main');
+    this.dialog = page.getByRole('dialog');
+  }
+
+  static async open(page: Page, key: string, route = '/'): Promise<Desk> {
+    const desk = new Desk(page);
+    await page.goto(`/staff${route}`);
+    await desk.signIn(key);
+    return desk;
+  }
+
+  async signIn(key: string): Promise<void> {
+    await this.field('Staff key').fill(key);
+    await this.press('Sign in');
+    await expect(this.page.getByRole('navigation', { name: 'Menu' })).toBeVisible();
+  }
+
+  menu(name: string): Promise<void> {
+    const menu = this.page.getByRole('navigation', { name: 'Menu' });
+    return menu.getByRole('link', { name, exact: true }).click();
+  }
+
+  button(name: string, within: Locator = this.main): Locator {
+    return within.getByRole('button', { name, exact: true });
+  }
+
+  press(name: string): Promise<void> {
+    return this.button(name).click();
+  }
+
+  /** Answers the open question, and waits for it to go. */
+  async answer(name: string): Promise<void> {
+    await this.button(name, this.dialog).click();
+    await expect(this.dialog).toBeHidden();
+  }
+
+  /** A field of the form, or of one of its rows, such as "contact 1". */
+  field(label: string, row?: string): Locator {
+    const within = row ? this.main.getByRole('group', { name: row, exact: true }) : this.main;
+    return within.getByLabel(label, { exact: true });
+  }
+
+  async fill(typed: Record<string, string>, row?: string): Promise<void> {
+    for (const [label, text] of Object.entries(typed)) {
+      const field = this.field(label, row);
+      const isChoice = await field.evaluate(({ tagName }) => tagName === 'SELECT');
+      await (isChoice ? field.selectOption({ label: text }) : field.fill(text));
+    }
+  }
+
+  /** A session on the week's timetable, by its day, such as "Tuesday 2 March". */
+  tile(day: string): Locator {
+    return this.main.getByRole('group', { name: day, exact: true }).getByRole('link');
+  }
+
+  async goToDate(date: string): Promise<void> {
+    await this.press('Go to a date');
+    await this.dialog.getByLabel('Date', { exact: true }).fill(date);
+    await this.answer('Show its week');
+  }
+
+  /** Waits for a page, by its title. */
+  async shows(title: string | RegExp): Promise<void> {
+    await expect(this.main.getByRole('heading', { level: 1 })).toHaveText(title);
+  }
+}
+
+/** The least that the Centre form takes. */
+export const CENTRE_DETAILS = {
+  Name: 'Ashgrove Sport',
+  'Main phone': '+353 (0)1 555 0100',
+  'Main e-mail': 'sport@example.com',
+  Address: 'College Road\nDublin 9',
+  'Entrance coordinates': `53°23'06.7"N 6°15'31.7"W`,
+};

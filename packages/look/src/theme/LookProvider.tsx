@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from '../parts/toasts';
@@ -14,12 +14,14 @@ const settings = { icon: paperIcon };
 /** Fonts, theme, safe area and toasts. It goes once around each app. */
 export function LookProvider({ children }: { children: ReactNode }): ReactNode {
   const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  // A browser redraws text when its font arrives; a phone does not.
+  const canDraw = Platform.OS === 'web' || fontsLoaded || !!fontsFailed;
   const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
     <SafeAreaProvider>
       <PaperProvider theme={theme} settings={settings}>
         <PageStyle />
-        {(fontsLoaded || fontsFailed) && children}
+        {canDraw && children}
         <Toasts />
       </PaperProvider>
     </SafeAreaProvider>

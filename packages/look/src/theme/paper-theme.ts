@@ -1,17 +1,20 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { type Palette, palettes, typeface } from './tokens';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
+import { palettes, typeface } from './tokens';
 
 const fonts = configureFonts({
   config: { fontFamily: typeface.regular, fontWeight: '400', letterSpacing: 0 },
 });
 
-function dress(base: MD3Theme, palette: Palette): MD3Theme {
+// Both start from DefaultTheme: importing MD3DarkTheme would put the whole of Paper in the bundle.
+function dress(scheme: keyof typeof palettes): MD3Theme {
+  const palette = palettes[scheme];
   const { card } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent.text,
       onPrimary: palette.page,
       primaryContainer: palette.accent.tint,
@@ -24,6 +27,8 @@ function dress(base: MD3Theme, palette: Palette): MD3Theme {
       onSurface: palette.text,
       surfaceVariant: palette.well,
       onSurfaceVariant: palette.secondary,
+      surfaceDisabled: palette.border,
+      onSurfaceDisabled: palette.secondary,
       outline: palette.outline,
       outlineVariant: palette.border,
       error: palette.bad.text,
@@ -41,6 +46,6 @@ function dress(base: MD3Theme, palette: Palette): MD3Theme {
 }
 
 export const paperThemes = {
-  light: dress(MD3LightTheme, palettes.light),
-  dark: dress(MD3DarkTheme, palettes.dark),
+  light: dress('light'),
+  dark: dress('dark'),
 };

@@ -13,6 +13,7 @@ const config: ExpoConfig = {
   slug: 'fitness-booking',
   version: '0.1.0',
   scheme: env.APP_SCHEME ?? 'sportscentre',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
@@ -37,7 +38,7 @@ const config: ExpoConfig = {
       ],
     }),
   },
-  web: { output: 'single', lang: 'en-IE', name },
+  web: { output: 'single', lang: 'en-IE', name, favicon: './assets/icon.png' },
   plugins: [
     'expo-router',
     'expo-font',

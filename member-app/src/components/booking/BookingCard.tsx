@@ -18,7 +18,7 @@ interface BookingCardProps {
 }
 
 function noteOf(booking: OwnBooking, now: number): string | undefined {
-  if (booking.status === 'waitlisted') return `${booking.session.waitlistCount} waiting in all`;
+  if (booking.status === 'waitlisted') return `${booking.session.waitlistCount} on the waitlist`;
   if (booking.status !== 'booked' || booking.lateWaived) return undefined;
   return cancelsLate(booking, booking.session, now)
     ? 'Cancelling now is marked late'

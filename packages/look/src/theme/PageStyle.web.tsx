@@ -7,7 +7,7 @@ export function PageStyle(): ReactNode {
   return (
     <style>
       {`html { color-scheme: ${useScheme()}; background: ${page}; text-rendering: geometricPrecision; }
-        :focus-visible, div:has(> select:focus-visible) {
+        :where(:focus-visible, div:has(> select:focus-visible)) {
           outline: 2px solid ${accent.text};
           outline-offset: 2px;
         }`}

@@ -100,6 +100,11 @@ const useStyles = themed((palette) => ({
   chosen: { flexGrow: 1, flexShrink: 1 },
   // Unseen, it lies over the face and takes the press. TalkBack would skip it at opacity 0, and
   // Safari would zoom in on it below size 16.
-  menu: { ...StyleSheet.absoluteFill, opacity: 0.01, fontSize: 16, fontFamily: typeface.regular },
+  menu: {
+    ...StyleSheet.absoluteFill,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+    fontSize: 16,
+    fontFamily: typeface.regular,
+  },
   wheelItem: { color: palette.text, fontFamily: typeface.regular },
 }));

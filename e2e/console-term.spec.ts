@@ -118,28 +118,33 @@ test('staff run a term through the console alone, on the real program', async ({
   });
   const classId = monitor.url().split('/').at(-1);
 
-  await test.step('a member joins, pays at the desk and books', async () => {
+  await test.step('a member joins, pays at the desk on the second try, and books', async () => {
     await page.goto('/centre');
     await expect(words(page, /01 555 0100/).first()).toBeVisible();
     await page.goto(`/class/${classId}`);
-    for (const step of ['Book', 'Sign in with Apple', 'Continue', 'Join a membership to book']) {
-      await button(page, step).click();
+    for (const name of ['Book', 'Sign in with Apple', 'Continue']) await button(page, name).click();
+
+    async function joinAndPay(typed: Record<string, string>, answer: string): Promise<void> {
+      await button(page, 'Join a membership to book').click();
+      await button(page, 'Join Term').click();
+      await page.getByRole('textbox', { name: 'Full name' }).fill('Róisín Ní Bhriain');
+      await giveDetails(page);
+      await page.getByRole('button', { name: /reception/ }).click();
+      await expect(words(page, /Pay €79.50 by card at reception/)).toBeVisible();
+
+      await desk.menu('Members');
+      await desk.fill({ 'Find a member': 'roisin ni' });
+      await desk.main.getByRole('link', { name: /Róisín Ní Bhriain.*Payment pending/ }).click();
+      await desk.fill(typed);
+      await desk.press('Record payment');
+      await desk.answer(answer);
+      await page.goto(`/class/${classId}`);
     }
-    await button(page, 'Join Term').click();
-    await page.getByRole('textbox', { name: 'Full name' }).fill('Róisín Ní Bhriain');
-    await giveDetails(page);
-    await page.getByRole('button', { name: /reception/ }).click();
-    await expect(words(page, /Pay €79.50 by card at reception/)).toBeVisible();
+    await joinAndPay({ 'Payment at reception': 'Failed' }, 'Record as failed');
+    await expect(desk.main).toContainText('Payment failed');
+    await joinAndPay({ 'Receipt reference': 'Till 4471' }, 'Record as paid');
+    await expect(desk.main).toContainText('Reference Till 4471Active');
 
-    await desk.menu('Members');
-    await desk.fill({ 'Find a member': 'roisin ni' });
-    await desk.main.getByRole('link', { name: /Róisín Ní Bhriain.*Payment pending/ }).click();
-    await desk.fill({ 'Receipt reference': 'Till 4471' });
-    await desk.press('Record payment');
-    await desk.answer('Record as paid');
-    await expect(desk.main).toContainText(/Reference Till 4471Active/);
-
-    await page.goto(`/class/${classId}`);
     await button(page, 'Book').click();
     await expect(words(page, 'Booked')).toBeVisible();
   });
@@ -160,7 +165,7 @@ test('staff run a term through the console alone, on the real program', async ({
 
   await test.step('each write is on record, and a revoked key is turned out', async () => {
     await desk.menu('Changes');
-    await expect(desk.main.getByText(/^Front desk · /)).toHaveCount(7);
+    await expect(desk.main.getByText(/^Front desk · /)).toHaveCount(8);
     await program.run('staff-key', 'revoke', 'Front desk');
     await desk.menu('Members');
     await expect(desk.main).toContainText('The key “Front desk” no longer works');

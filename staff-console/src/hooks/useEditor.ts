@@ -30,7 +30,7 @@ export interface EditorPlan<Body> extends DraftPlan<Body> {
   send: (proposal: Proposal<Body>, idempotencyKey: string) => Promise<Outcome>;
 }
 
-export interface OpenEditor<Body> extends OpenDraft {
+interface OpenEditor<Body> extends OpenDraft {
   submit: () => void;
   /** Awaiting staff's confirmation. */
   proposal: Proposal<Body> | undefined;

@@ -27,6 +27,7 @@ const useStyles = themed((palette) => ({
   link: {
     display: 'flex',
     flexShrink: 1,
+    minWidth: 0,
     alignItems: 'center',
     minHeight: TARGET,
     paddingHorizontal: space.md,

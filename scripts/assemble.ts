@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
+import { WEB_APPS } from './web-apps';
 
-const WEB_APPS = { member: 'member-app', staff: 'staff-console' };
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg)$/;
 
 await rm('dist', { recursive: true, force: true });

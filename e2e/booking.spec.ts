@@ -24,6 +24,14 @@ test('check 2: the last space is booked in three taps from launch', async ({ pag
   expect(await centre.reread(spin)).toMatchObject({ bookedCount: 2 });
 });
 
+test('a class can be opened and booked by keyboard', async ({ page, centre }) => {
+  await centre.addClass({ startsAt: TONIGHT });
+  await openAs(page, await centre.addMember(), '/classes');
+  await row(page, 'Spin').press('Enter');
+  await button(page, 'Book').press('Enter');
+  await expect(words(page, 'You have a space')).toBeVisible();
+});
+
 test('checks 3 and 4: a member waits at position 1, and is promoted', async ({ page, centre }) => {
   const spin = await centre.addClass({ startsAt: TONIGHT, capacity: 1 });
   const first = await centre.addMember('Tomás Okafor');

@@ -14,12 +14,19 @@ export interface TappableProps
 
 /** The base of everything that can be pressed: thumb-sized, and it shows the press. */
 export function Tappable({ children, style, onPress, ...rest }: TappableProps): ReactNode {
+  // React Native for Web leaves Enter on a link to the browser, which follows only an `<a>`.
+  const followOnEnter = rest.role === 'link' && {
+    onKeyDown: ({ key, repeat, target, currentTarget }: KeyboardEvent): void => {
+      if (key === 'Enter' && !repeat && target === currentTarget && !rest.disabled) onPress();
+    },
+  };
   return (
     <TouchableRipple
       role="button"
       borderless
       rippleColor={usePalette().ripple}
       onPress={() => onPress()}
+      {...(followOnEnter as object)}
       {...rest}
       style={[styles.target, style]}
     >

@@ -2,7 +2,6 @@ import { themed } from '@fitness/look';
 import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useEnterOnLinks } from '@/hooks/useEnterOnLinks';
 import { useSingleClicks } from '@/hooks/useSingleClicks';
 import { useSignedIn } from '@/stores/session';
 import { Menu } from './Menu';
@@ -16,7 +15,6 @@ export function Desk(): ReactNode {
   const signedIn = useSignedIn();
   const atSide = useWindowDimensions().width >= SIDE_MENU_FROM;
   useSingleClicks();
-  useEnterOnLinks();
   return (
     <View style={styles.window}>
       {!signedIn && <SignIn />}

@@ -17,8 +17,10 @@ test('check 1: offline after a first launch that never left Home', async ({ page
   for (const saved of ['Pilates', '/me/bookings', 'Aoife Byrne']) {
     await expect.poll(() => cacheOf(page)).toContain(saved);
   }
+  await page.evaluate(() => navigator.serviceWorker.ready);
 
-  await centre.fail({ path: '/api', fault: 'offline' });
+  // The page is cut off along with the API.
+  await centre.fail({ path: '/', fault: 'offline' });
   await page.reload();
   await openTab(page, 'Classes');
   await expect(words(page, BANNER)).toBeVisible();

@@ -12,7 +12,7 @@ import {
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { fetchAhead } from '@/device/fetch-ahead';
+import { keepOffline } from '@/device/keep-offline';
 import { call } from '@/lib/api';
 import { bundledMap } from '@/lib/bundled-map';
 import { queryClient } from '@/lib/query-client';
@@ -54,7 +54,7 @@ export function useKeepFresh(): void {
       }
     };
     readAhead();
-    fetchAhead(bundledMap.image);
+    keepOffline(bundledMap.image);
     return focusManager.subscribe((focused) => focused && readAhead());
   }, [offline, signedIn]);
 

@@ -32,6 +32,7 @@ test.each([
   ['cut short', (cache: string) => cache.slice(0, cache.length / 2)],
   ['of another format', () => '{"clientState":{"queries":[null]}}'],
   ['of an older shape', (cache: string) => cache.replaceAll('"startsAt"', '"start"')],
+  ['with a broken time', (cache: string) => cache.replaceAll('2027-03-01T18', 'teatime')],
 ])('a cache %s is dropped', async (_, damage) => {
   await AsyncStorage.setItem(CACHE_KEY, damage(await firstLaunch()));
   await centre.fail({ path: '/api', fault: 'offline' });
@@ -43,11 +44,11 @@ test.each([
 
 test('a cached value that breaks a screen does not lock the member out', async () => {
   const cache = await firstLaunch();
-  await AsyncStorage.setItem(CACHE_KEY, cache.replaceAll('2027-03-01T18', 'teatime'));
+  await AsyncStorage.setItem(CACHE_KEY, cache.replaceAll('"durationMin":45', '"durationMin":9e15'));
   const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
   await centre.fail({ path: '/api', fault: 'offline' });
   await openApp('/account');
-  await press('Classes', 'tab');
+  await press('My bookings', 'link');
   await screen.findByText('Something went wrong');
   reported.mockRestore();
 

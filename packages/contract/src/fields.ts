@@ -65,7 +65,10 @@ export const instantInput = z.iso
   .transform((value) => new Date(value).toISOString());
 
 /** An instant as answered. */
-export const instant = z.string().meta({ format: 'date-time' });
+export const instant = z
+  .string()
+  .refine((value) => !Number.isNaN(Date.parse(value)))
+  .meta({ format: 'date-time' });
 
 export const imageUrl = z
   .url({ ...says('Must be an https:// address'), protocol: /^https$/, normalize: true })

@@ -6,7 +6,7 @@ const config: ExpoConfig = {
   name,
   slug: 'fitness-booking-staff',
   platforms: ['web'],
-  web: { output: 'single', lang: 'en-IE', name },
+  web: { output: 'single', lang: 'en-IE', name, favicon: '../member-app/assets/icon.png' },
   plugins: ['expo-router'],
   experiments: { baseUrl: '/staff' },
 };

@@ -7,6 +7,15 @@ import { exceptionsInput, hoursException, openingHoursInput, openingPeriod } fro
 export const gettingHereMode = oneOf(['entrance', 'walk', 'cycle', 'transit', 'drive', 'access']);
 export type GettingHereMode = z.infer<typeof gettingHereMode>;
 
+export const WAY_NAMES: Record<GettingHereMode, string> = {
+  entrance: 'Entrance',
+  walk: 'Walk',
+  cycle: 'Cycle',
+  transit: 'Public transport',
+  drive: 'Drive',
+  access: 'Step-free access',
+};
+
 const contact = z.object({
   label: z.string(),
   phone: z.string().nullable(),

@@ -5,6 +5,14 @@ import { blankable, imageUrl, line, oneOf, prose, says, version } from './fields
 export const category = oneOf(['cardio', 'strength', 'mind-body', 'aquatic', 'other']);
 export type Category = z.infer<typeof category>;
 
+export const CATEGORY_NAMES: Record<Category, string> = {
+  cardio: 'Cardio',
+  strength: 'Strength',
+  'mind-body': 'Mind and body',
+  aquatic: 'Aquatic',
+  other: 'Other',
+};
+
 export const classType = z.object({
   id: z.string(),
   name: z.string(),

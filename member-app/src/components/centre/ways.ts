@@ -1,4 +1,4 @@
-import type { GettingHereMode } from '@fitness/contract';
+import { type GettingHereMode, WAY_NAMES } from '@fitness/contract';
 import type { Glyph } from '@fitness/look';
 import type { MapsApp } from '@fitness/rules';
 import Accessibility from 'lucide-react-native/icons/accessibility';
@@ -9,12 +9,12 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Footprints from 'lucide-react-native/icons/footprints';
 
 export const WAYS: Record<GettingHereMode, { label: string; icon: Glyph }> = {
-  entrance: { label: 'Entrance', icon: DoorOpen },
-  walk: { label: 'Walk', icon: Footprints },
-  cycle: { label: 'Cycle', icon: Bike },
-  transit: { label: 'Public transport', icon: Bus },
-  drive: { label: 'Drive', icon: Car },
-  access: { label: 'Step-free access', icon: Accessibility },
+  entrance: { label: WAY_NAMES.entrance, icon: DoorOpen },
+  walk: { label: WAY_NAMES.walk, icon: Footprints },
+  cycle: { label: WAY_NAMES.cycle, icon: Bike },
+  transit: { label: WAY_NAMES.transit, icon: Bus },
+  drive: { label: WAY_NAMES.drive, icon: Car },
+  access: { label: WAY_NAMES.access, icon: Accessibility },
 };
 
 export const APP_NAMES: Record<MapsApp, string> = {

@@ -1,15 +1,6 @@
-import type { GettingHereMode } from '@fitness/contract';
+import { WAY_NAMES } from '@fitness/contract';
 import { WEEKDAYS } from '@fitness/rules';
 import { choicesOf, type Draft, type Field } from '@/forms/fields';
-
-const WAYS: Record<GettingHereMode, string> = {
-  entrance: 'Entrance',
-  walk: 'Walk',
-  cycle: 'Cycle',
-  transit: 'Public transport',
-  drive: 'Drive',
-  access: 'Step-free access',
-};
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const DAYS = MONDAY_FIRST.map((day) => ({ value: String(day), label: WEEKDAYS[day] ?? '' }));
@@ -78,7 +69,7 @@ export const CENTRE_FIELDS: Field[] = [
     noun: 'note',
     hint: 'What a map does not say: the right door, the bus stop, the bike racks.',
     fields: [
-      { name: 'mode', kind: 'choice', label: 'About', options: choicesOf(WAYS) },
+      { name: 'mode', kind: 'choice', label: 'About', options: choicesOf(WAY_NAMES) },
       { name: 'text', kind: 'prose', label: 'Directions' },
     ],
     next: () => ({ mode: 'entrance' }),

@@ -1,18 +1,10 @@
-import { addClassType, type Category, editClassType, listClassTypes } from '@fitness/contract';
+import { addClassType, CATEGORY_NAMES, editClassType, listClassTypes } from '@fitness/contract';
 import { summaryOf } from '@fitness/rules';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { choicesOf } from '@/forms/fields';
 import { joined } from '@/lib/words';
 import type { Catalogue } from '../catalogue';
 import { IMAGE } from './image';
-
-const CATEGORY_NAMES: Record<Category, string> = {
-  cardio: 'Cardio',
-  strength: 'Strength',
-  'mind-body': 'Mind and body',
-  aquatic: 'Aquatic',
-  other: 'Other',
-};
 
 export const classTypes: Catalogue<typeof listClassTypes> = {
   path: '/class-types',

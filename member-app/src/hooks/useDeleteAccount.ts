@@ -3,6 +3,7 @@ import { Unanswered } from '@fitness/http';
 import { toast } from '@fitness/look';
 import { router } from 'expo-router';
 import { call } from '@/lib/api';
+import { keepPushChoices } from '@/stores/push-choices';
 import { endSession } from '@/stores/session';
 import { useWrite, type Write } from './useWrite';
 
@@ -22,6 +23,8 @@ export function useDeleteAccount(): Write<void> {
         if (!(error instanceof Unanswered && (await isGone()))) throw error;
       }),
     onDone: async () => {
+      // The device went with the account, and must not register again unasked.
+      keepPushChoices({ topics: null });
       await endSession();
       router.dismissTo('/account');
       toast.done('Account deleted');

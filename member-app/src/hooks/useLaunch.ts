@@ -3,6 +3,7 @@ import { openOfflineCache } from '@/lib/offline-cache';
 import { restoreClock } from '@/stores/clock';
 import { restoreHealthLink } from '@/stores/health-link';
 import { restoreJourney } from '@/stores/journey';
+import { restorePushChoices } from '@/stores/push-choices';
 import { restoreSession } from '@/stores/session';
 
 /** True once the token, the clock and the cache are read from the phone. It never needs the network. */
@@ -14,6 +15,7 @@ export function useLaunch(): boolean {
       restoreSession().finally(restoreHealthLink),
       restoreClock(),
       restoreJourney(),
+      restorePushChoices(),
     ]).then(openOfflineCache);
     void opened.then(() => setReady(true));
     return () => void opened.then((close) => close());

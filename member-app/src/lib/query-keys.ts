@@ -12,3 +12,6 @@ export function keyOf(endpoint: Endpoint, request?: object): QueryKey {
   const owner = endpoint.access === 'public' ? 'public' : MEMBER_DATA[0];
   return request ? [owner, endpoint.path, request] : [owner, endpoint.path];
 }
+
+export const PUSH_PERMISSION = ['push', 'permission'] as const;
+export const PUSH_REGISTRATION = ['push', 'registration'] as const;

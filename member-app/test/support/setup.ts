@@ -28,6 +28,8 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
+jest.mock('expo-notifications', () => require('./notifications').expoNotifications);
+
 jest.mock('@/lib/settings', () => ({
   ...jest.requireActual<object>('@/lib/settings'),
   apiUrl: `${process.env.FAKE_SERVER_URL}/api`,

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBookingWrite } from '@/hooks/useBookingWrite';
 import { useOwnBookings } from '@/hooks/useMember';
+import { useWaitlistPushes } from '@/hooks/usePushes';
 import type { ClassDetails } from '@/hooks/useTimetable';
 import { clashLabel } from '@/lib/class-words';
 import { openSignIn } from '@/lib/navigation';
@@ -37,6 +38,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
   const classTypes = useOwnBookings().data?.classTypes ?? [];
 
   const held = heldOn(member.bookings, session.id);
+  useWaitlistPushes(held?.status === 'waitlisted');
   const choices = classChoices(session, member, now);
   const clash = clashLabel(clashesWith(session, member.bookings), classTypes);
   const justMissed = write.input?.action === 'book' || write.input?.action === 'take';

@@ -1,0 +1,59 @@
+import { type Topic, topic as topics } from '@fitness/contract';
+import { Button, Notice, RowGroup, SwitchRow, Text } from '@fitness/look';
+import { openSettings } from 'expo-linking';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import type { PushService } from '@/device/push-service';
+import { useTopics } from '@/hooks/useTopics';
+import { messageOf } from '@/lib/api';
+import { appName } from '@/lib/settings';
+import { TOPIC_LABELS } from '@/lib/topics';
+import { useOffline } from '@/stores/connection';
+import { useSignedIn } from '@/stores/session';
+
+const DETAILS: Record<Topic, string> = {
+  news: 'Centre news and new classes',
+  events: 'What’s coming up at the centre',
+  offers: 'New offers and promotions',
+  reminders: 'An hour before each class that you book',
+};
+
+export function TopicSwitches({ service }: { service: PushService }): ReactNode {
+  const { isOn, toggle, blocked, error } = useTopics(service);
+  const offline = useOffline();
+  const signedIn = useSignedIn();
+  return (
+    <>
+      <RowGroup>
+        {topics.options.map((topic) => (
+          <SwitchRow
+            key={topic}
+            label={TOPIC_LABELS[topic]}
+            detail={DETAILS[topic]}
+            value={isOn(topic)}
+            disabled={offline}
+            onChange={(on) => toggle({ topic, on })}
+          />
+        ))}
+      </RowGroup>
+      {blocked && (
+        <Notice
+          announce
+          tone="caution"
+          icon={BellOff}
+          title="Notifications are off for this app"
+          detail={`In Settings, open ${appName}, then Notifications, and allow them. Then come back here.`}
+        >
+          <Button compact kind="secondary" label="Open Settings" onPress={openSettings} />
+        </Notice>
+      )}
+      {error && <Notice tone="bad" title="That wasn’t saved" detail={`${messageOf(error)}.`} />}
+      <Text variant="small" tone="secondary">
+        {offline && 'Reconnect to change these. '}
+        {signedIn
+          ? 'Once notifications are allowed, you are always told if you get a space from a waitlist, or if your class is moved or cancelled.'
+          : 'Sign in to be told about your own bookings too.'}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type * as onPhones from './system-push';
+
+export const systemPush: typeof onPhones.systemPush = undefined;

@@ -4,9 +4,42 @@ import type { ExpoConfig } from 'expo/config';
 const { env } = process;
 const name = env.APP_NAME ?? 'Sports Centre';
 const appId = env.APP_ID ?? 'com.example.sportscentre';
+const build = Number(env.APP_BUILD ?? 1);
 // A phone opens only https links in an app.
 const site = env.PUBLIC_URL ?? env.API_URL;
 const linkHost = site?.startsWith('https://') ? new URL(site).hostname : undefined;
+
+// The look's accent. Expo cannot load a TypeScript module from here, so `test:native` compares them.
+const accent = '#C9431A';
+
+/** What the template and the libraries ask for, and this app never uses. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  // The rest come with Gradle dependencies: androidx.biometric, installreferrer and ShortcutBadger.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
   name,
@@ -17,12 +50,21 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(build),
     usesAppleSignIn: true,
     ...(linkHost && { associatedDomains: [`applinks:${linkHost}`] }),
   },
   android: {
     package: appId,
     permissions: ['android.permission.health.READ_EXERCISE'],
+    blockedPermissions: UNUSED_PERMISSIONS,
+    googleServicesFile: env.GOOGLE_SERVICES_FILE,
+    versionCode: build,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: accent,
+    },
     ...(linkHost && {
       intentFilters: [
         {
@@ -42,7 +84,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: accent }],
     'expo-apple-authentication',
     [
       'react-native-health',

@@ -11,6 +11,7 @@ export * from './centre/directions';
 export * from './centre/hours';
 export * from './centre/map-view';
 export * from './centre/opening-status';
+export * from './counted';
 export * from './dublin-time';
 export * from './map-projection';
 export * from './membership';

@@ -2,12 +2,6 @@ import { dayLabel, inDublin, type Slot, spanLabel } from '@fitness/rules';
 
 export const NO_NAME = 'No name given';
 
-/** "1 class", "12 classes" */
-export function counted(count: number, noun: string): string {
-  const ending = noun.endsWith('s') ? 'es' : 's';
-  return `${count} ${noun}${count === 1 ? '' : ending}`;
-}
-
 /** "Tue 12 Jan 2027" */
 export function datedDay(date: string): string {
   return `${dayLabel(date)} ${date.slice(0, 4)}`;

@@ -1,5 +1,6 @@
 import { getActivityWeeks } from '@fitness/contract';
 import { Button, Notice, Row, RowGroup, SwitchRow, toast } from '@fitness/look';
+import { counted } from '@fitness/rules';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import type { HealthReading } from '@/hooks/useActivity';
@@ -7,7 +8,6 @@ import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { deleteUploaded, uploadIfAgreed, useUploadFailed } from '@/lib/activity-upload';
 import { type HealthLink, setHealthLink, useHealthLink } from '@/stores/health-link';
-import { counted } from './activity-words';
 
 /** The consent to upload. Withdrawing it takes effect at once, even offline, and then deletes. */
 export function Sharing({ reading }: { reading: HealthReading | undefined }): ReactNode {

@@ -1,9 +1,5 @@
 import type { WeekTotals } from '@fitness/contract';
-
-/** "1 workout" or "3 workouts" */
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { counted } from '@fitness/rules';
 
 /** "3 workouts · 20 minutes to go" */
 export function progressLabel({ activeMinutes, goalMinutes, workouts }: WeekTotals): string {

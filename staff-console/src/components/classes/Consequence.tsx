@@ -1,9 +1,10 @@
 import type { AnswerOf, getClassReach, Overlaps } from '@fitness/contract';
 import { Notice, Skeleton } from '@fitness/look';
 import { Loaded } from '@fitness/queries';
+import { counted } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { counted, datedSlot } from '@/lib/words';
+import { datedSlot } from '@/lib/words';
 
 // What a change to the timetable would do, as the server sees it before the change is made.
 

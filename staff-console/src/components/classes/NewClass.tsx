@@ -5,6 +5,7 @@ import {
   scheduleClasses,
 } from '@fitness/contract';
 import { Button, Empty, Text } from '@fitness/look';
+import { counted } from '@fitness/rules';
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
@@ -13,7 +14,6 @@ import { SeriesReview } from '@/components/timetable/SeriesReview';
 import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
 import { useStaffRead } from '@/hooks/useStaffRead';
 import { call } from '@/lib/api';
-import { counted } from '@/lib/words';
 import { OverlapWarning } from './Consequence';
 import { CLASS_FIELDS } from './class-fields';
 

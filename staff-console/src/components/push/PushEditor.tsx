@@ -1,12 +1,12 @@
 import { type BroadcastTopic, getPushReach, type Received, sendPush } from '@fitness/contract';
 import { Card, Confirm, Notice, Skeleton, Text } from '@fitness/look';
 import { Loaded } from '@fitness/queries';
+import { counted } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { choicesOf, type Field } from '@/forms/fields';
 import { useStaffRead } from '@/hooks/useStaffRead';
 import { call } from '@/lib/api';
-import { counted } from '@/lib/words';
 
 const TOPICS: Record<BroadcastTopic, string> = { news: 'News', events: 'Events', offers: 'Offers' };
 const BLANK = { topic: 'news' };

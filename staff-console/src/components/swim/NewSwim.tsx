@@ -1,10 +1,10 @@
 import { scheduleSwims } from '@fitness/contract';
+import { counted } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
 import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
 import { call } from '@/lib/api';
-import { counted } from '@/lib/words';
 import { SWIM_FIELDS } from './swim-fields';
 
 const FIELDS = [...SWIM_FIELDS, REPEAT];

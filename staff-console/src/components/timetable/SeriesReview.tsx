@@ -1,8 +1,8 @@
 import { Confirm, Text } from '@fitness/look';
-import { inDublin, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/rules';
+import { counted, inDublin, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import type { ReviewProps } from '@/components/editor/Editor';
-import { counted, datedDay, datedSlot } from '@/lib/words';
+import { datedDay, datedSlot } from '@/lib/words';
 import { type Series, startsOf } from './scheduling';
 
 interface SeriesReviewProps<Body> extends ReviewProps<Body> {

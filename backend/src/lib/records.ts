@@ -1,5 +1,6 @@
 import { Refusal } from '@fitness/contract';
 import { addDays, inDublin, startOfDay, TIMETABLE_DAYS } from '@fitness/rules';
+import { sql } from 'kysely';
 import type { Flag } from '../db/tables';
 
 export function found<Row>(row: Row | undefined, message?: string): Row {
@@ -21,4 +22,9 @@ export function spanOf(
   const from = dates.from ?? inDublin(now).date;
   const to = dates.to ?? addDays(from, TIMETABLE_DAYS - 1);
   return { from: startOfDay(from), until: startOfDay(addDays(to, 1)) };
+}
+
+/** For an upsert of many rows: each takes these columns from its new values. */
+export function replacing(...columns: string[]): Record<string, unknown> {
+  return Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
 }

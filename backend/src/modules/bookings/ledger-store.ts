@@ -1,14 +1,10 @@
 import type { Ledger } from '@fitness/rules';
-import { sql } from 'kysely';
 import { type Db, flag } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
+import { replacing } from '../../lib/records';
 import { queuePushes, recallPushes } from '../push/outbox';
 import { type LedgerScope, loadLedger } from './ledger-load';
 import { pushesFor } from './notices';
-
-function replacing(...columns: string[]): Record<string, unknown> {
-  return Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
-}
 
 const SESSION_CHANGES = replacing(
   'instructorName',

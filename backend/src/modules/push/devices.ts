@@ -1,8 +1,9 @@
-import { type DevicePlatform, devicePlatform, Refusal, type Topic } from '@fitness/contract';
+import { type DevicePlatform, devicePlatform, Refusal, type Topic, topic } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { Selectable } from 'kysely';
 import { type Db, flag, type Tables } from '../../db/tables';
 import type { Batch } from '../../db/writer';
+import { replacing } from '../../lib/records';
 import type { Outside } from '../../outside';
 import type { Member } from '../../server/callers';
 
@@ -15,6 +16,7 @@ interface Registration {
   member: Member | undefined;
 }
 
+const CHANGES = replacing('platform', 'userId', 'tokenHash', 'updatedAt', ...topic.options);
 const APNS_TOKEN = /^[\da-f]{64,}$/i;
 
 /** Every app registers as it opens, so registrations share transactions. */
@@ -48,11 +50,11 @@ export const registerDevices: Batch<Registration, undefined> = async (trx, regis
     return undefined;
   });
 
-  for (const device of latest.values()) {
+  if (latest.size > 0) {
     await trx
       .insertInto('devices')
-      .values(device)
-      .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
+      .values([...latest.values()])
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(CHANGES))
       .execute();
   }
   return results;
@@ -70,12 +72,12 @@ export function wants(
 }
 
 /** How many devices a broadcast would be sent to. */
-export async function reach(db: Db, topic: Topic, platforms: DevicePlatform[]): Promise<number> {
+export async function reach(db: Db, followed: Topic, platforms: DevicePlatform[]): Promise<number> {
   if (platforms.length === 0) return 0;
   const { devices } = await db
     .selectFrom('devices')
     .select(({ fn }) => fn.countAll().as('devices'))
-    .where(topic, '=', 1)
+    .where(followed, '=', 1)
     .where('platform', 'in', platforms)
     .executeTakeFirstOrThrow();
   return Number(devices);

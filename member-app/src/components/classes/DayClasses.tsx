@@ -3,7 +3,7 @@ import { Button, Empty, space } from '@fitness/look';
 import { endOf, heldOn, inDublin, nearDayLabel } from '@fitness/rules';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '@/lib/categories';
 import { classBadges, classNameOf } from '@/lib/class-words';
@@ -18,6 +18,9 @@ interface DayClassesProps {
   onPickDate: (date: string) => void;
 }
 
+/** About a screenful. These rows are drawn first, and a long day's others just after. */
+const FIRST_ROWS = 7;
+
 const dateOf = (session: ClassSession): string => inDublin(session.startsAt).date;
 
 /** One day's rows. Today's finished classes fold away, so that the next one is at the top. */
@@ -30,7 +33,11 @@ export function DayClasses(props: DayClassesProps): ReactNode {
     return timetable.sessions.filter(({ classTypeId }) => wanted.has(classTypeId));
   }, [timetable, category]);
 
-  const ofDay = matching.filter((session) => dateOf(session) === date);
+  const ofDay = useMemo(
+    () => matching.filter((session) => dateOf(session) === date),
+    [matching, date],
+  );
+  const rowsDrawn = useDeferredValue(date, '') === date ? undefined : FIRST_ROWS;
   const ahead = ofDay.filter((session) => endOf(session) > now);
   const finished = ofDay.length - ahead.length;
   const next = ahead.length === 0 && matching.find((session) => dateOf(session) > date);
@@ -48,7 +55,7 @@ export function DayClasses(props: DayClassesProps): ReactNode {
           style={styles.fold}
         />
       )}
-      {(showFinished ? ofDay : ahead).map((session) => {
+      {(showFinished ? ofDay : ahead).slice(0, rowsDrawn).map((session) => {
         const held = heldOn(bookings, session.id);
         return (
           <ClassRow

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { usePalette } from '../theme/themed';
+import { themed } from '../theme/themed';
 import { type Tone, typeface } from '../theme/tokens';
 
 const variants = StyleSheet.create({
@@ -21,6 +21,17 @@ const variants = StyleSheet.create({
   },
 });
 
+const useInks = themed((palette) => ({
+  text: { color: palette.text },
+  secondary: { color: palette.secondary },
+  onFill: { color: palette.onFill },
+  neutral: { color: palette.neutral.text },
+  accent: { color: palette.accent.text },
+  good: { color: palette.good.text },
+  caution: { color: palette.caution.text },
+  bad: { color: palette.bad.text },
+}));
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   tone?: Tone | 'secondary' | 'onFill';
@@ -29,8 +40,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone, level, style, ...rest }: TextProps): ReactNode {
-  const colour = usePalette()[tone ?? 'text'];
-  const color = typeof colour === 'string' ? colour : colour.text;
+  const ink = useInks()[tone ?? 'text'];
   const isDisplay = variant === 'title' || variant === 'headline';
   return (
     <NativeText
@@ -38,7 +48,7 @@ export function Text({ variant = 'body', tone, level, style, ...rest }: TextProp
       maxFontSizeMultiplier={isDisplay ? 1.4 : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[variants[variant], { color }, style]}
+      style={[variants[variant], ink, style]}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { Empty } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { HealthPanel } from '@/components/activity/HealthPanel';
@@ -6,7 +7,6 @@ import { HealthPrivacy } from '@/components/activity/HealthPrivacy';
 import { SamplePrompt } from '@/components/activity/SamplePrompt';
 import { Sharing } from '@/components/activity/Sharing';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { SignInFirst } from '@/components/shell/SignInFirst';
 import { useActivity } from '@/hooks/useActivity';
 import { useConfig } from '@/hooks/useConfig';

@@ -1,12 +1,11 @@
 import { type Choice, Segmented, Skeleton } from '@fitness/look';
+import { Loaded, useNow } from '@fitness/queries';
 import { type ReactNode, useState } from 'react';
 import { BookingList } from '@/components/booking/BookingList';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { SignInFirst } from '@/components/shell/SignInFirst';
 import { useBookingWrite } from '@/hooks/useBookingWrite';
 import { useOwnBookings } from '@/hooks/useMember';
-import { useNow } from '@/hooks/useNow';
 import type { Period } from '@/lib/booking-periods';
 
 const PERIODS: Choice<Period>[] = [

@@ -1,10 +1,10 @@
 import { Section, Text } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { DeleteButton } from '@/components/account/DeleteButton';
 import { DeletionWarning } from '@/components/account/DeletionWarning';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { Points } from '@/components/shell/Points';
 import { SignInFirst } from '@/components/shell/SignInFirst';
 import { useAccount } from '@/hooks/useAccount';

@@ -1,10 +1,10 @@
+import { Loaded } from '@fitness/queries';
 import type { ReactNode } from 'react';
 import { JourneyPicker } from '@/components/centre/JourneyPicker';
 import { NoCentreYet } from '@/components/centre/NoCentreYet';
 import { PlaceCard } from '@/components/centre/PlaceCard';
 import { FullMap } from '@/components/map/FullMap';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { useCentre, useEntrancePin } from '@/hooks/useCentre';
 
 export default function CentreMap(): ReactNode {

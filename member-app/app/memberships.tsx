@@ -1,4 +1,5 @@
 import { Notice, Skeleton } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { HeldMembership } from '@/components/membership/HeldMembership';
@@ -6,7 +7,6 @@ import { OnwardButton } from '@/components/membership/OnwardButton';
 import { PaymentNotice } from '@/components/membership/PaymentNotice';
 import { Plans } from '@/components/membership/Plans';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { useMembershipChoice } from '@/hooks/useMembershipChoice';
 import { useSignedIn } from '@/stores/session';
 

@@ -1,7 +1,7 @@
+import { Loaded } from '@fitness/queries';
 import type { ReactNode } from 'react';
 import { NotificationChoices } from '@/components/notifications/NotificationChoices';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { useConfig } from '@/hooks/useConfig';
 
 export default function NotificationSettings(): ReactNode {

@@ -1,9 +1,9 @@
 import { Skeleton, Text } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
-import { Loaded } from '@/components/shell/Loaded';
 import { SignInChoices } from '@/components/sign-in/SignInChoices';
 import { useConfig } from '@/hooks/useConfig';
 import { goBack, ownPath } from '@/lib/navigation';

@@ -1,9 +1,9 @@
 import { Skeleton } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import type { ReactNode } from 'react';
 import { AccountLinks } from '@/components/account/AccountLinks';
 import { MemberCard } from '@/components/account/MemberCard';
 import { VisitorCard } from '@/components/account/VisitorCard';
-import { Loaded } from '@/components/shell/Loaded';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useAccount } from '@/hooks/useAccount';
 import { useSignedIn } from '@/stores/session';

@@ -1,9 +1,9 @@
 import { Skeleton } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import type { ReactNode } from 'react';
 import { CentreGuide } from '@/components/centre/CentreGuide';
 import { centreTitle } from '@/components/centre/centre-title';
 import { NoCentreYet } from '@/components/centre/NoCentreYet';
-import { Loaded } from '@/components/shell/Loaded';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useCentre } from '@/hooks/useCentre';
 

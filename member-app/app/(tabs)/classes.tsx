@@ -1,5 +1,6 @@
 import type { Category } from '@fitness/contract';
 import { DateStrip } from '@fitness/look';
+import { useNow } from '@fitness/queries';
 import { type ReactNode, useState } from 'react';
 import { DayClasses } from '@/components/classes/DayClasses';
 import { DayHeading } from '@/components/classes/DayHeading';
@@ -7,7 +8,6 @@ import { LoadedDay } from '@/components/shell/LoadedDay';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useDayStrip } from '@/hooks/useDayStrip';
 import { useOwnBookings } from '@/hooks/useMember';
-import { useNow } from '@/hooks/useNow';
 import { useTimetable } from '@/hooks/useTimetable';
 import { bookedDays } from '@/lib/booking-periods';
 

@@ -1,4 +1,5 @@
 import { getNews, getOffers } from '@fitness/contract';
+import { useNow } from '@fitness/queries';
 import { dayLabel, inDublin } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { ActivityCard } from '@/components/activity/ActivityCard';
@@ -7,7 +8,6 @@ import { Noticeboard } from '@/components/home/Noticeboard';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useActivity } from '@/hooks/useActivity';
 import { useOwnBookings } from '@/hooks/useMember';
-import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 
 export default function Home(): ReactNode {

@@ -1,11 +1,11 @@
 import { DateStrip, Text } from '@fitness/look';
+import { useNow } from '@fitness/queries';
 import { fullDayLabel } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { LoadedDay } from '@/components/shell/LoadedDay';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { DaySwims } from '@/components/swim/DaySwims';
 import { useDayStrip } from '@/hooks/useDayStrip';
-import { useNow } from '@/hooks/useNow';
 import { useSwimTimes } from '@/hooks/useSwim';
 
 export default function Swim(): ReactNode {

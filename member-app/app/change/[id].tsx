@@ -1,4 +1,5 @@
 import { Button, Empty, Notice, Skeleton } from '@fitness/look';
+import { Loaded, useNow } from '@fitness/queries';
 import { judgeCancel } from '@fitness/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -6,11 +7,9 @@ import type { ReactNode } from 'react';
 import { BookingFailure } from '@/components/booking/BookingFailure';
 import { ChangeOptions } from '@/components/booking/ChangeOptions';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { SignInFirst } from '@/components/shell/SignInFirst';
 import { useBookingWrite } from '@/hooks/useBookingWrite';
 import { useMember, useOwnBookings } from '@/hooks/useMember';
-import { useNow } from '@/hooks/useNow';
 import { useTimetable } from '@/hooks/useTimetable';
 
 export default function ChangeBooking(): ReactNode {

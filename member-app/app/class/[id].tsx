@@ -1,3 +1,4 @@
+import { Loaded, useNow } from '@fitness/queries';
 import { heldOn } from '@fitness/rules';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,9 +8,7 @@ import { ClassAbout } from '@/components/classes/ClassAbout';
 import { ShareClass } from '@/components/share/ShareClass';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
-import { Loaded } from '@/components/shell/Loaded';
 import { useMember, useOwnBookings } from '@/hooks/useMember';
-import { useNow } from '@/hooks/useNow';
 import { useClassDetails } from '@/hooks/useTimetable';
 import { CATEGORIES } from '@/lib/categories';
 import { isOutdated } from '@/lib/reads';

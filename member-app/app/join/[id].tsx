@@ -1,4 +1,5 @@
 import { Button, Empty, Text } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import { useLocalSearchParams } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { HeldMembership } from '@/components/membership/HeldMembership';
 import { JoinForm } from '@/components/membership/JoinForm';
 import { OnwardButton } from '@/components/membership/OnwardButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Loaded } from '@/components/shell/Loaded';
 import { SignInFirst } from '@/components/shell/SignInFirst';
 import { useConfig } from '@/hooks/useConfig';
 import { useMembershipChoice } from '@/hooks/useMembershipChoice';

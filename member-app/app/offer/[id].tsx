@@ -1,3 +1,4 @@
+import { useNow } from '@fitness/queries';
 import { dateLabel } from '@fitness/rules';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -5,7 +6,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Article } from '@/components/home/Article';
 import { useOffer } from '@/hooks/useNoticeboard';
-import { useNow } from '@/hooks/useNow';
 
 export default function OfferDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,13 +1,12 @@
 import { Button } from '@fitness/look';
+import { Loaded, useNow } from '@fitness/queries';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ShareButton } from '@/components/share/ShareButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
-import { Loaded } from '@/components/shell/Loaded';
 import { SwimAbout } from '@/components/swim/SwimAbout';
 import { sharedSwim } from '@/components/swim/swim-words';
-import { useNow } from '@/hooks/useNow';
 import { useSwimSession } from '@/hooks/useSwim';
 
 export default function SwimDetail(): ReactNode {

@@ -1,4 +1,5 @@
 import type { WeekTotals } from '@fitness/contract';
+import { serverNow } from '@fitness/queries';
 import { startOfDay, toInstant, weeklyTotals, weekStartOf } from '@fitness/rules';
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -7,7 +8,6 @@ import { fakeHealth } from '@/device/health-fake';
 import type { HealthRefusal, HealthSource } from '@/device/health-source';
 import { uploadIfAgreed } from '@/lib/activity-upload';
 import { HEALTH_READING } from '@/lib/query-keys';
-import { serverNow } from '@/stores/clock';
 import { useHealthLink } from '@/stores/health-link';
 import { useConfig } from './useConfig';
 

@@ -1,10 +1,10 @@
 import { type AnswerOf, getMembershipTypes, type Membership } from '@fitness/contract';
+import { useNow } from '@fitness/queries';
 import { blocksJoining, inDublin } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { ownPath } from '@/lib/navigation';
 import { type Account, useAccount } from './useAccount';
-import { useNow } from './useNow';
 import { useRead } from './useRead';
 
 interface MembershipChoice {

@@ -1,6 +1,6 @@
 import { type Call, connect, Unanswered } from '@fitness/http';
 import { toast } from '@fitness/look';
-import { noteServerTime } from '@/stores/clock';
+import { noteServerTime } from '@fitness/queries';
 import { useConnection } from '@/stores/connection';
 import { endSession, useSession } from '@/stores/session';
 import { openSignIn } from './navigation';
@@ -33,5 +33,3 @@ export const call: Call = async (endpoint, ...options) => {
     throw error;
   }
 };
-
-export { messageOf } from '@fitness/queries';

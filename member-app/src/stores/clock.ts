@@ -1,8 +1,6 @@
 import { useClock } from '@fitness/queries';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export { noteServerTime, serverNow, useClock } from '@fitness/queries';
-
 const KEY = 'clock-offset';
 
 useClock.subscribe(({ offset }) => {

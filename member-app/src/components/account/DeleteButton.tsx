@@ -1,8 +1,8 @@
 import type { Membership } from '@fitness/contract';
 import { Button, Confirm, Notice, Text } from '@fitness/look';
+import { messageOf } from '@fitness/queries';
 import { type ReactNode, useState } from 'react';
 import { useDeleteAccount } from '@/hooks/useDeleteAccount';
-import { messageOf } from '@/lib/api';
 import { DeletionWarning } from './DeletionWarning';
 
 export function DeleteButton({ membership }: { membership: Membership | null }): ReactNode {

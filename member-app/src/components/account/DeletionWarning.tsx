@@ -1,8 +1,8 @@
 import type { Membership } from '@fitness/contract';
 import { Notice } from '@fitness/look';
+import { useNow } from '@fitness/queries';
 import { blocksJoining, dateLabel, inDublin } from '@fitness/rules';
 import type { ReactNode } from 'react';
-import { useNow } from '@/hooks/useNow';
 
 /** What deleting the account would cost a member who has paid, or may be paying. */
 export function DeletionWarning({ membership }: { membership: Membership | null }): ReactNode {

@@ -1,11 +1,11 @@
 import type { Membership } from '@fitness/contract';
 import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/look';
+import { useNow } from '@fitness/queries';
 import { dateLabel, inDublin, membershipStatus } from '@fitness/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '@/hooks/useAccount';
-import { useNow } from '@/hooks/useNow';
 
 interface Wording {
   pill?: PillProps;

@@ -1,12 +1,12 @@
 import { GOAL_MINUTES } from '@fitness/contract';
 import { Button, Empty, Failed, Skeleton, toast } from '@fitness/look';
+import { useNow } from '@fitness/queries';
 import { useMutation } from '@tanstack/react-query';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import type { HealthSource } from '@/device/health-source';
 import { type Activity, WEEKS_READ } from '@/hooks/useActivity';
-import { useNow } from '@/hooks/useNow';
 import { setHealthLink } from '@/stores/health-link';
 import { ThisWeek } from './ThisWeek';
 

@@ -1,9 +1,9 @@
 import { Refusal } from '@fitness/contract';
 import { Button, Notice } from '@fitness/look';
+import { messageOf } from '@fitness/queries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOwnBookings } from '@/hooks/useMember';
-import { messageOf } from '@/lib/api';
 import type { BookingIntent } from '@/lib/booking-intent';
 import { isOutdated } from '@/lib/reads';
 

@@ -1,10 +1,10 @@
 import { getOwnBookings } from '@fitness/contract';
 import { Button, Empty, Skeleton } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
-import { Loaded } from '@/components/shell/Loaded';
 import type { OwnBookings } from '@/hooks/useMember';
 import { useRead } from '@/hooks/useRead';
 import type { Write } from '@/hooks/useWrite';

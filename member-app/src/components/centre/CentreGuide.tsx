@@ -1,7 +1,7 @@
 import type { Centre } from '@fitness/contract';
+import { useNow } from '@fitness/queries';
 import { openingStatus } from '@fitness/rules';
 import type { ReactNode } from 'react';
-import { useNow } from '@/hooks/useNow';
 import { Contacts } from './Contacts';
 import { Facilities } from './Facilities';
 import { GettingHere } from './GettingHere';

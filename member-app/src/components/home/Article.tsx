@@ -1,11 +1,11 @@
 import type { NewsItem, Offer } from '@fitness/contract';
 import { type Fact, Facts, Text } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ShareButton } from '@/components/share/ShareButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
-import { Loaded } from '@/components/shell/Loaded';
 import { artworkOf } from '@/lib/artwork';
 
 interface ArticleProps<Item> {

@@ -1,9 +1,9 @@
 import type { NewsItem, Offer } from '@fitness/contract';
 import { Empty, Skeleton } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
-import { Loaded } from '@/components/shell/Loaded';
 import { hasEnded } from '@/hooks/useNoticeboard';
 import { NewsList } from './NewsList';
 import { OfferList } from './OfferList';

@@ -1,11 +1,11 @@
 import { type Topic, topic as topics } from '@fitness/contract';
 import { Button, Notice, RowGroup, SwitchRow, Text } from '@fitness/look';
+import { messageOf } from '@fitness/queries';
 import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import type { PushService } from '@/device/push-service';
 import { useTopics } from '@/hooks/useTopics';
-import { messageOf } from '@/lib/api';
 import { appName } from '@/lib/settings';
 import { TOPIC_LABELS } from '@/lib/topics';
 import { useOffline } from '@/stores/connection';

@@ -1,9 +1,8 @@
 import { Failed } from '@fitness/look';
+import { Loaded, useClock } from '@fitness/queries';
 import { timetableDates } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useClock } from '@/stores/clock';
-import { Loaded } from './Loaded';
 
 interface LoadedDayProps<Data> {
   read: UseQueryResult<Data>;

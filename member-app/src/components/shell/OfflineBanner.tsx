@@ -1,10 +1,10 @@
 import { Notice } from '@fitness/look';
+import { serverNow, useClock } from '@fitness/queries';
 import { dayLabel, inDublin } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { isOutdated } from '@/lib/reads';
-import { serverNow, useClock } from '@/stores/clock';
 import { useOffline } from '@/stores/connection';
 
 /** The server reads that a screen shows. */

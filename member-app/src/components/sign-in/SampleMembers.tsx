@@ -1,9 +1,9 @@
 import { getSampleMembers } from '@fitness/contract';
 import { Pill, Row, RowGroup, Section, Skeleton, Text } from '@fitness/look';
+import { Loaded } from '@fitness/queries';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/shell/Loaded';
 import { useRead } from '@/hooks/useRead';
 import type { SignInWay } from '@/hooks/useSignIn';
 import type { Write } from '@/hooks/useWrite';

@@ -1,10 +1,10 @@
 import { Refusal, type ServerConfig } from '@fitness/contract';
 import { Button, Notice } from '@fitness/look';
+import { messageOf } from '@fitness/queries';
 import type { ReactNode } from 'react';
 import { appleSignIn } from '@/device/apple-sign-in';
 import { useAppleSignIn } from '@/hooks/useAppleSignIn';
 import { useSignIn } from '@/hooks/useSignIn';
-import { messageOf } from '@/lib/api';
 import { SignInCancelled } from '@/lib/sign-in';
 import { SampleMembers } from './SampleMembers';
 

@@ -39,7 +39,8 @@ const files = (await readdir('dist/web', { recursive: true })).filter((file) =>
 await Promise.all(
   files.map(async (file) => {
     const path = join('dist/web', file);
-    if (file.startsWith(join('member', '_expo'))) await writeFile(path, EAGER + (await readFile(path)));
+    if (file.startsWith(join('member', '_expo')))
+      await writeFile(path, EAGER + (await readFile(path)));
     const content = await readFile(path);
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
     await writeFile(`${path}.br`, await promisify(brotliCompress)(content, { params }));

@@ -3,7 +3,7 @@ import { newId } from '../src/lib/ids';
 import { admit } from '../src/modules/accounts/sign-in';
 
 /** Gives a member a membership that runs for `days` more days, with no payment and no promotion. */
-export async function grantMembership(trx, userId, now, days = 365) {
+async function grantMembership(trx, userId, now, days = 365) {
   const type = { name: 'Test', priceCents: 100 };
   await trx
     .insertInto('membershipTypes')

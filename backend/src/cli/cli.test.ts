@@ -1,4 +1,11 @@
-import { copyFileSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -85,6 +92,17 @@ test.skipIf(onPostgres).each([
 ])('the setting %j is refused by name', async (env, message) => {
   const { code, stderr } = await runProgram(['serve'], { env, cwd: emptyFolder() });
   expect([code, stderr]).toEqual([1, expect.stringContaining(message)]);
+});
+
+test.skipIf(onPostgres)('a file that is not a database is refused untouched', async () => {
+  const file = join(emptyFolder(), 'notes.txt');
+  writeFileSync(file, 'These are notes, not a database.');
+  const { code, stderr } = await runProgram(['serve'], { env: { DATABASE_URL: `file:${file}` } });
+  expect([code, stderr]).toEqual([
+    1,
+    'fitness-booking: Cannot open the database. file is not a database\n',
+  ]);
+  expect(readFileSync(file, 'utf8')).toBe('These are notes, not a database.');
 });
 
 test('a database from a newer release is refused untouched', async () => {

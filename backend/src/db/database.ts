@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery, Kysely } from 'kysely';
-import type { Engine } from './engine';
+import { codeOf, type Engine } from './engine';
 import { type DatabaseKind, migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
@@ -34,7 +34,9 @@ export class Database {
       await database.locked((trx) => migrate(trx, kind), START_UP_LOCK_WAIT_MS);
     } catch (error) {
       await database.close();
-      throw error;
+      // A refused connection to a name with several addresses has a code and no message.
+      const cause = (error as Error).message || codeOf(error);
+      throw new Error(`Cannot open the database. ${cause}`);
     }
     return database;
   }

@@ -1,5 +1,5 @@
 import type { ClassSession } from '@fitness/contract';
-import { windowOf } from '@fitness/rules';
+import { toInstant, windowOf } from '@fitness/rules';
 import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../../db/tables';
 import { found } from '../../lib/records';
@@ -46,7 +46,7 @@ export async function sessionsInScope(
     .selectAll()
     .where('seriesId', '=', first.seriesId)
     .where('startsAt', '>', first.startsAt)
-    .where('startsAt', '>', new Date(now).toISOString())
+    .where('startsAt', '>', toInstant(now))
     .where('status', '=', 'scheduled')
     .execute();
   return [first, ...later.map(toSession)];

@@ -5,7 +5,7 @@ packages:
   - member-app
   - packages/*
   - staff-console
-# One flat node_modules, so that both apps and `look` share one copy of each native module.
+# One flat node_modules, so that both apps and `ui` share one copy of each native module.
 nodeLinker: hoisted
 autoInstallPeers: false
 onlyBuiltDependencies:

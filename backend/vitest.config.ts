@@ -8,7 +8,7 @@ const postgres = {
     name: 'postgres',
     env: { TEST_ENGINE: 'postgres' },
     // These touch no database.
-    exclude: ['**/node_modules/**', 'src/{lib,map,outside}/**'],
+    exclude: ['**/node_modules/**', 'src/{lib,map,integrations}/**'],
     ...timeouts,
   },
 };

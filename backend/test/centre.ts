@@ -21,7 +21,7 @@ export async function openCentre({ now = MONDAY, env = {}, url, ...parts } = {})
   const server = await buildServer({
     database: await Database.open(engineFor(databaseUrl)),
     settings: readSettings({ LOG_LEVEL: 'silent', ...env }),
-    outside: {},
+    integrations: {},
     now: () => clock.now,
     ...parts,
   });

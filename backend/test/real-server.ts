@@ -2,7 +2,7 @@
 // Its settings point at local stand-ins for Apple and a payment provider. It prints its address, and
 // exits when stdin closes.
 import { Database, engineFor } from '../src/db/database';
-import { connectOutside } from '../src/outside';
+import { connectIntegrations } from '../src/integrations';
 import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 import { fakeApple } from './fake-apple';
@@ -17,7 +17,7 @@ const settings = readSettings(env);
 const { app, context } = await buildServer({
   database: await Database.open(engineFor('file::memory:')),
   settings,
-  outside: (await connectOutside(settings)).outside,
+  integrations: (await connectIntegrations(settings)).integrations,
   web: EXPORTED_WEB,
 });
 await context.writer.run((trx) =>

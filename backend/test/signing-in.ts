@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
+import { connectIntegrations } from '../src/integrations';
 import { sha256 } from '../src/lib/secrets';
-import { connectOutside } from '../src/outside';
 import { readSettings } from '../src/settings';
 import { onPostgres } from './databases';
 import { fakeApple } from './fake-apple';
@@ -14,15 +14,15 @@ export async function openWithApple(changes = {}) {
   const apple = await fakeApple(() => centre.clock.now);
   onTestFinished(apple.close);
   const env = { ...apple.env, PUBLIC_URL: 'https://sport.example.ie', ...changes };
-  const { outside, featuresOff } = await connectOutside(readSettings(env));
-  const centre = await openForJoining({ env, outside });
+  const { integrations, featuresOff } = await connectIntegrations(readSettings(env));
+  const centre = await openForJoining({ env, integrations });
 
   /** Signs in as an iPhone does. `claims` and `header` alter the identity token. */
   async function signIn({ claims, header, ...body } = {}) {
     const identityToken = await apple.identityToken({ nonce: sha256(NONCE), ...claims }, header);
     return centre.visitor.post('/auth/apple', { identityToken, nonce: NONCE, ...body });
   }
-  return { ...centre, apple, env, outside, featuresOff, signIn };
+  return { ...centre, apple, env, integrations, featuresOff, signIn };
 }
 
 /** The tables in which any of these texts appears. It asks the database, so none can be overlooked. */

@@ -21,4 +21,4 @@ if (process.argv.includes('unlocked')) {
 }
 database.locked = (work) => transact((trx) => work(trx.withPlugin(pause)), 30_000);
 
-console.log((await listen(await buildServer({ database, settings, outside: {} }))).join('\n'));
+console.log((await listen(await buildServer({ database, settings, integrations: {} }))).join('\n'));

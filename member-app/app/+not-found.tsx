@@ -1,4 +1,4 @@
-import { Button, Text } from '@fitness/look';
+import { Button, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';

@@ -1,4 +1,4 @@
-import { LookProvider } from '@fitness/look';
+import { UiProvider } from '@fitness/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Screens } from '@/components/shell/Screens';
@@ -11,7 +11,7 @@ export default function RootLayout(): ReactNode {
   const ready = useLaunch();
   return (
     <QueryClientProvider client={queryClient}>
-      <LookProvider>{ready && <Screens />}</LookProvider>
+      <UiProvider>{ready && <Screens />}</UiProvider>
     </QueryClientProvider>
   );
 }

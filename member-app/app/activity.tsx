@@ -1,5 +1,5 @@
-import { Empty } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { EmptyView } from '@fitness/ui';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { HealthPanel } from '@/components/activity/HealthPanel';
@@ -17,19 +17,19 @@ export default function Activity(): ReactNode {
   return (
     <DetailScreen parent="/account" title="Your" accent="activity" onRefresh={activity.refresh}>
       <SignInFirst to="follow your weekly activity">
-        <Loaded read={config}>
+        <QueryBoundary query={config}>
           {() =>
             source ? (
               <HealthPanel source={source} {...activity} />
             ) : (
-              <Empty
+              <EmptyView
                 icon={Smartphone}
                 title="Use the phone app"
                 detail="A browser can’t read health data. Connect it in the centre’s app for iPhone or Android."
               />
             )
           }
-        </Loaded>
+        </QueryBoundary>
         <Sharing reading={activity.reading.data} />
       </SignInFirst>
       <HealthPrivacy />

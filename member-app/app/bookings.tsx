@@ -1,5 +1,5 @@
-import { type Choice, Segmented, Skeleton } from '@fitness/look';
-import { Loaded, useNow } from '@fitness/queries';
+import { QueryBoundary, useNow } from '@fitness/client/react';
+import { type Choice, Segmented, Skeleton } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { BookingList } from '@/components/booking/BookingList';
 import { DetailScreen } from '@/components/shell/DetailScreen';
@@ -22,9 +22,9 @@ export default function MyBookings(): ReactNode {
     <DetailScreen parent="/account" title="My" accent="bookings" reads={[own]}>
       <SignInFirst to="see your bookings">
         <Segmented label="Bookings" options={PERIODS} value={period} onChange={setPeriod} />
-        <Loaded read={own} skeleton={<Skeleton rows={3} height={160} />}>
+        <QueryBoundary query={own} skeleton={<Skeleton rows={3} height={160} />}>
           {(page) => <BookingList page={page} period={period} now={now} write={write} />}
-        </Loaded>
+        </QueryBoundary>
       </SignInFirst>
     </DetailScreen>
   );

@@ -1,5 +1,5 @@
-import { Section, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { Section, Text } from '@fitness/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { DeleteButton } from '@/components/account/DeleteButton';
@@ -27,7 +27,7 @@ export default function DeleteAccount(): ReactNode {
       footer={account.data && <DeleteButton membership={account.data.membership} />}
     >
       <SignInFirst to="delete your account">
-        <Loaded read={account}>
+        <QueryBoundary query={account}>
           {({ membership }) => (
             <>
               <DeletionWarning membership={membership} />
@@ -39,7 +39,7 @@ export default function DeleteAccount(): ReactNode {
               </Section>
             </>
           )}
-        </Loaded>
+        </QueryBoundary>
       </SignInFirst>
     </DetailScreen>
   );

@@ -1,4 +1,4 @@
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
 import type { ReactNode } from 'react';
 import { JourneyPicker } from '@/components/centre/JourneyPicker';
 import { NoCentreYet } from '@/components/centre/NoCentreYet';
@@ -14,7 +14,7 @@ export default function CentreMap(): ReactNode {
   if (centre && pin) return <FullMap centre={centre} pin={pin} />;
   return (
     <DetailScreen parent="/centre" title="Find" accent="us" reads={[read]}>
-      <Loaded read={read}>
+      <QueryBoundary query={read}>
         {() =>
           centre ? (
             <>
@@ -25,7 +25,7 @@ export default function CentreMap(): ReactNode {
             <NoCentreYet />
           )
         }
-      </Loaded>
+      </QueryBoundary>
     </DetailScreen>
   );
 }

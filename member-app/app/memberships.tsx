@@ -1,5 +1,5 @@
-import { Notice, Skeleton } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { Notice, Skeleton } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { HeldMembership } from '@/components/membership/HeldMembership';
@@ -29,11 +29,11 @@ export default function Memberships(): ReactNode {
       )}
       {held && <HeldMembership membership={held} />}
       {latest?.status === 'failed' && <PaymentNotice membership={latest} />}
-      <Loaded read={types} skeleton={<Skeleton rows={3} height={240} />}>
+      <QueryBoundary query={types} skeleton={<Skeleton rows={3} height={240} />}>
         {({ membershipTypes }) => (
           <Plans types={membershipTypes} canJoin={!held && !paidFromPhone} classPath={classPath} />
         )}
-      </Loaded>
+      </QueryBoundary>
     </DetailScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
 import type { ReactNode } from 'react';
 import { NotificationChoices } from '@/components/notifications/NotificationChoices';
 import { DetailScreen } from '@/components/shell/DetailScreen';
@@ -8,7 +8,9 @@ export default function NotificationSettings(): ReactNode {
   const config = useConfig();
   return (
     <DetailScreen parent="/account" title="Notification" accent="settings" reads={[config]}>
-      <Loaded read={config}>{(answer) => <NotificationChoices config={answer} />}</Loaded>
+      <QueryBoundary query={config}>
+        {(answer) => <NotificationChoices config={answer} />}
+      </QueryBoundary>
     </DetailScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { Skeleton, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { Skeleton, Text } from '@fitness/ui';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
@@ -30,9 +30,9 @@ export default function SignIn(): ReactNode {
         Members book classes, join waitlists and keep their plans in one place. New here? Sign in
         first, then choose a membership.
       </Text>
-      <Loaded read={config} skeleton={<Skeleton rows={1} height={52} />}>
+      <QueryBoundary query={config} skeleton={<Skeleton rows={1} height={52} />}>
         {(data) => <SignInChoices config={data} />}
-      </Loaded>
+      </QueryBoundary>
     </DetailScreen>
   );
 }

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { AndroidConfig } from 'expo/config-plugins';
-import { palettes } from '../../packages/look/src/theme/tokens';
+import { palettes } from '../../packages/ui/src/theme/tokens';
 import { expo, GOOGLE_SERVICES, HOST, prebuild } from './expo';
 
 const { root, read } = prebuild('android');

@@ -1,4 +1,4 @@
-import { LookProvider } from '@fitness/look';
+import { UiProvider } from '@fitness/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Desk } from '@/components/shell/Desk';
@@ -7,9 +7,9 @@ import { queryClient } from '@/lib/api';
 export default function RootLayout(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
-      <LookProvider>
+      <UiProvider>
         <Desk />
-      </LookProvider>
+      </UiProvider>
     </QueryClientProvider>
   );
 }

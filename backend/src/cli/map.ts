@@ -23,7 +23,7 @@ export const map = new Command('map')
   .option(
     '--width <METRES>',
     'the ground that the map shows from side to side',
-    (typed) => checked(fields.whole(200, 1500), Number(typed)),
+    (typed) => checked(fields.integer(200, 1500), Number(typed)),
     450,
   )
   .action(async (file: string, { at, out, width }: MapOptions) => {

@@ -4,14 +4,14 @@ import { databaseUrl, readSettings } from '../settings';
 
 export const serve = new Command('serve').description('run a real centre').action(async () => {
   const settings = readSettings(process.env);
-  const { connectOutside } = await import('../outside');
+  const { connectIntegrations } = await import('../integrations');
   const { buildServer } = await import('../server/server');
   const { BUILT_WEB, listen } = await import('./listen');
 
-  const { outside, featuresOff } = await connectOutside(settings);
+  const { integrations, featuresOff } = await connectIntegrations(settings);
   const database = await Database.open(engineFor(databaseUrl(settings, 'centre')), 'centre');
   const addresses = await listen(
-    await buildServer({ database, settings, outside, web: BUILT_WEB }),
+    await buildServer({ database, settings, integrations, web: BUILT_WEB }),
   );
   console.log([...featuresOff, ...addresses].join('\n'));
 });

@@ -1,14 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Refusal } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import type { Database } from './database';
 import type { Db } from './tables';
 
-/** Decides many commands in one transaction. A `Refusal` in the result fails its command alone. */
+/** Decides many commands in one transaction. A `HttpError` in the result fails its command alone. */
 export type Batch<Command, Result> = (
   trx: Db,
   commands: Command[],
   now: number,
-) => Promise<(Result | Refusal)[]>;
+) => Promise<(Result | HttpError)[]>;
 
 export interface WriterLimits {
   /** The most commands in one transaction. */
@@ -49,7 +49,7 @@ export class Writer {
   /** Shares a transaction with the other commands now waiting for the same `batch`. */
   submit<Command, Result>(batch: Batch<Command, Result>, command: Command): Promise<Result> {
     if (this.queue.length >= this.limits.queueSize) {
-      return Promise.reject(new Refusal('unavailable'));
+      return Promise.reject(new HttpError('unavailable'));
     }
     return new Promise((resolve, reject) => {
       this.queue.push({ batch, command, resolve, reject } as Waiting);
@@ -90,7 +90,7 @@ export class Writer {
       this.commits += 1;
       group.forEach(({ resolve, reject }, index) => {
         const result = results[index];
-        (result instanceof Refusal ? reject : resolve)(result);
+        (result instanceof HttpError ? reject : resolve)(result);
       });
     } catch (error) {
       if (this.database.engine.isOutage(error)) {

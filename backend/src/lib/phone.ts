@@ -41,7 +41,7 @@ export function readPhone(typed: string): PhoneReading {
 
   const number = parse(digits);
   if (!number) {
-    return { problem: 'Not a valid number. Check its digits; outside Ireland, start with +' };
+    return { problem: 'Not a valid number. Check its digits; integrations Ireland, start with +' };
   }
   if (WITHDRAWN.test(number.number)) return { problem: '1850 and 1890 numbers no longer work' };
   return { phone: extension ? `${number.number};ext=${extension}` : number.number };

@@ -1,10 +1,10 @@
-import { Refusal } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import { addDays, inDublin, startOfDay, TIMETABLE_DAYS } from '@fitness/rules';
 import { sql } from 'kysely';
 import type { Flag } from '../db/tables';
 
 export function found<Row>(row: Row | undefined, message?: string): Row {
-  if (row === undefined) throw new Refusal('not_found', message);
+  if (row === undefined) throw new HttpError('not_found', message);
   return row;
 }
 

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { Coordinates } from '@fitness/contract';
-import { mapColours } from '@fitness/look/map-colours';
 import { mapWidthMetres, positionOnMap } from '@fitness/rules';
+import { mapColours } from '@fitness/ui/map-colours';
 import UPNG from 'upng-js';
 import { describe, expect, test } from 'vitest';
 import { at, block, ENTRANCE, line, Sketch } from '../../test/osm-sketch';

@@ -1,4 +1,4 @@
-import { type Access, Refusal } from '@fitness/contract';
+import { type Access, HttpError } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import DataLoader from 'dataloader';
 import { MEMBER_PREFIX, STAFF_PREFIX, sha256 } from '../lib/secrets';
@@ -59,9 +59,9 @@ export function identifier({ db, now }: Context): Identify {
     const caller = isStaff
       ? await staffWith(sha256(secret))
       : secret.startsWith(MEMBER_PREFIX) && (await members.load(sha256(secret)));
-    if (!caller) throw new Refusal('unauthorized');
+    if (!caller) throw new HttpError('unauthorized');
     if (isStaff !== (access === 'staff')) {
-      throw new Refusal('forbidden', isStaff ? 'This is for members' : 'This is for staff');
+      throw new HttpError('forbidden', isStaff ? 'This is for members' : 'This is for staff');
     }
     return caller;
   };

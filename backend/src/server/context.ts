@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Db } from '../db/tables';
 import type { Writer } from '../db/writer';
-import type { Outside } from '../outside';
+import type { Integrations } from '../integrations';
 import type { Settings } from '../settings';
 import type { Routes } from './routes';
 
@@ -14,7 +14,7 @@ export interface Context {
   /** The base of shared links, with no trailing slash. */
   publicUrl(): string;
   demo: boolean;
-  outside: Outside;
+  integrations: Integrations;
   log: FastifyBaseLogger;
 }
 

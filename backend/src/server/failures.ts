@@ -1,12 +1,12 @@
-import { invalid, Refusal } from '@fitness/contract';
+import { HttpError, invalid } from '@fitness/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Engine } from '../db/engine';
 
 export const BODY_LIMIT_KB = 256;
 const FIELDS_NAMED = 20;
 
-function refusalFor(error: FastifyError, engine: Engine): Refusal {
-  if (error instanceof Refusal) return error;
+function toHttpError(error: FastifyError, engine: Engine): HttpError {
+  if (error instanceof HttpError) return error;
   if (error.validation) {
     const fields = new Map<string, string>();
     for (const { instancePath, message } of error.validation.slice(0, FIELDS_NAMED)) {
@@ -16,13 +16,13 @@ function refusalFor(error: FastifyError, engine: Engine): Refusal {
     return invalid(Object.fromEntries(fields));
   }
   const status = error.statusCode ?? 500;
-  if (status === 413) return new Refusal('too_large', `The body is over ${BODY_LIMIT_KB} KB`);
+  if (status === 413) return new HttpError('too_large', `The body is over ${BODY_LIMIT_KB} KB`);
   if (status === 415) return invalid({ 'Content-Type': 'Must be application/json' });
-  if (status === 404 || status === 414) return new Refusal('not_found');
-  if (status < 500) return new Refusal('invalid', error.message);
+  if (status === 404 || status === 414) return new HttpError('not_found');
+  if (status < 500) return new HttpError('invalid', error.message);
   return engine.isOutage(error)
-    ? new Refusal('unavailable', 'The centre’s database is not available. Try again in a moment')
-    : new Refusal('internal');
+    ? new HttpError('unavailable', 'The centre’s database is not available. Try again in a moment')
+    : new HttpError('internal');
 }
 
 /** Answers any failure as `{ code, message }`, and keeps the server's own details for the log. */
@@ -30,8 +30,8 @@ export function failureHandler(
   engine: Engine,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
-    const { status, code, message, fields } = refusalFor(error, engine);
-    if (status >= 500 && !(error instanceof Refusal)) {
+    const { status, code, message, fields } = toHttpError(error, engine);
+    if (status >= 500 && !(error instanceof HttpError)) {
       // A database error's other properties can quote the row, and so a member's details.
       request.log.error({ code: error.code, stack: error.stack }, 'request failed');
     }

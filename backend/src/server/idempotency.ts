@@ -1,4 +1,4 @@
-import { invalid, Refusal } from '@fitness/contract';
+import { HttpError, invalid } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/tables';
@@ -9,7 +9,7 @@ const MAX_KEY_LENGTH = 255;
 const KEPT_FOR = 2 * DAY;
 
 /** A request that carries an `Idempotency-Key`. */
-export interface Intent {
+export interface IdempotentRequest {
   owner: string;
   /** The header's value under its owner's id, so that two callers' keys never meet. */
   key: string;
@@ -17,7 +17,7 @@ export interface Intent {
   request: string;
 }
 
-export function intentOf(request: FastifyRequest): Intent | undefined {
+export function idempotentRequestOf(request: FastifyRequest): IdempotentRequest | undefined {
   const key = request.headers['idempotency-key'];
   if (typeof key !== 'string' || key === '' || !request.caller) return undefined;
   if (key.length > MAX_KEY_LENGTH) {
@@ -28,10 +28,10 @@ export function intentOf(request: FastifyRequest): Intent | undefined {
   return { owner, key: `${owner} ${key}`, request: sha256(asked) };
 }
 
-type Stored = Intent & { answer: string };
+type Stored = IdempotentRequest & { answer: string };
 
 /** What some intents were answered before, and what they are answered in this transaction. */
-export class Answers<Answer> {
+export class IdempotencyStore<Answer> {
   private readonly known: Map<string, Stored>;
   private readonly fresh: Stored[] = [];
 
@@ -39,10 +39,13 @@ export class Answers<Answer> {
     this.known = new Map(rows.map((row) => [row.key, row]));
   }
 
-  static async load<Answer>(trx: Db, intents: (Intent | undefined)[]): Promise<Answers<Answer>> {
+  static async load<Answer>(
+    trx: Db,
+    intents: (IdempotentRequest | undefined)[],
+  ): Promise<IdempotencyStore<Answer>> {
     const keys = intents.flatMap((intent) => intent?.key ?? []);
-    if (keys.length === 0) return new Answers([]);
-    return new Answers(
+    if (keys.length === 0) return new IdempotencyStore([]);
+    return new IdempotencyStore(
       await trx.selectFrom('idempotency').selectAll().where('key', 'in', keys).execute(),
     );
   }
@@ -51,14 +54,14 @@ export class Answers<Answer> {
     return [...this.known.values()].map(({ answer }) => JSON.parse(answer));
   }
 
-  earlier(intent: Intent | undefined): Answer | undefined {
+  earlier(intent: IdempotentRequest | undefined): Answer | undefined {
     const stored = intent && this.known.get(intent.key);
     if (!stored) return undefined;
-    if (stored.request !== intent.request) throw new Refusal('idempotency_mismatch');
+    if (stored.request !== intent.request) throw new HttpError('idempotency_mismatch');
     return JSON.parse(stored.answer);
   }
 
-  record(intent: Intent | undefined, answer: Answer): void {
+  record(intent: IdempotentRequest | undefined, answer: Answer): void {
     if (!intent) return;
     const stored = { ...intent, answer: JSON.stringify(answer ?? null) };
     this.known.set(intent.key, stored);
@@ -73,7 +76,7 @@ export class Answers<Answer> {
   }
 }
 
-export const forgetOldIntents: Job = {
+export const purgeIdempotencyKeys: Job = {
   name: 'forget old idempotency keys',
   schedule: '0 7 * * * *',
   run: ({ writer }) =>

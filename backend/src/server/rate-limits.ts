@@ -1,4 +1,4 @@
-import { type Endpoint, Refusal } from '@fitness/contract';
+import { type Endpoint, HttpError } from '@fitness/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 const MEMBER_WRITES_A_MINUTE = 600;
@@ -17,7 +17,7 @@ export function rateLimiter(
   return (endpoint, request) => {
     if (endpoint.method === 'GET' || endpoint.access === 'staff') return undefined;
     return count(request).then((limit) => {
-      if (!limit.isAllowed && limit.isExceeded) throw new Refusal('rate_limited');
+      if (!limit.isAllowed && limit.isExceeded) throw new HttpError('rate_limited');
     });
   };
 }

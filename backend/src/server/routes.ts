@@ -1,10 +1,10 @@
 import {
-  type AnswerOf,
   type Endpoint,
   errorBody,
+  HttpError,
   type ParamsOf,
-  type Received,
-  Refusal,
+  type ParsedInput,
+  type ResponseOf,
 } from '@fitness/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
@@ -20,17 +20,17 @@ declare module 'fastify' {
   }
 }
 
-export interface Asked<E extends Endpoint> {
+export interface RouteRequest<E extends Endpoint> {
   params: ParamsOf<E>;
-  query: Received<E, 'query'>;
-  body: Received<E, 'body'>;
+  query: ParsedInput<E, 'query'>;
+  body: ParsedInput<E, 'body'>;
   caller: CallerFor<E['access']>;
   request: FastifyRequest;
 }
 
 type Handler<E extends Endpoint, Extra = unknown> = (
-  asked: Asked<E> & Extra,
-) => Promise<AnswerOf<E>>;
+  asked: RouteRequest<E> & Extra,
+) => Promise<ResponseOf<E>>;
 
 type StaffWrite = Endpoint & { access: 'staff'; method: Exclude<Endpoint['method'], 'GET'> };
 type NotStaffWrite = Endpoint & ({ method: 'GET' } | { access: 'public' | 'optional' | 'member' });
@@ -51,7 +51,14 @@ export interface Routes {
 
 const ID = /^[\w-]{1,64}$/;
 
-function schemaOf({ path, summary, access, query, body, answer }: Endpoint): FastifySchema {
+function schemaOf({
+  path,
+  summary,
+  access,
+  query,
+  body,
+  response: answer,
+}: Endpoint): FastifySchema {
   const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, z.string()]);
   return {
     summary,
@@ -69,17 +76,17 @@ function schemaOf({ path, summary, access, query, body, answer }: Endpoint): Fas
   } as FastifySchema;
 }
 
-function asked<E extends Endpoint>(request: FastifyRequest): Asked<E> {
+function routeRequest<E extends Endpoint>(request: FastifyRequest): RouteRequest<E> {
   const { params, query, body, caller } = request;
   if (!Object.values(params as Record<string, string>).every((id) => ID.test(id))) {
-    throw new Refusal('not_found');
+    throw new HttpError('not_found');
   }
-  return { params, query, body, caller, request } as Asked<E>;
+  return { params, query, body, caller, request } as RouteRequest<E>;
 }
 
 /** How a request fails when its member's rows have gone since it was admitted. */
 function mayBeErased(error: unknown): boolean {
-  return !(error instanceof Refusal) || ['not_found', 'membership_required'].includes(error.code);
+  return !(error instanceof HttpError) || ['not_found', 'membership_required'].includes(error.code);
 }
 
 export function routesOn(api: FastifyInstance, context: Context): Routes {
@@ -105,7 +112,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
       onRequest: access === 'public' && method === 'GET' ? [] : admit,
       ...(!compresses && { compress: false }),
       handler: async (request, reply) => {
-        if (!endpoint.answer) reply.code(204);
+        if (!endpoint.response) reply.code(204);
         try {
           return reply.send((await respond(request, reply)) ?? undefined);
         } catch (error) {
@@ -122,12 +129,12 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
   return {
     api,
     add: (endpoint, handler) =>
-      mount(endpoint, (request) => handler(asked(request)), endpoint.method === 'GET'),
+      mount(endpoint, (request) => handler(routeRequest(request)), endpoint.method === 'GET'),
     cached: (endpoint, handler) => {
       const cache = new PublicCache(context);
       mount(
         endpoint,
-        (request, reply) => cache.send(request, reply, () => handler(asked(request))),
+        (request, reply) => cache.send(request, reply, () => handler(routeRequest(request))),
         false,
       );
     },
@@ -136,7 +143,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
         endpoint,
         (request) =>
           writeAsStaff(context.writer, request, (transaction) =>
-            handler({ ...asked<typeof endpoint>(request), ...transaction }),
+            handler({ ...routeRequest<typeof endpoint>(request), ...transaction }),
           ),
         false,
       ),

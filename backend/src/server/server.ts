@@ -1,10 +1,10 @@
 import type { AddressInfo } from 'node:net';
-import { Refusal } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import { Writer } from '../db/writer';
+import type { Integrations } from '../integrations';
 import { centreModules } from '../modules';
-import type { Outside } from '../outside';
 import type { Settings } from '../settings';
 import { AccessLog } from './access-log';
 import { mountApi } from './api';
@@ -15,7 +15,7 @@ import { mountWebApp, type WebRoots } from './web';
 export interface ServerParts {
   database: Database;
   settings: Settings;
-  outside: Outside;
+  integrations: Integrations;
   /** The sample centre's own routes and jobs. A real centre has none. */
   demo?: Module;
   web?: WebRoots;
@@ -37,7 +37,7 @@ export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string
 }
 
 export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { database, settings, outside, demo, web, now = Date.now } = parts;
+  const { database, settings, integrations, demo, web, now = Date.now } = parts;
   const answerFailure = failureHandler(database.engine);
   const app = fastify({
     logger: { level: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info') },
@@ -49,7 +49,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     return503OnClosing: false,
   });
   app.setErrorHandler(answerFailure).setNotFoundHandler(() => {
-    throw new Refusal('not_found', 'There is nothing at this address');
+    throw new HttpError('not_found', 'There is nothing at this address');
   });
 
   const context: Context = {
@@ -62,7 +62,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     settings,
     publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
     demo: demo !== undefined,
-    outside,
+    integrations: integrations,
     log: app.log,
   };
   const modules = demo ? [...centreModules, demo] : centreModules;
@@ -82,7 +82,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
       // A kept-alive connection that is busy now must go once it has its answer.
       const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
       await app.close().finally(() => clearInterval(sweep));
-      for (const sender of Object.values(outside.push ?? {})) sender.close?.();
+      for (const sender of Object.values(integrations.push ?? {})) sender.close?.();
       await context.writer.idle();
       await database.close();
     },

@@ -1,4 +1,4 @@
-import { invalid, Refusal } from '@fitness/contract';
+import { HttpError, invalid } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/tables';
@@ -6,7 +6,7 @@ import type { Writer } from '../db/writer';
 import { newId } from '../lib/ids';
 import { found } from '../lib/records';
 import type { Staff } from './callers';
-import { Answers, intentOf } from './idempotency';
+import { IdempotencyStore, idempotentRequestOf } from './idempotency';
 
 export interface StaffTransaction {
   trx: Db;
@@ -28,16 +28,16 @@ export function writeAsStaff<Answer>(
   request: FastifyRequest,
   work: (transaction: StaffTransaction) => Promise<Answer>,
 ): Promise<Answer> {
-  const intent = intentOf(request);
+  const intent = idempotentRequestOf(request);
   const expected = expectedVersion(request.headers['if-match']);
   const editable: StaffTransaction['editable'] = (row) => {
     const record = found(row);
-    if (expected !== undefined && record.version !== expected) throw new Refusal('edit_conflict');
+    if (expected !== undefined && record.version !== expected) throw new HttpError('edit_conflict');
     return record;
   };
 
   return writer.run(async (trx, now) => {
-    const answers = await Answers.load<Answer>(trx, [intent]);
+    const answers = await IdempotencyStore.load<Answer>(trx, [intent]);
     const earlier = answers.earlier(intent);
     if (earlier !== undefined) return earlier;
 

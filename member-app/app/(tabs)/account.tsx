@@ -1,5 +1,5 @@
-import { Skeleton } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { Skeleton } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { AccountLinks } from '@/components/account/AccountLinks';
 import { MemberCard } from '@/components/account/MemberCard';
@@ -14,9 +14,9 @@ export default function Account(): ReactNode {
   return (
     <TabScreen label="Membership" title="Your" accent="account" reads={[account]}>
       {signedIn ? (
-        <Loaded read={account} skeleton={<Skeleton rows={1} height={150} />}>
+        <QueryBoundary query={account} skeleton={<Skeleton rows={1} height={150} />}>
           {(data) => <MemberCard {...data} />}
-        </Loaded>
+        </QueryBoundary>
       ) : (
         <VisitorCard />
       )}

@@ -1,5 +1,5 @@
-import { Skeleton } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { Skeleton } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { CentreGuide } from '@/components/centre/CentreGuide';
 import { centreTitle } from '@/components/centre/centre-title';
@@ -11,9 +11,9 @@ export default function Centre(): ReactNode {
   const read = useCentre();
   return (
     <TabScreen label="Visit" {...centreTitle(read.data?.centre?.name)} reads={[read]}>
-      <Loaded read={read} skeleton={<Skeleton rows={3} height={140} />}>
+      <QueryBoundary query={read} skeleton={<Skeleton rows={3} height={140} />}>
         {({ centre }) => (centre ? <CentreGuide centre={centre} /> : <NoCentreYet />)}
-      </Loaded>
+      </QueryBoundary>
     </TabScreen>
   );
 }

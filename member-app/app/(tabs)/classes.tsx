@@ -1,6 +1,6 @@
+import { useNow } from '@fitness/client/react';
 import type { Category } from '@fitness/contract';
-import { DateStrip } from '@fitness/look';
-import { useNow } from '@fitness/queries';
+import { DateStrip } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { DayClasses } from '@/components/classes/DayClasses';
 import { DayHeading } from '@/components/classes/DayHeading';

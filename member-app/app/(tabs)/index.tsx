@@ -1,5 +1,5 @@
+import { useNow } from '@fitness/client/react';
 import { getNews, getOffers } from '@fitness/contract';
-import { useNow } from '@fitness/queries';
 import { dayLabel, inDublin } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { ActivityCard } from '@/components/activity/ActivityCard';

@@ -1,6 +1,6 @@
-import { DateStrip, Text } from '@fitness/look';
-import { useNow } from '@fitness/queries';
+import { useNow } from '@fitness/client/react';
 import { fullDayLabel } from '@fitness/rules';
+import { DateStrip, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { LoadedDay } from '@/components/shell/LoadedDay';
 import { TabScreen } from '@/components/shell/TabScreen';

@@ -1,6 +1,6 @@
-import { Button, Empty, Notice, Skeleton } from '@fitness/look';
-import { Loaded, useNow } from '@fitness/queries';
-import { judgeCancel } from '@fitness/rules';
+import { QueryBoundary, useNow } from '@fitness/client/react';
+import { decideCancel } from '@fitness/rules';
+import { Button, EmptyView, Notice, Skeleton } from '@fitness/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
@@ -22,23 +22,23 @@ export default function ChangeBooking(): ReactNode {
     (intent) => 'sessionId' in intent && router.dismissTo(`/class/${intent.sessionId}`),
   );
   const booking = member?.bookings.find((candidate) => candidate.id === id);
-  const movable = booking && judgeCancel(booking, booking.session, false, now).action === 'cancel';
+  const movable = booking && decideCancel(booking, booking.session, false, now).action === 'cancel';
 
   const options = (): ReactNode => {
-    if (!member || (write.busy && !movable)) return <Skeleton />;
+    if (!member || (write.isPending && !movable)) return <Skeleton />;
     if (!movable) {
       return (
-        <Empty
+        <EmptyView
           icon={CalendarOff}
           title="This booking can’t be changed"
           detail="It was cancelled or moved, or its class has started."
         >
           <Button label="My bookings" onPress={() => router.replace('/bookings')} />
-        </Empty>
+        </EmptyView>
       );
     }
     return (
-      <Loaded read={timetable}>
+      <QueryBoundary query={timetable}>
         {(data) => (
           <ChangeOptions
             booking={booking}
@@ -48,7 +48,7 @@ export default function ChangeBooking(): ReactNode {
             write={write}
           />
         )}
-      </Loaded>
+      </QueryBoundary>
     );
   };
 
@@ -59,15 +59,16 @@ export default function ChangeBooking(): ReactNode {
       accent="booking"
       reads={[own, timetable]}
       footer={
-        write.busy ? (
+        write.isPending ? (
           <Notice announce title="Moving your booking…" />
         ) : (
-          write.error && write.input && <BookingFailure error={write.error} intent={write.input} />
+          write.error &&
+          write.variables && <BookingFailure error={write.error} intent={write.variables} />
         )
       }
     >
       <SignInFirst to="change a booking">
-        <Loaded read={own}>{options}</Loaded>
+        <QueryBoundary query={own}>{options}</QueryBoundary>
       </SignInFirst>
     </DetailScreen>
   );

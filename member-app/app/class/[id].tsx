@@ -1,4 +1,4 @@
-import { Loaded, useNow } from '@fitness/queries';
+import { QueryBoundary, useNow } from '@fitness/client/react';
 import { heldOn } from '@fitness/rules';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -34,9 +34,9 @@ export default function ClassDetail(): ReactNode {
       reads={[read, own]}
       footer={details && (actions ?? <UnknownStanding />)}
     >
-      <Loaded read={read} missing="Class not found">
+      <QueryBoundary query={read} missing="Class not found">
         {(data) => <ClassAbout {...data} held={heldOn(member?.bookings ?? [], id)} now={now} />}
-      </Loaded>
+      </QueryBoundary>
     </DetailScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { Button, Empty, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { QueryBoundary } from '@fitness/client/react';
+import { Button, EmptyView, Text } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
@@ -51,13 +51,13 @@ export default function Join(): ReactNode {
       reads={reads}
     >
       <SignInFirst to="join a membership">
-        <Loaded<unknown> read={awaited}>
+        <QueryBoundary<unknown> query={awaited}>
           {() => (
-            <Empty icon={IdCard} title="No longer on sale">
+            <EmptyView icon={IdCard} title="No longer on sale">
               <Button label="See memberships" onPress={() => goBack('/memberships')} />
-            </Empty>
+            </EmptyView>
           )}
-        </Loaded>
+        </QueryBoundary>
       </SignInFirst>
     </DetailScreen>
   );

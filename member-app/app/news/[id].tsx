@@ -1,6 +1,6 @@
 import type { NewsItem } from '@fitness/contract';
-import type { Fact } from '@fitness/look';
 import { dateLabel, fullDayLabel, inDublin } from '@fitness/rules';
+import type { Fact } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Newspaper from 'lucide-react-native/icons/newspaper';

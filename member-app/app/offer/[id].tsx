@@ -1,4 +1,4 @@
-import { useNow } from '@fitness/queries';
+import { useNow } from '@fitness/client/react';
 import { dateLabel } from '@fitness/rules';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';

@@ -1,5 +1,5 @@
-import { Button } from '@fitness/look';
-import { Loaded, useNow } from '@fitness/queries';
+import { QueryBoundary, useNow } from '@fitness/client/react';
+import { Button } from '@fitness/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ShareButton } from '@/components/share/ShareButton';
@@ -25,9 +25,9 @@ export default function SwimDetail(): ReactNode {
         <Button kind="secondary" label="All swim times" onPress={() => router.dismissTo('/swim')} />
       }
     >
-      <Loaded read={read} missing="This swim is no longer on the timetable">
+      <QueryBoundary query={read} missing="This swim is no longer on the timetable">
         {(session) => <SwimAbout session={session} now={now} />}
-      </Loaded>
+      </QueryBoundary>
     </DetailScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useScheme } from '@fitness/look';
+import { useScheme } from '@fitness/ui';
 import * as Apple from 'expo-apple-authentication';
 import { StyleSheet } from 'react-native';
 import { SignInCancelled, signInWithIdentity } from '@/lib/sign-in';

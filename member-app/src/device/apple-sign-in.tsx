@@ -1,12 +1,12 @@
 import {
   beginWebSignIn,
   finishWebSignIn,
-  Refusal,
+  HttpError,
   type SignedIn,
   WEB_SIGN_IN_LAPSED,
   type WebSignInReturn,
 } from '@fitness/contract';
-import { Button } from '@fitness/look';
+import { Button } from '@fitness/ui';
 import { call } from '@/lib/api';
 import { newNonce, SignInCancelled } from '@/lib/sign-in';
 import type { AppleSignIn } from './apple-sign-in.types';
@@ -14,9 +14,9 @@ import { signInBrowser } from './sign-in-browser';
 
 async function finish({ code, error }: WebSignInReturn): Promise<SignedIn> {
   if (error === 'cancelled') throw new SignInCancelled();
-  if (error === 'refused') throw new Refusal('unauthorized', 'Apple could not sign you in');
+  if (error === 'refused') throw new HttpError('unauthorized', 'Apple could not sign you in');
   const nonce = await signInBrowser.readNonce();
-  if (!code || !nonce) throw new Refusal('unauthorized', WEB_SIGN_IN_LAPSED);
+  if (!code || !nonce) throw new HttpError('unauthorized', WEB_SIGN_IN_LAPSED);
   return call(finishWebSignIn, { body: { code, nonce } });
 }
 

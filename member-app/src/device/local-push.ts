@@ -1,5 +1,5 @@
 import { collectSamplePushes, type PushMessage, type Topic } from '@fitness/contract';
-import { toast } from '@fitness/look';
+import { toast } from '@fitness/ui';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';

@@ -1,13 +1,13 @@
-import type { AnswerOf, beginWebSignIn, Sent, WebSignInReturn } from '@fitness/contract';
+import type { beginWebSignIn, RequestInput, ResponseOf, WebSignInReturn } from '@fitness/contract';
 import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 /** Where Apple's sign-in page is shown, and where the nonce waits meanwhile. */
 export interface SignInBrowser {
-  app: Sent<typeof beginWebSignIn, 'body'>['app'];
+  app: RequestInput<typeof beginWebSignIn, 'body'>['app'];
   keepNonce: (nonce: string) => Promise<void>;
   readNonce: () => Promise<string | null>;
-  visit: (page: AnswerOf<typeof beginWebSignIn>) => Promise<WebSignInReturn>;
+  visit: (page: ResponseOf<typeof beginWebSignIn>) => Promise<WebSignInReturn>;
 }
 
 const KEY = 'sign-in-nonce';

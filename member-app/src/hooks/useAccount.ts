@@ -1,11 +1,11 @@
-import { type AnswerOf, getAccount, signOut } from '@fitness/contract';
-import { toast } from '@fitness/look';
+import { getAccount, type ResponseOf, signOut } from '@fitness/contract';
+import { toast } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import { endSession } from '@/stores/session';
 import { useRead } from './useRead';
 
-export type Account = AnswerOf<typeof getAccount>;
+export type Account = ResponseOf<typeof getAccount>;
 
 export function useAccount(pollMs?: number): UseQueryResult<Account> {
   return useRead(getAccount, undefined, { pollMs });
@@ -15,5 +15,5 @@ export function useAccount(pollMs?: number): UseQueryResult<Account> {
 export async function signOutHere(): Promise<void> {
   call(signOut).catch(() => {});
   await endSession();
-  toast.done('Signed out');
+  toast.success('Signed out');
 }

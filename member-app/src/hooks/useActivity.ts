@@ -1,5 +1,5 @@
+import { serverNow } from '@fitness/client/react';
 import type { WeekTotals } from '@fitness/contract';
-import { serverNow } from '@fitness/queries';
 import { startOfDay, toInstant, weeklyTotals, weekStartOf } from '@fitness/rules';
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';

@@ -21,11 +21,11 @@ export function useAppleSignIn(write: Write<SignInWay>): () => void {
 
   const resume = useEffectEvent((returned: WebSignInReturn) => {
     const { finish } = appleSignIn;
-    if (finish) write.run({ id: 'apple', signIn: () => finish(returned) });
+    if (finish) write.mutate({ id: 'apple', signIn: () => finish(returned) });
   });
   useEffect(() => {
     if (code || error) resume({ code, error });
   }, [code, error]);
 
-  return () => write.run({ id: 'apple', signIn: () => appleSignIn.signIn(origin) });
+  return () => write.mutate({ id: 'apple', signIn: () => appleSignIn.signIn(origin) });
 }

@@ -1,6 +1,6 @@
+import { NoResponseError } from '@fitness/client';
 import { getAccount, getClass, getOwnBookings, getTimetable } from '@fitness/contract';
-import { Unanswered } from '@fitness/http';
-import { toast } from '@fitness/look';
+import { toast } from '@fitness/ui';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { applyOutcome, fetchBookingsAfresh } from '@/lib/booking-cache';
@@ -22,7 +22,7 @@ async function carryOut(intent: BookingIntent, idempotencyKey: string): Promise<
     // Giving up one space can win the member another that they were waiting for.
     void reread(getOwnBookings);
   } catch (error) {
-    if (!(error instanceof Unanswered)) throw error;
+    if (!(error instanceof NoResponseError)) throw error;
     // The server may have committed before its answer was lost.
     const bookings = await fetchBookingsAfresh().catch(() => undefined);
     if (!bookings || !tookEffect(intent, bookings)) throw error;
@@ -34,15 +34,15 @@ async function carryOut(intent: BookingIntent, idempotencyKey: string): Promise<
 export function useBookingWrite(onDone?: (intent: BookingIntent) => void): Write<BookingIntent> {
   const finish = (intent: BookingIntent): void => {
     const message = DONE[intent.action];
-    if (message) toast.done(message);
+    if (message) toast.success(message);
     onDone?.(intent);
   };
   const write = useWrite({
-    send: carryOut,
-    onDone: (_, intent) => finish(intent),
+    mutationFn: carryOut,
+    onSuccess: (_, intent) => finish(intent),
     // A refusal means that this phone's picture was out of date.
-    onFailed: (error) => {
-      if (error instanceof Unanswered) return;
+    onError: (error) => {
+      if (error instanceof NoResponseError) return;
       void reread(getTimetable, getClass, getOwnBookings, getAccount);
     },
   });
@@ -50,13 +50,13 @@ export function useBookingWrite(onDone?: (intent: BookingIntent) => void): Write
   const focused = useIsFocused();
   const own = useOwnBookings();
   const bookings = own.data?.bookings;
-  const { error, input, reset } = write;
+  const { error, variables: input, reset } = write;
   const provedLater =
-    error instanceof Unanswered && input && bookings && tookEffect(input, bookings);
+    error instanceof NoResponseError && input && bookings && tookEffect(input, bookings);
   useEffect(() => {
     if (provedLater && focused) finish(input);
     // The key goes with the intent, or a later tap would be answered with this one's result.
-    if (provedLater || (input && !write.busy && !focused)) reset();
+    if (provedLater || (input && !write.isPending && !focused)) reset();
   });
   return { ...write, offline: write.offline || isOutdated(own) };
 }

@@ -1,11 +1,11 @@
-import { type AnswerOf, type Centre, getCentre } from '@fitness/contract';
+import { type Centre, getCentre, type ResponseOf } from '@fitness/contract';
 import { type MapPosition, pinOnMap } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { bundledMap } from '@/lib/bundled-map';
 import { useConfig } from './useConfig';
 import { useRead } from './useRead';
 
-export function useCentre(): UseQueryResult<AnswerOf<typeof getCentre>> {
+export function useCentre(): UseQueryResult<ResponseOf<typeof getCentre>> {
   return useRead(getCentre);
 }
 

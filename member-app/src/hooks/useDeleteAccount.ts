@@ -1,6 +1,6 @@
-import { deleteAccount, getAccount, Refusal } from '@fitness/contract';
-import { Unanswered } from '@fitness/http';
-import { toast } from '@fitness/look';
+import { NoResponseError } from '@fitness/client';
+import { deleteAccount, getAccount, HttpError } from '@fitness/contract';
+import { toast } from '@fitness/ui';
 import { router } from 'expo-router';
 import { call } from '@/lib/api';
 import { keepPushChoices } from '@/stores/push-choices';
@@ -10,25 +10,25 @@ import { useWrite, type Write } from './useWrite';
 function isGone(): Promise<boolean> {
   return call(getAccount).then(
     () => false,
-    (error: unknown) => error instanceof Refusal && error.code === 'unauthorized',
+    (error: unknown) => error instanceof HttpError && error.code === 'unauthorized',
   );
 }
 
 /** The sheet that asks shows a failure itself. */
 export function useDeleteAccount(): Write<void> {
   return useWrite({
-    send: () =>
+    mutationFn: () =>
       call(deleteAccount).catch(async (error: unknown) => {
         // The server may have committed before its answer was lost.
-        if (!(error instanceof Unanswered && (await isGone()))) throw error;
+        if (!(error instanceof NoResponseError && (await isGone()))) throw error;
       }),
-    onDone: async () => {
+    onSuccess: async () => {
       // The device went with the account, and must not register again unasked.
       keepPushChoices({ topics: null });
       await endSession();
       router.dismissTo('/account');
-      toast.done('Account deleted');
+      toast.success('Account deleted');
     },
-    onFailed: () => {},
+    onError: () => {},
   });
 }

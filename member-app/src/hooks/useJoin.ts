@@ -3,11 +3,11 @@ import {
   getAccount,
   getMembershipTypes,
   getOwnBookings,
+  HttpError,
   type Joining,
   joinerDetails,
   joinMembership,
   type MembershipType,
-  Refusal,
   testCard,
   type User,
 } from '@fitness/contract';
@@ -74,11 +74,11 @@ export function useJoin({ id, priceCents }: MembershipType, user: User): Join {
   );
 
   const write: Join['write'] = useWrite({
-    send: (details, idempotencyKey) =>
+    mutationFn: (details, idempotencyKey) =>
       call(joinMembership, { body: { ...details, membershipTypeId: id }, idempotencyKey }),
-    onDone: show,
-    onFailed: async (error) => {
-      const problems = error instanceof Refusal ? error.fields : undefined;
+    onSuccess: show,
+    onError: async (error) => {
+      const problems = error instanceof HttpError ? error.fields : undefined;
       // The server may have committed before its answer was lost, or this picture was out of date.
       if (!problems) return reread(getAccount, getMembershipTypes);
       for (const field of joinerDetails.keyof().options) {
@@ -87,6 +87,8 @@ export function useJoin({ id, priceCents }: MembershipType, user: User): Join {
       }
     },
   });
-  const submit = handleSubmit((details) => write.offline || write.run({ ...details, priceCents }));
+  const submit = handleSubmit(
+    (details) => write.offline || write.mutate({ ...details, priceCents }),
+  );
   return { control, write, submit: () => void submit() };
 }

@@ -1,11 +1,11 @@
-import { type AnswerOf, getOwnBookings } from '@fitness/contract';
+import { getOwnBookings, type ResponseOf } from '@fitness/contract';
 import { inDublin, isPaidUp, type Member, VISITOR } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useSignedIn } from '@/stores/session';
 import { useAccount } from './useAccount';
 import { LIVE, useRead } from './useRead';
 
-export type OwnBookings = AnswerOf<typeof getOwnBookings>;
+export type OwnBookings = ResponseOf<typeof getOwnBookings>;
 
 /** Polled, because a promotion or a cancelled class changes them with no act of the member's. */
 export function useOwnBookings(): UseQueryResult<OwnBookings> {

@@ -1,5 +1,5 @@
-import { type AnswerOf, getMembershipTypes, type Membership } from '@fitness/contract';
-import { useNow } from '@fitness/queries';
+import { useNow } from '@fitness/client/react';
+import { getMembershipTypes, type Membership, type ResponseOf } from '@fitness/contract';
 import { blocksJoining, inDublin } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,7 +8,7 @@ import { type Account, useAccount } from './useAccount';
 import { useRead } from './useRead';
 
 interface MembershipChoice {
-  types: UseQueryResult<AnswerOf<typeof getMembershipTypes>>;
+  types: UseQueryResult<ResponseOf<typeof getMembershipTypes>>;
   account: UseQueryResult<Account>;
   /** The pending or active membership that rules out joining another. */
   held: Membership | undefined;

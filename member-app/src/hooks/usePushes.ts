@@ -6,8 +6,8 @@ import {
   getOwnBookings,
   getTimetable,
 } from '@fitness/contract';
-import { toast } from '@fitness/look';
 import { MINUTE } from '@fitness/rules';
+import { toast } from '@fitness/ui';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';

@@ -1,5 +1,5 @@
-import type { AnswerOf, Endpoint } from '@fitness/contract';
-import { Unanswered } from '@fitness/http';
+import { NoResponseError } from '@fitness/client';
+import type { Endpoint, ResponseOf } from '@fitness/contract';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type RequestOf, readOf } from '@/lib/reads';
@@ -26,13 +26,13 @@ export function useRead<E extends Endpoint>(
   endpoint: E,
   request?: RequestOf<E>,
   { enabled = true, pollMs, ...rest }: ReadOptions = {},
-): UseQueryResult<AnswerOf<E>> {
+): UseQueryResult<ResponseOf<E>> {
   const signedIn = useSignedIn();
   return useQuery({
     ...readOf(endpoint, request),
     ...rest,
     enabled: enabled && (signedIn || endpoint.access !== 'member'),
     subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => (state.error instanceof Unanswered ? RETRY_MS : pollMs),
+    refetchInterval: ({ state }) => (state.error instanceof NoResponseError ? RETRY_MS : pollMs),
   });
 }

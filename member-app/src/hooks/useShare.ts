@@ -1,5 +1,5 @@
-import { toast } from '@fitness/look';
 import { summaryOf } from '@fitness/rules';
+import { toast } from '@fitness/ui';
 import { share } from '@/device/share';
 import { useConfig } from './useConfig';
 
@@ -17,6 +17,6 @@ export function useShare(): (item: Shareable) => Promise<void> {
   return async ({ title, summary, path }) => {
     const publicUrl = (config.data ?? (await config.refetch()).data)?.publicUrl;
     if (publicUrl) await share({ title, summary: summaryOf(summary), url: publicUrl + path });
-    else toast.failed('Couldn’t make a link', 'Try again when you are online.');
+    else toast.error('Couldn’t make a link', 'Try again when you are online.');
   };
 }

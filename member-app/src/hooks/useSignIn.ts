@@ -11,7 +11,7 @@ export interface SignInWay {
 /** The screen shows a failure itself, beside a way to try again. */
 export function useSignIn(): Write<SignInWay> {
   return useWrite({
-    send: async ({ signIn }: SignInWay) => beginSession((await signIn()).token),
-    onFailed: () => {},
+    mutationFn: async ({ signIn }: SignInWay) => beginSession((await signIn()).token),
+    onError: () => {},
   });
 }

@@ -1,4 +1,4 @@
-import { type AnswerOf, getSwimSession, getSwimTimes, type SwimSession } from '@fitness/contract';
+import { getSwimSession, getSwimTimes, type ResponseOf, type SwimSession } from '@fitness/contract';
 import { MINUTE } from '@fitness/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { listedItem } from '@/lib/listed-item';
@@ -7,7 +7,7 @@ import { useRead } from './useRead';
 const POLLED = { pollMs: MINUTE / 2 };
 
 /** Today and the next 13 days. */
-export function useSwimTimes(): UseQueryResult<AnswerOf<typeof getSwimTimes>> {
+export function useSwimTimes(): UseQueryResult<ResponseOf<typeof getSwimTimes>> {
   return useRead(getSwimTimes, undefined, POLLED);
 }
 

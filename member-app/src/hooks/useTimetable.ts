@@ -1,4 +1,4 @@
-import { type AnswerOf, getClass, getTimetable, type Timetable } from '@fitness/contract';
+import { getClass, getTimetable, type ResponseOf, type Timetable } from '@fitness/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useOwnBookings } from './useMember';
 import { LIVE, useRead } from './useRead';
@@ -8,7 +8,7 @@ export function useTimetable(): UseQueryResult<Timetable> {
   return useRead(getTimetable, undefined, LIVE);
 }
 
-export type ClassDetails = AnswerOf<typeof getClass>;
+export type ClassDetails = ResponseOf<typeof getClass>;
 
 function findIn(
   { sessions = [], classTypes = [] }: Partial<Timetable>,

@@ -1,12 +1,12 @@
-import { type Call, connect, Unanswered } from '@fitness/http';
-import { toast } from '@fitness/look';
-import { noteServerTime } from '@fitness/queries';
+import { createHttpClient, type HttpClient, NoResponseError } from '@fitness/client';
+import { noteServerTime } from '@fitness/client/react';
+import { toast } from '@fitness/ui';
 import { useConnection } from '@/stores/connection';
 import { endSession, useSession } from '@/stores/session';
 import { openSignIn } from './navigation';
 import { apiUrl } from './settings';
 
-const send = connect({
+const send = createHttpClient({
   baseUrl: apiUrl,
   token: () => useSession.getState().token,
   onServerTime: noteServerTime,
@@ -23,13 +23,13 @@ function noteReach(offline: boolean): void {
 }
 
 /** Calls the centre's server: `call(getClass, { params: { id } })`. */
-export const call: Call = async (endpoint, ...options) => {
+export const call: HttpClient = async (endpoint, ...options) => {
   try {
     const answer = await send(endpoint, ...options);
     noteReach(false);
     return answer;
   } catch (error) {
-    if (error instanceof Unanswered && error.reason === 'unreachable') noteReach(true);
+    if (error instanceof NoResponseError && error.reason === 'unreachable') noteReach(true);
     throw error;
   }
 };

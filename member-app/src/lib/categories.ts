@@ -1,5 +1,5 @@
 import { CATEGORY_NAMES, type Category } from '@fitness/contract';
-import type { Tone } from '@fitness/look';
+import type { Tone } from '@fitness/ui';
 import type { Motif } from '@/components/shell/Hero';
 
 export const CATEGORIES: Record<Category, { label: string; tone: Tone; motif: Motif }> = {

@@ -1,5 +1,4 @@
 import type { Booking, ClassSession, ClassType, OwnBooking } from '@fitness/contract';
-import type { PillProps } from '@fitness/look';
 import {
   endOf,
   hasStarted,
@@ -8,8 +7,9 @@ import {
   opensLabel,
   spacesLeft,
   spanLabel,
-  windowRefusal,
+  windowErrorCode,
 } from '@fitness/rules';
+import type { PillProps } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 
 const FEW_SPACES = 3;
@@ -53,7 +53,7 @@ export function bookingBadge(booking: Booking, session: ClassSession, now: numbe
 
 function spacesBadge(session: ClassSession, now: number): PillProps {
   if (hasStarted(session, now)) return { label: now < endOf(session) ? 'Started' : 'Finished' };
-  const outside = windowRefusal(session, now);
+  const outside = windowErrorCode(session, now);
   if (outside === 'booking_not_open') return { label: opensLabel(session, now) };
   if (outside) return { label: 'Booking closed' };
   const left = spacesLeft(session);

@@ -1,4 +1,4 @@
-import { Refusal } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 /** A read, and the copy of the item that its answer holds. */
@@ -16,7 +16,7 @@ export function listedItem<Item>(
   const [read] = own;
   const listIsNewer = listed[1] && listed[0].dataUpdatedAt > read.dataUpdatedAt;
   const [{ dataUpdatedAt }, item] = listIsNewer ? listed : own;
-  const error = item && hasGone(item) ? new Refusal('not_found') : read.error;
-  const data = error instanceof Refusal && error.code === 'not_found' ? undefined : item;
+  const error = item && hasGone(item) ? new HttpError('not_found') : read.error;
+  const data = error instanceof HttpError && error.code === 'not_found' ? undefined : item;
   return { ...read, data, dataUpdatedAt, error } as UseQueryResult<Item>;
 }

@@ -41,7 +41,7 @@ function deserialize(text: string): PersistedClient {
   const signedIn = useSession.getState().token !== null;
   const queries = savedReads.parse(JSON.parse(text)).flatMap(({ queryKey, ...saved }) => {
     const endpoint = readsByPath.get(queryKey[1]);
-    const data = endpoint?.answer?.safeParse(saved.data).data;
+    const data = endpoint?.response?.safeParse(saved.data).data;
     if (!data || !(signedIn || endpoint?.access === 'public')) return [];
     const state = { ...UNTOUCHED, ...saved, data };
     return [{ queryKey, queryHash: hashKey(queryKey), state, dehydratedAt: saved.dataUpdatedAt }];

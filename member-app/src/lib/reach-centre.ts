@@ -1,6 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { toast } from '@fitness/look';
 import { addressLine, dialLink, directionsLinks, mailLink, mapsAppFor } from '@fitness/rules';
+import { toast } from '@fitness/ui';
 import { linkPlatform, openFirst } from '@/device/links';
 import { type CopyOffer, useCopyOffer } from '@/stores/copy-offer';
 import { useJourney } from '@/stores/journey';

@@ -1,5 +1,5 @@
-import { type AnswerOf, type Endpoint, Refusal } from '@fitness/contract';
-import type { CallOptions } from '@fitness/http';
+import type { RequestOptions } from '@fitness/client';
+import { type Endpoint, HttpError, type ResponseOf } from '@fitness/contract';
 import { queryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './api';
 import { queryClient } from './query-client';
@@ -7,7 +7,7 @@ import { keyOf } from './query-keys';
 
 /** A read's `params` and `query`, which can be left out where the endpoint needs none. */
 export type RequestOf<E extends Endpoint> = Omit<
-  CallOptions<E>,
+  RequestOptions<E>,
   'idempotencyKey' | 'ifMatch' | 'signal'
 >;
 
@@ -15,7 +15,7 @@ export type RequestOf<E extends Endpoint> = Omit<
 export function readOf<E extends Endpoint>(endpoint: E, request?: RequestOf<E>) {
   return queryOptions({
     queryKey: keyOf(endpoint, request),
-    queryFn: () => call<Endpoint>(endpoint, request) as Promise<AnswerOf<E>>,
+    queryFn: () => call<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
   });
 }
 
@@ -26,7 +26,7 @@ export function isOutdated({
   errorUpdatedAt,
   dataUpdatedAt,
 }: UseQueryResult): boolean {
-  return data !== undefined && errorUpdatedAt > dataUpdatedAt && !(error instanceof Refusal);
+  return data !== undefined && errorUpdatedAt > dataUpdatedAt && !(error instanceof HttpError);
 }
 
 /** Marks every read of these endpoints as stale, and re-reads those on screen. */

@@ -1,4 +1,4 @@
-import { useClock } from '@fitness/queries';
+import { useClock } from '@fitness/client/react';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY = 'clock-offset';

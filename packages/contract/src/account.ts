@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { blankable, instant, line, oneOf, says } from './fields';
+import { blankable, errorText, instant, line, oneOf } from './fields';
 import { membership } from './memberships';
 
 export const user = z.object({
@@ -18,7 +18,10 @@ export const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.infer<typeof signedIn>;
 
 /** The identity token's `nonce` claim is the SHA-256 hex of this. */
-const nonce = z.string(says('Must be text')).min(1, 'Required').max(500, 'At most 500 characters');
+const nonce = z
+  .string(errorText('Must be text'))
+  .min(1, 'Required')
+  .max(500, 'At most 500 characters');
 
 export const appleCredential = z.object({
   identityToken: line(8000),
@@ -34,12 +37,12 @@ export const signInWithApple = endpoint({
   summary: 'Exchange an Apple identity token for a sign-in token',
   access: 'public',
   body: appleCredential,
-  answer: signedIn,
+  response: signedIn,
 });
 
 /** A screen of the app. It can never be read as another site's address. */
 export const screenPath = z
-  .string(says('Must be text'))
+  .string(errorText('Must be text'))
   .max(500, 'At most 500 characters')
   .regex(/^\/([\w-]+(\/[\w-]+)*)?(\?[\w%=&/-]*)?$/, 'Must be a screen’s path, such as /classes');
 
@@ -50,13 +53,15 @@ export const beginWebSignIn = endpoint({
   access: 'public',
   body: z.object({
     /** Only the app that knows the nonce itself can finish this sign-in. */
-    nonceHash: z.string(says('Must be text')).regex(/^[\da-f]{64}$/, 'Must be a SHA-256, in hex'),
+    nonceHash: z
+      .string(errorText('Must be text'))
+      .regex(/^[\da-f]{64}$/, 'Must be a SHA-256, in hex'),
     app: oneOf(['phone', 'browser']),
     /** Handed back with the code, for an app that has been reloaded meanwhile. */
     from: screenPath.optional(),
   }),
   /** Open `url`. It ends at `returnUrl`, with a `code` or an `error` in the query. */
-  answer: z.object({ url: z.string(), returnUrl: z.string() }),
+  response: z.object({ url: z.string(), returnUrl: z.string() }),
 });
 
 /** The query that the web sign-in comes back to the app with. */
@@ -74,7 +79,7 @@ export const finishWebSignIn = endpoint({
   summary: 'Exchange the web sign-in’s one-time code for a sign-in token',
   access: 'public',
   body: z.object({ code: line(200), nonce }),
-  answer: signedIn,
+  response: signedIn,
 });
 
 export const signOut = endpoint({
@@ -89,7 +94,7 @@ export const getAccount = endpoint({
   path: '/me',
   summary: 'The member and their latest membership',
   access: 'member',
-  answer: z.object({ user, membership: membership.nullable() }),
+  response: z.object({ user, membership: membership.nullable() }),
 });
 
 export const deleteAccount = endpoint({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { date, says, whole } from './fields';
+import { date, errorText, integer } from './fields';
 
 export const GOAL_MINUTES = 150;
 export const MINUTES_IN_A_WEEK = 7 * 24 * 60;
@@ -22,9 +22,9 @@ export type ActivityWeek = z.infer<typeof activityWeek>;
 
 const weekTotals = z.object({
   weekStart: date.refine((value) => new Date(value).getUTCDay() === 1, 'Must be a Monday'),
-  activeMinutes: whole(0, MINUTES_IN_A_WEEK),
-  workouts: whole(0, 10_000),
-  goalMinutes: whole(1, MINUTES_IN_A_WEEK).default(GOAL_MINUTES),
+  activeMinutes: integer(0, MINUTES_IN_A_WEEK),
+  workouts: integer(0, 10_000),
+  goalMinutes: integer(1, MINUTES_IN_A_WEEK).default(GOAL_MINUTES),
 });
 /** All that ever leaves the phone. */
 export type WeekTotals = z.infer<typeof weekTotals>;
@@ -36,7 +36,7 @@ export const getActivityWeeks = endpoint({
   path: '/me/activity-weeks',
   summary: `The member's latest ${ACTIVITY_WEEKS} uploaded weeks, oldest first`,
   access: 'member',
-  answer: storedWeeks,
+  response: storedWeeks,
 });
 
 export const uploadActivityWeeks = endpoint({
@@ -46,10 +46,10 @@ export const uploadActivityWeeks = endpoint({
   access: 'member',
   body: z.object({
     weeks: z
-      .array(weekTotals, says('Must be a list'))
+      .array(weekTotals, errorText('Must be a list'))
       .max(ACTIVITY_WEEKS, `At most ${ACTIVITY_WEEKS} weeks`),
   }),
-  answer: storedWeeks,
+  response: storedWeeks,
 });
 
 export const deleteActivityWeeks = endpoint({

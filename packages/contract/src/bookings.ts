@@ -35,7 +35,7 @@ export const bookClass = endpoint({
   summary: 'Book a space, or join the waitlist of a full class',
   access: 'member',
   body: z.object({ sessionId: id }),
-  answer: bookingOutcome,
+  response: bookingOutcome,
 });
 
 export const changeBooking = endpoint({
@@ -44,7 +44,7 @@ export const changeBooking = endpoint({
   summary: 'Move a booking to another class of the same type, in one step',
   access: 'member',
   body: z.object({ sessionId: id }),
-  answer: bookingOutcome,
+  response: bookingOutcome,
 });
 
 export const cancelBooking = endpoint({
@@ -53,7 +53,7 @@ export const cancelBooking = endpoint({
   summary: 'Cancel a booking, or with expect=waitlisted leave a waitlist',
   access: 'member',
   query: z.object({ expect: oneOf(['waitlisted']).optional() }),
-  answer: bookingOutcome,
+  response: bookingOutcome,
 });
 
 export const ownBooking = booking.extend({ session: classSession });
@@ -66,7 +66,7 @@ export const getOwnBookings = endpoint({
   access: 'member',
   /** With `before`, only the next page of past and cancelled bookings. */
   query: z.object({ before: id.optional() }),
-  answer: z.object({
+  response: z.object({
     bookings: z.array(ownBooking),
     classTypes: z.array(classType),
     /** The `before` of the next page, or null on the last. */
@@ -82,7 +82,7 @@ export const getRoster = endpoint({
   path: '/admin/classes/:id/roster',
   summary: 'Every booking of a class, in the order made',
   access: 'staff',
-  answer: z.object({ session: classSession, bookings: z.array(rosterEntry) }),
+  response: z.object({ session: classSession, bookings: z.array(rosterEntry) }),
 });
 
 export const attendance = oneOf(['attended', 'noShow', 'booked']);
@@ -94,5 +94,5 @@ export const markAttendance = endpoint({
   summary: 'Mark attended or no-show once the class has started; "booked" takes the mark off',
   access: 'staff',
   body: z.object({ status: attendance }),
-  answer: z.object({ booking }),
+  response: z.object({ booking }),
 });

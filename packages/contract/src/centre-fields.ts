@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Coordinates } from './coordinates';
-import { line, says } from './fields';
+import { errorText, line } from './fields';
 
 export function listOf<Item extends z.ZodType>(item: Item, max: number): z.ZodArray<Item> {
-  return z.array(item, says('Must be a list')).max(max, `At most ${max} entries`);
+  return z.array(item, errorText('Must be a list')).max(max, `At most ${max} entries`);
 }
 
 // Wider than zod's own pattern, which refuses valid addresses such as r&d@example.com.
@@ -31,7 +31,7 @@ export const eircode = line(20)
 
 export function degrees(limit: number): z.ZodNumber {
   const range = `Must be a number from -${limit} to ${limit}`;
-  return z.number(says(range)).min(-limit, range).max(limit, range);
+  return z.number(errorText(range)).min(-limit, range).max(limit, range);
 }
 
 function inIreland(lat: number, lng: number): boolean {

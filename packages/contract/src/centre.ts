@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkCoordinates, degrees, eircode, email, listOf } from './centre-fields';
 import { endpoint } from './endpoint';
-import { blankable, line, oneOf, prose, says, version } from './fields';
+import { blankable, errorText, line, multiline, oneOf, version } from './fields';
 import { exceptionsInput, hoursException, openingHoursInput, openingPeriod } from './opening-hours';
 
 export const gettingHereMode = oneOf(['entrance', 'walk', 'cycle', 'transit', 'drive', 'access']);
@@ -51,7 +51,7 @@ const typedPhone = line(40);
 const contactInput = z
   .object(
     { label: line(80), phone: blankable(typedPhone), email: blankable(email) },
-    says('Must be a contact'),
+    errorText('Must be a contact'),
   )
   .refine((each) => each.phone || each.email, {
     path: ['phone'],
@@ -59,14 +59,14 @@ const contactInput = z
   });
 
 const gettingHereInput = z.object(
-  { mode: gettingHereMode, text: prose(2000).min(1, 'Required') },
-  says('Must be a note'),
+  { mode: gettingHereMode, text: multiline(2000).min(1, 'Required') },
+  errorText('Must be a note'),
 );
 
 export const centreInput = z
   .object({
     name: line(120),
-    address: prose(500).min(1, 'Required'),
+    address: multiline(500).min(1, 'Required'),
     eircode: blankable(eircode),
     lat: degrees(90),
     lng: degrees(180),
@@ -85,7 +85,7 @@ export const getCentre = endpoint({
   path: '/centre',
   summary: 'Contacts, directions, hours and facilities, or null before staff have entered them',
   access: 'public',
-  answer: z.object({ centre: centre.nullable() }),
+  response: z.object({ centre: centre.nullable() }),
 });
 
 export const saveCentre = endpoint({
@@ -94,5 +94,5 @@ export const saveCentre = endpoint({
   summary: "Replace the centre's details. What was read can be saved again as it is",
   access: 'staff',
   body: centreInput,
-  answer: z.object({ centre }),
+  response: z.object({ centre }),
 });

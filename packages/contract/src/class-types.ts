@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { blankable, imageUrl, line, oneOf, prose, says, version } from './fields';
+import { blankable, errorText, imageUrl, line, multiline, oneOf, version } from './fields';
 
 export const category = oneOf(['cardio', 'strength', 'mind-body', 'aquatic', 'other']);
 export type Category = z.infer<typeof category>;
@@ -28,9 +28,9 @@ export type ClassType = z.infer<typeof classType>;
 export const classTypeInput = z.object({
   name: line(120),
   category,
-  description: prose(5000),
+  description: multiline(5000),
   imageUrl: blankable(imageUrl),
-  active: z.boolean(says('Must be true or false')).optional(),
+  active: z.boolean(errorText('Must be true or false')).optional(),
 });
 
 export const listClassTypes = endpoint({
@@ -38,7 +38,7 @@ export const listClassTypes = endpoint({
   path: '/admin/class-types',
   summary: 'Every class type, by name',
   access: 'staff',
-  answer: z.object({ classTypes: z.array(classType) }),
+  response: z.object({ classTypes: z.array(classType) }),
 });
 
 export const addClassType = endpoint({
@@ -47,7 +47,7 @@ export const addClassType = endpoint({
   summary: 'Add a class type',
   access: 'staff',
   body: classTypeInput,
-  answer: z.object({ classType }),
+  response: z.object({ classType }),
 });
 
 export const editClassType = endpoint({
@@ -56,5 +56,5 @@ export const editClassType = endpoint({
   summary: 'Edit or withdraw a class type',
   access: 'staff',
   body: classTypeInput.partial(),
-  answer: z.object({ classType }),
+  response: z.object({ classType }),
 });

@@ -8,11 +8,11 @@ import {
   id,
   instant,
   instantInput,
+  integer,
   line,
   seriesScope,
   sessionStatus,
   version,
-  whole,
 } from './fields';
 
 export const classSession = z.object({
@@ -49,7 +49,7 @@ export const getTimetable = endpoint({
   summary: 'The classes between two dates, at most a second old',
   access: 'public',
   query: dateRange,
-  answer: timetable,
+  response: timetable,
 });
 
 export const getClass = endpoint({
@@ -57,15 +57,15 @@ export const getClass = endpoint({
   path: '/classes/:id',
   summary: 'One class, with live spaces',
   access: 'public',
-  answer: z.object({ session: classSession, classType }),
+  response: z.object({ session: classSession, classType }),
 });
 
 const classFields = z.object({
   instructorName: line(120),
   room: line(120),
   startsAt: instantInput,
-  durationMin: whole(1, 1440),
-  capacity: whole(1, 10_000),
+  durationMin: integer(1, 1440),
+  capacity: integer(1, 10_000),
 });
 
 export const scheduleClasses = endpoint({
@@ -74,7 +74,7 @@ export const scheduleClasses = endpoint({
   summary: 'Schedule a class, or a weekly series up to an inclusive date',
   access: 'staff',
   body: classFields.extend({ classTypeId: id, repeatWeeklyUntil: blankable(date) }),
-  answer: z.object({ sessions: z.array(classSession) }),
+  response: z.object({ sessions: z.array(classSession) }),
 });
 
 export const classEdit = classFields.extend({ status: sessionStatus }).partial();
@@ -87,7 +87,7 @@ export const editClass = endpoint({
   access: 'staff',
   query: seriesScope,
   body: classEdit,
-  answer: z.object({ session: classSession }),
+  response: z.object({ session: classSession }),
 });
 
 export const getClassReach = endpoint({
@@ -97,5 +97,5 @@ export const getClassReach = endpoint({
     'How many classes a move or cancellation would change, and how many members it would tell',
   access: 'staff',
   query: seriesScope,
-  answer: z.object({ classes: z.int(), members: z.int() }),
+  response: z.object({ classes: z.int(), members: z.int() }),
 });

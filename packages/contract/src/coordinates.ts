@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { says } from './fields';
+import { errorText } from './fields';
 
 /** WGS 84 degrees. South and west are negative. */
 export interface Coordinates {
@@ -78,7 +78,7 @@ function readPair(typed: string): Coordinates | string {
 
 /** A latitude and longitude in one piece of text, as a maps app gives them when copied. */
 export const coordinatePair = z
-  .string(says(NOT_A_PAIR))
+  .string(errorText(NOT_A_PAIR))
   .trim()
   .min(1, 'Required')
   .max(100, NOT_A_PAIR)

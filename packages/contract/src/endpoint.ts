@@ -11,8 +11,8 @@ export interface Endpoint {
   access: Access;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** Absent where the answer is 204. */
-  answer?: z.ZodType;
+  /** Absent where the status is 204. */
+  response?: z.ZodType;
 }
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
@@ -28,16 +28,18 @@ type ParamNames<Path extends string> = Path extends `${string}:${infer Rest}`
 export type ParamsOf<E extends Endpoint> = Record<ParamNames<E['path']>, string>;
 
 /** A part of a request as the caller writes it. */
-export type Sent<E extends Endpoint, Part extends 'query' | 'body'> = E[Part] extends z.ZodType
-  ? z.input<E[Part]>
-  : undefined;
+export type RequestInput<
+  E extends Endpoint,
+  Part extends 'query' | 'body',
+> = E[Part] extends z.ZodType ? z.input<E[Part]> : undefined;
 
 /** A part of a request once it is checked and normalised. */
-export type Received<E extends Endpoint, Part extends 'query' | 'body'> = E[Part] extends z.ZodType
-  ? z.output<E[Part]>
-  : undefined;
+export type ParsedInput<
+  E extends Endpoint,
+  Part extends 'query' | 'body',
+> = E[Part] extends z.ZodType ? z.output<E[Part]> : undefined;
 
-export type AnswerOf<E extends Endpoint> = E['answer'] extends z.ZodType
-  ? z.output<E['answer']>
+export type ResponseOf<E extends Endpoint> = E['response'] extends z.ZodType
+  ? z.output<E['response']>
   : // biome-ignore lint/suspicious/noConfusingVoidType: a 204 handler returns nothing
     void;

@@ -39,7 +39,7 @@ export const errorBody = z.object({
 export type ErrorBody = z.infer<typeof errorBody>;
 
 /** A request that is turned down, with a message fit to show. Nothing was changed. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   readonly code: ErrorCode;
   readonly fields: Record<string, string> | undefined;
 
@@ -55,9 +55,9 @@ export class Refusal extends Error {
 }
 
 /** A 400 that names each field at fault. */
-export function invalid(fields: Record<string, string>): Refusal {
+export function invalid(fields: Record<string, string>): HttpError {
   const message = Object.entries(fields)
     .map(([field, problem]) => `${field}: ${problem}`)
     .join('; ');
-  return new Refusal('invalid', message, fields);
+  return new HttpError('invalid', message, fields);
 }

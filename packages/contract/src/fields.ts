@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Words a failed check. A missing value always reads "Required". */
-export function says(message: string): { error: (issue: { input?: unknown }) => string } {
+export function errorText(message: string): { error: (issue: { input?: unknown }) => string } {
   return { error: ({ input }) => (input === undefined ? 'Required' : message) };
 }
 
@@ -10,7 +10,7 @@ const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
 function text(max: number, tidy: (typed: string) => string): z.ZodString {
   return z
-    .string(says('Must be text'))
+    .string(errorText('Must be text'))
     .overwrite((typed) => tidy(typed.normalize()).trim())
     .max(max, `At most ${max} characters`)
     .refine((value) => !UNSTORABLE.test(value), 'Contains a control character');
@@ -22,17 +22,17 @@ export function line(max: number): z.ZodString {
 }
 
 /** Text with line breaks, which may be empty. */
-export function prose(max: number): z.ZodString {
+export function multiline(max: number): z.ZodString {
   return text(max, (typed) => typed.replace(/\r\n?/g, '\n'));
 }
 
-export function whole(min: number, max: number): z.ZodInt {
+export function integer(min: number, max: number): z.ZodInt {
   const range = `Must be a whole number from ${min} to ${max}`;
-  return z.int(says(range)).min(min, range).max(max, range);
+  return z.int(errorText(range)).min(min, range).max(max, range);
 }
 
 export function oneOf<const Values extends readonly [string, ...string[]]>(values: Values) {
-  return z.enum(values, says(`Must be one of: ${values.join(', ')}`));
+  return z.enum(values, errorText(`Must be one of: ${values.join(', ')}`));
 }
 
 /** A value that can be left out, or cleared with `null` or an empty field. */
@@ -44,20 +44,20 @@ export function blankable<Schema extends z.ZodType>(schema: Schema) {
   );
 }
 
-export const id = z.string(says('Must be an id')).regex(/^[\w-]{1,64}$/, 'Must be an id');
+export const id = z.string(errorText('Must be an id')).regex(/^[\w-]{1,64}$/, 'Must be an id');
 
 const THIS_ERA = /^(19|20)\d\d-/;
 const OUT_OF_ERA = 'The year must be from 1900 to 2099';
 
 /** A Dublin calendar date, `YYYY-MM-DD`. */
 export const date = z.iso
-  .date({ ...says('Must be a real date, as YYYY-MM-DD'), abort: true })
+  .date({ ...errorText('Must be a real date, as YYYY-MM-DD'), abort: true })
   .refine((value) => THIS_ERA.test(value), OUT_OF_ERA);
 
 /** An instant as sent: any offset. It comes out in UTC, the one form that is stored. */
 export const instantInput = z.iso
   .datetime({
-    ...says('Must be a date and time with its offset, such as 2027-03-01T18:00:00Z'),
+    ...errorText('Must be a date and time with its offset, such as 2027-03-01T18:00:00Z'),
     offset: true,
     abort: true,
   })
@@ -71,7 +71,7 @@ export const instant = z
   .meta({ format: 'date-time' });
 
 export const imageUrl = z
-  .url({ ...says('Must be an https:// address'), protocol: /^https$/, normalize: true })
+  .url({ ...errorText('Must be an https:// address'), protocol: /^https$/, normalize: true })
   .max(2000, 'At most 2000 characters');
 
 /** Counts a record's staff edits. Send it as `If-Match` to refuse an edit to a stale copy. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dayFirstDate } from './day-first-date';
 import { endpoint } from './endpoint';
-import { blankable, date, id, line, oneOf, says, version, whole } from './fields';
+import { blankable, date, errorText, id, integer, line, oneOf, version } from './fields';
 
 export const period = oneOf(['month', 'term', 'year']);
 export type Period = z.infer<typeof period>;
@@ -40,7 +40,7 @@ export const getMembershipTypes = endpoint({
   path: '/memberships',
   summary: 'The memberships on sale, cheapest first',
   access: 'public',
-  answer: z.object({ membershipTypes: z.array(membershipType) }),
+  response: z.object({ membershipTypes: z.array(membershipType) }),
 });
 
 export const payment = z.object({
@@ -64,7 +64,7 @@ export const joinerDetails = z.object({
   phone: line(40),
 });
 
-const priceCents = whole(0, 10_000_000);
+const priceCents = integer(0, 10_000_000);
 
 const application = joinerDetails.extend({
   membershipTypeId: id,
@@ -81,7 +81,7 @@ export const joinMembership = endpoint({
   summary: 'Join a membership and pay for it',
   access: 'member',
   body: application,
-  answer: joining,
+  response: joining,
 });
 
 export const checkPayment = endpoint({
@@ -89,7 +89,7 @@ export const checkPayment = endpoint({
   path: '/me/memberships/:id/check',
   summary: 'Say how a payment stands, asking the gateway if it is still pending',
   access: 'member',
-  answer: joining,
+  response: joining,
 });
 
 export const membershipTypeInput = z.object({
@@ -98,8 +98,8 @@ export const membershipTypeInput = z.object({
   currency: oneOf(['EUR']).optional(),
   period,
   endDate: blankable(date),
-  benefits: z.array(line(200), says('Must be a list')).max(30, 'At most 30 benefits'),
-  active: z.boolean(says('Must be true or false')).optional(),
+  benefits: z.array(line(200), errorText('Must be a list')).max(30, 'At most 30 benefits'),
+  active: z.boolean(errorText('Must be true or false')).optional(),
 });
 
 export const listMembershipTypes = endpoint({
@@ -107,7 +107,7 @@ export const listMembershipTypes = endpoint({
   path: '/admin/membership-types',
   summary: 'Every membership type, on sale or not',
   access: 'staff',
-  answer: z.object({ membershipTypes: z.array(membershipType) }),
+  response: z.object({ membershipTypes: z.array(membershipType) }),
 });
 
 export const addMembershipType = endpoint({
@@ -116,7 +116,7 @@ export const addMembershipType = endpoint({
   summary: 'Add a membership type',
   access: 'staff',
   body: membershipTypeInput,
-  answer: z.object({ membershipType }),
+  response: z.object({ membershipType }),
 });
 
 export const editMembershipType = endpoint({
@@ -125,7 +125,7 @@ export const editMembershipType = endpoint({
   summary: 'Edit or withdraw a membership type',
   access: 'staff',
   body: membershipTypeInput.partial(),
-  answer: z.object({ membershipType }),
+  response: z.object({ membershipType }),
 });
 
 export const recordPayment = endpoint({
@@ -139,5 +139,5 @@ export const recordPayment = endpoint({
       path: ['paymentRef'],
       error: 'Required',
     }),
-  answer: z.object({ membership }),
+  response: z.object({ membership }),
 });

@@ -3,13 +3,13 @@ import { endpoint } from './endpoint';
 import {
   blankable,
   date,
+  errorText,
   imageUrl,
   instant,
   instantInput,
   line,
+  multiline,
   oneOf,
-  prose,
-  says,
   version,
 } from './fields';
 
@@ -38,7 +38,7 @@ export const getNews = endpoint({
   path: '/news',
   summary: `The latest ${NEWS_LISTED.public} published news items and events, newest first`,
   access: 'public',
-  answer: z.object({ news: z.array(newsItem) }),
+  response: z.object({ news: z.array(newsItem) }),
 });
 
 export const getNewsItem = endpoint({
@@ -46,17 +46,17 @@ export const getNewsItem = endpoint({
   path: '/news/:id',
   summary: 'One published news item or event',
   access: 'public',
-  answer: z.object({ newsItem }),
+  response: z.object({ newsItem }),
 });
 
 export const newsInput = z.object({
   kind: newsKind,
   title: line(200),
-  body: prose(20_000),
+  body: multiline(20_000),
   imageUrl: blankable(imageUrl),
   publishedAt: instantInput.optional(),
   eventDate: blankable(date),
-  active: z.boolean(says('Must be true or false')).optional(),
+  active: z.boolean(errorText('Must be true or false')).optional(),
 });
 
 export const listNews = endpoint({
@@ -64,7 +64,7 @@ export const listNews = endpoint({
   path: '/admin/news',
   summary: `The latest ${NEWS_LISTED.staff} news items and events, held and withdrawn ones included`,
   access: 'staff',
-  answer: z.object({ news: z.array(newsItem) }),
+  response: z.object({ news: z.array(newsItem) }),
 });
 
 export const addNewsItem = endpoint({
@@ -73,7 +73,7 @@ export const addNewsItem = endpoint({
   summary: 'Publish a news item or event, and push it once to its topic',
   access: 'staff',
   body: newsInput,
-  answer: z.object({ newsItem }),
+  response: z.object({ newsItem }),
 });
 
 export const editNewsItem = endpoint({
@@ -82,5 +82,5 @@ export const editNewsItem = endpoint({
   summary: 'Edit or withdraw a news item or event, with no second push',
   access: 'staff',
   body: newsInput.partial(),
-  answer: z.object({ newsItem }),
+  response: z.object({ newsItem }),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { blankable, date, imageUrl, line, prose, says, version } from './fields';
+import { blankable, date, errorText, imageUrl, line, multiline, version } from './fields';
 
 export const offer = z.object({
   id: z.string(),
@@ -24,7 +24,7 @@ export const getOffers = endpoint({
   path: '/offers',
   summary: `The offers that are valid today, newest first, ${OFFERS_LISTED.public} at most`,
   access: 'public',
-  answer: z.object({ offers: z.array(offer) }),
+  response: z.object({ offers: z.array(offer) }),
 });
 
 export const getOffer = endpoint({
@@ -32,16 +32,16 @@ export const getOffer = endpoint({
   path: '/offers/:id',
   summary: 'One offer, while it is valid',
   access: 'public',
-  answer: z.object({ offer }),
+  response: z.object({ offer }),
 });
 
 export const offerInput = z.object({
   title: line(200),
-  body: prose(20_000),
+  body: multiline(20_000),
   imageUrl: blankable(imageUrl),
   validFrom: date,
   validTo: date,
-  active: z.boolean(says('Must be true or false')).optional(),
+  active: z.boolean(errorText('Must be true or false')).optional(),
 });
 
 export const listOffers = endpoint({
@@ -49,7 +49,7 @@ export const listOffers = endpoint({
   path: '/admin/offers',
   summary: `The latest ${OFFERS_LISTED.staff} offers, coming, ended and withdrawn ones included`,
   access: 'staff',
-  answer: z.object({ offers: z.array(offer) }),
+  response: z.object({ offers: z.array(offer) }),
 });
 
 export const addOffer = endpoint({
@@ -58,7 +58,7 @@ export const addOffer = endpoint({
   summary: 'Publish an offer, and push it once to its topic',
   access: 'staff',
   body: offerInput,
-  answer: z.object({ offer }),
+  response: z.object({ offer }),
 });
 
 export const editOffer = endpoint({
@@ -67,5 +67,5 @@ export const editOffer = endpoint({
   summary: 'Edit or withdraw an offer, with no second push',
   access: 'staff',
   body: offerInput.partial(),
-  answer: z.object({ offer }),
+  response: z.object({ offer }),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { listOf } from './centre-fields';
-import { blankable, date, line, says, whole } from './fields';
+import { blankable, date, errorText, integer, line } from './fields';
 import { type TypedTime, timeOfDay, typedTime } from './time-of-day';
 
 /** Day 0 is Sunday. A `close` at or before `open` is on the next morning. */
@@ -40,7 +40,7 @@ function startsWithin(period: OpeningPeriod, other: OpeningPeriod): boolean {
 }
 
 const periodInput = z
-  .object({ day: whole(0, 6), open: timeOfDay, close: typedTime }, says('Must be a period'))
+  .object({ day: integer(0, 6), open: timeOfDay, close: typedTime }, errorText('Must be a period'))
   .transform(
     ({ day, open, close }, context): OpeningPeriod => ({
       day,
@@ -62,11 +62,11 @@ const exceptionInput = z
     {
       date,
       note: blankable(line(200)),
-      closed: z.boolean(says('Must be true or false')),
+      closed: z.boolean(errorText('Must be true or false')),
       open: blankable(timeOfDay),
       close: blankable(typedTime),
     },
-    says('Must be an exception'),
+    errorText('Must be an exception'),
   )
   .transform(({ date, note, closed, open, close }, context): HoursException => {
     if (closed && (open || close)) {

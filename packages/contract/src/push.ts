@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { line, oneOf, prose, says } from './fields';
+import { errorText, line, multiline, oneOf } from './fields';
 
 export const topic = oneOf(['news', 'events', 'offers', 'reminders']);
 export type Topic = z.infer<typeof topic>;
@@ -31,7 +31,7 @@ export const registerDevice = endpoint({
     token: deviceToken,
     /** Told from the token's form when left out. */
     platform: devicePlatform.optional(),
-    topics: z.array(topic, says('Must be a list')).max(20, 'At most 20 topics'),
+    topics: z.array(topic, errorText('Must be a list')).max(20, 'At most 20 topics'),
   }),
 });
 
@@ -41,7 +41,7 @@ export const getPushReach = endpoint({
   summary: 'How many devices follow a topic',
   access: 'staff',
   query: z.object({ topic: broadcastTopic }),
-  answer: z.object({ devices: z.int() }),
+  response: z.object({ devices: z.int() }),
 });
 
 export const sendPush = endpoint({
@@ -49,6 +49,10 @@ export const sendPush = endpoint({
   path: '/admin/pushes',
   summary: 'Send a message to the devices that follow a topic',
   access: 'staff',
-  body: z.object({ topic: broadcastTopic, title: line(100), body: prose(500).min(1, 'Required') }),
-  answer: z.object({ devices: z.int() }),
+  body: z.object({
+    topic: broadcastTopic,
+    title: line(100),
+    body: multiline(500).min(1, 'Required'),
+  }),
+  response: z.object({ devices: z.int() }),
 });

@@ -6,7 +6,7 @@ export const getHealth = endpoint({
   path: '/health',
   summary: 'Say that the process is up, with no database work',
   access: 'public',
-  answer: z.object({ ok: z.literal(true) }),
+  response: z.object({ ok: z.literal(true) }),
 });
 
 export const serverConfig = z.object({
@@ -24,5 +24,5 @@ export const getConfig = endpoint({
   path: '/config',
   summary: 'Say which features this server has',
   access: 'public',
-  answer: serverConfig,
+  response: serverConfig,
 });

@@ -10,7 +10,7 @@ export const getStaffKey = endpoint({
   path: '/admin/key',
   summary: 'The name of the staff key that is asking',
   access: 'staff',
-  answer: z.object({ name: z.string() }),
+  response: z.object({ name: z.string() }),
 });
 
 export const STAFF_WRITES_A_PAGE = 50;
@@ -21,7 +21,7 @@ export const listStaffWrites = endpoint({
   summary: `Who made each staff write and when, newest first, ${STAFF_WRITES_A_PAGE} at a time`,
   access: 'staff',
   query: z.object({ before: id.optional() }),
-  answer: z.object({
+  response: z.object({
     /** `request` is the method and address, such as `POST /api/admin/news`. */
     writes: z.array(
       z.object({ id: z.string(), keyName: z.string(), request: z.string(), at: instant }),
@@ -45,7 +45,7 @@ export const findMembers = endpoint({
   summary: `Up to ${MEMBERS_FOUND} members, by how a name, e-mail or phone begins; with no q, those with a payment pending`,
   access: 'staff',
   query: z.object({ q: blankable(line(SEARCH_LENGTH)) }),
-  answer: z.object({
+  response: z.object({
     members: z.array(memberDetails),
     /** Others may match too. */
     more: z.boolean(),
@@ -57,7 +57,7 @@ export const getMember = endpoint({
   path: '/admin/members/:id',
   summary: 'One member and their latest membership',
   access: 'staff',
-  answer: z.object({ member: memberDetails }),
+  response: z.object({ member: memberDetails }),
 });
 
 export const OVERLAPS_LISTED = 5;
@@ -84,7 +84,7 @@ export const getNewClassOverlaps = endpoint({
   summary: 'The classes that a new class or series would share its room with',
   access: 'staff',
   query: placement.extend({ repeatWeeklyUntil: planned.repeatWeeklyUntil }),
-  answer: overlaps,
+  response: overlaps,
 });
 
 export const getClassEditOverlaps = endpoint({
@@ -93,5 +93,5 @@ export const getClassEditOverlaps = endpoint({
   summary: 'The classes that an edited class would share its room with',
   access: 'staff',
   query: placement.partial().extend(seriesScope.shape),
-  answer: overlaps,
+  response: overlaps,
 });

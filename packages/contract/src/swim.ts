@@ -6,11 +6,11 @@ import {
   dateRange,
   instant,
   instantInput,
+  integer,
   line,
   seriesScope,
   sessionStatus,
   version,
-  whole,
 } from './fields';
 
 export const swimSession = z.object({
@@ -31,7 +31,7 @@ export const getSwimTimes = endpoint({
   summary: 'The swim sessions between two dates',
   access: 'public',
   query: dateRange,
-  answer: z.object({ sessions: z.array(swimSession) }),
+  response: z.object({ sessions: z.array(swimSession) }),
 });
 
 export const getSwimSession = endpoint({
@@ -39,12 +39,12 @@ export const getSwimSession = endpoint({
   path: '/swim/:id',
   summary: 'One swim session',
   access: 'public',
-  answer: z.object({ session: swimSession }),
+  response: z.object({ session: swimSession }),
 });
 
 const swimFields = z.object({
   startsAt: instantInput,
-  durationMin: whole(1, 1440),
+  durationMin: integer(1, 1440),
   poolArea: line(120),
   note: blankable(line(500)),
 });
@@ -55,7 +55,7 @@ export const scheduleSwims = endpoint({
   summary: 'Schedule a swim session, or a weekly series up to an inclusive date',
   access: 'staff',
   body: swimFields.extend({ repeatWeeklyUntil: blankable(date) }),
-  answer: z.object({ sessions: z.array(swimSession) }),
+  response: z.object({ sessions: z.array(swimSession) }),
 });
 
 export const editSwim = endpoint({
@@ -65,5 +65,5 @@ export const editSwim = endpoint({
   access: 'staff',
   query: seriesScope,
   body: swimFields.extend({ status: sessionStatus }).partial(),
-  answer: z.object({ session: swimSession }),
+  response: z.object({ session: swimSession }),
 });

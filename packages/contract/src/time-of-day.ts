@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { says } from './fields';
+import { errorText } from './fields';
 
 export interface TypedTime {
   /** `HH:MM`, from `00:00` to `24:00`. */
@@ -38,7 +38,7 @@ function read(typed: string): TypedTime | { problem: string } {
 
 /** Any time as staff type it: `7am`, `7.30`, `0700`, `19:00`, `midnight`, `24:00`. */
 export const typedTime = z
-  .string(says(NOT_A_TIME))
+  .string(errorText(NOT_A_TIME))
   .max(20, NOT_A_TIME)
   .transform((typed, context): TypedTime => {
     const reading = read(typed);

@@ -1,3 +1,4 @@
+import { createHttpClient, type HttpClient } from '@fitness/client';
 import {
   addClassType,
   type Booking,
@@ -8,11 +9,10 @@ import {
   type ErrorCode,
   getClass,
   getOwnBookings,
-  type Sent,
+  type RequestInput,
   type SignedIn,
   scheduleClasses,
 } from '@fitness/contract';
-import { type Call, connect } from '@fitness/http';
 import axios from 'axios';
 
 /** Where the clock starts unless a test says otherwise: Monday 09:00 in Dublin. */
@@ -30,13 +30,13 @@ export interface Fault {
 
 export interface TestMember extends SignedIn {
   /** Calls the API as this member. */
-  call: Call;
+  call: HttpClient;
   book: (session: ClassSession) => Promise<Booking>;
   cancel: (booking: Booking) => Promise<unknown>;
   bookings: () => Promise<Booking[]>;
 }
 
-type ClassPlan = Partial<Sent<typeof scheduleClasses, 'body'>> & {
+type ClassPlan = Partial<RequestInput<typeof scheduleClasses, 'body'>> & {
   startsAt: string;
   name?: string;
   category?: Category;
@@ -47,7 +47,7 @@ export class FakeCentre {
   readonly url: string;
   staffKey = '';
   /** Calls the API as staff. */
-  readonly staff: Call;
+  readonly staff: HttpClient;
   private readonly classTypeIds = new Map<string, string>();
 
   constructor(url: string) {
@@ -119,8 +119,8 @@ export class FakeCentre {
     return (await this.staff(getClass, { params: { id } })).session;
   }
 
-  private callAs(token: () => string): Call {
-    return connect({ baseUrl: `${this.url}/api`, token, onTokenRejected: () => {} });
+  private callAs(token: () => string): HttpClient {
+    return createHttpClient({ baseUrl: `${this.url}/api`, token, onTokenRejected: () => {} });
   }
 
   private async control<Answer>(route: string, body: object): Promise<Answer> {

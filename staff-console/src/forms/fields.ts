@@ -1,4 +1,4 @@
-import type { Choice } from '@fitness/look';
+import type { Choice } from '@fitness/ui';
 import type { FieldValues } from 'react-hook-form';
 
 /** A form as staff typed it. */

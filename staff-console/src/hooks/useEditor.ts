@@ -1,6 +1,6 @@
-import { Refusal } from '@fitness/contract';
-import { toast } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { errorMessage } from '@fitness/client/react';
+import { HttpError } from '@fitness/contract';
+import { toast } from '@fitness/ui';
 import { type Href, router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { changesBetween } from '@/forms/changes';
@@ -25,7 +25,7 @@ export interface Proposal<Body> {
 type Outcome = { message: string } & ({ next: Href } | { record: Editable });
 
 export interface EditorPlan<Body> extends DraftPlan<Body> {
-  /** A rule beyond the schema. It throws a `Refusal`, as the server would. */
+  /** A rule beyond the schema. It throws a `HttpError`, as the server would. */
   check?: (proposal: Proposal<Body>) => unknown;
   send: (proposal: Proposal<Body>, idempotencyKey: string) => Promise<Outcome>;
 }
@@ -63,26 +63,26 @@ export function useEditor<Body extends Values>(
   function refuse(error: unknown): void {
     setProposal(undefined);
     if (!onPage.current) {
-      toast.failed(`${plan.title}: not saved`, messageOf(error));
+      toast.error(`${plan.title}: not saved`, errorMessage(error));
       return;
     }
-    const placed = besideFields(fields, (error instanceof Refusal && error.fields) || {});
+    const placed = besideFields(fields, (error instanceof HttpError && error.fields) || {});
     for (const [index, [name, message]] of placed.entries()) {
       form.setError(name, { message }, { shouldFocus: index === 0 });
     }
     if (placed.length > 0) return;
     // Sign-in explains a refused key, and the newer record a conflict.
     const explained =
-      error instanceof Refusal && ['unauthorized', 'edit_conflict'].includes(error.code);
-    setFailure(explained ? 'Not saved yet' : messageOf(error));
+      error instanceof HttpError && ['unauthorized', 'edit_conflict'].includes(error.code);
+    setFailure(explained ? 'Not saved yet' : errorMessage(error));
   }
 
   const write = useStaffWrite({
-    send,
-    onFailed: refuse,
-    onDone: (outcome) => {
+    mutationFn: send,
+    onError: refuse,
+    onSuccess: (outcome) => {
       setProposal(undefined);
-      toast.done(outcome.message);
+      toast.success(outcome.message);
       open.drop();
       if ('record' in outcome) open.carryOn(outcome.record, sent.current);
       else if (onPage.current) router.replace(outcome.next);
@@ -91,7 +91,7 @@ export function useEditor<Body extends Values>(
 
   function propose(draft: Draft): void {
     const { body } = readDraft(fields, schema, draft);
-    if (!body || write.busy) return;
+    if (!body || write.isPending) return;
     const changes = changesBetween(readDraft(fields, schema, base.draft).body ?? {}, body);
     if (record.version && Object.keys(changes).length === 0) {
       toast.info('Nothing has changed');
@@ -106,7 +106,7 @@ export function useEditor<Body extends Values>(
     }
     sent.current = structuredClone(draft);
     if (reviewed) setProposal(next);
-    else write.run(next);
+    else write.mutate(next);
   }
 
   return {
@@ -116,9 +116,9 @@ export function useEditor<Body extends Values>(
       void form.handleSubmit(propose)();
     },
     proposal,
-    withdraw: () => write.busy || setProposal(undefined),
-    save: write.run,
-    busy: write.busy,
+    withdraw: () => write.isPending || setProposal(undefined),
+    save: write.mutate,
+    busy: write.isPending,
     failure,
   };
 }

@@ -1,5 +1,5 @@
-import type { AnswerOf, Endpoint } from '@fitness/contract';
-import type { CallOptions } from '@fitness/http';
+import type { RequestOptions } from '@fitness/client';
+import type { Endpoint, ResponseOf } from '@fitness/contract';
 import { keepPreviousData, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import { useSignedIn } from '@/stores/session';
@@ -16,12 +16,12 @@ interface ReadOptions {
 /** Reads a GET endpoint, and again whenever the tab comes back into view or a key is signed in. */
 export function useStaffRead<E extends Endpoint>(
   endpoint: E,
-  request?: CallOptions<E>,
+  request?: RequestOptions<E>,
   { live, steady }: ReadOptions = {},
-): UseQueryResult<AnswerOf<E>> {
-  return useQuery<AnswerOf<E>>({
+): UseQueryResult<ResponseOf<E>> {
+  return useQuery<ResponseOf<E>>({
     queryKey: [endpoint.path, request],
-    queryFn: () => call<Endpoint>(endpoint, request) as Promise<AnswerOf<E>>,
+    queryFn: () => call<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
     enabled: useSignedIn(),
     refetchInterval: live && POLL_MS,
     placeholderData: steady ? keepPreviousData : undefined,

@@ -1,6 +1,6 @@
-import { getStaffKey, Refusal } from '@fitness/contract';
-import { type Call, connect } from '@fitness/http';
-import { noteServerTime } from '@fitness/queries';
+import { createHttpClient, type HttpClient } from '@fitness/client';
+import { noteServerTime } from '@fitness/client/react';
+import { getStaffKey, HttpError } from '@fitness/contract';
 import { QueryClient } from '@tanstack/react-query';
 import { useSession } from '@/stores/session';
 
@@ -12,8 +12,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-function callWith(token: () => string | null): Call {
-  return connect({
+function callWith(token: () => string | null): HttpClient {
+  return createHttpClient({
     baseUrl: '/api',
     token,
     onServerTime: noteServerTime,
@@ -24,11 +24,11 @@ function callWith(token: () => string | null): Call {
 }
 
 /** Calls the centre's server with the signed-in key. */
-export const call: Call = callWith(() => useSession.getState().key);
+export const call: HttpClient = callWith(() => useSession.getState().key);
 
 export async function signIn(key: string): Promise<void> {
   // Anything else cannot be sent in a header.
-  if (!/^[!-~]+$/.test(key)) throw new Refusal('unauthorized');
+  if (!/^[!-~]+$/.test(key)) throw new HttpError('unauthorized');
   const { name } = await callWith(() => key)(getStaffKey);
   useSession.setState({ key, name });
 }

@@ -1,4 +1,4 @@
-import { mapColours as colours } from '@fitness/look/map-colours';
+import { mapColours as colours } from '@fitness/ui/map-colours';
 import { type Frame, SHEET } from '../frame';
 import type { Box, Line } from '../geometry';
 import type { Scene, Shape } from '../scene';

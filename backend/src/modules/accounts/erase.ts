@@ -1,4 +1,4 @@
-import { Refusal } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import { withdrawMember } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
@@ -47,5 +47,5 @@ export async function eraseMember(trx: Db, userId: string, now: number): Promise
   await forgetAnswers(trx, userId);
   // The schema's foreign keys take everything else.
   const erased = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
-  if (erased.numDeletedRows === 0n) throw new Refusal('unauthorized');
+  if (erased.numDeletedRows === 0n) throw new HttpError('unauthorized');
 }

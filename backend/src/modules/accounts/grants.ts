@@ -1,7 +1,7 @@
 import { MINUTE, toInstant } from '@fitness/rules';
 import type { Db } from '../../db/tables';
+import type { Authorization, Grant } from '../../integrations/apple-grants';
 import { newId } from '../../lib/ids';
-import type { Authorization, Grant } from '../../outside/apple-grants';
 import type { Context, Job } from '../../server/context';
 
 /** The wait doubles from a minute, so the last comes after about a day and a half. */
@@ -10,11 +10,11 @@ const REVOKED_AT_ONCE = 20;
 
 /** The code lasts five minutes, so it is exchanged now. A failure never stops the sign-in. */
 export async function obtainGrant(
-  { outside, now, log }: Context,
+  { integrations, now, log }: Context,
   authorization: Authorization,
 ): Promise<Grant | undefined> {
   try {
-    return await outside.appleGrants?.exchange(authorization, now());
+    return await integrations.appleGrants?.exchange(authorization, now());
   } catch (error) {
     log.warn({ cause: String(error) }, 'could not exchange Apple’s authorization code');
     return undefined;
@@ -33,7 +33,7 @@ export async function keepGrant(trx: Db, userId: string, grant: Grant): Promise<
 export const revokeGrants: Job = {
   name: 'revoke deleted accounts’ Apple grants',
   schedule: '*/5 * * * * *',
-  async run({ db, writer, outside: { appleGrants }, now, log }) {
+  async run({ db, writer, integrations: { appleGrants }, now, log }) {
     if (!appleGrants) return;
     const due = await db
       .selectFrom('appleGrants')

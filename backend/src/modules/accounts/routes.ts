@@ -1,4 +1,4 @@
-import { deleteAccount, getAccount, Refusal, signInWithApple, signOut } from '@fitness/contract';
+import { deleteAccount, getAccount, HttpError, signInWithApple, signOut } from '@fitness/contract';
 import type { Module } from '../../server/context';
 import { latestMembership, toMembership } from '../memberships/rows';
 import { eraseMember } from './erase';
@@ -32,7 +32,7 @@ export const accounts: Module = {
         .selectAll()
         .where('id', '=', caller.id)
         .executeTakeFirst();
-      if (!user) throw new Refusal('unauthorized');
+      if (!user) throw new HttpError('unauthorized');
       const latest = await latestMembership(db, user.id);
       return { user, membership: latest ? toMembership(latest, now()) : null };
     });

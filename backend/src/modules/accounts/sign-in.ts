@@ -1,4 +1,4 @@
-import { type AppleCredential, Refusal, type SignedIn } from '@fitness/contract';
+import { type AppleCredential, HttpError, type SignedIn } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { newId } from '../../lib/ids';
@@ -48,8 +48,8 @@ export async function signIn(
   { identityToken, nonce, authorizationCode, name }: AppleCredential,
   redirectUri?: string,
 ): Promise<SignedIn> {
-  const { verifyApple } = context.outside;
-  if (!verifyApple) throw new Refusal('unavailable', 'This centre has not set up sign-in yet');
+  const { verifyApple } = context.integrations;
+  if (!verifyApple) throw new HttpError('unavailable', 'This centre has not set up sign-in yet');
   const { sub, email, clientId } = await verifyApple(identityToken, nonce, context.now());
   const grant = authorizationCode
     ? await obtainGrant(context, { code: authorizationCode, clientId, redirectUri })

@@ -28,7 +28,11 @@ const agreed = async (centre, body) => centre.apple.agree((await begin(centre, b
 
 test('each step can reach a different process, and it ends in the same account as an iPhone', async () => {
   const centre = await openWithApple();
-  const other = await openCentre({ url: centre.url, env: centre.env, outside: centre.outside });
+  const other = await openCentre({
+    url: centre.url,
+    env: centre.env,
+    integrations: centre.integrations,
+  });
   const { url, returnUrl } = (await begin(centre, { from: '/class/abc' })).body;
   expect(new URL(url).searchParams.get('redirect_uri')).toBe(
     'https://sport.example.ie/api/auth/apple/web/callback',

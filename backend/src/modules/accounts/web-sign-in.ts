@@ -1,7 +1,7 @@
 import {
   beginWebSignIn,
   finishWebSignIn,
-  Refusal,
+  HttpError,
   WEB_SIGN_IN_LAPSED,
   type WebSignInReturn,
 } from '@fitness/contract';
@@ -66,11 +66,11 @@ async function receive(
 }
 
 export function webSignInRoutes(routes: Routes, context: Context): void {
-  const { writer, outside } = context;
+  const { writer, integrations } = context;
 
   routes.add(beginWebSignIn, async ({ body: { nonceHash, app, from } }) => {
-    if (!outside.appleWeb) {
-      throw new Refusal('unavailable', 'This centre has not set up sign-in for this device yet');
+    if (!integrations.appleWeb) {
+      throw new HttpError('unavailable', 'This centre has not set up sign-in for this device yet');
     }
     const state = newSecret(`${app}_`);
     await writer.run((trx, now) =>
@@ -85,7 +85,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
         .execute(),
     );
     const query = new URLSearchParams({
-      client_id: outside.appleWeb.clientId,
+      client_id: integrations.appleWeb.clientId,
       redirect_uri: callbackUrl(context),
       response_type: 'code id_token',
       response_mode: 'form_post',
@@ -95,7 +95,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
     });
     return {
       // Only %20 is a space to every reader of a query.
-      url: `${outside.appleWeb.url}?${String(query).replaceAll('+', '%20')}`,
+      url: `${integrations.appleWeb.url}?${String(query).replaceAll('+', '%20')}`,
       returnUrl: returnUrl(context, state),
     };
   });
@@ -126,7 +126,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
         .executeTakeFirst(),
     );
     if (!waiting?.sealed) {
-      throw new Refusal('unauthorized', WEB_SIGN_IN_LAPSED);
+      throw new HttpError('unauthorized', WEB_SIGN_IN_LAPSED);
     }
     return signIn(
       context,

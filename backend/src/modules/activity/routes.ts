@@ -3,8 +3,8 @@ import {
   type ActivityWeek,
   deleteActivityWeeks,
   getActivityWeeks,
+  HttpError,
   invalid,
-  Refusal,
   uploadActivityWeeks,
   type WeekTotals,
 } from '@fitness/contract';
@@ -45,7 +45,7 @@ export const activity: Module = {
         checkDates(body.weeks, now);
         // The account may have been deleted while this write was waiting its turn.
         const user = trx.selectFrom('users').select('id').where('id', '=', userId);
-        if (!(await user.executeTakeFirst())) throw new Refusal('unauthorized');
+        if (!(await user.executeTakeFirst())) throw new HttpError('unauthorized');
 
         // A late week can complete a streak, so every week's badges are worked out again.
         const stored = await storedWeeks(trx, userId);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { openCentre } from '../../../test/centre';
-import { connectOutside } from '../../outside';
+import { connectIntegrations } from '../../integrations';
 import { readSettings } from '../../settings';
 
 const APPLE = '/.well-known/apple-app-site-association';
@@ -13,7 +13,9 @@ const env = {
 };
 
 const linesOff = async (given) =>
-  (await connectOutside(readSettings(given))).featuresOff.filter((line) => line.includes('links'));
+  (await connectIntegrations(readSettings(given))).featuresOff.filter((line) =>
+    line.includes('links'),
+  );
 
 test('both files are served as JSON from the settings', async () => {
   const { app } = await openCentre({ env });

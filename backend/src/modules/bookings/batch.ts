@@ -1,12 +1,12 @@
-import { type BookingOutcome, Refusal } from '@fitness/contract';
-import { carryOut, type Ledger, type MemberCommand, outcomeOf } from '@fitness/rules';
+import { type BookingOutcome, HttpError } from '@fitness/contract';
+import { applyCommand, type Ledger, type MemberCommand, outcomeOf } from '@fitness/rules';
 import type { Batch } from '../../db/writer';
-import { Answers, type Intent } from '../../server/idempotency';
+import { IdempotencyStore, type IdempotentRequest } from '../../server/idempotency';
 import { withLedger } from './ledger-store';
 
 export interface BookingRequest {
   command: MemberCommand;
-  intent: Intent | undefined;
+  intent: IdempotentRequest | undefined;
 }
 
 /** Ids only: a repeat is answered with the booking as it is now, never with a stale "booked". */
@@ -14,7 +14,7 @@ type Remembered = [bookingId: string, ...sessionIds: string[]];
 
 function decide(
   ledger: Ledger,
-  answers: Answers<Remembered>,
+  answers: IdempotencyStore<Remembered>,
   { command, intent }: BookingRequest,
 ): BookingOutcome {
   const earlier = answers.earlier(intent);
@@ -25,14 +25,14 @@ function decide(
       sessionIds.map((id) => ledger.session(id)),
     );
   }
-  const outcome = carryOut(ledger, command);
+  const outcome = applyCommand(ledger, command);
   answers.record(intent, [outcome.booking.id, ...outcome.sessions.map(({ id }) => id)]);
   return outcome;
 }
 
 /** Decides every waiting book, change and cancel, in order, in one transaction. */
 export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, requests, now) => {
-  const answers = await Answers.load<Remembered>(
+  const answers = await IdempotencyStore.load<Remembered>(
     trx,
     requests.map(({ intent }) => intent),
   );
@@ -52,7 +52,7 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
       try {
         return decide(ledger, answers, request);
       } catch (error) {
-        if (error instanceof Refusal) return error;
+        if (error instanceof HttpError) return error;
         throw error;
       }
     }),

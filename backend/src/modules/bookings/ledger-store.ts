@@ -60,7 +60,7 @@ async function save(trx: Db, ledger: Ledger): Promise<void> {
     trx,
     outdated.map(({ id }) => id),
   );
-  await queuePushes(trx, await pushesFor(trx, ledger.notices), ledger.now);
+  await queuePushes(trx, await pushesFor(trx, ledger.events), ledger.now);
 }
 
 /** Inside a write: loads the rows, lets the pure rules decide, and stores the changes and pushes. */

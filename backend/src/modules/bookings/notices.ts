@@ -1,12 +1,12 @@
 import type { ClassSession } from '@fitness/contract';
-import { endOf, inDublin, momentLabel, type Notice, toInstant } from '@fitness/rules';
+import { endOf, inDublin, type LedgerEvent, momentLabel, toInstant } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { classNamer } from '../class-types/queries';
 import type { Push } from '../push/outbox';
 
 type Wording = Pick<Push, 'title' | 'body' | 'expiresAt'>;
 
-function word(notice: Notice, nameOf: (session: ClassSession) => string): Wording {
+function word(notice: LedgerEvent, nameOf: (session: ClassSession) => string): Wording {
   const { session } = notice;
   const name = nameOf(session);
   const when = momentLabel(session.startsAt);
@@ -40,7 +40,7 @@ function word(notice: Notice, nameOf: (session: ClassSession) => string): Wordin
 }
 
 /** These concern the member's own booking, so they ignore topics. */
-export async function pushesFor(db: Db, notices: Notice[]): Promise<Push[]> {
+export async function pushesFor(db: Db, notices: LedgerEvent[]): Promise<Push[]> {
   const nameOf = await classNamer(
     db,
     notices.flatMap((notice) =>

@@ -1,4 +1,4 @@
-import type { AnswerOf, getOwnBookings } from '@fitness/contract';
+import type { getOwnBookings, ResponseOf } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { found } from '../../lib/records';
@@ -13,7 +13,7 @@ export async function ownBookings(
   userId: string,
   before: string | undefined,
   now: number,
-): Promise<AnswerOf<typeof getOwnBookings>> {
+): Promise<ResponseOf<typeof getOwnBookings>> {
   const own = db.selectFrom('bookings').where('userId', '=', userId);
   const upcomingIds = own
     .select('id')

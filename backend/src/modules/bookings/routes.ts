@@ -10,7 +10,7 @@ import {
 import { type MemberCommand, recordAttendance } from '@fitness/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Module } from '../../server/context';
-import { intentOf } from '../../server/idempotency';
+import { idempotentRequestOf } from '../../server/idempotency';
 import { sessionById } from '../classes/queries';
 import { bookingBatch } from './batch';
 import { promoteWaiters, sendReminders } from './jobs';
@@ -21,7 +21,7 @@ import { BOOKING_COLUMNS, toBooking } from './rows';
 export const bookings: Module = {
   routes(routes, { db, writer, now }) {
     const submit = (request: FastifyRequest, command: MemberCommand): Promise<BookingOutcome> =>
-      writer.submit(bookingBatch, { command, intent: intentOf(request) });
+      writer.submit(bookingBatch, { command, intent: idempotentRequestOf(request) });
 
     routes.add(bookClass, ({ request, caller, body: { sessionId } }) =>
       submit(request, { kind: 'book', userId: caller.id, sessionId }),

@@ -2,7 +2,7 @@ import {
   type Centre,
   type Contact,
   invalid,
-  type Received,
+  type ParsedInput,
   type saveCentre,
 } from '@fitness/contract';
 import { displayPhone, readPhone } from '../../lib/phone';
@@ -16,7 +16,7 @@ interface CentreDocument extends Omit<Centre, 'version' | 'phoneDisplay' | 'cont
 }
 
 /** Reads the phones, which the contract cannot. One refusal names every number at fault. */
-export function toDocument(input: Received<typeof saveCentre, 'body'>): string {
+export function toDocument(input: ParsedInput<typeof saveCentre, 'body'>): string {
   const problems: Record<string, string> = {};
   const read = (field: string, typed: string): string => {
     const reading = readPhone(typed);

@@ -1,4 +1,4 @@
-import { type Application, invalid, type Joining, Refusal } from '@fitness/contract';
+import { type Application, HttpError, invalid, type Joining } from '@fitness/contract';
 import {
   birthDateProblem,
   blocksJoining,
@@ -12,7 +12,7 @@ import { newId } from '../../lib/ids';
 import { readPhone } from '../../lib/phone';
 import { found } from '../../lib/records';
 import type { Context } from '../../server/context';
-import { Answers, type Intent } from '../../server/idempotency';
+import { IdempotencyStore, type IdempotentRequest } from '../../server/idempotency';
 import { makeFindable } from '../staff/search-terms';
 import { charge, lookUp, nextCheck } from './online-payment';
 import { type MembershipRow, membershipById, toJoining } from './rows';
@@ -39,9 +39,12 @@ async function refuseDuplicate(trx: Db, userId: string, today: string): Promise<
     .execute();
   const blocker = held.find((membership) => blocksJoining(membership, today));
   if (blocker?.status === 'pending') {
-    throw new Refusal('membership_exists', 'You already have a membership waiting to be paid for');
+    throw new HttpError(
+      'membership_exists',
+      'You already have a membership waiting to be paid for',
+    );
   }
-  if (blocker) throw new Refusal('membership_exists');
+  if (blocker) throw new HttpError('membership_exists');
 }
 
 async function enrol(
@@ -63,12 +66,12 @@ async function enrol(
 
   const type = await membershipTypeById(trx, application.membershipTypeId);
   if (!type || !isOnSale(type, today)) {
-    throw new Refusal('not_found', 'This membership is no longer on sale');
+    throw new HttpError('not_found', 'This membership is no longer on sale');
   }
   const { priceCents } = type;
   if ((application.priceCents ?? priceCents) !== priceCents) {
     const message = `The price is now ${priceLabel(priceCents)}. Nothing was charged`;
-    throw new Refusal('edit_conflict', message);
+    throw new HttpError('edit_conflict', message);
   }
 
   const row = await trx
@@ -94,14 +97,20 @@ export async function join(
   context: Context,
   userId: string,
   application: Application,
-  intent: Intent | undefined,
+  intent: IdempotentRequest | undefined,
 ): Promise<Joining> {
   const { row, isRepeat } = await context.writer.run(async (trx, now) => {
-    const answers = await Answers.load<string>(trx, [intent]);
+    const answers = await IdempotencyStore.load<string>(trx, [intent]);
     const earlier = answers.earlier(intent);
     if (earlier) return { row: found(await membershipById(trx, earlier)), isRepeat: true };
 
-    const row = await enrol(trx, now, userId, application, context.outside.gateway !== undefined);
+    const row = await enrol(
+      trx,
+      now,
+      userId,
+      application,
+      context.integrations.gateway !== undefined,
+    );
     answers.record(intent, row.id);
     await answers.save(trx, now);
     return { row, isRepeat: false };

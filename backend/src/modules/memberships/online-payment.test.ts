@@ -4,7 +4,7 @@ import { refusal } from '../../../test/bookings';
 import { fakeCheckout } from '../../../test/fake-checkout';
 import { DETAILS, openForJoining } from '../../../test/joining';
 import { startProgram } from '../../../test/program';
-import { connectOutside } from '../../outside';
+import { connectIntegrations } from '../../integrations';
 import { readSettings } from '../../settings';
 import { followUpPayments } from './online-payment';
 
@@ -16,8 +16,8 @@ async function openWithGateway(options) {
   onTestFinished(checkout.close);
   for (const [name, value] of Object.entries(checkout.env)) vi.stubEnv(name, value);
   const env = { ...checkout.env, PUBLIC_URL: 'https://sport.example.ie' };
-  const { outside } = await connectOutside(readSettings(env));
-  const centre = await openForJoining({ env, outside, ...options });
+  const { integrations } = await connectIntegrations(readSettings(env));
+  const centre = await openForJoining({ env, integrations, ...options });
   return {
     ...centre,
     checkout,

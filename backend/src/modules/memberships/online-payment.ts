@@ -1,7 +1,7 @@
 import type { TestCard } from '@fitness/contract';
 import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import type { Order, Outcome, PaymentGateway } from '../../integrations/payment';
 import { found } from '../../lib/records';
-import type { Order, Outcome, PaymentGateway } from '../../outside/payment';
 import type { Context, Job } from '../../server/context';
 import { amendMembership, type MembershipRow, membershipById } from './rows';
 import { hasTermEnded, settle } from './settle';
@@ -54,7 +54,7 @@ async function consult(
   row: MembershipRow,
   ask: (gateway: PaymentGateway, order: Order) => Promise<Outcome>,
 ): Promise<MembershipRow> {
-  const { gateway } = context.outside;
+  const { gateway } = context.integrations;
   if (!gateway || !row.checkAt) return row;
   const outcome = await ask(gateway, {
     id: row.id,

@@ -144,7 +144,7 @@ test('a 400 names the date of birth and the phone, and stores nothing', async ()
     400,
     {
       dateOfBirth: 'Must be in the past. Check the year',
-      phone: 'Not a valid number. Check its digits; outside Ireland, start with +',
+      phone: 'Not a valid number. Check its digits; integrations Ireland, start with +',
     },
   ]);
   expect((await joiner.get('/me')).body).toMatchObject({ user: { phone: null }, membership: null });

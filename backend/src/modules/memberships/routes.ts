@@ -1,7 +1,7 @@
 import { checkPayment, joinMembership, recordPayment } from '@fitness/contract';
 import { found } from '../../lib/records';
 import type { Module } from '../../server/context';
-import { intentOf } from '../../server/idempotency';
+import { idempotentRequestOf } from '../../server/idempotency';
 import { join } from './join';
 import { followUpPayments, lookUp } from './online-payment';
 import { membershipById, toJoining, toMembership } from './rows';
@@ -13,7 +13,7 @@ export const memberships: Module = {
     membershipTypeRoutes(routes, context);
 
     routes.add(joinMembership, ({ request, caller, body }) =>
-      join(context, caller.id, body, intentOf(request)),
+      join(context, caller.id, body, idempotentRequestOf(request)),
     );
 
     routes.add(checkPayment, async ({ caller, params }) => {

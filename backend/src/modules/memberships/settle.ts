@@ -1,4 +1,4 @@
-import { Refusal } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import { inDublin, membershipEnd, reconsider } from '@fitness/rules';
 import type { Db } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
@@ -42,10 +42,10 @@ export async function settleAtReception(
       ? row.status === 'active' && row.paymentRef === paymentRef
       : row.status === 'failed';
     if (agrees) return row;
-    throw new Refusal('payment_settled');
+    throw new HttpError('payment_settled');
   }
   if (paid && hasTermEnded(row, now)) {
-    throw new Refusal(
+    throw new HttpError(
       'invalid',
       'This term has ended. Mark the payment failed, so that the member can choose again',
     );

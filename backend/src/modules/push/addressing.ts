@@ -67,13 +67,13 @@ const toNextPage: Addresser = async (trx, [push], platforms) => {
 
 /** Turns a page of the outbox into a delivery for each device. Says whether there was any work. */
 export async function addressPage(context: Context, lane: Lane): Promise<boolean> {
-  const { db, writer, now, outside } = context;
+  const { db, writer, now, integrations } = context;
   if ((await unaddressed(db, lane, now())).length === 0) return false;
   return writer.run(async (trx, at) => {
     const pushes = await unaddressed(trx, lane, at);
     if (pushes.length === 0) return false;
     const address = lane === 'personal' ? toMembers : toNextPage;
-    const addresses = await address(trx, pushes, servedPlatforms(outside));
+    const addresses = await address(trx, pushes, servedPlatforms(integrations));
     const rows = addresses.map((to) => ({ id: newId(), ...to, lane, dueAt: toInstant(at) }));
     for (const some of chunks(rows)) await trx.insertInto('deliveries').values(some).execute();
     await dropFinished(

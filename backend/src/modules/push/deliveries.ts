@@ -1,7 +1,7 @@
 import type { DevicePlatform } from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/rules';
 import type { Db, Lane } from '../../db/tables';
-import { type Parcel, PUSH_TIMEOUT_MS, type Receipt } from '../../outside/push';
+import { type Parcel, PUSH_TIMEOUT_MS, type Receipt } from '../../integrations/push';
 import { wants } from './devices';
 import { dropFinished } from './outbox';
 

@@ -1,10 +1,16 @@
-import { type DevicePlatform, devicePlatform, Refusal, type Topic, topic } from '@fitness/contract';
+import {
+  type DevicePlatform,
+  devicePlatform,
+  HttpError,
+  type Topic,
+  topic,
+} from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { Selectable } from 'kysely';
 import { type Db, flag, type Tables } from '../../db/tables';
 import type { Batch } from '../../db/writer';
+import type { Integrations } from '../../integrations';
 import { replacing } from '../../lib/records';
-import type { Outside } from '../../outside';
 import type { Member } from '../../server/callers';
 
 type Device = Selectable<Tables['devices']>;
@@ -35,7 +41,7 @@ export const registerDevices: Batch<Registration, undefined> = async (trx, regis
 
   const latest = new Map<string, Device>();
   const results = registrations.map(({ token, platform, topics, member }) => {
-    if (member && !live.has(member.tokenHash)) return new Refusal('unauthorized');
+    if (member && !live.has(member.tokenHash)) return new HttpError('unauthorized');
     latest.set(token, {
       token,
       platform: platform ?? (APNS_TOKEN.test(token) ? 'ios' : 'android'),
@@ -60,7 +66,7 @@ export const registerDevices: Batch<Registration, undefined> = async (trx, regis
   return results;
 };
 
-export function servedPlatforms({ push }: Outside): DevicePlatform[] {
+export function servedPlatforms({ push }: Integrations): DevicePlatform[] {
   return devicePlatform.options.filter((platform) => push?.[platform]);
 }
 

@@ -3,8 +3,8 @@ import { expect, test, vi } from 'vitest';
 import { MONDAY, openCentre } from '../../../test/centre';
 import { fakeApns } from '../../../test/fake-apns';
 import { fakeFcm } from '../../../test/fake-fcm';
+import { connectIntegrations } from '../../integrations';
 import { chunks } from '../../lib/chunks';
-import { connectOutside } from '../../outside';
 import { readSettings } from '../../settings';
 import { PAGE } from './addressing';
 import { BATCH, LEASE_MS } from './deliveries';
@@ -31,7 +31,7 @@ function scripted() {
 
 async function openPushing(options) {
   const [ios, android] = [scripted(), scripted()];
-  const centre = await openCentre({ outside: { push: { ios, android } }, ...options });
+  const centre = await openCentre({ integrations: { push: { ios, android } }, ...options });
   const { context, visitor, db } = centre;
   const news = { topic: 'news', title: 'News', body: '', path: '/' };
   return {
@@ -70,8 +70,8 @@ async function waitlist({ members, addClass }) {
 
 test('a promotion reaches each of the member’s phones over APNs and FCM, whatever their topics', async () => {
   const [apns, fcm] = [await fakeApns(), await fakeFcm()];
-  const { outside } = await connectOutside(readSettings({ ...apns.env, ...fcm.env }));
-  const centre = await openPushing({ outside });
+  const { integrations } = await connectIntegrations(readSettings({ ...apns.env, ...fcm.env }));
+  const centre = await openPushing({ integrations });
   const { holder, waiter, session, release } = await waitlist(centre);
   await centre.register('iphone', { as: waiter, topics: [] });
   await centre.register('pixel', { as: waiter, topics: [], platform: 'android' });

@@ -1,6 +1,6 @@
 import { devicePlatform } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
-import type { PushSender, Receipt } from '../../outside/push';
+import type { PushSender, Receipt } from '../../integrations/push';
 import type { Context, Job } from '../../server/context';
 import { addressPage } from './addressing';
 import {
@@ -47,7 +47,7 @@ function courier(route: Route): Job {
     name: `send ${route.lane} pushes to ${route.platform} devices`,
     schedule: '* * * * * *',
     async run(context, stopping) {
-      const sender = context.outside.push?.[route.platform];
+      const sender = context.integrations.push?.[route.platform];
       if (!sender) return;
       while (!stopping?.aborted) {
         const addressed = await addressPage(context, route.lane);

@@ -6,8 +6,8 @@ import { pushJobs } from './jobs';
 import { queuePushes } from './outbox';
 
 export const push: Module = {
-  routes(routes, { db, writer, outside }) {
-    const platforms = servedPlatforms(outside);
+  routes(routes, { db, writer, integrations }) {
+    const platforms = servedPlatforms(integrations);
 
     routes.add(registerDevice, ({ body, caller }) =>
       writer.submit(registerDevices, { ...body, member: caller }),

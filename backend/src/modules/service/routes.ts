@@ -1,11 +1,11 @@
 import { getConfig, getHealth, type ServerConfig } from '@fitness/contract';
 import type { Module } from '../../server/context';
-import { forgetOldIntents } from '../../server/idempotency';
+import { purgeIdempotencyKeys } from '../../server/idempotency';
 
 export const service: Module = {
-  routes(routes, { demo, outside, publicUrl }) {
+  routes(routes, { demo, integrations, publicUrl }) {
     function paymentKind(): ServerConfig['payment'] {
-      if (!outside.gateway) return 'reception';
+      if (!integrations.gateway) return 'reception';
       return demo ? 'test-cards' : 'gateway';
     }
 
@@ -14,9 +14,12 @@ export const service: Module = {
     routes.add(getConfig, async () => ({
       demo,
       publicUrl: publicUrl(),
-      signIn: { native: outside.verifyApple !== undefined, web: outside.appleWeb !== undefined },
+      signIn: {
+        native: integrations.verifyApple !== undefined,
+        web: integrations.appleWeb !== undefined,
+      },
       payment: paymentKind(),
     }));
   },
-  jobs: [forgetOldIntents],
+  jobs: [purgeIdempotencyKeys],
 };

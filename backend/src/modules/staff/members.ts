@@ -1,8 +1,8 @@
 import {
-  type AnswerOf,
   type findMembers,
   MEMBERS_FOUND,
   type MemberDetails,
+  type ResponseOf,
 } from '@fitness/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
@@ -63,7 +63,7 @@ export async function searchMembers(
   db: Db,
   typed: string | null | undefined,
   now: number,
-): Promise<AnswerOf<typeof findMembers>> {
+): Promise<ResponseOf<typeof findMembers>> {
   const matches = await (typed ? matching(db, prefixOf(typed)) : withPaymentPending(db));
   const ids = [...new Set(matches)];
   return {

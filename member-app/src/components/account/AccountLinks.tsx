@@ -1,4 +1,4 @@
-import { Row, RowGroup } from '@fitness/look';
+import { Row, RowGroup } from '@fitness/ui';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';

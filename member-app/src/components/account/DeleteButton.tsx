@@ -1,13 +1,13 @@
+import { errorMessage } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
-import { Button, Confirm, Notice, Text } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { Button, ConfirmSheet, Notice, Text } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { useDeleteAccount } from '@/hooks/useDeleteAccount';
 import { DeletionWarning } from './DeletionWarning';
 
 export function DeleteButton({ membership }: { membership: Membership | null }): ReactNode {
   const [asking, setAsking] = useState(false);
-  const { run, reset, busy, error, offline } = useDeleteAccount();
+  const { mutate: run, reset, isPending: busy, error, offline } = useDeleteAccount();
   const ask = (): void => {
     reset();
     setAsking(true);
@@ -16,7 +16,7 @@ export function DeleteButton({ membership }: { membership: Membership | null }):
     <>
       <Button label="Delete my account" kind="danger" disabled={offline} onPress={ask} />
       {asking && (
-        <Confirm
+        <ConfirmSheet
           destructive
           title="Delete your account?"
           confirmLabel="Delete for good"
@@ -29,9 +29,9 @@ export function DeleteButton({ membership }: { membership: Membership | null }):
           <Text tone="secondary">This cannot be undone.</Text>
           <DeletionWarning membership={membership} />
           {error && (
-            <Notice tone="bad" title="Couldn’t confirm the deletion" detail={messageOf(error)} />
+            <Notice tone="bad" title="Couldn’t confirm the deletion" detail={errorMessage(error)} />
           )}
-        </Confirm>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -1,7 +1,7 @@
+import { useNow } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
-import { Notice } from '@fitness/look';
-import { useNow } from '@fitness/queries';
 import { blocksJoining, dateLabel, inDublin } from '@fitness/rules';
+import { Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 
 /** What deleting the account would cost a member who has paid, or may be paying. */

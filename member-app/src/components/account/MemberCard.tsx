@@ -1,7 +1,7 @@
+import { useNow } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
-import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/look';
-import { useNow } from '@fitness/queries';
 import { dateLabel, inDublin, membershipStatus } from '@fitness/rules';
+import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { Button, Card, space, Text } from '@fitness/look';
+import { Button, Card, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { openSignIn } from '@/lib/navigation';

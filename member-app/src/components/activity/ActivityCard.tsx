@@ -1,6 +1,6 @@
 import type { WeekTotals } from '@fitness/contract';
-import { Card, Icon, space, Text, usePalette } from '@fitness/look';
 import { totalsOfWeek, weekStartOf } from '@fitness/rules';
+import { Card, Icon, space, Text, usePalette } from '@fitness/ui';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

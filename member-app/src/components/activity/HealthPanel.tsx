@@ -1,6 +1,6 @@
+import { useNow } from '@fitness/client/react';
 import { GOAL_MINUTES } from '@fitness/contract';
-import { Button, Empty, Failed, Skeleton, toast } from '@fitness/look';
-import { useNow } from '@fitness/queries';
+import { Button, EmptyView, ErrorView, Skeleton, toast } from '@fitness/ui';
 import { useMutation } from '@tanstack/react-query';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -17,25 +17,25 @@ export function HealthPanel(props: Activity & { source: HealthSource }): ReactNo
   const visit = useMutation({
     mutationFn: (step: 'requestAccess' | 'openSettings') => source[step](),
     onSuccess: () => (linked ? refresh() : setHealthLink('linked')),
-    onError: () => toast.failed(`Couldn’t open ${source.name}`, 'Try again.'),
+    onError: () => toast.error(`Couldn’t open ${source.name}`, 'Try again.'),
   });
   const connect = { busy: visit.isPending, onPress: () => visit.mutate('requestAccess') };
   const { data } = reading;
 
   if (!linked) {
     return (
-      <Empty
+      <EmptyView
         icon={HeartPulse}
         title={`Aim for ${GOAL_MINUTES} minutes`}
         detail={`Connect ${source.name} to count each week’s workouts and earn badges.`}
       >
         <Button label="Connect health" {...connect} />
-      </Empty>
+      </EmptyView>
     );
   }
   if (reading.isError) {
     return (
-      <Failed
+      <ErrorView
         title="Couldn’t read your workouts"
         detail={`There was no answer from ${source.name}.`}
         busy={connect.busy}
@@ -55,11 +55,11 @@ export function HealthPanel(props: Activity & { source: HealthSource }): ReactNo
     },
   }[Array.isArray(data) ? 'empty' : data];
   return (
-    <Empty icon={HeartOff} {...guidance}>
+    <EmptyView icon={HeartOff} {...guidance}>
       {data !== 'unavailable' && (
         <Button label="Open Settings" onPress={() => visit.mutate('openSettings')} />
       )}
       <Button label="Try again" kind="secondary" {...connect} />
-    </Empty>
+    </EmptyView>
   );
 }

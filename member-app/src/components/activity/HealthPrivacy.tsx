@@ -1,4 +1,4 @@
-import { Section, Text } from '@fitness/look';
+import { Section, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 
 /** Health Connect requires an app to say this, to visitors too. */

@@ -1,5 +1,5 @@
 import type { WeekTotals } from '@fitness/contract';
-import { usePalette } from '@fitness/look';
+import { usePalette } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import { Confirm, Text } from '@fitness/look';
+import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useSamplePrompt } from '@/device/health-fake';
 
@@ -6,7 +6,7 @@ export function SamplePrompt(): ReactNode {
   const { answer } = useSamplePrompt();
   return (
     answer && (
-      <Confirm
+      <ConfirmSheet
         title="Allow access to workouts?"
         confirmLabel="Allow"
         keepLabel="Don’t allow"
@@ -16,7 +16,7 @@ export function SamplePrompt(): ReactNode {
         <Text tone="secondary">
           At a real centre, your phone asks this. The sample centre reads made-up workouts.
         </Text>
-      </Confirm>
+      </ConfirmSheet>
     )
   );
 }

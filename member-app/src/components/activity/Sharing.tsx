@@ -1,6 +1,6 @@
 import { getActivityWeeks } from '@fitness/contract';
-import { Button, Notice, Row, RowGroup, SwitchRow, toast } from '@fitness/look';
-import { counted } from '@fitness/rules';
+import { pluralise } from '@fitness/rules';
+import { Button, Notice, Row, RowGroup, SwitchRow, toast } from '@fitness/ui';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import type { HealthReading } from '@/hooks/useActivity';
@@ -15,16 +15,16 @@ export function Sharing({ reading }: { reading: HealthReading | undefined }): Re
   const uploadFailed = useUploadFailed();
   const held = useRead(getActivityWeeks).data?.weeks.length ?? 0;
   const erase = useWrite({
-    send: deleteUploaded,
-    onDone: () => toast.done('Your uploaded totals are deleted'),
-    onFailed: () => toast.failed('Couldn’t delete your totals', 'No more will be uploaded.'),
+    mutationFn: deleteUploaded,
+    onSuccess: () => toast.success('Your uploaded totals are deleted'),
+    onError: () => toast.error('Couldn’t delete your totals', 'No more will be uploaded.'),
   });
   const sharing = link === 'sharing';
   const upload = (): void => void uploadIfAgreed(Array.isArray(reading) ? reading : []);
   const change = (to: HealthLink): void => {
     setHealthLink(to);
     if (to === 'sharing') upload();
-    else if (sharing) erase.run();
+    else if (sharing) erase.mutate();
   };
 
   return (
@@ -35,7 +35,7 @@ export function Sharing({ reading }: { reading: HealthReading | undefined }): Re
             label="Share weekly totals"
             detail="The centre keeps each week’s minutes, workout count and badges with your account. Turning this off deletes them."
             value={sharing}
-            disabled={erase.busy}
+            disabled={erase.isPending}
             onChange={(agreed) => change(agreed ? 'sharing' : 'linked')}
           />
           <Row
@@ -58,14 +58,14 @@ export function Sharing({ reading }: { reading: HealthReading | undefined }): Re
         </Notice>
       )}
       {!sharing && held > 0 && (
-        <Notice title={`The centre still holds ${counted(held, 'week')} of your totals`}>
+        <Notice title={`The centre still holds ${pluralise(held, 'week')} of your totals`}>
           <Button
             compact
             kind="danger"
             label="Delete uploaded totals"
-            busy={erase.busy}
+            busy={erase.isPending}
             disabled={erase.offline}
-            onPress={erase.run}
+            onPress={erase.mutate}
           />
         </Notice>
       )}

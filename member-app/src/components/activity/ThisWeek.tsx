@@ -1,5 +1,4 @@
 import { type Badge, badge, GOAL_MINUTES, type WeekTotals } from '@fitness/contract';
-import { Card, type Glyph, Pill, Row, RowGroup, Section, space, Text } from '@fitness/look';
 import {
   BUSY_WEEK_WORKOUTS,
   dayLabel,
@@ -8,6 +7,7 @@ import {
   weekStartOf,
   withBadges,
 } from '@fitness/rules';
+import { Card, type IconComponent, Pill, Row, RowGroup, Section, space, Text } from '@fitness/ui';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flame from 'lucide-react-native/icons/flame';
 import Target from 'lucide-react-native/icons/target';
@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { progressLabel } from './activity-words';
 import { Ring } from './Ring';
 
-const BADGES: Record<Badge, { icon: Glyph; how: string }> = {
+const BADGES: Record<Badge, { icon: IconComponent; how: string }> = {
   'Goal met': { icon: Target, how: `${GOAL_MINUTES} active minutes in a week` },
   'Streak 4': { icon: Flame, how: `Your goal, ${STREAK_WEEKS} weeks in a row` },
   '10 workouts': { icon: Dumbbell, how: `${BUSY_WEEK_WORKOUTS} workouts in one week` },

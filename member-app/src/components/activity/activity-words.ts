@@ -1,9 +1,9 @@
 import type { WeekTotals } from '@fitness/contract';
-import { counted } from '@fitness/rules';
+import { pluralise } from '@fitness/rules';
 
 /** "3 workouts · 20 minutes to go" */
 export function progressLabel({ activeMinutes, goalMinutes, workouts }: WeekTotals): string {
   const left = goalMinutes - activeMinutes;
-  const goal = left > 0 ? `${counted(left, 'minute')} to go` : 'goal reached';
-  return `${counted(workouts, 'workout')} · ${goal}`;
+  const goal = left > 0 ? `${pluralise(left, 'minute')} to go` : 'goal reached';
+  return `${pluralise(workouts, 'workout')} · ${goal}`;
 }

@@ -1,6 +1,6 @@
 import type { OwnBooking } from '@fitness/contract';
-import { Button, Card, Pill, radius, space, Tappable, Text, themed } from '@fitness/look';
-import { cancelsLate, inDublin, isLive, judgeCancel, monthLabel } from '@fitness/rules';
+import { cancelsLate, decideCancel, inDublin, isLive, monthLabel } from '@fitness/rules';
+import { Button, Card, Pill, radius, space, Text, Touchable, themed } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -32,18 +32,18 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
   const { date } = inDublin(session.startsAt);
   const when = whenLabel(session, now);
   const badge = bookingBadge(booking, session, now);
-  const verdict = judgeCancel(booking, session, false, now);
+  const verdict = decideCancel(booking, session, false, now);
   const refused = verdict.action === 'refuse';
   const note = refused ? verdict.message : noteOf(booking, now);
   const leaving = booking.status === 'waitlisted' && !refused;
   const label = leaving ? 'Leave waitlist' : 'Cancel';
-  const intent = write.input && 'bookingId' in write.input ? write.input : undefined;
+  const intent = write.variables && 'bookingId' in write.variables ? write.variables : undefined;
   const tried = intent?.bookingId === booking.id;
-  const busy = write.busy && tried;
+  const busy = write.isPending && tried;
 
   return (
     <Card flush>
-      <Tappable role="link" onPress={() => router.push(`/class/${session.id}`)} style={styles.top}>
+      <Touchable role="link" onPress={() => router.push(`/class/${session.id}`)} style={styles.top}>
         <View style={styles.date}>
           <Text variant="label" tone="accent">
             {monthLabel(date).slice(0, 3)}
@@ -59,7 +59,7 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
             <Pill {...badge} />
           </View>
         </View>
-      </Tappable>
+      </Touchable>
       {isLive(booking) && (
         <View style={styles.bottom}>
           {tried && write.error && <BookingFailure error={write.error} intent={intent} />}
@@ -73,7 +73,7 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
               label={label}
               aria-label={`${label}: ${name}, ${when}`}
               busy={busy}
-              disabled={!busy && (refused || write.offline || write.busy)}
+              disabled={!busy && (refused || write.offline || write.isPending)}
               onPress={() => setQuestion(leaving ? 'leave' : 'cancel')}
             />
           </View>

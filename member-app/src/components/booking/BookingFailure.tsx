@@ -1,6 +1,6 @@
-import { Refusal } from '@fitness/contract';
-import { Button, Notice } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { errorMessage } from '@fitness/client/react';
+import { HttpError } from '@fitness/contract';
+import { Button, Notice } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOwnBookings } from '@/hooks/useMember';
@@ -20,7 +20,7 @@ const STILL_TRUE: Record<BookingIntent['action'], string> = {
 export function BookingFailure(props: { error: Error; intent: BookingIntent }): ReactNode {
   const { error, intent } = props;
   const cannotTell = isOutdated(useOwnBookings());
-  if (!(error instanceof Refusal) && cannotTell) {
+  if (!(error instanceof HttpError) && cannotTell) {
     return (
       <Notice
         announce
@@ -30,8 +30,10 @@ export function BookingFailure(props: { error: Error; intent: BookingIntent }): 
       />
     );
   }
-  if (!(error instanceof Refusal)) {
-    return <Notice tone="bad" title={STILL_TRUE[intent.action]} detail={`${messageOf(error)}.`} />;
+  if (!(error instanceof HttpError)) {
+    return (
+      <Notice tone="bad" title={STILL_TRUE[intent.action]} detail={`${errorMessage(error)}.`} />
+    );
   }
   if (error.code === 'booking_changed')
     return <Notice announce tone="accent" title={error.message} />;

@@ -1,6 +1,6 @@
+import { QueryBoundary } from '@fitness/client/react';
 import { getOwnBookings } from '@fitness/contract';
-import { Button, Empty, Skeleton } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { Button, EmptyView, Skeleton } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
@@ -48,9 +48,9 @@ function Earlier({ before, ...list }: ListProps & { before: string }): ReactNode
     return <Button kind="secondary" label="Show earlier" onPress={() => setWanted(true)} />;
   }
   return (
-    <Loaded read={read} skeleton={<Skeleton rows={2} />}>
+    <QueryBoundary query={read} skeleton={<Skeleton rows={2} />}>
       {(page) => <Cards page={page} {...list} />}
-    </Loaded>
+    </QueryBoundary>
   );
 }
 
@@ -58,8 +58,12 @@ export function BookingList(props: ListProps & { page: OwnBookings }): ReactNode
   const { page, period, now } = props;
   if (sortBookings(page.bookings, now)[period].length > 0) return <Cards {...props} />;
   return (
-    <Empty icon={CalendarCheck} title={NOTHING[period]} detail="Classes that you book show here.">
+    <EmptyView
+      icon={CalendarCheck}
+      title={NOTHING[period]}
+      detail="Classes that you book show here."
+    >
       <Button label="Find a class" onPress={() => router.dismissTo('/classes')} />
-    </Empty>
+    </EmptyView>
   );
 }

@@ -1,6 +1,6 @@
 import type { ClassSession, OwnBooking, Timetable } from '@fitness/contract';
-import { Card, Empty, Pill, Section, Text } from '@fitness/look';
 import { changeChoices, heldOn, inDublin, type Member, nearDayLabel } from '@fitness/rules';
+import { Card, EmptyView, Pill, Section, Text } from '@fitness/ui';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';
 import { ClassRow } from '@/components/classes/ClassRow';
@@ -32,7 +32,7 @@ export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
         </Text>
       </Card>
       {targets.length === 0 ? (
-        <Empty
+        <EmptyView
           icon={CalendarOff}
           title={obstacle?.message ?? 'Nothing to move to'}
           detail={

@@ -1,5 +1,5 @@
-import { Button, type ButtonKind, Confirm, Notice, space, Text } from '@fitness/look';
 import { type ClassAction, clashesWith, classChoices, heldOn, type Member } from '@fitness/rules';
+import { Button, type ButtonKind, ConfirmSheet, Notice, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -41,14 +41,14 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
   useWaitlistPushes(held?.status === 'waitlisted');
   const choices = classChoices(session, member, now);
   const clash = clashLabel(clashesWith(session, member.bookings), classTypes);
-  const justMissed = write.input?.action === 'book' || write.input?.action === 'take';
+  const justMissed = write.variables?.action === 'book' || write.variables?.action === 'take';
   const advice = classAdvice({ ...choices, session, held, clash, justMissed, now });
   const offline = write.offline || props.stale;
 
   const closeQuestion = (): void => setQuestion(undefined);
   const ask = (action: 'book' | 'wait' | 'take'): void => {
     closeQuestion();
-    write.run({ action, sessionId: session.id });
+    write.mutate({ action, sessionId: session.id });
   };
   const press = (action: ClassAction): void => {
     if (!signedIn) openSignIn();
@@ -62,21 +62,21 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
 
   return (
     <>
-      {write.error && write.input ? (
-        <BookingFailure error={write.error} intent={write.input} />
+      {write.error && write.variables ? (
+        <BookingFailure error={write.error} intent={write.variables} />
       ) : (
         advice && <Notice {...advice} />
       )}
       <View style={styles.buttons}>
         {choices.buttons.map(({ action, label }) => {
-          const busy = write.busy && write.input?.action === action;
+          const busy = write.isPending && write.variables?.action === action;
           return (
             <Button
               key={label}
               label={label}
               kind={action && KINDS[action]}
               busy={busy}
-              disabled={!busy && (!action || offline || write.busy)}
+              disabled={!busy && (!action || offline || write.isPending)}
               onPress={() => action && press(action)}
               style={styles.button}
             />
@@ -100,7 +100,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
         />
       )}
       {question && question !== 'cancel' && question !== 'leave' && (
-        <Confirm
+        <ConfirmSheet
           title="These classes clash"
           confirmLabel={question === 'wait' ? 'Join anyway' : 'Book anyway'}
           keepLabel="Not now"
@@ -109,7 +109,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
           onClose={closeQuestion}
         >
           <Text>{`You are booked into ${clash}, which overlaps ${classType.name}. That booking stays unless you cancel it.`}</Text>
-        </Confirm>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { Booking, ClassSession } from '@fitness/contract';
-import { Confirm, Notice, Text } from '@fitness/look';
 import { cancelsLate } from '@fitness/rules';
+import { ConfirmSheet, Notice, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { Write } from '@/hooks/useWrite';
 import type { BookingIntent } from '@/lib/booking-intent';
@@ -37,10 +37,16 @@ export function GiveUpQuestion(props: GiveUpQuestionProps): ReactNode {
   const { consequence, ...words } = WORDS[action];
   const confirm = (): void => {
     onClose();
-    write.run({ action, bookingId: booking.id });
+    write.mutate({ action, bookingId: booking.id });
   };
   return (
-    <Confirm {...words} destructive disabled={write.offline} onConfirm={confirm} onClose={onClose}>
+    <ConfirmSheet
+      {...words}
+      destructive
+      disabled={write.offline}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
       <Text variant="strong">{`${name}\n${whenLabel(session, now)}`}</Text>
       <Text tone="secondary">{consequence}</Text>
       {action === 'cancel' && cancelsLate(booking, session, now) && (
@@ -51,6 +57,6 @@ export function GiveUpQuestion(props: GiveUpQuestionProps): ReactNode {
           detail="The class starts soon. There is no charge, and it still frees your space."
         />
       )}
-    </Confirm>
+    </ConfirmSheet>
   );
 }

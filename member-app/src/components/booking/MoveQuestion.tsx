@@ -1,6 +1,6 @@
 import type { ClassSession, OwnBooking } from '@fitness/contract';
-import { Confirm, Notice, Row, RowGroup } from '@fitness/look';
 import { cancelsLate, clashesWith } from '@fitness/rules';
+import { ConfirmSheet, Notice, Row, RowGroup } from '@fitness/ui';
 import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
@@ -23,14 +23,14 @@ export function MoveQuestion({ booking, to, now, write, onClose }: MoveQuestionP
   const clash = clashLabel(clashesWith(to, kept), classTypes);
   const confirm = (): void => {
     onClose();
-    write.run({ action: 'change', bookingId: booking.id, sessionId: to.id });
+    write.mutate({ action: 'change', bookingId: booking.id, sessionId: to.id });
   };
   return (
-    <Confirm
+    <ConfirmSheet
       title="Move this booking?"
       confirmLabel="Move booking"
       keepLabel="Not now"
-      disabled={write.offline || write.busy}
+      disabled={write.offline || write.isPending}
       onConfirm={confirm}
       onClose={onClose}
     >
@@ -51,6 +51,6 @@ export function MoveQuestion({ booking, to, now, write, onClose }: MoveQuestionP
       )}
       {!!clash && <Notice tone="caution" title={`Clashes with ${clash}`} />}
       {write.offline && <Notice title="Reconnect to move this booking" />}
-    </Confirm>
+    </ConfirmSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Notice } from '@fitness/look';
+import { Button, Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useOwnBookings } from '@/hooks/useMember';
 

@@ -1,13 +1,13 @@
 import type { Booking, ClassSession } from '@fitness/contract';
-import type { NoticeProps } from '@fitness/look';
 import {
   BOOKING_LIMIT,
   type ClassChoices,
   cancelsLate,
   hasStarted,
   isShortNotice,
-  windowRefusal,
+  windowErrorCode,
 } from '@fitness/rules';
+import type { NoticeProps } from '@fitness/ui';
 import { deadlineLabel } from '@/lib/class-words';
 
 interface Situation extends ClassChoices {
@@ -28,7 +28,8 @@ const PASSED_OVER = {
 };
 
 function waitlistOutlook({ session, obstacle, now }: Situation): string {
-  if (windowRefusal(session, now) === 'booking_closed') return 'Booking has closed for this class.';
+  if (windowErrorCode(session, now) === 'booking_closed')
+    return 'Booking has closed for this class.';
   if (obstacle) return PASSED_OVER[obstacle];
   return isShortNotice(session, now)
     ? 'This close to the start, a free space goes to whoever takes it first.'

@@ -1,5 +1,5 @@
+import { useNow } from '@fitness/client/react';
 import type { Centre } from '@fitness/contract';
-import { useNow } from '@fitness/queries';
 import { openingStatus } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { Contacts } from './Contacts';

@@ -1,17 +1,17 @@
 import type { Centre, Contact } from '@fitness/contract';
+import type { OpeningStatus } from '@fitness/rules';
 import {
   Card,
-  type Glyph,
   Icon,
+  type IconComponent,
   Notice,
   radius,
   Section,
   space,
-  Tappable,
   Text,
+  Touchable,
   usePalette,
-} from '@fitness/look';
-import type { OpeningStatus } from '@fitness/rules';
+} from '@fitness/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -21,7 +21,7 @@ import { dial, writeTo } from '@/lib/reach-centre';
 import { CopyButton } from './CopyButton';
 
 interface LineProps {
-  icon: Glyph;
+  icon: IconComponent;
   /** What a press does: "Call Pool desk". */
   action: string;
   what: string;
@@ -33,12 +33,12 @@ interface LineProps {
 function Line({ icon, action, what, value, onPress }: LineProps): ReactNode {
   return (
     <View style={styles.line}>
-      <Tappable aria-label={`${action}: ${value}`} onPress={onPress} style={styles.link}>
+      <Touchable aria-label={`${action}: ${value}`} onPress={onPress} style={styles.link}>
         <Icon glyph={icon} size={18} color={usePalette().accent.text} />
         <Text variant="strong" style={styles.value}>
           {value}
         </Text>
-      </Tappable>
+      </Touchable>
       <CopyButton what={what} value={value} />
     </View>
   );

@@ -1,4 +1,4 @@
-import { RoundButton } from '@fitness/look';
+import { RoundButton } from '@fitness/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { copy } from '@/device/clipboard';

@@ -1,4 +1,4 @@
-import { Button, Sheet, Text } from '@fitness/look';
+import { Button, Sheet, Text } from '@fitness/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { copy } from '@/device/clipboard';

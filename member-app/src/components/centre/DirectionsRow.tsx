@@ -1,5 +1,5 @@
-import { Row, RowGroup } from '@fitness/look';
 import { addressLine } from '@fitness/rules';
+import { Row, RowGroup } from '@fitness/ui';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useCentre } from '@/hooks/useCentre';

@@ -1,4 +1,4 @@
-import { Icon, Section, space, Text, usePalette } from '@fitness/look';
+import { Icon, Section, space, Text, usePalette } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

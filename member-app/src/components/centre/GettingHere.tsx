@@ -1,5 +1,5 @@
 import { type Centre, gettingHereMode } from '@fitness/contract';
-import { Icon, radius, Section, space, Text, themed, usePalette } from '@fitness/look';
+import { Icon, radius, Section, space, Text, themed, usePalette } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { WAYS } from './ways';

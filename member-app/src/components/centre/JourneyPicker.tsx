@@ -1,6 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { Button, Icon, radius, space, Tappable, Text, themed, usePalette } from '@fitness/look';
 import { mapsAppFor, TRAVEL_MODES } from '@fitness/rules';
+import { Button, Icon, radius, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
@@ -25,7 +25,7 @@ export function JourneyPicker({ centre }: { centre: Centre }): ReactNode {
           const checked = mode === journey.mode;
           const tone = checked ? 'accent' : 'neutral';
           return (
-            <Tappable
+            <Touchable
               key={mode}
               role="radio"
               aria-checked={checked}
@@ -36,7 +36,7 @@ export function JourneyPicker({ centre }: { centre: Centre }): ReactNode {
               <Text variant="caption" tone={tone} style={styles.label}>
                 {WAYS[mode].label}
               </Text>
-            </Tappable>
+            </Touchable>
           );
         })}
       </View>

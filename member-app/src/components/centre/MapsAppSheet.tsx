@@ -1,5 +1,5 @@
-import { Pill, Row, RowGroup, Sheet } from '@fitness/look';
 import { MAPS_APPS, type MapsApp } from '@fitness/rules';
+import { Pill, Row, RowGroup, Sheet } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

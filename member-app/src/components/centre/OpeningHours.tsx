@@ -1,4 +1,3 @@
-import { Card, Pill, radius, Section, space, Text, themed } from '@fitness/look';
 import {
   comingHours,
   type DayHours,
@@ -10,6 +9,7 @@ import {
   WEEKDAYS,
   weekdayOf,
 } from '@fitness/rules';
+import { Card, Pill, radius, Section, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

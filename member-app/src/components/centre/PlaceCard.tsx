@@ -1,6 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { Card, Icon, radius, space, Tappable, Text, themed, usePalette } from '@fitness/look';
 import { addressLine, coordinatesText, eircodeLabel } from '@fitness/rules';
+import { Card, Icon, radius, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import { CopyButton } from './CopyButton';
 function CopyTile({ what, value }: { what: string; value: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable
+    <Touchable
       aria-label={`Copy ${what} ${value}`}
       onPress={() => copy(what, value)}
       style={styles.tile}
@@ -25,7 +25,7 @@ function CopyTile({ what, value }: { what: string; value: string }): ReactNode {
         <Icon glyph={Copy} size={13} color={usePalette().secondary} />
       </View>
       <Text variant="smallStrong">{value}</Text>
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,15 @@
 import type { Centre } from '@fitness/contract';
-import { type Glyph, Icon, radius, space, Tappable, Text, themed, usePalette } from '@fitness/look';
 import { addressLine, type OpeningStatus } from '@fitness/rules';
+import {
+  Icon,
+  type IconComponent,
+  radius,
+  space,
+  Text,
+  Touchable,
+  themed,
+  usePalette,
+} from '@fitness/ui';
 import Mail from 'lucide-react-native/icons/mail';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
@@ -11,7 +20,7 @@ import { useShare } from '@/hooks/useShare';
 import { dial, openDirections, writeTo } from '@/lib/reach-centre';
 
 interface ActionProps {
-  icon: Glyph;
+  icon: IconComponent;
   label: string;
   detail?: string;
   main?: boolean;
@@ -22,7 +31,7 @@ function Action({ icon, label, detail, main, onPress }: ActionProps): ReactNode 
   const styles = useStyles();
   const { onFill, accent } = usePalette();
   return (
-    <Tappable
+    <Touchable
       aria-label={detail ? `${label}. ${detail}` : label}
       onPress={onPress}
       style={styles.action}
@@ -38,7 +47,7 @@ function Action({ icon, label, detail, main, onPress }: ActionProps): ReactNode 
           {detail}
         </Text>
       )}
-    </Tappable>
+    </Touchable>
   );
 }
 

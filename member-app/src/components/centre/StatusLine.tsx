@@ -1,5 +1,5 @@
-import { Icon, radius, Sheet, space, Tappable, Text, type Tone, usePalette } from '@fitness/look';
 import type { OpeningStatus } from '@fitness/rules';
+import { Icon, radius, Sheet, space, Text, type Tone, Touchable, usePalette } from '@fitness/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
@@ -24,7 +24,7 @@ export function StatusLine({
   const { text } = usePalette()[tone];
   return (
     <>
-      <Tappable
+      <Touchable
         accessibilityHint="Shows the opening hours"
         onPress={() => setShowing(true)}
         style={styles.line}
@@ -41,7 +41,7 @@ export function StatusLine({
           )}
         </View>
         <Icon glyph={ChevronDown} size={18} color={text} />
-      </Tappable>
+      </Touchable>
       {showing && (
         <Sheet title={status.label} onClose={() => setShowing(false)}>
           {/* Lets the keyboard scroll a sheet that holds only words. */}

@@ -1,4 +1,4 @@
-import type { TitleProps } from '@fitness/look';
+import type { TitleProps } from '@fitness/ui';
 
 /** The centre's name as a title, with its last word in the accent. */
 export function centreTitle(name = 'The centre'): TitleProps {

@@ -1,6 +1,6 @@
 import { type GettingHereMode, WAY_NAMES } from '@fitness/contract';
-import type { Glyph } from '@fitness/look';
 import type { MapsApp } from '@fitness/rules';
+import type { IconComponent } from '@fitness/ui';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Bike from 'lucide-react-native/icons/bike';
 import Bus from 'lucide-react-native/icons/bus-front';
@@ -8,7 +8,7 @@ import Car from 'lucide-react-native/icons/car-front';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Footprints from 'lucide-react-native/icons/footprints';
 
-export const WAYS: Record<GettingHereMode, { label: string; icon: Glyph }> = {
+export const WAYS: Record<GettingHereMode, { label: string; icon: IconComponent }> = {
   entrance: { label: WAY_NAMES.entrance, icon: DoorOpen },
   walk: { label: WAY_NAMES.walk, icon: Footprints },
   cycle: { label: WAY_NAMES.cycle, icon: Bike },

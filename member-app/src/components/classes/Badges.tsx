@@ -1,4 +1,4 @@
-import { Pill, type PillProps, space } from '@fitness/look';
+import { Pill, type PillProps, space } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { ClassSession } from '@fitness/contract';
-import { Section, space, Text } from '@fitness/look';
 import { momentLabel } from '@fitness/rules';
+import { Section, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { Booking } from '@fitness/contract';
-import { Facts, Notice, Section, Text } from '@fitness/look';
 import { fullDayLabel, hasStarted, inDublin, spanLabel } from '@fitness/rules';
+import { Facts, Notice, Section, Text } from '@fitness/ui';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';

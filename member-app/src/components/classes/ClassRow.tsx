@@ -1,6 +1,6 @@
 import type { ClassSession } from '@fitness/contract';
-import { Card, type PillProps, space, Text, themed } from '@fitness/look';
 import { inDublin } from '@fitness/rules';
+import { Card, type PillProps, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Badges } from './Badges';

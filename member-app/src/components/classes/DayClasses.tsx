@@ -1,6 +1,6 @@
 import type { Category, ClassSession, OwnBooking, Timetable } from '@fitness/contract';
-import { Button, Empty, space } from '@fitness/look';
 import { endOf, heldOn, inDublin, nearDayLabel } from '@fitness/rules';
+import { Button, EmptyView, space } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -69,7 +69,7 @@ export function DayClasses(props: DayClassesProps): ReactNode {
         );
       })}
       {ahead.length === 0 && (
-        <Empty
+        <EmptyView
           icon={CalendarOff}
           title={finished > 0 ? `No more ${kind} today` : `No ${kind} on this day`}
           detail={advice}
@@ -81,7 +81,7 @@ export function DayClasses(props: DayClassesProps): ReactNode {
               onPress={() => onPickDate(dateOf(next))}
             />
           )}
-        </Empty>
+        </EmptyView>
       )}
     </View>
   );

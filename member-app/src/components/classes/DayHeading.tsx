@@ -1,6 +1,6 @@
 import { type Category, category } from '@fitness/contract';
-import { Select, space, Text } from '@fitness/look';
 import { fullDayLabel } from '@fitness/rules';
+import { Select, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '@/lib/categories';

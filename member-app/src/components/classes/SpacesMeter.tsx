@@ -1,6 +1,6 @@
 import type { Booking, ClassSession } from '@fitness/contract';
-import { Card, radius, space, Text, themed } from '@fitness/look';
 import { WAITLIST_PLACES } from '@fitness/rules';
+import { Card, radius, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classBadges } from '@/lib/class-words';

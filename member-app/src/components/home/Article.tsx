@@ -1,6 +1,6 @@
+import { QueryBoundary } from '@fitness/client/react';
 import type { NewsItem, Offer } from '@fitness/contract';
-import { type Fact, Facts, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { type Fact, Facts, Text } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ShareButton } from '@/components/share/ShareButton';
@@ -30,14 +30,14 @@ export function Article<Item extends NewsItem | Offer>(props: ArticleProps<Item>
       share={item && <ShareButton title={item.title} summary={item.body} path={path} />}
       reads={[read]}
     >
-      <Loaded read={read} missing={missing}>
+      <QueryBoundary query={read} missing={missing}>
         {(data) => (
           <>
             <Facts facts={facts(data)} />
             <Text selectable>{data.body}</Text>
           </>
         )}
-      </Loaded>
+      </QueryBoundary>
     </DetailScreen>
   );
 }

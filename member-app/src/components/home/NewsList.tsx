@@ -1,6 +1,6 @@
 import type { NewsItem } from '@fitness/contract';
-import { Card, RowGroup, radius, Section, space, Tappable, Text } from '@fitness/look';
 import { dayLabel, inDublin, nearDayLabel, summaryOf } from '@fitness/rules';
+import { Card, RowGroup, radius, Section, space, Text, Touchable } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ function LeadStory({ item, now }: StoryProps): ReactNode {
 
 function Story({ item, now }: StoryProps): ReactNode {
   return (
-    <Tappable role="link" onPress={opens(item)} style={styles.story}>
+    <Touchable role="link" onPress={opens(item)} style={styles.story}>
       <View style={styles.words}>
         <Dateline item={item} now={now} />
         <Text variant="strong" numberOfLines={3}>
@@ -61,7 +61,7 @@ function Story({ item, now }: StoryProps): ReactNode {
       <View style={styles.thumbnail}>
         <Hero {...artworkOf(item)} />
       </View>
-    </Tappable>
+    </Touchable>
   );
 }
 

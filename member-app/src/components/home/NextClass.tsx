@@ -1,5 +1,5 @@
-import { Row, RowGroup, Section } from '@fitness/look';
 import { inDublin, nearDayLabel } from '@fitness/rules';
+import { Row, RowGroup, Section } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';

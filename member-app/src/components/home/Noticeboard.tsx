@@ -1,6 +1,6 @@
+import { QueryBoundary } from '@fitness/client/react';
 import type { NewsItem, Offer } from '@fitness/contract';
-import { Empty, Skeleton } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { EmptyView, Skeleton } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
@@ -19,10 +19,10 @@ export function Noticeboard({ news, offers, now }: NoticeboardProps): ReactNode 
   const current = offers.data?.offers.filter((offer) => !hasEnded(offer, now));
   return (
     <>
-      <Loaded read={news} skeleton={<Skeleton rows={2} height={220} />}>
+      <QueryBoundary query={news} skeleton={<Skeleton rows={2} height={220} />}>
         {(data) =>
           data.news.length === 0 && current?.length === 0 ? (
-            <Empty
+            <EmptyView
               icon={Newspaper}
               title="No news yet"
               detail="News, events and offers from the centre will appear here."
@@ -31,11 +31,11 @@ export function Noticeboard({ news, offers, now }: NoticeboardProps): ReactNode 
             <NewsList news={data.news} now={now} />
           )
         }
-      </Loaded>
+      </QueryBoundary>
       {(news.data || current) && (
-        <Loaded read={offers} skeleton={<Skeleton rows={1} />}>
+        <QueryBoundary query={offers} skeleton={<Skeleton rows={1} />}>
           {() => <OfferList offers={current ?? []} now={now} />}
-        </Loaded>
+        </QueryBoundary>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { Offer } from '@fitness/contract';
-import { Icon, radius, Section, space, Tappable, Text, themed, usePalette } from '@fitness/look';
 import { dayLabel, inDublin } from '@fitness/rules';
+import { Icon, radius, Section, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ticket from 'lucide-react-native/icons/ticket-percent';
@@ -14,7 +14,7 @@ export function OfferList({ offers, now }: { offers: Offer[]; now: number }): Re
   return (
     <Section title="Offers">
       {offers.map(({ id, title, validTo }) => (
-        <Tappable
+        <Touchable
           key={id}
           role="link"
           onPress={() => router.push(`/offer/${id}`)}
@@ -30,7 +30,7 @@ export function OfferList({ offers, now }: { offers: Offer[]; now: number }): Re
             </Text>
           </View>
           <Icon glyph={ChevronRight} size={18} color={ink} />
-        </Tappable>
+        </Touchable>
       ))}
     </Section>
   );

@@ -1,6 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { Button, RoundButton, space, Text, themed } from '@fitness/look';
 import { addressLine, type MapPosition, type Size } from '@fitness/rules';
+import { Button, RoundButton, space, Text, themed } from '@fitness/ui';
 import { Stack } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Navigation from 'lucide-react-native/icons/navigation';

@@ -1,5 +1,5 @@
-import { RoundButton, space } from '@fitness/look';
 import { type MapPosition, type Size, zoomRange } from '@fitness/rules';
+import { RoundButton, space } from '@fitness/ui';
 import { Image } from 'expo-image';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';

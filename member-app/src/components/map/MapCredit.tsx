@@ -1,4 +1,4 @@
-import { space, Tappable, Text } from '@fitness/look';
+import { space, Text, Touchable } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { openFirst } from '@/device/links';
@@ -16,9 +16,9 @@ export function MapCredit(): ReactNode {
   );
   if (sample) return words;
   return (
-    <Tappable role="link" onPress={() => openFirst([LICENCE])} style={styles.link}>
+    <Touchable role="link" onPress={() => openFirst([LICENCE])} style={styles.link}>
       {words}
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { Centre } from '@fitness/contract';
-import { Icon, radius, space, Tappable } from '@fitness/look';
-import { mapColours } from '@fitness/look/map-colours';
 import { type MapPosition, middleOf, placeMap, pointInFrame, zoomRange } from '@fitness/rules';
+import { Icon, radius, space, Touchable } from '@fitness/ui';
+import { mapColours } from '@fitness/ui/map-colours';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize-2';
@@ -23,7 +23,7 @@ export function MapPreview({ centre, pin }: { centre: Centre; pin: MapPosition }
   const tip = pointInFrame(view, pin);
   return (
     <View>
-      <Tappable
+      <Touchable
         role="link"
         aria-label={`Open the map. ${describeMap(centre)}`}
         onPress={() => router.push('/map')}
@@ -46,7 +46,7 @@ export function MapPreview({ centre, pin }: { centre: Centre; pin: MapPosition }
             <Icon glyph={Maximize} size={16} color={mapColours.text} />
           </View>
         </View>
-      </Tappable>
+      </Touchable>
       <Bearings width={width} />
     </View>
   );

@@ -1,6 +1,6 @@
-import { radius, space, Text } from '@fitness/look';
-import { mapColours } from '@fitness/look/map-colours';
 import { mapWidthMetres, scaleBar } from '@fitness/rules';
+import { radius, space, Text } from '@fitness/ui';
+import { mapColours } from '@fitness/ui/map-colours';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';

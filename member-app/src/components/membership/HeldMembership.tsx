@@ -1,6 +1,6 @@
 import type { Membership } from '@fitness/contract';
-import { Card, Notice, space, Text } from '@fitness/look';
 import { dateLabel } from '@fitness/rules';
+import { Card, Notice, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaymentNotice } from './PaymentNotice';

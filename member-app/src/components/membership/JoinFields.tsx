@@ -1,6 +1,6 @@
 import { joinerDetails } from '@fitness/contract';
-import { FormText } from '@fitness/look';
 import { dateLabel } from '@fitness/rules';
+import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';

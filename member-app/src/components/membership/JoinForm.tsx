@@ -1,6 +1,6 @@
-import { type MembershipType, Refusal, type ServerConfig } from '@fitness/contract';
-import { Button, Notice, Text } from '@fitness/look';
+import { HttpError, type MembershipType, type ServerConfig } from '@fitness/contract';
 import { priceLabel } from '@fitness/rules';
+import { Button, Notice, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import type { Reads } from '@/components/shell/OfflineBanner';
@@ -25,7 +25,8 @@ function wordingOf(by: PayingBy, price: string): { action: string; terms: string
 }
 
 function Failure({ error }: { error: Error }): ReactNode {
-  if (error instanceof Refusal) return !error.fields && <Notice tone="bad" title={error.message} />;
+  if (error instanceof HttpError)
+    return !error.fields && <Notice tone="bad" title={error.message} />;
   return (
     <Notice
       tone="bad"
@@ -51,13 +52,14 @@ export function JoinForm({ type, account, payment, reads }: JoinFormProps): Reac
     if (write.error) return <Failure error={write.error} />;
     const { membership } = account;
     return (
-      !write.busy && membership?.status === 'failed' && <PaymentNotice membership={membership} />
+      !write.isPending &&
+      membership?.status === 'failed' && <PaymentNotice membership={membership} />
     );
   };
   const footer = (
     <>
       {problem()}
-      <Button label={action} busy={write.busy} disabled={write.offline} onPress={submit} />
+      <Button label={action} busy={write.isPending} disabled={write.offline} onPress={submit} />
     </>
   );
   return (

@@ -1,5 +1,5 @@
 import type { Membership } from '@fitness/contract';
-import { Button } from '@fitness/look';
+import { Button } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import type { Membership } from '@fitness/contract';
-import { Button, Notice, toast } from '@fitness/look';
+import { Button, Notice, toast } from '@fitness/ui';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { usePayment } from '@/hooks/usePayment';
@@ -14,7 +14,7 @@ export function PaymentNotice({ membership }: { membership: Membership }): React
     return <Notice tone="bad" title="Payment failed. You can try again" detail={reason} />;
   }
   const open = (page: string): void => {
-    openBrowserAsync(page).catch(() => toast.failed('Couldn’t open the payment page'));
+    openBrowserAsync(page).catch(() => toast.error('Couldn’t open the payment page'));
   };
   const unknown = error ? 'Couldn’t check on the payment. Trying again…' : 'Checking the payment…';
   return (

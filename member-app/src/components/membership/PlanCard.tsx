@@ -1,5 +1,5 @@
 import type { MembershipType } from '@fitness/contract';
-import { Button, Card, space, Text } from '@fitness/look';
+import { Button, Card, space, Text } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

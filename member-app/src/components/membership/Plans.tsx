@@ -1,5 +1,5 @@
 import type { MembershipType } from '@fitness/contract';
-import { Empty } from '@fitness/look';
+import { EmptyView } from '@fitness/ui';
 import { router } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ interface PlansProps {
 export function Plans({ types, canJoin, classPath }: PlansProps): ReactNode {
   if (types.length === 0) {
     return (
-      <Empty
+      <EmptyView
         icon={IdCard}
         title="No memberships on sale"
         detail="Ask at reception about joining."

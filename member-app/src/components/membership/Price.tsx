@@ -1,6 +1,6 @@
 import type { MembershipType } from '@fitness/contract';
-import { space, Text } from '@fitness/look';
 import { dateLabel, priceLabel } from '@fitness/rules';
+import { space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

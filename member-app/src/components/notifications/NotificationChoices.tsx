@@ -1,5 +1,5 @@
 import type { ServerConfig } from '@fitness/contract';
-import { Empty, Notice } from '@fitness/look';
+import { EmptyView, Notice } from '@fitness/ui';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { usePushService } from '@/hooks/usePushes';
@@ -9,7 +9,7 @@ export function NotificationChoices({ config }: { config: ServerConfig }): React
   const service = usePushService();
   if (!service) {
     return (
-      <Empty
+      <EmptyView
         icon={Smartphone}
         title="Notifications need the phone app"
         detail="This website can’t send them. If you are on a waitlist, check My bookings to see whether you have a space."

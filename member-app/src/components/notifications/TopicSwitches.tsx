@@ -1,6 +1,6 @@
+import { errorMessage } from '@fitness/client/react';
 import { type Topic, topic as topics } from '@fitness/contract';
-import { Button, Notice, RowGroup, SwitchRow, Text } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { Button, Notice, RowGroup, SwitchRow, Text } from '@fitness/ui';
 import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
@@ -47,7 +47,7 @@ export function TopicSwitches({ service }: { service: PushService }): ReactNode 
           <Button compact kind="secondary" label="Open Settings" onPress={openSettings} />
         </Notice>
       )}
-      {error && <Notice tone="bad" title="That wasn’t saved" detail={`${messageOf(error)}.`} />}
+      {error && <Notice tone="bad" title="That wasn’t saved" detail={`${errorMessage(error)}.`} />}
       <Text variant="small" tone="secondary">
         {offline && 'Reconnect to change these. '}
         {signedIn

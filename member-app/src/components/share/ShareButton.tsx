@@ -1,4 +1,4 @@
-import { RoundButton } from '@fitness/look';
+import { RoundButton } from '@fitness/ui';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { type Shareable, useShare } from '@/hooks/useShare';

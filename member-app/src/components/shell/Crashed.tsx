@@ -1,4 +1,4 @@
-import { Button, Empty, LookProvider, themed } from '@fitness/look';
+import { Button, EmptyView, themed, UiProvider } from '@fitness/ui';
 import type { ErrorBoundaryProps } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -8,13 +8,13 @@ import { dropOfflineCache } from '@/lib/offline-cache';
 function StartAgain({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <View style={useStyles().page}>
-      <Empty
+      <EmptyView
         icon={RotateCw}
         title="Something went wrong"
         detail="Your bookings are safe with the centre."
       >
         <Button label="Start again" onPress={() => dropOfflineCache().finally(retry)} />
-      </Empty>
+      </EmptyView>
     </View>
   );
 }
@@ -22,9 +22,9 @@ function StartAgain({ retry }: ErrorBoundaryProps): ReactNode {
 /** Replaces the app if a screen throws. The cache goes, or it could do the same at every launch. */
 export function Crashed(props: ErrorBoundaryProps): ReactNode {
   return (
-    <LookProvider>
+    <UiProvider>
       <StartAgain {...props} />
-    </LookProvider>
+    </UiProvider>
   );
 }
 

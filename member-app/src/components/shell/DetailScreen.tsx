@@ -1,4 +1,4 @@
-import { RoundButton, radius, space, TARGET, Title, type TitleProps, themed } from '@fitness/look';
+import { RoundButton, radius, space, TARGET, Title, type TitleProps, themed } from '@fitness/ui';
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useState } from 'react';

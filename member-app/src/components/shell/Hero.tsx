@@ -1,4 +1,4 @@
-import { type Tone, usePalette } from '@fitness/look';
+import { type Tone, usePalette } from '@fitness/ui';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

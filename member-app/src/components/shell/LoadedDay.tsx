@@ -1,6 +1,6 @@
-import { Failed } from '@fitness/look';
-import { Loaded, useClock } from '@fitness/queries';
+import { QueryBoundary, useClock } from '@fitness/client/react';
 import { timetableDates } from '@fitness/rules';
+import { ErrorView } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -14,10 +14,10 @@ interface LoadedDayProps<Data> {
 export function LoadedDay<Data>({ read, date, children }: LoadedDayProps<Data>): ReactNode {
   const saved = timetableDates(read.dataUpdatedAt + useClock().offset);
   return (
-    <Loaded read={read}>
+    <QueryBoundary query={read}>
       {(data) =>
         saved.every((day) => day < date) ? (
-          <Failed
+          <ErrorView
             title="This day isn’t saved"
             detail="It came onto the timetable after the last update. Reconnect to see it."
             onRetry={read.refetch}
@@ -26,6 +26,6 @@ export function LoadedDay<Data>({ read, date, children }: LoadedDayProps<Data>):
           children(data)
         )
       }
-    </Loaded>
+    </QueryBoundary>
   );
 }

@@ -1,6 +1,6 @@
-import { Notice } from '@fitness/look';
-import { serverNow, useClock } from '@fitness/queries';
+import { serverNow, useClock } from '@fitness/client/react';
 import { dayLabel, inDublin } from '@fitness/rules';
+import { Notice } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';

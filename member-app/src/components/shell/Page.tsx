@@ -1,4 +1,4 @@
-import { themed } from '@fitness/look';
+import { themed } from '@fitness/ui';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';

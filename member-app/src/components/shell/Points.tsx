@@ -1,10 +1,10 @@
-import { type Glyph, Icon, space, Text, type Tone, usePalette } from '@fitness/look';
+import { Icon, type IconComponent, space, Text, type Tone, usePalette } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface PointsProps {
   points: readonly string[];
-  icon: Glyph;
+  icon: IconComponent;
   tone: Tone;
 }
 

@@ -1,4 +1,4 @@
-import { Pill } from '@fitness/look';
+import { Pill } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useConfig } from '@/hooks/useConfig';

@@ -1,4 +1,4 @@
-import { COLUMN, themed, usePalette } from '@fitness/look';
+import { COLUMN, themed, usePalette } from '@fitness/ui';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { Button, Empty } from '@fitness/look';
+import { Button, EmptyView } from '@fitness/ui';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { openSignIn } from '@/lib/navigation';
@@ -8,8 +8,8 @@ import { useSignedIn } from '@/stores/session';
 export function SignInFirst({ to, children }: { to: string; children: ReactNode }): ReactNode {
   if (useSignedIn()) return children;
   return (
-    <Empty icon={UserRound} title="Sign in first" detail={`Sign in to ${to}.`}>
+    <EmptyView icon={UserRound} title="Sign in first" detail={`Sign in to ${to}.`}>
       <Button label="Sign in" onPress={openSignIn} />
-    </Empty>
+    </EmptyView>
   );
 }

@@ -1,4 +1,13 @@
-import { type Glyph, Icon, radius, space, Tappable, Text, themed, usePalette } from '@fitness/look';
+import {
+  Icon,
+  type IconComponent,
+  radius,
+  space,
+  Text,
+  Touchable,
+  themed,
+  usePalette,
+} from '@fitness/ui';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
@@ -11,7 +20,7 @@ import { View } from 'react-native';
 /** What a list leaves free at its end, for the bar that floats over it. */
 export const TAB_BAR_ROOM = 108;
 
-const TABS: { name: string; label: string; icon: Glyph }[] = [
+const TABS: { name: string; label: string; icon: IconComponent }[] = [
   { name: 'index', label: 'Home', icon: House },
   { name: 'classes', label: 'Classes', icon: CalendarDays },
   { name: 'swim', label: 'Swim', icon: WavesLadder },
@@ -35,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? onFill : onBar;
           return (
-            <Tappable
+            <Touchable
               key={name}
               role="tab"
               aria-selected={selected}
@@ -46,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Text variant="caption" maxFontSizeMultiplier={1.15} style={{ color }}>
                 {label}
               </Text>
-            </Tappable>
+            </Touchable>
           );
         })}
       </View>

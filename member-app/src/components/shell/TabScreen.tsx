@@ -1,4 +1,4 @@
-import { space, TARGET, Text, Title, type TitleProps, themed } from '@fitness/look';
+import { space, TARGET, Text, Title, type TitleProps, themed } from '@fitness/ui';
 import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';

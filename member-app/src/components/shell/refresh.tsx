@@ -1,4 +1,4 @@
-import { RoundButton, usePalette } from '@fitness/look';
+import { RoundButton, usePalette } from '@fitness/ui';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';

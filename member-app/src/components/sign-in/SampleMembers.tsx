@@ -1,6 +1,6 @@
+import { QueryBoundary } from '@fitness/client/react';
 import { getSampleMembers } from '@fitness/contract';
-import { Pill, Row, RowGroup, Section, Skeleton, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { Pill, Row, RowGroup, Section, Skeleton, Text } from '@fitness/ui';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ export function SampleMembers({ write }: { write: Write<SignInWay> }): ReactNode
   );
   return (
     <Section title="Try a sample member">
-      <Loaded read={read} skeleton={<Skeleton rows={3} height={60} />}>
+      <QueryBoundary query={read} skeleton={<Skeleton rows={3} height={60} />}>
         {({ members }) => (
           <RowGroup>
             {members.map(({ id, name, about }) => (
@@ -28,13 +28,13 @@ export function SampleMembers({ write }: { write: Write<SignInWay> }): ReactNode
                 icon={UserRound}
                 title={name}
                 detail={about}
-                end={write.busy && write.input?.id === id ? working : undefined}
-                onPress={() => write.run({ id, signIn: () => signInAsSample(id) })}
+                end={write.isPending && write.variables?.id === id ? working : undefined}
+                onPress={() => write.mutate({ id, signIn: () => signInAsSample(id) })}
               />
             ))}
           </RowGroup>
         )}
-      </Loaded>
+      </QueryBoundary>
       <Text variant="small" tone="secondary">
         At a real centre, members sign in with Apple.
       </Text>

@@ -1,6 +1,6 @@
-import { Refusal, type ServerConfig } from '@fitness/contract';
-import { Button, Notice } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { errorMessage } from '@fitness/client/react';
+import { HttpError, type ServerConfig } from '@fitness/contract';
+import { Button, Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { appleSignIn } from '@/device/apple-sign-in';
 import { useAppleSignIn } from '@/hooks/useAppleSignIn';
@@ -14,9 +14,9 @@ function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): Rea
       <Notice announce title="Sign-in cancelled" detail="You can keep browsing as a visitor." />
     );
   }
-  const title = error instanceof Refusal ? 'Sign-in was refused' : 'Couldn’t sign you in';
+  const title = error instanceof HttpError ? 'Sign-in was refused' : 'Couldn’t sign you in';
   return (
-    <Notice tone="bad" title={title} detail={messageOf(error)}>
+    <Notice tone="bad" title={title} detail={errorMessage(error)}>
       <Button compact kind="secondary" label="Try again" onPress={onRetry} />
     </Notice>
   );
@@ -24,13 +24,13 @@ function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): Rea
 
 export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
   const write = useSignIn();
-  const { error, input } = write;
+  const { error, variables: input } = write;
   const startApple = useAppleSignIn(write);
 
   const choices = (): ReactNode => {
     if (config.demo) return <SampleMembers write={write} />;
     if (config.signIn[appleSignIn.needs]) {
-      return <appleSignIn.Button busy={write.busy} onPress={startApple} />;
+      return <appleSignIn.Button busy={write.isPending} onPress={startApple} />;
     }
     return (
       <Notice
@@ -42,7 +42,7 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
   return (
     <>
       {error && input && (
-        <Failure error={error} onRetry={config.demo ? () => write.run(input) : startApple} />
+        <Failure error={error} onRetry={config.demo ? () => write.mutate(input) : startApple} />
       )}
       {choices()}
     </>

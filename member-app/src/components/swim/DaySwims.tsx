@@ -1,6 +1,6 @@
 import type { SwimSession } from '@fitness/contract';
-import { Card, Empty, Pill, space, Text, themed } from '@fitness/look';
 import { inDublin, spanLabel } from '@fitness/rules';
+import { Card, EmptyView, Pill, space, Text, themed } from '@fitness/ui';
 import Waves from 'lucide-react-native/icons/waves-ladder';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -47,7 +47,7 @@ export function DaySwims({ sessions, date, now }: DaySwimsProps): ReactNode {
   const styles = useStyles();
   const ofDay = sessions.filter(({ startsAt }) => inDublin(startsAt).date === date);
   if (ofDay.length === 0) {
-    return <Empty icon={Waves} title="No public swims on this day" detail="Try another day." />;
+    return <EmptyView icon={Waves} title="No public swims on this day" detail="Try another day." />;
   }
   return (
     <View style={styles.list}>

@@ -1,6 +1,6 @@
 import type { SwimSession } from '@fitness/contract';
-import { Facts, Pill, Text } from '@fitness/look';
 import { inDublin, nearDayLabel, spanLabel } from '@fitness/rules';
+import { Facts, Pill, Text } from '@fitness/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import type { SwimSession } from '@fitness/contract';
-import type { PillProps } from '@fitness/look';
 import { endOf, hasStarted } from '@fitness/rules';
+import type { PillProps } from '@fitness/ui';
 import { sessionSummary } from '@/components/share/session-summary';
 import type { Shareable } from '@/hooks/useShare';
 

@@ -1,10 +1,10 @@
-import { type Booking, type BookingStatus, type ClassSession, Refusal } from '@fitness/contract';
+import { type Booking, type BookingStatus, type ClassSession, HttpError } from '@fitness/contract';
 import { toInstant } from '../dublin-time';
+import type { Eligibility } from './decisions';
 import { countsToLimit, isLive } from './policy';
-import type { Standing } from './verdicts';
 
 /** Something that a member must be told. */
-export type Notice = { userId: string; session: ClassSession } & (
+export type LedgerEvent = { userId: string; session: ClassSession } & (
   | { kind: 'promoted'; clash: ClassSession | undefined }
   | { kind: 'moved'; from: string }
   | { kind: 'space-free' | 'cancelled' }
@@ -32,7 +32,7 @@ export class Ledger {
   readonly changedSessions = new Set<ClassSession>();
   /** In order of first change, so a cancelled booking comes before one that replaces it. */
   readonly changedBookings = new Set<Booking>();
-  readonly notices: Notice[] = [];
+  readonly events: LedgerEvent[] = [];
 
   private readonly stamp: string;
   private readonly newId: () => string;
@@ -53,7 +53,7 @@ export class Ledger {
 
   session(id: string): ClassSession {
     const session = this.sessions.get(id);
-    if (!session) throw new Refusal('not_found', 'This class is no longer on the timetable');
+    if (!session) throw new HttpError('not_found', 'This class is no longer on the timetable');
     return session;
   }
 
@@ -61,7 +61,7 @@ export class Ledger {
   booking(id: string, userId?: string): Booking {
     const booking = this.bookings.get(id);
     if (!booking || (userId && booking.userId !== userId)) {
-      throw new Refusal('not_found', 'Booking not found');
+      throw new HttpError('not_found', 'Booking not found');
     }
     return booking;
   }
@@ -93,7 +93,7 @@ export class Ledger {
       .map(({ sessionId }) => this.session(sessionId));
   }
 
-  standing(userId: string): Standing {
+  standing(userId: string): Eligibility {
     return { paidUp: this.paidUp.has(userId), bookedAhead: this.bookedAhead(userId).length };
   }
 

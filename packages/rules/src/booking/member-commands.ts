@@ -1,8 +1,8 @@
-import { type Booking, type BookingOutcome, type ClassSession, Refusal } from '@fitness/contract';
+import { type Booking, type BookingOutcome, type ClassSession, HttpError } from '@fitness/contract';
+import { decideBook, decideCancel, decideChange, type Rejection } from './decisions';
 import type { Ledger } from './ledger';
 import { cancelsLate, hasStarted } from './policy';
 import { offerSpace, promote, reconsider } from './promotion';
-import { judgeBook, judgeCancel, judgeChange, type Refused } from './verdicts';
 
 export type MemberCommand = { userId: string } & (
   | { kind: 'book'; sessionId: string }
@@ -10,8 +10,8 @@ export type MemberCommand = { userId: string } & (
   | { kind: 'change'; bookingId: string; sessionId: string }
 );
 
-function allowed<Verdict extends { action: string }>(verdict: Verdict | Refused): Verdict {
-  if ('code' in verdict) throw new Refusal(verdict.code, verdict.message);
+function allowed<Verdict extends { action: string }>(verdict: Verdict | Rejection): Verdict {
+  if ('code' in verdict) throw new HttpError(verdict.code, verdict.message);
   return verdict;
 }
 
@@ -40,7 +40,7 @@ function book(ledger: Ledger, userId: string, sessionId: string): BookingOutcome
   const session = ledger.session(sessionId);
   promote(ledger, session);
   const held = ledger.held(userId, session);
-  const { action } = allowed(judgeBook(session, held, ledger.standing(userId), ledger.now));
+  const { action } = allowed(decideBook(session, held, ledger.standing(userId), ledger.now));
   if (held && action === 'keep') return outcomeOf(held, [session]);
   const booking =
     action === 'wait'
@@ -51,7 +51,7 @@ function book(ledger: Ledger, userId: string, sessionId: string): BookingOutcome
 
 function cancel(ledger: Ledger, booking: Booking, leaving: boolean): BookingOutcome {
   const session = ledger.session(booking.sessionId);
-  const { action } = allowed(judgeCancel(booking, session, leaving, ledger.now));
+  const { action } = allowed(decideCancel(booking, session, leaving, ledger.now));
   if (action === 'keep') return outcomeOf(booking, [session]);
   giveUp(ledger, booking);
   return outcomeOf(booking, [session, ...reconsider(ledger, booking.userId)]);
@@ -63,13 +63,13 @@ function change(ledger: Ledger, booking: Booking, sessionId: string): BookingOut
   const to = ledger.session(sessionId);
   promote(ledger, to);
   const request = { booking, from, to, heldOnTarget: ledger.held(userId, to) };
-  allowed(judgeChange(request, ledger.standing(userId), ledger.now));
+  allowed(decideChange(request, ledger.standing(userId), ledger.now));
   giveUp(ledger, booking);
   return outcomeOf(takeSpace(ledger, userId, to), [to, from]);
 }
 
-/** Carries out a member's command, or throws a `Refusal` before any of it is done. */
-export function carryOut(ledger: Ledger, command: MemberCommand): BookingOutcome {
+/** Carries out a member's command, or throws a `HttpError` before any of it is done. */
+export function applyCommand(ledger: Ledger, command: MemberCommand): BookingOutcome {
   if (command.kind === 'book') return book(ledger, command.userId, command.sessionId);
   const booking = ledger.booking(command.bookingId, command.userId);
   return command.kind === 'cancel'

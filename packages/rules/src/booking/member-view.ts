@@ -1,15 +1,15 @@
 import type { Booking, ClassSession, ErrorCode, OwnBooking } from '@fitness/contract';
 import { daysBetween, inDublin } from '../dublin-time';
 import { momentLabel, weekdayLabel } from '../time-labels';
-import { countsToLimit, isLive, overlaps } from './policy';
 import {
-  judgeBook,
-  judgeCancel,
-  judgeChange,
-  mayTakeSpace,
-  type Refused,
-  type Standing,
-} from './verdicts';
+  canTakeSpace,
+  decideBook,
+  decideCancel,
+  decideChange,
+  type Eligibility,
+  type Rejection,
+} from './decisions';
+import { countsToLimit, isLive, overlaps } from './policy';
 
 // The verdicts as one member meets them on screen.
 
@@ -21,7 +21,7 @@ export interface Member {
 /** A visitor is offered what a new member would be, and signs in on the way. */
 export const VISITOR: Member = { paidUp: true, bookings: [] };
 
-function standingOf({ paidUp, bookings }: Member, now: number): Standing {
+function standingOf({ paidUp, bookings }: Member, now: number): Eligibility {
   const ahead = bookings.filter((booking) => countsToLimit(booking, booking.session, now));
   return { paidUp, bookedAhead: ahead.length };
 }
@@ -88,15 +88,15 @@ function closedLabel(code: ErrorCode, session: ClassSession, now: number): strin
 export function classChoices(session: ClassSession, member: Member, now: number): ClassChoices {
   const held = heldOn(member.bookings, session.id);
   const standing = standingOf(member, now);
-  const verdict = judgeBook(session, held, standing, now);
+  const verdict = decideBook(session, held, standing, now);
   const closed = (code: ErrorCode): ClassChoices => ({
     buttons: [{ label: closedLabel(code, session, now) }],
   });
   const lack = standing.paidUp ? 'booking_limit' : 'membership_required';
-  const obstacle = mayTakeSpace(standing) ? undefined : lack;
+  const obstacle = canTakeSpace(standing) ? undefined : lack;
 
   if (held && session.status !== 'cancelled') {
-    const leaving = judgeCancel(held, session, false, now);
+    const leaving = decideCancel(held, session, false, now);
     if (leaving.action === 'refuse') return closed(leaving.code);
     if (held.status !== 'waitlisted') return { buttons: offer('cancel', 'change') };
     if (verdict.action === 'take') return { buttons: offer('leave', 'take') };
@@ -115,7 +115,7 @@ export interface ChangeChoices {
   /** The classes that the booking can move to now. */
   targets: ClassSession[];
   /** Set where it is the member, and not the timetable, that rules a class out. */
-  obstacle?: Refused;
+  obstacle?: Rejection;
 }
 
 export function changeChoices(
@@ -128,7 +128,7 @@ export function changeChoices(
   const choices: ChangeChoices = { targets: [] };
   for (const to of sessions) {
     const heldOnTarget = heldOn(member.bookings, to.id);
-    const verdict = judgeChange(
+    const verdict = decideChange(
       { booking, from: booking.session, to, heldOnTarget },
       standing,
       now,

@@ -41,7 +41,7 @@ export function isShortNotice(session: BookingWindow, now: number): boolean {
   return now > Date.parse(session.lateFrom);
 }
 
-export function windowRefusal(
+export function windowErrorCode(
   session: BookingWindow,
   now: number,
 ): Extract<ErrorCode, 'booking_not_open' | 'booking_closed'> | undefined {

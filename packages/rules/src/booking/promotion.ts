@@ -1,7 +1,7 @@
 import type { ClassSession } from '@fitness/contract';
+import { canTakeSpace } from './decisions';
 import type { Ledger } from './ledger';
-import { hasStarted, isShortNotice, overlaps, spacesLeft, windowRefusal } from './policy';
-import { mayTakeSpace } from './verdicts';
+import { hasStarted, isShortNotice, overlaps, spacesLeft, windowErrorCode } from './policy';
 
 /**
  * The one promotion routine: until two hours before the start, each free space goes to the first
@@ -12,10 +12,10 @@ export function promote(ledger: Ledger, session: ClassSession): boolean {
   if (waiting === 0 || spacesLeft(session) <= 0 || isShortNotice(session, ledger.now)) return false;
   for (const entry of ledger.waitlist(session)) {
     const { userId } = entry;
-    if (spacesLeft(session) === 0 || !mayTakeSpace(ledger.standing(userId))) continue;
+    if (spacesLeft(session) === 0 || !canTakeSpace(ledger.standing(userId))) continue;
     const clash = ledger.bookedAhead(userId).find((other) => overlaps(other, session));
     ledger.setStatus(entry, 'booked');
-    ledger.notices.push({ kind: 'promoted', userId, session, clash });
+    ledger.events.push({ kind: 'promoted', userId, session, clash });
   }
   return session.waitlistCount < waiting;
 }
@@ -24,9 +24,9 @@ export function promote(ledger: Ledger, session: ClassSession): boolean {
 export function offerSpace(ledger: Ledger, session: ClassSession): void {
   if (!isShortNotice(session, ledger.now)) {
     promote(ledger, session);
-  } else if (spacesLeft(session) > 0 && !windowRefusal(session, ledger.now)) {
+  } else if (spacesLeft(session) > 0 && !windowErrorCode(session, ledger.now)) {
     for (const { userId } of ledger.waitlist(session)) {
-      ledger.notices.push({ kind: 'space-free', userId, session });
+      ledger.events.push({ kind: 'space-free', userId, session });
     }
   }
 }

@@ -3,7 +3,7 @@ import {
   type Booking,
   type ClassEdit,
   type ClassSession,
-  Refusal,
+  HttpError,
 } from '@fitness/contract';
 import { momentLabel } from '../time-labels';
 import type { Ledger } from './ledger';
@@ -17,17 +17,17 @@ export interface SessionEdit {
 
 function check(session: ClassSession, edit: ClassEdit, now: number): void {
   if (session.status === 'cancelled') {
-    throw new Refusal('session_cancelled', 'This class was cancelled, which cannot be undone');
+    throw new HttpError('session_cancelled', 'This class was cancelled, which cannot be undone');
   }
   if (edit.status === 'cancelled' && now >= endOf(session)) {
-    throw new Refusal('session_started', 'This class is over, so it cannot be cancelled');
+    throw new HttpError('session_started', 'This class is over, so it cannot be cancelled');
   }
   if (edit.startsAt && edit.startsAt !== session.startsAt && hasStarted(session, now)) {
-    throw new Refusal('session_started', 'This class has started, so it cannot be moved');
+    throw new HttpError('session_started', 'This class has started, so it cannot be moved');
   }
   if (edit.capacity !== undefined && edit.capacity < session.bookedCount) {
     const problem = `${session.bookedCount} members are booked for ${momentLabel(session.startsAt)}, so the capacity cannot be ${edit.capacity}`;
-    throw new Refusal('capacity_below_booked', problem, { capacity: problem });
+    throw new HttpError('capacity_below_booked', problem, { capacity: problem });
   }
 }
 
@@ -36,7 +36,7 @@ function callOff(ledger: Ledger, session: ClassSession): void {
     if (booking.late) ledger.amend(booking, { late: false });
     if (!isLive(booking)) continue;
     ledger.setStatus(booking, 'cancelled');
-    ledger.notices.push({ kind: 'cancelled', userId: booking.userId, session });
+    ledger.events.push({ kind: 'cancelled', userId: booking.userId, session });
   }
 }
 
@@ -45,7 +45,7 @@ function move(ledger: Ledger, session: ClassSession, from: string): void {
   for (const booking of ledger.bookingsOf(session)) {
     ledger.amend(booking, { late: false, lateWaived: true });
     if (isLive(booking)) {
-      ledger.notices.push({ kind: 'moved', userId: booking.userId, session, from });
+      ledger.events.push({ kind: 'moved', userId: booking.userId, session, from });
     }
   }
 }
@@ -82,10 +82,10 @@ export function editSessions(ledger: Ledger, edits: SessionEdit[]): void {
 export function recordAttendance(ledger: Ledger, bookingId: string, mark: Attendance): Booking {
   const booking = ledger.booking(bookingId);
   if (!hasStarted(ledger.session(booking.sessionId), ledger.now)) {
-    throw new Refusal('session_not_started');
+    throw new HttpError('session_not_started');
   }
   if (!isLive(booking) || booking.status === 'waitlisted') {
-    throw new Refusal('booking_changed', 'This member had no space in the class');
+    throw new HttpError('booking_changed', 'This member had no space in the class');
   }
   ledger.setStatus(booking, mark);
   return booking;

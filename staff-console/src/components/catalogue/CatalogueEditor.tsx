@@ -1,4 +1,4 @@
-import { Loaded, serverNow } from '@fitness/queries';
+import { QueryBoundary, serverNow } from '@fitness/client/react';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { Missing } from '@/components/shell/Missing';
@@ -29,7 +29,7 @@ export function NewEntry({ catalogue }: { catalogue: Catalogue }): ReactNode {
 export function EditEntry({ catalogue, id }: { catalogue: Catalogue; id: string }): ReactNode {
   const { title, path, pushNote, fields, add, edit, editSchema = add.body } = catalogue;
   return (
-    <Loaded read={useStaffRead(catalogue.list)}>
+    <QueryBoundary query={useStaffRead(catalogue.list)}>
       {(answer) => {
         const entry = catalogue
           .entriesOf(answer, serverNow())
@@ -52,6 +52,6 @@ export function EditEntry({ catalogue, id }: { catalogue: Catalogue; id: string 
           />
         );
       }}
-    </Loaded>
+    </QueryBoundary>
   );
 }

@@ -1,5 +1,5 @@
-import { Button, Empty, Row, RowGroup, Text, toast } from '@fitness/look';
-import { Loaded, serverNow } from '@fitness/queries';
+import { QueryBoundary, serverNow } from '@fitness/client/react';
+import { Button, EmptyView, Row, RowGroup, Text, toast } from '@fitness/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -16,14 +16,14 @@ function EntryRow({ catalogue, entry }: { catalogue: Catalogue; entry: Entry }):
   const state = record.active ? entry.state : { label: 'Withdrawn' };
   const action = record.active ? 'Withdraw' : 'Restore';
   const write = useStaffWrite({
-    send: (active: boolean, idempotencyKey) =>
+    mutationFn: (active: boolean, idempotencyKey) =>
       call(catalogue.edit, {
         params: { id: record.id },
         body: { active },
         ifMatch: record.version,
         idempotencyKey,
       }),
-    onDone: (_, active) => toast.done(active ? 'Restored' : 'Withdrawn', name),
+    onSuccess: (_, active) => toast.success(active ? 'Restored' : 'Withdrawn', name),
   });
   const actions = (
     <Actions>
@@ -40,8 +40,8 @@ function EntryRow({ catalogue, entry }: { catalogue: Catalogue; entry: Entry }):
         aria-label={`${action} ${name}`}
         kind="quiet"
         compact
-        busy={write.busy}
-        onPress={() => write.run(!record.active)}
+        busy={write.isPending}
+        onPress={() => write.mutate(!record.active)}
       />
     </Actions>
   );
@@ -57,12 +57,12 @@ export function CatalogueList({ catalogue }: { catalogue: Catalogue }): ReactNod
   return (
     <Page narrow label="In the app" title={title} actions={add}>
       <Text tone="secondary">{about}</Text>
-      <Loaded read={read}>
+      <QueryBoundary query={read}>
         {(answer) => {
           const entries = catalogue.entriesOf(answer, serverNow());
           if (entries.length === 0) {
             return (
-              <Empty
+              <EmptyView
                 icon={icon}
                 title="None yet"
                 detail={`Choose Add ${noun} to make the first.`}
@@ -77,7 +77,7 @@ export function CatalogueList({ catalogue }: { catalogue: Catalogue }): ReactNod
             </RowGroup>
           );
         }}
-      </Loaded>
+      </QueryBoundary>
     </Page>
   );
 }

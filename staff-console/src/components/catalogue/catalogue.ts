@@ -1,5 +1,5 @@
-import type { AnswerOf, Endpoint } from '@fitness/contract';
-import type { Glyph, PillProps } from '@fitness/look';
+import type { Endpoint, ResponseOf } from '@fitness/contract';
+import type { IconComponent, PillProps } from '@fitness/ui';
 import type { z } from 'zod';
 import type { Field, Values } from '@/forms/fields';
 
@@ -18,7 +18,7 @@ export interface Catalogue<List extends Endpoint = Endpoint> {
   path: string;
   title: string;
   noun: string;
-  icon: Glyph;
+  icon: IconComponent;
   /** What these are for, and what withdrawing one does. */
   about: string;
   /** Said before a new one is saved, where saving pushes it. */
@@ -27,7 +27,7 @@ export interface Catalogue<List extends Endpoint = Endpoint> {
   /** What a new one starts with. */
   blank?: Values;
   list: List;
-  entriesOf(answer: AnswerOf<List>, now: number): Entry[];
+  entriesOf(answer: ResponseOf<List>, now: number): Entry[];
   add: Write;
   edit: Write;
   /** For an edit, where it needs more than a new one does. */

@@ -1,6 +1,6 @@
+import { QueryBoundary } from '@fitness/client/react';
 import { listStaffWrites } from '@fitness/contract';
-import { Button, Empty, Row, RowGroup, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { Button, EmptyView, Row, RowGroup, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
@@ -38,10 +38,10 @@ export function Changes(): ReactNode {
       <Text tone="secondary">
         Everything that staff have saved, with the name of the key that did it.
       </Text>
-      <Loaded read={read}>
+      <QueryBoundary query={read}>
         {({ writes }) =>
           writes.length === 0 ? (
-            <Empty icon={Clock} title="None yet" detail="Start by filling in Centre." />
+            <EmptyView icon={Clock} title="None yet" detail="Start by filling in Centre." />
           ) : (
             <RowGroup>
               {writes.map(({ id, request, keyName, at }) => {
@@ -58,7 +58,7 @@ export function Changes(): ReactNode {
             </RowGroup>
           )
         }
-      </Loaded>
+      </QueryBoundary>
     </Page>
   );
 }

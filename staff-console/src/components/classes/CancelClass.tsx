@@ -1,6 +1,6 @@
+import { errorMessage } from '@fitness/client/react';
 import { type ClassSession, editClass, getClassReach } from '@fitness/contract';
-import { Confirm, Notice, Text, toast } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { ConfirmSheet, Notice, Text, toast } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
 import type { Scope } from '@/hooks/useEditor';
@@ -22,7 +22,7 @@ export function CancelClass({ session, name, onClose }: CancelClassProps): React
   const params = { id: session.id };
   const reach = useStaffRead(getClassReach, { params, query: { scope } });
   const cancel = useStaffWrite({
-    send: (query: { scope: Scope }, idempotencyKey) =>
+    mutationFn: (query: { scope: Scope }, idempotencyKey) =>
       call(editClass, {
         params,
         query,
@@ -30,21 +30,21 @@ export function CancelClass({ session, name, onClose }: CancelClassProps): React
         ifMatch: session.version,
         idempotencyKey,
       }),
-    onDone: (_, query) => {
-      toast.done(query.scope === 'one' ? 'Class cancelled' : 'Classes cancelled');
+    onSuccess: (_, query) => {
+      toast.success(query.scope === 'one' ? 'Class cancelled' : 'Classes cancelled');
       onClose();
     },
-    onFailed: (error) => setFailure(messageOf(error)),
+    onError: (error) => setFailure(errorMessage(error)),
   });
   return (
-    <Confirm
+    <ConfirmSheet
       destructive
       title="Cancel this class?"
       confirmLabel="Cancel class"
       keepLabel="Keep class"
-      busy={cancel.busy}
+      busy={cancel.isPending}
       disabled={!reach.data}
-      onConfirm={() => cancel.run({ scope })}
+      onConfirm={() => cancel.mutate({ scope })}
       onClose={onClose}
     >
       <Text variant="strong">
@@ -54,6 +54,6 @@ export function CancelClass({ session, name, onClose }: CancelClassProps): React
       <ScopeChoice session={session} value={scope} onChange={setScope} />
       <Reach read={reach} verb="cancels" tells />
       {failure && <Notice tone="bad" title={failure} />}
-    </Confirm>
+    </ConfirmSheet>
   );
 }

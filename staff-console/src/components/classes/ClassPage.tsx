@@ -1,7 +1,7 @@
+import { QueryBoundary, useNow } from '@fitness/client/react';
 import { type ClassSession, type ClassType, getRoster } from '@fitness/contract';
-import { Button, Notice, Text } from '@fitness/look';
-import { Loaded, useNow } from '@fitness/queries';
 import { endOf, hasStarted } from '@fitness/rules';
+import { Button, Notice, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Page } from '@/components/shell/Page';
@@ -49,9 +49,9 @@ export function ClassPage({
         {joined(session.room, session.instructorName, session.seriesId && 'Weekly')}
       </Text>
       {scheduled ? (
-        <Loaded read={roster}>
+        <QueryBoundary query={roster}>
           {(register) => <Register {...register} started={hasStarted(session, now)} />}
-        </Loaded>
+        </QueryBoundary>
       ) : (
         <Notice
           tone="bad"

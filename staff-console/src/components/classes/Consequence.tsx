@@ -1,7 +1,7 @@
-import type { AnswerOf, getClassReach, Overlaps } from '@fitness/contract';
-import { Notice, Skeleton } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
-import { counted } from '@fitness/rules';
+import { QueryBoundary } from '@fitness/client/react';
+import type { getClassReach, Overlaps, ResponseOf } from '@fitness/contract';
+import { pluralise } from '@fitness/rules';
+import { Notice, Skeleton } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { datedSlot } from '@/lib/words';
@@ -12,7 +12,7 @@ const waiting = <Skeleton rows={1} height={62} />;
 
 export function OverlapWarning({ read }: { read: UseQueryResult<Overlaps> }): ReactNode {
   return (
-    <Loaded read={read} skeleton={waiting}>
+    <QueryBoundary query={read} skeleton={waiting}>
       {({ total, classes }) => {
         if (total === 0) return <Notice tone="good" title="No other class is in the room then" />;
         const lines = classes.map((other) => `${other.name}, ${datedSlot(other)}`);
@@ -21,17 +21,17 @@ export function OverlapWarning({ read }: { read: UseQueryResult<Overlaps> }): Re
           <Notice
             announce
             tone="caution"
-            title={`This overlaps ${counted(total, 'class')} in the same room`}
+            title={`This overlaps ${pluralise(total, 'class')} in the same room`}
             detail={lines.join('\n')}
           />
         );
       }}
-    </Loaded>
+    </QueryBoundary>
   );
 }
 
 interface ReachProps {
-  read: UseQueryResult<AnswerOf<typeof getClassReach>>;
+  read: UseQueryResult<ResponseOf<typeof getClassReach>>;
   /** "moves", as in "This moves 3 classes". */
   verb: string;
   /** Only a move or a cancellation is pushed. */
@@ -40,18 +40,18 @@ interface ReachProps {
 
 export function Reach({ read, verb, tells }: ReachProps): ReactNode {
   return (
-    <Loaded read={read} skeleton={waiting}>
+    <QueryBoundary query={read} skeleton={waiting}>
       {({ classes, members }) => {
         const told = tells && members > 0;
         return (
           <Notice
             announce
             tone={told ? 'caution' : 'neutral'}
-            title={`${told ? counted(members, 'member') : 'No member'} will be told`}
-            detail={`This ${verb} ${counted(classes, 'class')}.`}
+            title={`${told ? pluralise(members, 'member') : 'No member'} will be told`}
+            detail={`This ${verb} ${pluralise(classes, 'class')}.`}
           />
         );
       }}
-    </Loaded>
+    </QueryBoundary>
   );
 }

@@ -6,7 +6,7 @@ import {
   getClassReach,
   scheduleClasses,
 } from '@fitness/contract';
-import { Confirm } from '@fitness/look';
+import { ConfirmSheet } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
@@ -34,7 +34,7 @@ function EditReview({ session, proposal, onConfirm, ...question }: EditReviewPro
   });
   const moves = startsAt !== undefined;
   return (
-    <Confirm
+    <ConfirmSheet
       {...question}
       title={moves ? 'Move this class?' : 'Save these changes?'}
       confirmLabel={moves ? 'Move class' : 'Save'}
@@ -46,7 +46,7 @@ function EditReview({ session, proposal, onConfirm, ...question }: EditReviewPro
       <ScopeChoice session={session} value={scope} onChange={setScope} />
       <Reach read={reach} verb={moves ? 'moves' : 'changes'} tells={moves} />
       <OverlapWarning read={overlaps} />
-    </Confirm>
+    </ConfirmSheet>
   );
 }
 

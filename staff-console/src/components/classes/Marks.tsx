@@ -1,5 +1,5 @@
 import { type Attendance, markAttendance, type RosterEntry } from '@fitness/contract';
-import { Segmented } from '@fitness/look';
+import { Segmented } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { choicesOf } from '@/forms/fields';
 import { useStaffWrite } from '@/hooks/useStaffWrite';
@@ -13,7 +13,7 @@ const MARKS = choicesOf<Attendance>({
 
 export function Marks({ entry, name }: { entry: RosterEntry; name: string }): ReactNode {
   const mark = useStaffWrite({
-    send: (status: Attendance, idempotencyKey) =>
+    mutationFn: (status: Attendance, idempotencyKey) =>
       call(markAttendance, { params: { id: entry.id }, body: { status }, idempotencyKey }),
   });
   return (
@@ -21,7 +21,7 @@ export function Marks({ entry, name }: { entry: RosterEntry; name: string }): Re
       label={`Attendance of ${name}`}
       options={MARKS}
       value={entry.status as Attendance}
-      onChange={mark.run}
+      onChange={mark.mutate}
     />
   );
 }

@@ -1,11 +1,11 @@
 import {
   type ClassType,
   getNewClassOverlaps,
-  type Received,
+  type ParsedInput,
   scheduleClasses,
 } from '@fitness/contract';
-import { Button, Empty, Text } from '@fitness/look';
-import { counted } from '@fitness/rules';
+import { pluralise } from '@fitness/rules';
+import { Button, EmptyView, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ import { call } from '@/lib/api';
 import { OverlapWarning } from './Consequence';
 import { CLASS_FIELDS } from './class-fields';
 
-type Plan = Received<typeof scheduleClasses, 'body'>;
+type Plan = ParsedInput<typeof scheduleClasses, 'body'>;
 
 function NewClassReview({
   classTypes,
@@ -50,13 +50,13 @@ export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
     .map(({ id, name }) => ({ value: id, label: name }));
   if (types.length === 0) {
     return (
-      <Empty
+      <EmptyView
         icon={Dumbbell}
         title="Add a class type first"
         detail="It gives a class its name and description."
       >
         <Button label="Add class type" onPress={() => router.push('/class-types/new')} />
-      </Empty>
+      </EmptyView>
     );
   }
   const options = [{ value: '', label: 'Choose…' }, ...types];
@@ -77,7 +77,7 @@ export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
       review={(review) => <NewClassReview {...review} classTypes={classTypes} />}
       send={async ({ body }, idempotencyKey) => {
         const { sessions } = await call(scheduleClasses, { body, idempotencyKey });
-        const message = `Added ${counted(sessions.length, 'class')}`;
+        const message = `Added ${pluralise(sessions.length, 'class')}`;
         return { message, next: weekOf('/classes', body.startsAt) };
       }}
     />

@@ -1,6 +1,6 @@
 import type { BookingStatus, ClassSession, RosterEntry } from '@fitness/contract';
-import { type Glyph, Row, RowGroup, Section, Text } from '@fitness/look';
 import { isLive, momentLabel } from '@fitness/rules';
+import { type IconComponent, Row, RowGroup, Section, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -15,7 +15,7 @@ interface RegisterProps {
   started: boolean;
 }
 
-const MARK_ICONS: Partial<Record<BookingStatus, Glyph>> = {
+const MARK_ICONS: Partial<Record<BookingStatus, IconComponent>> = {
   booked: CircleDashed,
   attended: Check,
   noShow: X,

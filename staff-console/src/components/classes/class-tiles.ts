@@ -1,6 +1,6 @@
 import type { ClassSession, Timetable } from '@fitness/contract';
-import type { PillProps } from '@fitness/look';
 import { spacesLeft } from '@fitness/rules';
+import type { PillProps } from '@fitness/ui';
 import type { Tile } from '@/components/timetable/SessionTile';
 
 function takeUp(session: ClassSession): PillProps {

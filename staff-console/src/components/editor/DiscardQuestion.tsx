@@ -1,4 +1,4 @@
-import { Confirm, Text } from '@fitness/look';
+import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 
 interface DiscardQuestionProps {
@@ -10,7 +10,7 @@ interface DiscardQuestionProps {
 
 export function DiscardQuestion({ what, onDiscard, onClose }: DiscardQuestionProps): ReactNode {
   return (
-    <Confirm
+    <ConfirmSheet
       destructive
       title="Discard what you typed?"
       confirmLabel="Discard"
@@ -19,6 +19,6 @@ export function DiscardQuestion({ what, onDiscard, onClose }: DiscardQuestionPro
       onClose={onClose}
     >
       <Text>Not saved yet: {what}.</Text>
-    </Confirm>
+    </ConfirmSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Notice, Text } from '@fitness/look';
+import { Button, Notice, Text } from '@fitness/ui';
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Actions } from '@/components/shell/Actions';

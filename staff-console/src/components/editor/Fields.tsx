@@ -1,4 +1,4 @@
-import { FormPicker, FormSwitch, space } from '@fitness/look';
+import { FormPicker, FormSwitch, space } from '@fitness/ui';
 import { Fragment, type ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { Button, Card, Notice, RoundButton, Section, space, Text } from '@fitness/look';
+import { Button, Card, Notice, RoundButton, Section, space, Text } from '@fitness/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { Notice } from '@fitness/look';
 import { summaryOf } from '@fitness/rules';
+import { Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { Draft, Field } from '@/forms/fields';
 

@@ -1,5 +1,5 @@
-import { FormText } from '@fitness/look';
 import { fullDayLabel } from '@fitness/rules';
+import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';

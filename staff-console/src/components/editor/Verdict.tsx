@@ -1,4 +1,4 @@
-import { Notice } from '@fitness/look';
+import { Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import type { Draft, Field } from '@/forms/fields';

@@ -1,6 +1,6 @@
 import type { MemberDetails } from '@fitness/contract';
-import { Facts, Row, RowGroup } from '@fitness/look';
 import { dateLabel, priceLabel } from '@fitness/rules';
+import { Facts, Row, RowGroup } from '@fitness/ui';
 import Cake from 'lucide-react-native/icons/cake';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';

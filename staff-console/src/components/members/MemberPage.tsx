@@ -1,6 +1,6 @@
 import { type MemberDetails, recordPayment } from '@fitness/contract';
-import { Confirm, Text } from '@fitness/look';
 import { priceLabel } from '@fitness/rules';
+import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { Page } from '@/components/shell/Page';
@@ -50,7 +50,7 @@ export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
       review={({ proposal, onConfirm, ...question }) => {
         const paid = proposal.body.outcome === 'paid';
         return (
-          <Confirm
+          <ConfirmSheet
             {...question}
             title={
               paid ? `Has ${priceLabel(membership.priceCents)} been paid?` : 'Did the payment fail?'
@@ -66,7 +66,7 @@ export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
                 : `${name} can join again in the app.`}{' '}
               This cannot be undone.
             </Text>
-          </Confirm>
+          </ConfirmSheet>
         );
       }}
       send={async ({ body }, idempotencyKey) => {

@@ -1,6 +1,6 @@
+import { QueryBoundary } from '@fitness/client/react';
 import { findMembers, SEARCH_LENGTH } from '@fitness/contract';
-import { Empty, Row, RowGroup, Section, Text, TextField } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
+import { EmptyView, Row, RowGroup, Section, Text, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
@@ -36,10 +36,10 @@ export function MemberSearch(): ReactNode {
         value={typed}
         onChangeText={setTyped}
       />
-      <Loaded read={read}>
+      <QueryBoundary query={read}>
         {({ members, more }) =>
           members.length === 0 ? (
-            <Empty icon={UserSearch} {...(q ? NOBODY_FOUND : NONE_PENDING)} />
+            <EmptyView icon={UserSearch} {...(q ? NOBODY_FOUND : NONE_PENDING)} />
           ) : (
             <Section title={q ? 'Found' : 'Waiting to pay'}>
               <RowGroup>
@@ -59,7 +59,7 @@ export function MemberSearch(): ReactNode {
             </Section>
           )
         }
-      </Loaded>
+      </QueryBoundary>
     </Page>
   );
 }

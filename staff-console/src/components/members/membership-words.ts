@@ -1,5 +1,5 @@
 import type { Membership } from '@fitness/contract';
-import type { PillProps } from '@fitness/look';
+import type { PillProps } from '@fitness/ui';
 
 const STATES: Record<Membership['status'], PillProps> = {
   pending: { label: 'Payment pending', tone: 'caution' },

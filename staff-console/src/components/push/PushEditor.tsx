@@ -1,7 +1,7 @@
-import { type BroadcastTopic, getPushReach, type Received, sendPush } from '@fitness/contract';
-import { Card, Confirm, Notice, Skeleton, Text } from '@fitness/look';
-import { Loaded } from '@fitness/queries';
-import { counted } from '@fitness/rules';
+import { QueryBoundary } from '@fitness/client/react';
+import { type BroadcastTopic, getPushReach, type ParsedInput, sendPush } from '@fitness/contract';
+import { pluralise } from '@fitness/rules';
+import { Card, ConfirmSheet, Notice, Skeleton, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { choicesOf, type Field } from '@/forms/fields';
@@ -22,13 +22,13 @@ const FIELDS: Field[] = [
   },
 ];
 
-type Message = Received<typeof sendPush, 'body'>;
+type Message = ParsedInput<typeof sendPush, 'body'>;
 
 function PushReview({ proposal, onConfirm, ...question }: ReviewProps<Message>): ReactNode {
   const { topic, title, body } = proposal.body;
   const reach = useStaffRead(getPushReach, { query: { topic } });
   return (
-    <Confirm
+    <ConfirmSheet
       {...question}
       title="Send this message?"
       confirmLabel="Send"
@@ -40,17 +40,17 @@ function PushReview({ proposal, onConfirm, ...question }: ReviewProps<Message>):
         <Text variant="strong">{title}</Text>
         <Text>{body}</Text>
       </Card>
-      <Loaded read={reach} skeleton={<Skeleton rows={1} height={62} />}>
+      <QueryBoundary query={reach} skeleton={<Skeleton rows={1} height={62} />}>
         {({ devices }) => (
           <Notice
             announce
             tone="caution"
-            title={`It will reach ${counted(devices, 'device')}`}
+            title={`It will reach ${pluralise(devices, 'device')}`}
             detail={`It goes to those that follow ${TOPICS[topic]}, and cannot be called back.`}
           />
         )}
-      </Loaded>
-    </Confirm>
+      </QueryBoundary>
+    </ConfirmSheet>
   );
 }
 
@@ -67,7 +67,7 @@ export function PushEditor(): ReactNode {
       review={(review) => <PushReview {...review} />}
       send={async ({ body }, idempotencyKey) => {
         const { devices } = await call(sendPush, { body, idempotencyKey });
-        return { message: `On its way to ${counted(devices, 'device')}`, record: BLANK };
+        return { message: `On its way to ${pluralise(devices, 'device')}`, record: BLANK };
       }}
     />
   );

@@ -1,4 +1,4 @@
-import { space } from '@fitness/look';
+import { space } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { themed } from '@fitness/look';
+import { themed } from '@fitness/ui';
 import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';

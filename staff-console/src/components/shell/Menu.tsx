@@ -1,4 +1,4 @@
-import { Button, space, Text, themed } from '@fitness/look';
+import { Button, space, Text, themed } from '@fitness/ui';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { radius, space, TARGET, Text, themed } from '@fitness/look';
+import { radius, space, TARGET, Text, themed } from '@fitness/ui';
 import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,9 +1,13 @@
-import { Empty } from '@fitness/look';
+import { EmptyView } from '@fitness/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 export function Missing(): ReactNode {
   return (
-    <Empty icon={SearchX} title="Nothing here" detail="The link is wrong. Choose from the menu." />
+    <EmptyView
+      icon={SearchX}
+      title="Nothing here"
+      detail="The link is wrong. Choose from the menu."
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { space, Title, themed } from '@fitness/look';
+import { space, Title, themed } from '@fitness/ui';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Actions } from './Actions';

@@ -1,4 +1,4 @@
-import { Pill, type PillProps } from '@fitness/look';
+import { Pill, type PillProps } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
-import { Refusal } from '@fitness/contract';
-import { Button, Notice, space, TextField, Title } from '@fitness/look';
-import { messageOf } from '@fitness/queries';
+import { errorMessage } from '@fitness/client/react';
+import { HttpError } from '@fitness/contract';
+import { Button, Notice, space, TextField, Title } from '@fitness/ui';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,9 +8,9 @@ import { signIn } from '@/lib/api';
 import { useSession } from '@/stores/session';
 
 function problemWith(error: Error): string {
-  return error instanceof Refusal
+  return error instanceof HttpError
     ? 'This is not a staff key, or it has been revoked'
-    : messageOf(error);
+    : errorMessage(error);
 }
 
 export function SignIn(): ReactNode {

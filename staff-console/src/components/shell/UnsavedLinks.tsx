@@ -1,4 +1,4 @@
-import { RoundButton, radius, space, themed } from '@fitness/look';
+import { RoundButton, radius, space, themed } from '@fitness/ui';
 import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';

@@ -1,5 +1,5 @@
 import { editSwim, fields, type SwimSession, scheduleSwims } from '@fitness/contract';
-import { Confirm, Notice } from '@fitness/look';
+import { ConfirmSheet, Notice } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
@@ -32,7 +32,7 @@ function SwimReview({ session, proposal, onConfirm, ...question }: SwimReviewPro
   const [scope, setScope] = useState(proposal.scope);
   const cancels = proposal.changes.status === 'cancelled';
   return (
-    <Confirm
+    <ConfirmSheet
       {...question}
       title={cancels ? 'Cancel this session?' : 'Save these changes?'}
       confirmLabel={cancels ? 'Cancel session' : 'Save'}
@@ -46,7 +46,7 @@ function SwimReview({ session, proposal, onConfirm, ...question }: SwimReviewPro
         title="No member will be told"
         detail="Swim sessions are not booked. To tell members, send a push message."
       />
-    </Confirm>
+    </ConfirmSheet>
   );
 }
 

@@ -1,5 +1,5 @@
 import { scheduleSwims } from '@fitness/contract';
-import { counted } from '@fitness/rules';
+import { pluralise } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
@@ -25,7 +25,7 @@ export function NewSwim({ date }: { date: string | undefined }): ReactNode {
       )}
       send={async ({ body }, idempotencyKey) => {
         const { sessions } = await call(scheduleSwims, { body, idempotencyKey });
-        const message = `Added ${counted(sessions.length, 'swim session')}`;
+        const message = `Added ${pluralise(sessions.length, 'swim session')}`;
         return { message, next: weekOf('/swim', body.startsAt) };
       }}
     />

@@ -1,5 +1,5 @@
-import { Text } from '@fitness/look';
 import type { Slot } from '@fitness/rules';
+import { Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { Field } from '@/forms/fields';
 import type { Proposal } from '@/hooks/useEditor';

@@ -1,4 +1,4 @@
-import { Segmented } from '@fitness/look';
+import { Segmented } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { choicesOf } from '@/forms/fields';
 import type { Scope } from '@/hooks/useEditor';

@@ -1,5 +1,5 @@
-import { Confirm, Text } from '@fitness/look';
-import { counted, inDublin, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/rules';
+import { inDublin, pluralise, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/rules';
+import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { ReviewProps } from '@/components/editor/Editor';
 import { datedDay, datedSlot } from '@/lib/words';
@@ -19,9 +19,9 @@ export function SeriesReview<Body extends Series>(props: SeriesReviewProps<Body>
   const dates = startsOf(body).map((start) => inDublin(start).date);
   const [first = '', last = ''] = [dates[0], dates.at(-1)];
   return (
-    <Confirm
+    <ConfirmSheet
       {...question}
-      title={`Add ${counted(dates.length, noun)}?`}
+      title={`Add ${pluralise(dates.length, noun)}?`}
       confirmLabel="Add to timetable"
       keepLabel="Go back"
       onConfirm={() => onConfirm(proposal)}
@@ -33,6 +33,6 @@ export function SeriesReview<Body extends Series>(props: SeriesReviewProps<Body>
           : `${WEEKDAYS[weekdayOf(first)]}s, ${spanLabel(body)}, from ${datedDay(first)} to ${datedDay(last)}`}
       </Text>
       {children}
-    </Confirm>
+    </ConfirmSheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { SwimSession } from '@fitness/contract';
-import { Card, Pill, type PillProps, radius, space, Text } from '@fitness/look';
 import { spanLabel } from '@fitness/rules';
+import { Card, Pill, type PillProps, radius, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';

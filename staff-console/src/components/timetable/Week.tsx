@@ -1,5 +1,5 @@
-import { RoundButton, space, Text, themed } from '@fitness/look';
 import { addDays, dayLabel, fullDayLabel, inDublin } from '@fitness/rules';
+import { RoundButton, space, Text, themed } from '@fitness/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

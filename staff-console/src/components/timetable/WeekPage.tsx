@@ -1,7 +1,7 @@
-import type { AnswerOf, getSwimTimes, getTimetable } from '@fitness/contract';
-import { Button, Empty } from '@fitness/look';
-import { Loaded, useNow } from '@fitness/queries';
+import { QueryBoundary, useNow } from '@fitness/client/react';
+import type { getSwimTimes, getTimetable, ResponseOf } from '@fitness/contract';
 import { addDays, dayLabel, inDublin, mondayOf } from '@fitness/rules';
+import { Button, EmptyView } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
@@ -21,7 +21,7 @@ interface WeekPageProps<E extends Listing> {
   path: string;
   addLabel: string;
   endpoint: E;
-  tilesOf: (answer: AnswerOf<E>) => Tile[];
+  tilesOf: (answer: ResponseOf<E>) => Tile[];
 }
 
 /** A week of classes or of swim sessions: this week, or the one that holds the address's `?date=`. */
@@ -42,12 +42,17 @@ export function WeekPage<E extends Listing>(props: WeekPageProps<E>): ReactNode 
         </>
       }
     >
-      <Loaded read={read}>
+      <QueryBoundary query={read}>
         {(answer) => (
           <>
-            <Week monday={from} today={today} path={path} tiles={tilesOf(answer as AnswerOf<E>)} />
+            <Week
+              monday={from}
+              today={today}
+              path={path}
+              tiles={tilesOf(answer as ResponseOf<E>)}
+            />
             {answer.sessions.length === 0 && (
-              <Empty
+              <EmptyView
                 icon={CalendarDays}
                 title="Nothing this week"
                 detail={`Choose ${addLabel} to schedule one, or a weekly series.`}
@@ -55,7 +60,7 @@ export function WeekPage<E extends Listing>(props: WeekPageProps<E>): ReactNode 
             )}
           </>
         )}
-      </Loaded>
+      </QueryBoundary>
     </Page>
   );
 }

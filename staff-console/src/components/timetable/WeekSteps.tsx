@@ -1,5 +1,5 @@
-import { Button, RoundButton, Sheet, TextField } from '@fitness/look';
 import { addDays } from '@fitness/rules';
+import { Button, RoundButton, Sheet, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';

@@ -1,4 +1,4 @@
-import { serverNow } from '@fitness/queries';
+import { serverNow } from '@fitness/client/react';
 import { inDublin, movedStart, weeklyStarts } from '@fitness/rules';
 import type { Field } from '@/forms/fields';
 

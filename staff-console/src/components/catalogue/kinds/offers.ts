@@ -1,6 +1,6 @@
 import { addOffer, editOffer, listOffers, type Offer } from '@fitness/contract';
-import type { PillProps } from '@fitness/look';
 import { inDublin } from '@fitness/rules';
+import type { PillProps } from '@fitness/ui';
 import Tag from 'lucide-react-native/icons/tag';
 import { datedDay } from '@/lib/words';
 import type { Catalogue } from '../catalogue';

@@ -1,0 +1,111 @@
+import {
+  type Endpoint,
+  errorBody,
+  HttpError,
+  type ParamsOf,
+  type RequestInput,
+  type ResponseOf,
+} from '@fitness/contract';
+import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import { NoResponseError } from './no-response-error';
+
+export const TIMEOUT_MS = 10_000;
+
+export interface HttpClientOptions {
+  /** The API's base, ending in `/api`. */
+  baseUrl: string;
+  /** The bearer token to send now, if any. */
+  token: () => string | null;
+  /** The server answered 401 to this token. */
+  onTokenRejected: (token: string) => void;
+  /** The server's clock, to the second, from each answer. */
+  onServerTime?: (ms: number) => void;
+  timeoutMs?: number;
+}
+
+type Part<Name extends string, Value> = [Value] extends [undefined]
+  ? unknown
+  : Record<never, never> extends Value
+    ? { [Key in Name]?: Value }
+    : { [Key in Name]: Value };
+
+export type RequestOptions<E extends Endpoint> = Part<'params', ParamsOf<E>> &
+  Part<'query', RequestInput<E, 'query'>> &
+  Part<'body', RequestInput<E, 'body'>> & {
+    idempotencyKey?: string;
+    /** The `version` of the record being edited. */
+    ifMatch?: number;
+    signal?: AbortSignal;
+  };
+
+/** Calls an endpoint. It rejects with a `HttpError` (4xx) or as `NoResponseError`. */
+export type HttpClient = <E extends Endpoint>(
+  endpoint: E,
+  ...options: Record<never, never> extends RequestOptions<E>
+    ? [RequestOptions<E>?]
+    : [RequestOptions<E>]
+) => Promise<ResponseOf<E>>;
+
+interface LooseOptions {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+  idempotencyKey?: string;
+  ifMatch?: number;
+  signal?: AbortSignal;
+}
+
+function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse): unknown {
+  if (status >= 400) {
+    const error = errorBody.safeParse(data).data;
+    if (error && status < 500) throw new HttpError(error.code, error.message, error.fields);
+    throw new NoResponseError('server', error?.message);
+  }
+  // A Wi-Fi sign-in page answers 200 too, and must not reach the cache.
+  const answer = endpoint.response?.safeParse(data);
+  if (answer ? !answer.success : status !== 204) throw new NoResponseError('unreachable');
+  return answer?.data;
+}
+
+export function createHttpClient(settings: HttpClientOptions): HttpClient {
+  const client = axios.create({
+    baseURL: settings.baseUrl,
+    timeout: settings.timeoutMs ?? TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+  client.interceptors.response.use(
+    (response) => {
+      const serverTime = Date.parse(response.headers.date ?? '');
+      if (serverTime) settings.onServerTime?.(serverTime);
+      return response;
+    },
+    (error: AxiosError) => {
+      if (axios.isCancel(error as unknown)) throw error;
+      throw new NoResponseError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    },
+  );
+
+  return (async (endpoint: Endpoint, options: LooseOptions = {}) => {
+    const token = settings.token();
+    const response = await client.request({
+      method: endpoint.method,
+      url: endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+        encodeURIComponent(options.params?.[name] ?? ''),
+      ),
+      params: options.query,
+      data: options.body,
+      signal: options.signal,
+      headers: {
+        Authorization: token ? `Bearer ${token}` : false,
+        'Content-Type': options.body === undefined ? false : 'application/json',
+        'Idempotency-Key': options.idempotencyKey ?? false,
+        'If-Match': options.ifMatch === undefined ? false : `"${options.ifMatch}"`,
+      },
+    });
+    if (response.status === 401 && token && endpoint.access !== 'public') {
+      settings.onTokenRejected(token);
+    }
+    return parseResponse(endpoint, response);
+  }) as HttpClient;
+}

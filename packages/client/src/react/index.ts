@@ -1,0 +1,5 @@
+export * from './clock';
+export * from './message';
+export * from './QueryBoundary';
+export * from './useIdempotentMutation';
+export * from './useNow';

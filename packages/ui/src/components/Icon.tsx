@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '../theme/themed';
+
+/** Import each from `lucide-react-native/icons/NAME`. The package's index would ship them all. */
+export type IconComponent = LucideIcon;
+
+interface IconProps {
+  glyph: IconComponent;
+  size?: number;
+  color?: string;
+}
+
+/** Decoration beside words, hidden from screen readers. */
+export function Icon({ glyph: Drawing, size = 20, color }: IconProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={color ?? palette.text} strokeWidth={1.9} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/themed';
+import { radius, space, type Tone } from '../theme/tokens';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+export interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+/** A state, in words on a tint. */
+export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
+  const { text, tint } = usePalette()[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: tint }]}>
+      {icon && <Icon glyph={icon} size={13} color={text} />}
+      <Text variant="caption" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -26,7 +26,7 @@ export const appleSignIn: AppleSignIn = {
   async signIn(from) {
     const { nonce, nonceHash } = await newNonce();
     const page = await call(beginWebSignIn, { body: { nonceHash, app: signInBrowser.app, from } });
-    await signInBrowser.keepNonce(nonce);
+    await signInBrowser.saveNonce(nonce);
     return finish(await signInBrowser.visit(page));
   },
   finish,

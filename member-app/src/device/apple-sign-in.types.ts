@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 /** Sign in with Apple, as this platform does it. */
 export interface AppleSignIn {
-  /** The server setting that this way needs. */
+  /** The server setting that this flow needs. */
   needs: keyof ServerConfig['signIn'];
   /** Rejects with `SignInCancelled` if the member backs out. `from` is the screen to come back to. */
   signIn: (from?: string) => Promise<SignedIn>;

@@ -7,7 +7,7 @@ export interface MapControls {
   zoomBy: (factor: number, about?: Point) => void;
 }
 
-/** Only a browser has a wheel and arrow keys to listen to. The result stops listening. */
+/** Only a browser has a wheel and arrow keys to listen to. Returns a function that removes the listeners. */
 export function attachDeskControls(_frame: View, _controls: MapControls): () => void {
   return () => {};
 }

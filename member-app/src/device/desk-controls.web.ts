@@ -1,9 +1,9 @@
-import type * as onPhones from './desk-controls';
+import type * as native from './desk-controls';
 
 const STEP = 80;
 const LINE_HEIGHT = 16;
 
-export const attachDeskControls: typeof onPhones.attachDeskControls = (view, { panBy, zoomBy }) => {
+export const attachDeskControls: typeof native.attachDeskControls = (view, { panBy, zoomBy }) => {
   const frame = view as unknown as HTMLElement;
   const keys: Record<string, () => void> = {
     ArrowLeft: () => panBy({ x: STEP, y: 0 }),
@@ -15,11 +15,11 @@ export const attachDeskControls: typeof onPhones.attachDeskControls = (view, { p
     '-': () => zoomBy(1 / 1.5),
   };
   const onKey = (event: KeyboardEvent): void => {
-    const act = keys[event.key];
+    const action = keys[event.key];
     // With a modifier, these keys zoom the page or go back.
-    if (!act || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
     event.preventDefault();
-    act();
+    action();
   };
   const onWheel = (event: WheelEvent): void => {
     event.preventDefault();
@@ -30,8 +30,8 @@ export const attachDeskControls: typeof onPhones.attachDeskControls = (view, { p
     zoomBy(factor, { x: event.clientX - left, y: event.clientY - top });
   };
 
-  const listening = new AbortController();
-  frame.addEventListener('keydown', onKey, { signal: listening.signal });
-  frame.addEventListener('wheel', onWheel, { signal: listening.signal, passive: false });
-  return () => listening.abort();
+  const listeners = new AbortController();
+  frame.addEventListener('keydown', onKey, { signal: listeners.signal });
+  frame.addEventListener('wheel', onWheel, { signal: listeners.signal, passive: false });
+  return () => listeners.abort();
 };

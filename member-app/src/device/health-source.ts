@@ -6,11 +6,11 @@ export type HealthRefusal = 'denied' | 'unavailable';
 /** The phone's health store. It is only ever read. */
 export interface HealthSource {
   name: string;
-  /** What the member can do about each refusal. */
+  /** What the member can do about each error. */
   advice: Record<HealthRefusal, string>;
-  /** Shows the system's prompt, if it is still willing to. Only a read tells the answer. */
+  /** Shows the system's prompt, unless the system no longer offers it. Only a read shows the outcome. */
   requestAccess(): Promise<void>;
-  /** A store that hides a refusal, as Apple's does, answers with no workouts. */
+  /** A store that hides a denial, as Apple's does, returns no workouts. */
   readWorkouts(from: string, to: string): Promise<Workout[] | HealthRefusal>;
   openSettings(): Promise<void>;
 }

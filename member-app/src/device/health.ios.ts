@@ -11,7 +11,7 @@ interface Sample {
   duration?: number;
 }
 
-interface Answers {
+interface HealthKitResults {
   isAvailable: boolean;
   initHealthKit: boolean;
   getAnchoredWorkouts: { data: Sample[] };
@@ -19,13 +19,15 @@ interface Answers {
 }
 
 /** react-native-health's own exports are undefined on the New Architecture, but its module works. */
-function ask<Method extends keyof Answers>(
+function callHealthKit<Method extends keyof HealthKitResults>(
   method: Method,
   ...options: object[]
-): Promise<Answers[Method]> {
+): Promise<HealthKitResults[Method]> {
   return new Promise((resolve, reject) => {
-    NativeModules.AppleHealthKit[method](...options, (error: unknown, answer: Answers[Method]) =>
-      error ? reject(new Error('HealthKit failed', { cause: error })) : resolve(answer),
+    NativeModules.AppleHealthKit[method](
+      ...options,
+      (error: unknown, result: HealthKitResults[Method]) =>
+        error ? reject(new Error('HealthKit failed', { cause: error })) : resolve(result),
     );
   });
 }
@@ -43,19 +45,19 @@ export const phoneHealth: HealthSource = {
   },
 
   async requestAccess() {
-    if (await ask('isAvailable')) {
-      await ask('initHealthKit', { permissions: { read: ['Workout'], write: [] } });
+    if (await callHealthKit('isAvailable')) {
+      await callHealthKit('initHealthKit', { permissions: { read: ['Workout'], write: [] } });
     }
   },
 
   async readWorkouts(startDate, endDate) {
-    if (!(await ask('isAvailable'))) return 'unavailable';
+    if (!(await callHealthKit('isAvailable'))) return 'unavailable';
     // The first query has no durations. The second skips any workout that has no metadata.
-    const [every, timed] = await Promise.all([
-      ask('getSamples', { type: 'Workout', startDate, endDate }),
-      ask('getAnchoredWorkouts', { startDate, endDate }),
+    const [all, timed] = await Promise.all([
+      callHealthKit('getSamples', { type: 'Workout', startDate, endDate }),
+      callHealthKit('getAnchoredWorkouts', { startDate, endDate }),
     ]);
-    const byId = new Map([...every, ...timed.data].map((sample) => [sample.id, sample]));
+    const byId = new Map([...all, ...timed.data].map((sample) => [sample.id, sample]));
     return [...byId.values()].map(({ start, end, duration }) => ({
       start: parseTime(start),
       end: parseTime(end),

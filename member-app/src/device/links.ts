@@ -12,7 +12,7 @@ export function linkPlatform(): LinkPlatform {
  */
 export async function openFirst(links: string[]): Promise<boolean> {
   for (const link of links) {
-    // With no dialler, iOS can answer false where it would otherwise reject.
+    // With no dialler, iOS can return false where it would otherwise reject.
     const opened: boolean = await openURL(link).catch(() => false);
     if (opened !== false) return true;
   }

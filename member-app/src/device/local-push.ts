@@ -42,21 +42,21 @@ export const localPush: LocalPush = {
   },
 
   fire({ title, body, path }) {
-    const tell = (tapped: boolean): void => {
+    const emit = (tapped: boolean): void => {
       for (const handler of handlers) handler({ path, tapped });
     };
-    tell(false);
-    toast.info(title, body, () => tell(true));
+    emit(false);
+    toast.info(title, body, () => emit(true));
   },
 
   onMessage(handler) {
     handlers.add(handler);
-    const unshown: PushMessage[] = [];
+    const queue: PushMessage[] = [];
     const poll = setInterval(async () => {
       if (!focusManager.isFocused()) return;
-      unshown.push(...(await collect().catch(() => [])));
-      // One toast replaces another, so they take turns.
-      const next = unshown.shift();
+      queue.push(...(await collect().catch(() => [])));
+      // One toast replaces another, so they are shown one at a time.
+      const next = queue.shift();
       if (next && handlers.has(handler)) localPush.fire(next);
     }, POLL_MS);
     return () => {

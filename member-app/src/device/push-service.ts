@@ -2,7 +2,7 @@ import { type DevicePlatform, registerDevice, type Topic } from '@fitness/contra
 import { call } from '@/lib/api';
 
 export interface PushEvent {
-  /** The screen that the push is about, as it came. */
+  /** The screen that the push is about, not yet validated. */
   path: unknown;
   /** False when it has only arrived. */
   tapped: boolean;
@@ -15,7 +15,7 @@ export interface PushService {
   getToken(): Promise<string>;
   /** Gives the server the token and topics, and links them to whoever is signed in. */
   setTopics(topics: Topic[]): Promise<void>;
-  /** It also hears the tap that launched the app. Returns how to stop. */
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   onMessage(handler: (event: PushEvent) => void): () => void;
   onNewToken?(handler: () => void): () => void;
 }

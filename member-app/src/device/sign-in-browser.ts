@@ -2,10 +2,10 @@ import type { beginWebSignIn, RequestInput, ResponseOf, WebSignInReturn } from '
 import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-/** Where Apple's sign-in page is shown, and where the nonce waits meanwhile. */
+/** Where Apple's sign-in page is shown, and where the nonce is stored meanwhile. */
 export interface SignInBrowser {
   app: RequestInput<typeof beginWebSignIn, 'body'>['app'];
-  keepNonce: (nonce: string) => Promise<void>;
+  saveNonce: (nonce: string) => Promise<void>;
   readNonce: () => Promise<string | null>;
   visit: (page: ResponseOf<typeof beginWebSignIn>) => Promise<WebSignInReturn>;
 }
@@ -15,7 +15,7 @@ const KEY = 'sign-in-nonce';
 /** Android may end the app while the browser is in front, so the nonce is not left in memory. */
 export const signInBrowser: SignInBrowser = {
   app: 'phone',
-  keepNonce: (nonce) => SecureStore.setItemAsync(KEY, nonce),
+  saveNonce: (nonce) => SecureStore.setItemAsync(KEY, nonce),
   readNonce: () => SecureStore.getItemAsync(KEY),
   async visit({ url, returnUrl }) {
     const result = await openAuthSessionAsync(url, returnUrl);

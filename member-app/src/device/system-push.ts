@@ -39,7 +39,7 @@ const phonePush: PushService = {
 
   async getToken() {
     await createChannels();
-    // With no signal, iOS neither answers nor fails.
+    // With no signal, iOS neither resolves nor rejects.
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => reject(new Error('No push token')), TOKEN_TIMEOUT_MS);
       Notifications.getDevicePushTokenAsync()

@@ -1,3 +1,3 @@
-import type * as onPhones from './system-push';
+import type * as native from './system-push';
 
-export const systemPush: typeof onPhones.systemPush = undefined;
+export const systemPush: typeof native.systemPush = undefined;

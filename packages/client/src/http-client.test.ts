@@ -62,7 +62,7 @@ test.each([
   ['a proxy’s error page', (response) => response.writeHead(404).end('<html>'), 'server'],
   ['a Wi-Fi sign-in page', (response) => response.end('<html>'), 'unreachable'],
   ['a dropped connection', (response) => response.destroy(), 'unreachable'],
-])('%s is unanswered, for a read and for a write', async (_name, respond, reason) => {
+])('%s is a NoResponseError, for a GET and for a write', async (_name, respond, reason) => {
   const { call } = await serving(respond);
   await expect(call(getClass, { params: { id: 'a' } })).rejects.toMatchObject({ reason });
   await expect(call(signOut)).rejects.toMatchObject({ reason });

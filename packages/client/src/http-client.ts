@@ -7,7 +7,7 @@ import {
   type ResponseOf,
 } from '@fitness/contract';
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
-import { NoResponseError } from './no-response-error';
+import { NoResponseError } from './errors';
 
 export const TIMEOUT_MS = 10_000;
 
@@ -16,29 +16,29 @@ export interface HttpClientOptions {
   baseUrl: string;
   /** The bearer token to send now, if any. */
   token: () => string | null;
-  /** The server answered 401 to this token. */
+  /** The server responded 401 to this token. */
   onTokenRejected: (token: string) => void;
-  /** The server's clock, to the second, from each answer. */
+  /** The server's clock, to the second, from each response. */
   onServerTime?: (ms: number) => void;
   timeoutMs?: number;
 }
 
-type Part<Name extends string, Value> = [Value] extends [undefined]
+type RequestPart<Name extends string, Value> = [Value] extends [undefined]
   ? unknown
   : Record<never, never> extends Value
     ? { [Key in Name]?: Value }
     : { [Key in Name]: Value };
 
-export type RequestOptions<E extends Endpoint> = Part<'params', ParamsOf<E>> &
-  Part<'query', RequestInput<E, 'query'>> &
-  Part<'body', RequestInput<E, 'body'>> & {
+export type RequestOptions<E extends Endpoint> = RequestPart<'params', ParamsOf<E>> &
+  RequestPart<'query', RequestInput<E, 'query'>> &
+  RequestPart<'body', RequestInput<E, 'body'>> & {
     idempotencyKey?: string;
     /** The `version` of the record being edited. */
     ifMatch?: number;
     signal?: AbortSignal;
   };
 
-/** Calls an endpoint. It rejects with a `HttpError` (4xx) or as `NoResponseError`. */
+/** Calls an endpoint. It rejects with an `HttpError` (4xx) or a `NoResponseError`. */
 export type HttpClient = <E extends Endpoint>(
   endpoint: E,
   ...options: Record<never, never> extends RequestOptions<E>
@@ -46,7 +46,7 @@ export type HttpClient = <E extends Endpoint>(
     : [RequestOptions<E>]
 ) => Promise<ResponseOf<E>>;
 
-interface LooseOptions {
+interface UntypedOptions {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
@@ -61,10 +61,10 @@ function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse): unk
     if (error && status < 500) throw new HttpError(error.code, error.message, error.fields);
     throw new NoResponseError('server', error?.message);
   }
-  // A Wi-Fi sign-in page answers 200 too, and must not reach the cache.
-  const answer = endpoint.response?.safeParse(data);
-  if (answer ? !answer.success : status !== 204) throw new NoResponseError('unreachable');
-  return answer?.data;
+  // A Wi-Fi sign-in page responds 200 too, and must not reach the cache.
+  const parsed = endpoint.response?.safeParse(data);
+  if (parsed ? !parsed.success : status !== 204) throw new NoResponseError('unreachable');
+  return parsed?.data;
 }
 
 export function createHttpClient(settings: HttpClientOptions): HttpClient {
@@ -86,7 +86,7 @@ export function createHttpClient(settings: HttpClientOptions): HttpClient {
     },
   );
 
-  return (async (endpoint: Endpoint, options: LooseOptions = {}) => {
+  return (async (endpoint: Endpoint, options: UntypedOptions = {}) => {
     const token = settings.token();
     const response = await client.request({
       method: endpoint.method,

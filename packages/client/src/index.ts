@@ -1,2 +1,2 @@
+export * from './errors';
 export * from './http-client';
-export * from './no-response-error';

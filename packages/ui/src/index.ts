@@ -15,7 +15,7 @@ export * from './components/Text';
 export * from './components/Title';
 export * from './components/Touchable';
 export { toast } from './components/toasts';
-export * from './forms/bound';
+export * from './forms/controlled-fields';
 export * from './forms/PickerField';
 export * from './forms/Select';
 export * from './forms/SwitchRow';

@@ -3,25 +3,25 @@ import { EmptyView, ErrorView, Skeleton } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { errorMessage } from './message';
+import { errorMessage } from '../errors';
 
 interface QueryBoundaryProps<Data> {
   query: UseQueryResult<Data>;
-  /** Draws the answer, fresh or cached. Return an `Empty` where it holds nothing. */
+  /** Renders the data, fresh or cached. Return an `EmptyView` where it holds nothing. */
   children: (data: Data) => ReactNode;
   skeleton?: ReactNode;
   /** What to say if the server has no such thing, even though a copy is cached. */
   missing?: string;
 }
 
-/** A read's loading, failed and missing states. A failure is never drawn as an empty list. */
+/** A query's loading, error and not-found states. A failure is never shown as an empty list. */
 export function QueryBoundary<Data>({
-  query: read,
+  query,
   children,
   skeleton,
   missing,
 }: QueryBoundaryProps<Data>): ReactNode {
-  const { data, error, errorUpdateCount } = read;
+  const { data, error, errorUpdateCount } = query;
   if (error instanceof HttpError && error.code === 'not_found') {
     return (
       <EmptyView
@@ -33,12 +33,12 @@ export function QueryBoundary<Data>({
   }
   if (data !== undefined) return children(data);
   if (errorUpdateCount === 0) return skeleton ?? <Skeleton />;
-  // A new try clears the error. The failure stays up meanwhile, so that the screen does not flicker.
+  // A retry clears the error. The failure stays up meanwhile, so that the screen does not flicker.
   return (
     <ErrorView
       detail={error ? `${errorMessage(error)}.` : 'Trying again…'}
       busy={!error}
-      onRetry={read.refetch}
+      onRetry={query.refetch}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-// The server tells its time to the second, and the answer takes a while to arrive.
+// The server tells its time to the second, and the response takes a while to arrive.
 const TOLERANCE_MS = 2000;
 
 /** How far the server's clock is ahead of this device's. The server's decides every rule. */

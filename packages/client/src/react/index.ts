@@ -1,5 +1,5 @@
+export { errorMessage } from '../errors';
 export * from './clock';
-export * from './message';
 export * from './QueryBoundary';
 export * from './useIdempotentMutation';
 export * from './useNow';

@@ -2,13 +2,12 @@ import { toast } from '@fitness/ui';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { NoResponseError } from '../no-response-error';
-import { errorMessage } from './message';
+import { errorMessage, NoResponseError } from '../errors';
 
-export interface IdempotentMutationOptions<Input, Answer> {
-  /** Makes the call. Pass the key on as its `idempotencyKey`. */
-  mutationFn: (input: Input, idempotencyKey: string) => Promise<Answer>;
-  onSuccess?: (answer: Answer, input: Input) => unknown;
+export interface IdempotentMutationOptions<Input, Data> {
+  /** Sends the request. Pass the key on as its `idempotencyKey`. */
+  mutationFn: (input: Input, idempotencyKey: string) => Promise<Data>;
+  onSuccess?: (data: Data, input: Input) => unknown;
   /** Replaces the toast that reports a failure. */
   onError?: (error: Error, input: Input) => unknown;
 }
@@ -16,38 +15,40 @@ export interface IdempotentMutationOptions<Input, Answer> {
 export interface IdempotentMutation<Input> {
   mutate: (input: Input) => void;
   isPending: boolean;
-  /** Why the last try failed, until the next one. */
+  /** Why the last attempt failed, until the next one. */
   error: Error | null;
-  /** The input of the last try. */
+  /** The input of the last attempt. */
   variables: Input | undefined;
-  /** Forgets the last try, so that the same input is a new intent. */
+  /** Forgets the last attempt, so that the same input gets a new key. */
   reset: () => void;
 }
 
-/** A write. The same input tried again after no answer reuses its key, so it cannot happen twice. */
-export function useIdempotentMutation<Input = void, Answer = unknown>({
-  mutationFn: send,
-  onSuccess: onDone,
-  onError: onFailed = (error) => toast.error(errorMessage(error)),
-}: IdempotentMutationOptions<Input, Answer>): IdempotentMutation<Input> {
-  const open = useRef<{ intent: string; key: string }>(undefined);
+/** A mutation that reuses its key when the same input is retried after no response. */
+export function useIdempotentMutation<Input = void, Data = unknown>({
+  mutationFn,
+  onSuccess,
+  onError = (error) => toast.error(errorMessage(error)),
+}: IdempotentMutationOptions<Input, Data>): IdempotentMutation<Input> {
+  const lastAttempt = useRef<{ inputJson: string; key: string }>(undefined);
   const inFlight = useRef(false);
   const mutation = useMutation({
     mutationFn: (input: Input) => {
-      const intent = JSON.stringify([input]);
-      if (open.current?.intent !== intent) open.current = { intent, key: randomUUID() };
-      return send(input, open.current.key);
+      const inputJson = JSON.stringify([input]);
+      if (lastAttempt.current?.inputJson !== inputJson) {
+        lastAttempt.current = { inputJson, key: randomUUID() };
+      }
+      return mutationFn(input, lastAttempt.current.key);
     },
-    onSuccess: (answer, input) => onDone?.(answer, input),
-    onError: (error, input) => onFailed(error, input),
+    onSuccess: (data, input) => onSuccess?.(data, input),
+    onError: (error, input) => onError(error, input),
     onSettled: (_, error) => {
       inFlight.current = false;
-      if (!(error instanceof NoResponseError)) open.current = undefined;
+      if (!(error instanceof NoResponseError)) lastAttempt.current = undefined;
     },
   });
   return {
     mutate: (input) => {
-      // A double tap lands before `busy` is drawn.
+      // The second tap of a double tap arrives before `isPending` is rendered.
       if (inFlight.current) return;
       inFlight.current = true;
       mutation.mutate(input);
@@ -57,7 +58,7 @@ export function useIdempotentMutation<Input = void, Answer = unknown>({
     variables: mutation.variables,
     reset: () => {
       if (inFlight.current) return;
-      open.current = undefined;
+      lastAttempt.current = undefined;
       mutation.reset();
     },
   };

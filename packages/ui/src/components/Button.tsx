@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `danger` is outlined and offers a loss; `destructive` is filled and confirms it. */
+/** `danger` is outlined, and starts a destructive action. `destructive` is filled, and confirms it. */
 export type ButtonKind = 'primary' | 'secondary' | 'quiet' | 'danger' | 'destructive';
 
 export interface ButtonProps {
@@ -24,10 +24,10 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-type Paint = [fill: string, ink: string, edge?: string];
+type ButtonColours = [background: string, text: string, border?: string];
 
-function paintOf(kind: ButtonKind | 'disabled', palette: Palette): Paint {
-  const paints: Record<typeof kind, Paint> = {
+function coloursOf(kind: ButtonKind | 'disabled', palette: Palette): ButtonColours {
+  const colours: Record<typeof kind, ButtonColours> = {
     primary: [palette.accentFill, palette.onFill],
     secondary: [palette.card, palette.text, palette.outline],
     quiet: ['transparent', palette.accent.text],
@@ -35,28 +35,26 @@ function paintOf(kind: ButtonKind | 'disabled', palette: Palette): Paint {
     destructive: [palette.dangerFill, palette.onFill],
     disabled: [palette.neutral.tint, palette.secondary],
   };
-  return paints[kind];
+  return colours[kind];
 }
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, kind = 'primary', icon, busy, disabled, compact, style } = props;
-  const [fill, ink, edge = 'transparent'] = paintOf(disabled ? 'disabled' : kind, usePalette());
+  const [backgroundColor, color, borderColor = 'transparent'] = coloursOf(
+    disabled ? 'disabled' : kind,
+    usePalette(),
+  );
   return (
     <Touchable
       aria-label={props['aria-label'] ?? label}
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      style={[
-        styles.pill,
-        compact && styles.compact,
-        { backgroundColor: fill, borderColor: edge },
-        style,
-      ]}
+      style={[styles.pill, compact && styles.compact, { backgroundColor, borderColor }, style]}
     >
-      {busy && <ActivityIndicator aria-hidden size={16} color={ink} />}
-      {!busy && icon && <Icon glyph={icon} size={18} color={ink} />}
-      <Text variant={compact ? 'smallStrong' : 'strong'} style={[styles.label, { color: ink }]}>
+      {busy && <ActivityIndicator aria-hidden size={16} color={color} />}
+      {!busy && icon && <Icon glyph={icon} size={18} color={color} />}
+      <Text variant={compact ? 'smallStrong' : 'strong'} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Touchable>

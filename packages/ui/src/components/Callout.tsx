@@ -22,9 +22,9 @@ export interface CalloutProps {
   detail?: string;
   tone?: Tone;
   icon?: IconComponent;
-  /** Read out when it appears or changes. A `bad` notice always is. */
+  /** Read out when it appears or changes. A `bad` callout always is. */
   announce?: boolean;
-  /** An action, under the words. */
+  /** An action, under the text. */
   children?: ReactNode;
 }
 
@@ -36,9 +36,9 @@ export function Callout(props: CalloutProps): ReactNode {
     if (announce) AccessibilityInfo.announceForAccessibility(title);
   }, [announce, title]);
   return (
-    <View role={announce ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tint }]}>
+    <View role={announce ? 'alert' : undefined} style={[styles.callout, { backgroundColor: tint }]}>
       <Icon glyph={icon ?? TONE_ICONS[tone]} size={19} color={text} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="smallStrong" tone={tone}>
           {title}
         </Text>
@@ -54,7 +54,7 @@ export function Callout(props: CalloutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.field },
-  words: { flex: 1 },
+  callout: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.field },
+  text: { flex: 1 },
   action: { alignItems: 'flex-start', gap: space.sm, paddingTop: space.sm },
 });

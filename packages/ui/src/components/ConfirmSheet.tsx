@@ -12,7 +12,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   disabled?: boolean;
 }
 
-/** A question. Its children name the consequence, before the action is offered. */
+/** Asks for confirmation. Its children state the consequence. */
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   const { confirmLabel, keepLabel, onConfirm, destructive, busy, disabled, ...sheet } = props;
   return (

@@ -17,22 +17,22 @@ interface DayChipProps {
 const DayChip = memo(({ date, isToday, selected, mark, onChange }: DayChipProps): ReactNode => {
   const styles = useStyles();
   const palette = usePalette();
-  const ink = { color: selected ? palette.page : palette.text };
+  const textStyle = { color: selected ? palette.page : palette.text };
   const weekday = isToday ? 'Today' : weekdayLabel(date);
   const day = Number(date.slice(8));
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      // It starts with the words on the chip, for those who speak their commands.
+      // It starts with the visible text, so that voice control can match it.
       aria-label={`${weekday} ${day} ${monthLabel(date)}${mark ? `, ${mark}` : ''}`}
       onPress={() => onChange(date)}
       style={[styles.chip, selected && styles.selected]}
     >
-      <Text variant="caption" tone="secondary" style={selected && ink}>
+      <Text variant="caption" tone="secondary" style={selected && textStyle}>
         {weekday}
       </Text>
-      <Text variant="heading" style={ink}>
+      <Text variant="heading" style={textStyle}>
         {day}
       </Text>
       {mark && (
@@ -58,22 +58,25 @@ interface DateStripProps {
 export function DateStrip({ dates, today, value, onChange, marks }: DateStripProps): ReactNode {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
-  const [frame, setFrame] = useState(0);
-  const [length, setLength] = useState(0);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   // The chosen day moves to the middle, which also brings later days within reach of a mouse.
   const middle = (dates.indexOf(value) + 0.5) / dates.length;
   useEffect(() => {
     strip.current?.scrollTo({
-      x: Math.max(0, Math.min(middle * length - frame / 2, length - frame)),
+      x: Math.max(
+        0,
+        Math.min(middle * contentWidth - viewportWidth / 2, contentWidth - viewportWidth),
+      ),
     });
-  }, [middle, length, frame]);
+  }, [middle, contentWidth, viewportWidth]);
   return (
     <ScrollView
       ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout.width)}
-      onContentSizeChange={setLength}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+      onContentSizeChange={setContentWidth}
       style={styles.strip}
     >
       <View role="tablist" aria-label="Day" style={styles.days}>

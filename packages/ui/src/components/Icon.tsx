@@ -12,12 +12,12 @@ interface IconProps {
   color?: string;
 }
 
-/** Decoration beside words, hidden from screen readers. */
-export function Icon({ glyph: Drawing, size = 20, color }: IconProps): ReactNode {
+/** Decoration beside text, hidden from screen readers. */
+export function Icon({ glyph: Glyph, size = 20, color }: IconProps): ReactNode {
   const palette = usePalette();
   return (
     <View aria-hidden>
-      <Drawing size={size} color={color ?? palette.text} strokeWidth={1.9} />
+      <Glyph size={size} color={color ?? palette.text} strokeWidth={1.9} />
     </View>
   );
 }

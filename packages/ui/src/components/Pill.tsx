@@ -11,7 +11,7 @@ export interface PillProps {
   icon?: IconComponent;
 }
 
-/** A state, in words on a tint. */
+/** A status label on a tinted background. */
 export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
   const { text, tint } = usePalette()[tone];
   return (

@@ -32,7 +32,7 @@ export function Row(props: RowProps): ReactNode {
           <Icon glyph={icon} size={18} color={text} />
         </View>
       )}
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="strong" tone={danger ? 'bad' : undefined}>
           {title}
         </Text>
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   badge: { padding: 9, borderRadius: radius.pill },
-  words: { flex: 1 },
+  text: { flex: 1 },
   line: { height: 1, marginHorizontal: space.lg },
 });

@@ -43,13 +43,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
+        style={[styles.container, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, wide ? styles.dialog : { paddingBottom: insets.bottom + space.lg }]}
         >
-          <View style={styles.top}>
+          <View style={styles.header}>
             <Text variant="headline" level={2} style={styles.title}>
               {title}
             </Text>
@@ -68,7 +68,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
 }
 
 const useStyles = themed((palette) => ({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centred: { justifyContent: 'center' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   sheet: {
@@ -81,7 +81,7 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.card,
   },
   dialog: { borderRadius: radius.sheet, paddingBottom: space.gutter, marginBottom: space.xl },
-  top: { flexDirection: 'row', gap: space.md, padding: space.gutter, paddingBottom: space.sm },
+  header: { flexDirection: 'row', gap: space.md, padding: space.gutter, paddingBottom: space.sm },
   title: { flex: 1, alignSelf: 'center' },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.lg },

@@ -21,7 +21,7 @@ const variants = StyleSheet.create({
   },
 });
 
-const useInks = themed((palette) => ({
+const useToneStyles = themed((palette) => ({
   text: { color: palette.text },
   secondary: { color: palette.secondary },
   onFill: { color: palette.onFill },
@@ -40,7 +40,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone, level, style, ...rest }: TextProps): ReactNode {
-  const ink = useInks()[tone ?? 'text'];
+  const toneStyle = useToneStyles()[tone ?? 'text'];
   const isDisplay = variant === 'title' || variant === 'headline';
   return (
     <NativeText
@@ -48,7 +48,7 @@ export function Text({ variant = 'body', tone, level, style, ...rest }: TextProp
       maxFontSizeMultiplier={isDisplay ? 1.4 : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[variants[variant], ink, style]}
+      style={[variants[variant], toneStyle, style]}
     />
   );
 }

@@ -43,7 +43,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 const useStyles = themed((palette) => ({
   block: { flexShrink: 1, gap: 2 },
-  // The text cut draws larger than the display cut.
+  // Libre Caslon Text draws larger than Libre Caslon Display at the same size.
   accent: { fontFamily: typeface.serifItalic, fontSize: 33, color: palette.accentDisplay },
   section: { gap: space.md, paddingTop: space.sm },
 }));

@@ -7,14 +7,14 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-/** Grey cards that hold the place of content on its way. */
+/** Grey placeholder cards, shown while content loads. */
 export function Skeleton({ rows = 4, height = 84 }: { rows?: number; height?: number }): ReactNode {
   const styles = useStyles();
-  const fades = Array.from({ length: rows }, (_, row) => 1 - row / (rows + 1));
+  const opacities = Array.from({ length: rows }, (_, row) => 1 - row / (rows + 1));
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.stack}>
-      {fades.map((opacity) => (
-        <View key={opacity} style={[styles.bone, { height, opacity }]} />
+      {opacities.map((opacity) => (
+        <View key={opacity} style={[styles.placeholder, { height, opacity }]} />
       ))}
     </View>
   );
@@ -66,7 +66,7 @@ export function ErrorView({ title, detail, onRetry, busy }: ErrorViewProps): Rea
 
 const useStyles = themed((palette) => ({
   stack: { gap: space.md },
-  bone: { borderRadius: radius.card, backgroundColor: palette.well },
+  placeholder: { borderRadius: radius.card, backgroundColor: palette.well },
   empty: {
     alignItems: 'center',
     gap: space.sm,

@@ -23,11 +23,11 @@ function ToastCard({ text1, text2, props, hide }: ToastConfigParams<ToastExtras>
     props.onOpen?.();
   };
   return (
-    <View role="alert" style={styles.holder}>
+    <View role="alert" style={styles.container}>
       <Touchable onPress={press} style={styles.card}>
         {/* The card is dark in both schemes. */}
         <Icon glyph={TONE_ICONS[props.tone]} color={palettes.dark[props.tone].text} />
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant="smallStrong" tone="onFill">
             {text1}
           </Text>
@@ -49,24 +49,24 @@ export function Toasts(): ReactNode {
   return <Toast config={config} type="card" topOffset={useSafeAreaInsets().top + space.md} />;
 }
 
-type Show = (title: string, detail?: string, onOpen?: () => void) => void;
+type ShowToast = (title: string, detail?: string, onOpen?: () => void) => void;
 
-function showing(tone: ToastTone, visibilityTime: number): Show {
+function createToast(tone: ToastTone, visibilityTime: number): ShowToast {
   return (title, detail, onOpen) => {
     Toast.show({ text1: title, text2: detail, visibilityTime, props: { tone, onOpen } });
     AccessibilityInfo.announceForAccessibility([title, detail].filter(Boolean).join('. '));
   };
 }
 
-/** A passing message. An open sheet covers it, so show a sheet's own errors in a `Callout`. */
+/** A short-lived message. An open sheet covers it, so show a sheet's own errors in a `Callout`. */
 export const toast = {
-  success: showing('good', 3500),
-  error: showing('bad', 6000),
-  info: showing('neutral', 6000),
+  success: createToast('good', 3500),
+  error: createToast('bad', 6000),
+  info: createToast('neutral', 6000),
 };
 
 const useStyles = themed((palette) => ({
-  holder: { maxWidth: COLUMN, flexShrink: 1, paddingHorizontal: space.gutter },
+  container: { maxWidth: COLUMN, flexShrink: 1, paddingHorizontal: space.gutter },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,5 +77,5 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.bar,
     boxShadow: palette.shadow.floating,
   },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 }));

@@ -34,7 +34,7 @@ export function FormField(
 }
 
 /** Ties a control to its label and note, for screen readers. */
-export function described({ label, hint, error }: FormFieldProps, noteId: string): object {
+export function fieldAriaProps({ label, hint, error }: FormFieldProps, noteId: string): object {
   const note = error ?? hint;
   return {
     accessibilityLabel: label,

@@ -1,6 +1,6 @@
 import { type ReactNode, useId } from 'react';
 import type { ChoiceProps } from '../components/Segmented';
-import { described, FormField, type FormFieldProps } from './FormField';
+import { FormField, type FormFieldProps, fieldAriaProps } from './FormField';
 import { Select } from './Select';
 
 export interface PickerFieldProps<Value extends string> extends FormFieldProps, ChoiceProps<Value> {
@@ -12,7 +12,7 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
   const noteId = useId();
   return (
     <FormField label={props.label} hint={hint} error={error} style={style} noteId={noteId}>
-      <Select {...select} access={described(props, noteId)} />
+      <Select {...select} ariaProps={fieldAriaProps(props, noteId)} />
     </FormField>
   );
 }

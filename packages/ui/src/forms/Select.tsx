@@ -16,20 +16,20 @@ interface SelectProps<Value extends string> extends ChoiceProps<Value> {
   /** A small pill, for a filter. */
   compact?: boolean;
   /** More accessibility props for the control. */
-  access?: object;
+  ariaProps?: object;
 }
 
-/** The platform's own picker behind our face: a menu on Android and the web, a wheel on iOS. */
+/** The platform's own picker under our own styling: a menu on Android and the web, a wheel on iOS. */
 export function Select<Value extends string>(props: SelectProps<Value>): ReactNode {
-  const { label, options, value, onChange, disabled, compact, access } = props;
+  const { label, options, value, onChange, disabled, compact, ariaProps } = props;
   const styles = useStyles();
   const [wheelOpen, setWheelOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.label ?? '';
   const isWheel = Platform.OS === 'ios';
   const box = [styles.box, compact && styles.pill];
 
-  const face = (
-    <View aria-hidden style={styles.face}>
+  const display = (
+    <View aria-hidden style={styles.display}>
       <Text
         variant={compact ? 'smallStrong' : 'body'}
         tone={disabled ? 'secondary' : undefined}
@@ -44,7 +44,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactNo
   const picker = (
     <Picker
       accessibilityLabel={label}
-      {...access}
+      {...ariaProps}
       mode="dropdown"
       enabled={!disabled}
       selectedValue={value}
@@ -61,7 +61,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactNo
   if (!isWheel) {
     return (
       <View style={box}>
-        {face}
+        {display}
         {picker}
       </View>
     );
@@ -75,7 +75,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactNo
         onPress={() => setWheelOpen(true)}
         style={box}
       >
-        {face}
+        {display}
       </Touchable>
       {wheelOpen && (
         <Sheet title={label} onClose={close} footer={<Button label="Done" onPress={close} />}>
@@ -96,9 +96,14 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.card,
   },
   pill: { minHeight: TARGET, borderRadius: radius.pill, borderColor: palette.border },
-  face: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  display: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
   chosen: { flexGrow: 1, flexShrink: 1 },
-  // Unseen, it lies over the face and takes the press. TalkBack would skip it at opacity 0, and
+  // It is invisible, lies over the display and takes the press. TalkBack would skip it at opacity 0, and
   // Safari would zoom in on it below size 16.
   menu: {
     ...StyleSheet.absoluteFill,

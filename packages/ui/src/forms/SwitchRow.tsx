@@ -20,12 +20,12 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
   const { accentFill, outline, onFill } = usePalette();
   return (
     <View style={[styles.row, !flush && styles.padded]}>
-      {/* The words widen the switch's target; the switch alone takes the focus. */}
+      {/* The label is part of the switch’s target; the switch alone takes the focus. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => disabled || onChange(!value)}
-        style={styles.words}
+        style={styles.text}
       >
         <Text variant="strong">{label}</Text>
         {!!detail && (
@@ -50,6 +50,6 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   padded: { paddingHorizontal: space.lg },
-  words: { flex: 1, minHeight: 60, justifyContent: 'center', paddingVertical: space.md },
+  text: { flex: 1, minHeight: 60, justifyContent: 'center', paddingVertical: space.md },
   webSwitch: { height: 26 },
 });

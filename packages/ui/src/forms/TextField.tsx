@@ -3,7 +3,7 @@ import type { TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { themed } from '../theme/themed';
 import { radius, space } from '../theme/tokens';
-import { described, FormField, type FormFieldProps } from './FormField';
+import { FormField, type FormFieldProps, fieldAriaProps } from './FormField';
 
 export interface TextFieldProps
   extends FormFieldProps,
@@ -14,9 +14,9 @@ export interface TextFieldProps
 export function TextField({ label, hint, error, style, ...input }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const noteId = useId();
-  const labelling = { label, hint, error };
+  const field = { label, hint, error };
   return (
-    <FormField {...labelling} style={style} noteId={noteId}>
+    <FormField {...field} style={style} noteId={noteId}>
       <TextInput
         mode="outlined"
         dense
@@ -24,7 +24,7 @@ export function TextField({ label, hint, error, style, ...input }: TextFieldProp
         style={styles.input}
         outlineStyle={styles.outline}
         contentStyle={input.multiline ? styles.manyLines : styles.oneLine}
-        {...described(labelling, noteId)}
+        {...fieldAriaProps(field, noteId)}
         {...input}
       />
     </FormField>

@@ -15,13 +15,13 @@ const settings = { icon: paperIcon };
 export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
   // A browser redraws text when its font arrives; a phone does not.
-  const canDraw = Platform.OS === 'web' || fontsLoaded || !!fontsFailed;
+  const ready = Platform.OS === 'web' || fontsLoaded || !!fontsFailed;
   const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
     <SafeAreaProvider>
       <PaperProvider theme={theme} settings={settings}>
         <PageStyle />
-        {canDraw && children}
+        {ready && children}
         <Toasts />
       </PaperProvider>
     </SafeAreaProvider>

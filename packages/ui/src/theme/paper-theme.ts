@@ -6,7 +6,7 @@ const fonts = configureFonts({
 });
 
 // Both start from DefaultTheme: importing MD3DarkTheme would put the whole of Paper in the bundle.
-function dress(scheme: keyof typeof palettes): MD3Theme {
+function paperTheme(scheme: keyof typeof palettes): MD3Theme {
   const palette = palettes[scheme];
   const { card } = palette;
   return {
@@ -46,6 +46,6 @@ function dress(scheme: keyof typeof palettes): MD3Theme {
 }
 
 export const paperThemes = {
-  light: dress('light'),
-  dark: dress('dark'),
+  light: paperTheme('light'),
+  dark: paperTheme('dark'),
 };

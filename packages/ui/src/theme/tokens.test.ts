@@ -15,22 +15,22 @@ function contrast(one: string, other: string) {
 
 describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
   const tones = [palette.neutral, palette.accent, palette.good, palette.caution, palette.bad];
-  const grounds = [palette.page, palette.card, palette.well];
-  const inks = [palette.text, palette.secondary, ...tones.map(({ text }) => text)];
+  const backgrounds = [palette.page, palette.card, palette.well];
+  const textColours = [palette.text, palette.secondary, ...tones.map(({ text }) => text)];
 
   test.each([
-    ...inks.flatMap((ink) => grounds.map((ground) => [ink, ground])),
+    ...textColours.flatMap((colour) => backgrounds.map((background) => [colour, background])),
     ...tones.map(({ text, tint }) => [text, tint]),
     [palette.secondary, palette.neutral.tint],
     [palette.onFill, palette.accentFill],
     [palette.onFill, palette.dangerFill],
     [palette.onBar, palette.bar],
     [palette.accentDisplay, palette.page],
-  ])('text in %s meets WCAG AA on %s', (ink, ground) => {
-    expect(contrast(ink, ground)).toBeGreaterThanOrEqual(4.5);
+  ])('text in %s meets WCAG AA on %s', (colour, background) => {
+    expect(contrast(colour, background)).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each(grounds)('the edge of a field stands out on %s', (ground) => {
-    expect(contrast(palette.outline, ground)).toBeGreaterThanOrEqual(3);
+  test.each(backgrounds)('the edge of a field stands out on %s', (background) => {
+    expect(contrast(palette.outline, background)).toBeGreaterThanOrEqual(3);
   });
 });

@@ -86,7 +86,7 @@ export const TARGET = 44;
 /** The widest that the member app, a sheet or a toast grows. */
 export const COLUMN = 560;
 
-/** A phone cannot embolden or slant a custom font, so each cut is a family of its own. */
+/** A phone cannot embolden or slant a custom font, so each style is a family of its own. */
 export const typeface = {
   serif: 'LibreCaslonDisplay_400Regular',
   serifItalic: 'LibreCaslonText_400Regular_Italic',

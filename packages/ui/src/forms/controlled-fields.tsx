@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 // The fields, bound to react-hook-form: `<FormText control={form.control} name="room" label="Room" />`
 
-type Bound<Props, Values extends FieldValues, Output> = Omit<Props, 'value' | 'onChange'> & {
+type Controlled<Props, Values extends FieldValues, Output> = Omit<Props, 'value' | 'onChange'> & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 };
@@ -15,7 +15,7 @@ export function FormText<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Bound<TextFieldProps, Values, Output>): ReactNode {
+}: Controlled<TextFieldProps, Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
@@ -33,7 +33,7 @@ export function FormPicker<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Bound<PickerFieldProps<string>, Values, Output>): ReactNode {
+}: Controlled<PickerFieldProps<string>, Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <PickerField
@@ -49,7 +49,7 @@ export function FormSwitch<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Bound<SwitchRowProps, Values, Output>): ReactNode {
+}: Controlled<SwitchRowProps, Values, Output>): ReactNode {
   const { field } = useController({ control, name });
   return <SwitchRow flush value={!!field.value} onChange={field.onChange} {...props} />;
 }

@@ -1,3 +1,5 @@
+import { HttpError } from '@fitness/contract';
+
 export type NoResponseReason = 'unreachable' | 'timeout' | 'server';
 
 const MESSAGES: Record<NoResponseReason, string> = {
@@ -6,7 +8,7 @@ const MESSAGES: Record<NoResponseReason, string> = {
   server: 'The centre’s system had a problem. Try again',
 };
 
-/** A request with no usable answer. Unlike a `HttpError`, a write may still have been committed. */
+/** A request with no usable response. Unlike with an `HttpError`, a write may still have been committed. */
 export class NoResponseError extends Error {
   readonly reason: NoResponseReason;
 
@@ -14,4 +16,11 @@ export class NoResponseError extends Error {
     super(message);
     this.reason = reason;
   }
+}
+
+/** The message to show for whatever a request threw. */
+export function errorMessage(error: unknown): string {
+  return error instanceof HttpError || error instanceof NoResponseError
+    ? error.message
+    : 'Something went wrong. Try again';
 }

@@ -38,7 +38,7 @@ function inIreland(lat: number, lng: number): boolean {
   return lat > 51.3 && lat < 55.5 && lng > -10.8 && lng < -5.3;
 }
 
-/** Catches the two slips that would send every visitor abroad. */
+/** Catches swapped coordinates and a missing minus sign. */
 export function checkCoordinates({ lat, lng }: Coordinates, context: z.RefinementCtx): void {
   if (inIreland(lng, -Math.abs(lat))) {
     const message = 'Latitude and longitude look swapped. In Ireland the latitude is about 53';

@@ -45,7 +45,7 @@ export const centre = z.object({
 });
 export type Centre = z.infer<typeof centre>;
 
-// Only the server can tell a real number: its numbering plans are too large for the apps.
+// Only the server validates the number, since libphonenumber's data is too large for the apps.
 const typedPhone = line(40);
 
 const contactInput = z

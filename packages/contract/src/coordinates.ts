@@ -21,7 +21,7 @@ const LEADING_LETTERS = /^([NSEW])([^A-Z]+?)[,; ]*([NSEW])([^A-Z]+)$/;
 const DECIMAL_COMMA = /(\d),(?=\d)/g;
 
 /** Reduces the many spellings of signs, marks and spaces to one of each. */
-function tidy(typed: string): string {
+function normalise(typed: string): string {
   const text = typed
     .toUpperCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -40,7 +40,7 @@ function tidy(typed: string): string {
 }
 
 /** Gives signed degrees, or the reason why the parts make no single angle. */
-function readAngle([sign, degrees = '', minutes, seconds, letter]: string[]): number | string {
+function parseAngle([sign, degrees = '', minutes, seconds, letter]: string[]): number | string {
   if (sign && letter) return 'Use a minus sign or N, S, E and W, not both';
   if (Number(minutes) >= 60 || Number(seconds) >= 60) return 'Minutes and seconds must be under 60';
   if ((minutes && degrees.includes('.')) || (seconds && minutes?.includes('.'))) {
@@ -54,8 +54,8 @@ function readAngle([sign, degrees = '', minutes, seconds, letter]: string[]): nu
   return Number(size.toFixed(7)) * (sign === '-' || letter === 'S' || letter === 'W' ? -1 : 1);
 }
 
-function readPair(typed: string): Coordinates | string {
-  const text = tidy(typed);
+function parsePair(typed: string): Coordinates | string {
+  const text = normalise(typed);
   if (text.includes('://')) return `Paste the coordinates, not a link, ${EXAMPLE}`;
   const parts = PAIR_FORMS.map((form) => form.exec(text)).find(Boolean);
   if (!parts) {
@@ -68,7 +68,7 @@ function readPair(typed: string): Coordinates | string {
   if (/^([NS]{2}|[EW]{2})$/.test(letters)) return 'One part must be N or S, and the other E or W';
   if (/^[EW]/.test(letters)) angles.reverse();
 
-  const [lat = NOT_A_PAIR, lng = NOT_A_PAIR] = angles.map(readAngle);
+  const [lat = NOT_A_PAIR, lng = NOT_A_PAIR] = angles.map(parseAngle);
   if (typeof lat === 'string') return lat;
   if (typeof lng === 'string') return lng;
   if (Math.abs(lat) > 90) return 'The latitude comes first, and must be from -90 to 90';
@@ -83,8 +83,8 @@ export const coordinatePair = z
   .min(1, 'Required')
   .max(100, NOT_A_PAIR)
   .transform((typed, context): Coordinates => {
-    const read = readPair(typed);
-    if (typeof read !== 'string') return read;
-    context.addIssue(read);
+    const parsed = parsePair(typed);
+    if (typeof parsed !== 'string') return parsed;
+    context.addIssue(parsed);
     return z.NEVER;
   });

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { date, line } from './fields';
 
-type Reading = { date: string } | { problem: string };
+type ParseResult = { date: string } | { problem: string };
 
 /** In English and Irish, without accents. */
 const MONTH_NAMES = [
@@ -19,7 +19,7 @@ const MONTH_NAMES = [
   'december nollaig',
 ].map((names) => names.split(' '));
 
-const UNREADABLE = { problem: 'Write the day, month and year, such as 25/03/2005' };
+const NOT_A_DATE = { problem: 'Write the day, month and year, such as 25/03/2005' };
 
 /** A name may be cut short, as long as it still fits only one month. */
 function monthNamed(word: string): number | undefined {
@@ -30,15 +30,15 @@ function monthNamed(word: string): number | undefined {
 }
 
 function partsOf(typed: string): string[] {
-  const tidy = typed
+  const text = typed
     .normalize('NFKD')
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .toLowerCase()
     .replace(/(\d)(st|nd|rd|th|u)\b|\bof\b/g, '$1 ')
     .replace(/ (?=fomhair)/, '');
   // A number pad has no slash. No month is 19 or 20, so eight digits can be read only one way.
-  const run = /^(\d\d)(\d\d)((?:19|20)\d\d)$|^(\d{4})(\d\d)(\d\d)$|^(\d\d)(\d\d)(\d\d)$/.exec(tidy);
-  return run ? run.slice(1).filter(Boolean) : (tidy.match(/\d+|[a-z]+/g) ?? []);
+  const run = /^(\d\d)(\d\d)((?:19|20)\d\d)$|^(\d{4})(\d\d)(\d\d)$|^(\d\d)(\d\d)(\d\d)$/.exec(text);
+  return run ? run.slice(1).filter(Boolean) : (text.match(/\d+|[a-z]+/g) ?? []);
 }
 
 function inOrder([first = '', second = '', third = '']: string[]): [string, string, string] {
@@ -46,12 +46,12 @@ function inOrder([first = '', second = '', third = '']: string[]): [string, stri
   return monthNamed(first) ? [second, first, third] : [first, second, third];
 }
 
-function read(typed: string): Reading {
+function parse(typed: string): ParseResult {
   const parts = partsOf(typed);
   const [day, writtenMonth, writtenYear] = inOrder(parts);
   const month = String(monthNamed(writtenMonth) ?? writtenMonth);
   if (parts.length !== 3 || !/^\d\d? \d\d? (\d\d){1,2}$/.test(`${day} ${month} ${writtenYear}`)) {
-    return UNREADABLE;
+    return NOT_A_DATE;
   }
   // In 05/03/04, either end could be the year.
   if (Number(writtenYear) <= 31) return { problem: 'Write the year in full, such as 2005' };
@@ -69,9 +69,9 @@ function read(typed: string): Reading {
 /** A date as people type it, day first unless it starts with the year. It comes out as `YYYY-MM-DD`. */
 export const dayFirstDate = line(40).transform(
   (typed: string, context: z.RefinementCtx): string => {
-    const reading = read(typed);
-    if ('date' in reading) return reading.date;
-    context.addIssue({ code: 'custom', message: reading.problem });
+    const parsed = parse(typed);
+    if ('date' in parsed) return parsed.date;
+    context.addIssue({ code: 'custom', message: parsed.problem });
     return typed;
   },
 );

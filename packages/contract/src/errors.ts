@@ -38,7 +38,7 @@ export const errorBody = z.object({
 });
 export type ErrorBody = z.infer<typeof errorBody>;
 
-/** A request that is turned down, with a message fit to show. Nothing was changed. */
+/** A rejected request, with a message fit to show. Nothing was changed. */
 export class HttpError extends Error {
   readonly code: ErrorCode;
   readonly fields: Record<string, string> | undefined;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Words a failed check. A missing value always reads "Required". */
+/** The message of a failed check. A missing value always reads "Required". */
 export function errorText(message: string): { error: (issue: { input?: unknown }) => string } {
   return { error: ({ input }) => (input === undefined ? 'Required' : message) };
 }
@@ -8,10 +8,10 @@ export function errorText(message: string): { error: (issue: { input?: unknown }
 // PostgreSQL cannot store NUL, and a lone surrogate has no UTF-8 form.
 const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
-function text(max: number, tidy: (typed: string) => string): z.ZodString {
+function text(max: number, normalise: (typed: string) => string): z.ZodString {
   return z
     .string(errorText('Must be text'))
-    .overwrite((typed) => tidy(typed.normalize()).trim())
+    .overwrite((typed) => normalise(typed.normalize()).trim())
     .max(max, `At most ${max} characters`)
     .refine((value) => !UNSTORABLE.test(value), 'Contains a control character');
 }
@@ -46,25 +46,25 @@ export function blankable<Schema extends z.ZodType>(schema: Schema) {
 
 export const id = z.string(errorText('Must be an id')).regex(/^[\w-]{1,64}$/, 'Must be an id');
 
-const THIS_ERA = /^(19|20)\d\d-/;
-const OUT_OF_ERA = 'The year must be from 1900 to 2099';
+const SUPPORTED_YEAR = /^(19|20)\d\d-/;
+const UNSUPPORTED_YEAR = 'The year must be from 1900 to 2099';
 
 /** A Dublin calendar date, `YYYY-MM-DD`. */
 export const date = z.iso
   .date({ ...errorText('Must be a real date, as YYYY-MM-DD'), abort: true })
-  .refine((value) => THIS_ERA.test(value), OUT_OF_ERA);
+  .refine((value) => SUPPORTED_YEAR.test(value), UNSUPPORTED_YEAR);
 
-/** An instant as sent: any offset. It comes out in UTC, the one form that is stored. */
+/** An instant in a request, with any offset. It comes out in UTC, the one form that is stored. */
 export const instantInput = z.iso
   .datetime({
     ...errorText('Must be a date and time with its offset, such as 2027-03-01T18:00:00Z'),
     offset: true,
     abort: true,
   })
-  .refine((value) => THIS_ERA.test(value), OUT_OF_ERA)
+  .refine((value) => SUPPORTED_YEAR.test(value), UNSUPPORTED_YEAR)
   .transform((value) => new Date(value).toISOString());
 
-/** An instant as answered. */
+/** An instant in a response. */
 export const instant = z
   .string()
   .refine((value) => !Number.isNaN(Date.parse(value)))

@@ -51,13 +51,13 @@ export const payment = z.object({
 });
 export type Payment = z.infer<typeof payment>;
 
-const joining = z.object({ membership, payment });
-export type Joining = z.infer<typeof joining>;
+const joinResponse = z.object({ membership, payment });
+export type Joining = z.infer<typeof joinResponse>;
 
 export const testCard = oneOf(['approves', 'declines']);
 export type TestCard = z.infer<typeof testCard>;
 
-/** The server alone reads the phone, since the numbering plans are too large to ship in the app. */
+/** Only the server validates the phone, since libphonenumber's data is too large for the app. */
 export const joinerDetails = z.object({
   name: line(200),
   dateOfBirth: dayFirstDate,
@@ -66,22 +66,22 @@ export const joinerDetails = z.object({
 
 const priceCents = integer(0, 10_000_000);
 
-const application = joinerDetails.extend({
+const joinInput = joinerDetails.extend({
   membershipTypeId: id,
   /** The price that the member was shown. If it has changed since, nothing is charged. */
   priceCents: priceCents.optional(),
   /** Only the demo has test cards. With none named, it approves. */
   testCard: testCard.optional(),
 });
-export type Application = z.infer<typeof application>;
+export type Application = z.infer<typeof joinInput>;
 
 export const joinMembership = endpoint({
   method: 'POST',
   path: '/memberships/join',
   summary: 'Join a membership and pay for it',
   access: 'member',
-  body: application,
-  response: joining,
+  body: joinInput,
+  response: joinResponse,
 });
 
 export const checkPayment = endpoint({
@@ -89,7 +89,7 @@ export const checkPayment = endpoint({
   path: '/me/memberships/:id/check',
   summary: 'Say how a payment stands, asking the gateway if it is still pending',
   access: 'member',
-  response: joining,
+  response: joinResponse,
 });
 
 export const membershipTypeInput = z.object({

@@ -17,7 +17,7 @@ export const hoursException = z.object({
 });
 export type HoursException = z.infer<typeof hoursException>;
 
-function refuse(context: z.RefinementCtx, path: (string | number)[], message: string): void {
+function addIssue(context: z.RefinementCtx, path: (string | number)[], message: string): void {
   context.addIssue({ code: 'custom', path, message });
 }
 
@@ -25,7 +25,7 @@ function refuse(context: z.RefinementCtx, path: (string | number)[], message: st
 function closingTime(open: string, close: TypedTime, context: z.RefinementCtx): string {
   const afternoon = `${Number(close.time.slice(0, 2)) + 12}${close.time.slice(2)}`;
   if (close.assumedMorning && close.time <= open && afternoon > open) {
-    refuse(context, ['close'], `Say ${afternoon}, or ${close.time} for the next morning`);
+    addIssue(context, ['close'], `Say ${afternoon}, or ${close.time} for the next morning`);
   }
   return close.time === '24:00' ? '00:00' : close.time;
 }
@@ -52,7 +52,7 @@ const periodInput = z
 export const openingHoursInput = listOf(periodInput, 70).transform((periods, context) => {
   periods.forEach((period, index) => {
     const other = periods.find((each) => each !== period && startsWithin(period, each));
-    if (other) refuse(context, [index, 'open'], `Overlaps ${other.open}–${other.close} that day`);
+    if (other) addIssue(context, [index, 'open'], `Overlaps ${other.open}–${other.close} that day`);
   });
   return [...periods].sort((a, b) => a.day - b.day || a.open.localeCompare(b.open));
 });
@@ -70,11 +70,11 @@ const exceptionInput = z
   )
   .transform(({ date, note, closed, open, close }, context): HoursException => {
     if (closed && (open || close)) {
-      refuse(context, [open ? 'open' : 'close'], 'A closed day has no hours');
+      addIssue(context, [open ? 'open' : 'close'], 'A closed day has no hours');
     } else if (!open !== !close) {
-      refuse(context, [open ? 'close' : 'open'], 'Give both times, or neither');
+      addIssue(context, [open ? 'close' : 'open'], 'Give both times, or neither');
     } else if (!closed && !open && !note) {
-      refuse(context, ['note'], 'Close the day, give its hours or write a note');
+      addIssue(context, ['note'], 'Close the day, give its hours or write a note');
     }
     return {
       date,
@@ -88,7 +88,8 @@ const exceptionInput = z
 export const exceptionsInput = listOf(exceptionInput, 1000).transform((exceptions, context) => {
   const dates = exceptions.map((exception) => exception.date);
   dates.forEach((each, index) => {
-    if (dates.indexOf(each) < index) refuse(context, [index, 'date'], 'This date is listed twice');
+    if (dates.indexOf(each) < index)
+      addIssue(context, [index, 'date'], 'This date is listed twice');
   });
   return [...exceptions].sort((a, b) => a.date.localeCompare(b.date));
 });

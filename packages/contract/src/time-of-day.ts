@@ -18,10 +18,10 @@ const WORDS = new Map([
 const CLOCK = /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?::00)? ?(?:([ap])\.? ?m\.?)?$/;
 const NOT_A_TIME = 'Must be a time, such as 07:00, 7am or 19.30';
 
-function read(typed: string): TypedTime | { problem: string } {
-  const tidy = typed.trim().toLowerCase().replace(/\s+/g, ' ');
-  if (tidy === '') return { problem: 'Required' };
-  const [, digits, minutes, half] = CLOCK.exec(WORDS.get(tidy) ?? tidy) ?? [];
+function parse(typed: string): TypedTime | { problem: string } {
+  const text = typed.trim().toLowerCase().replace(/\s+/g, ' ');
+  if (text === '') return { problem: 'Required' };
+  const [, digits, minutes, half] = CLOCK.exec(WORDS.get(text) ?? text) ?? [];
   if (digits === undefined) return { problem: NOT_A_TIME };
 
   const written = Number(digits);
@@ -41,9 +41,9 @@ export const typedTime = z
   .string(errorText(NOT_A_TIME))
   .max(20, NOT_A_TIME)
   .transform((typed, context): TypedTime => {
-    const reading = read(typed);
-    if ('time' in reading) return reading;
-    context.addIssue(reading.problem);
+    const parsed = parse(typed);
+    if ('time' in parsed) return parsed;
+    context.addIssue(parsed.problem);
     return z.NEVER;
   });
 

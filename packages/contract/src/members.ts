@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { user } from './account';
+import { endpoint } from './endpoint';
+import { blankable, line } from './fields';
+import { membership } from './memberships';
+
+export const MEMBERS_FOUND = 20;
+export const SEARCH_LENGTH = 254;
+
+const memberDetails = user
+  .omit({ appleSub: true })
+  .extend({ phoneDisplay: z.string().nullable(), membership: membership.nullable() });
+export type MemberDetails = z.infer<typeof memberDetails>;
+
+export const findMembers = endpoint({
+  method: 'GET',
+  path: '/admin/members',
+  summary: `Up to ${MEMBERS_FOUND} members, by how a name, e-mail or phone begins; with no q, those with a payment pending`,
+  access: 'staff',
+  query: z.object({ q: blankable(line(SEARCH_LENGTH)) }),
+  response: z.object({
+    members: z.array(memberDetails),
+    /** Others may match too. */
+    more: z.boolean(),
+  }),
+});
+
+export const getMember = endpoint({
+  method: 'GET',
+  path: '/admin/members/:id',
+  summary: 'One member and their latest membership',
+  access: 'staff',
+  response: z.object({ member: memberDetails }),
+});

@@ -21,9 +21,9 @@ async function openClass() {
 async function openBooked(route: (bookingId: string) => string) {
   const member = await centre.addMember();
   const spin = await centre.addClass({ startsAt: TONIGHT });
-  await centre.addClass({ startsAt: TOMORROW });
+  const later = await centre.addClass({ startsAt: TOMORROW, capacity: 1 });
   await openApp(route((await member.book(spin)).id), member);
-  return { member, spin };
+  return { member, spin, later };
 }
 
 test('a member books from the timetable, changes, and cancels', async () => {
@@ -100,9 +100,9 @@ describe('Book', () => {
 });
 
 test('a change to a class that just filled leaves the booking alone', async () => {
-  const { member, spin } = await openBooked((id) => `/change/${id}`);
-  await centre.fail({ path: '/api/bookings', fault: '409', code: 'session_full' });
+  const { member, spin, later } = await openBooked((id) => `/change/${id}`);
   await press(/Tomorrow/, 'link');
+  await centre.fill(later, 1);
   await press('Move booking');
   await screen.findByText('Session just filled');
   expect(screen.getByText('Your booking has not moved.')).toBeOnTheScreen();

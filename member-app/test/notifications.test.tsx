@@ -5,10 +5,10 @@ import {
   collectSamplePushes,
   editClass,
   getConfig,
-  getOwnBookings,
   getPushReach,
 } from '@fitness/contract';
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
@@ -22,6 +22,7 @@ import { phone } from './support/notifications';
 const TOMORROW = '2027-03-02T18:00:00Z';
 
 beforeEach(() => phone.reset());
+afterEach(() => focusManager.setFocused(undefined));
 
 /** The app takes the fake for a real centre, so that it uses the phone's own notifications. */
 const openOnPhone: typeof openApp = async (...options) => {
@@ -184,7 +185,11 @@ test('a tap opens only the screens that pushes are about', async () => {
 test('a push that arrives refreshes the bookings, and opens nothing', async () => {
   const member = await centre.addMember();
   await openOnPhone('/bookings', member);
-  await waitFor(() => expect(queryClient.getQueryData(keyOf(getOwnBookings))).toBeDefined());
+  await screen.findByText('Nothing booked');
+  await waitFor(() => expect(phone.isHeard()).toBe(true));
+  // Polling stops while the app is not focused, so only the push can refresh the list.
+  focusManager.setFocused(false);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   const spin = await centre.addClass({ startsAt: TOMORROW });
   await member.book(spin);
   phone.receive(`/class/${spin.id}`);

@@ -1,1 +1,1 @@
-export { Missing as default } from '@/components/shell/Missing';
+export { NotFound as default } from '@/components/shell/NotFound';

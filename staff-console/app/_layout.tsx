@@ -1,14 +1,14 @@
 import { UiProvider } from '@fitness/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Desk } from '@/components/shell/Desk';
-import { queryClient } from '@/lib/api';
+import { AppShell } from '@/components/shell/AppShell';
+import { queryClient } from '@/lib/query';
 
 export default function RootLayout(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <UiProvider>
-        <Desk />
+        <AppShell />
       </UiProvider>
     </QueryClientProvider>
   );

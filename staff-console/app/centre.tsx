@@ -1,12 +1,11 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { getCentre } from '@fitness/contract';
 import type { ReactNode } from 'react';
 import { CentreEditor } from '@/components/centre/CentreEditor';
-import { useStaffRead } from '@/hooks/useStaffRead';
+import { useCentreQuery } from '@/hooks/centre';
 
 export default function CentreRoute(): ReactNode {
   return (
-    <QueryBoundary query={useStaffRead(getCentre)}>
+    <QueryBoundary query={useCentreQuery()}>
       {({ centre }) => <CentreEditor centre={centre} />}
     </QueryBoundary>
   );

@@ -1,1 +1,1 @@
-export { Changes as default } from '@/components/changes/Changes';
+export { LogPage as default } from '@/components/log/LogPage';

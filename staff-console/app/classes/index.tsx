@@ -1,7 +1,7 @@
-import { getTimetable } from '@fitness/contract';
 import type { ReactNode } from 'react';
 import { classTiles } from '@/components/classes/class-tiles';
-import { WeekPage } from '@/components/timetable/WeekPage';
+import { useWeekRange, WeekPage } from '@/components/timetable/WeekPage';
+import { useTimetableQuery } from '@/hooks/classes';
 
 export default function ClassesRoute(): ReactNode {
   return (
@@ -9,8 +9,8 @@ export default function ClassesRoute(): ReactNode {
       title="Classes"
       path="/classes"
       addLabel="Add class"
-      endpoint={getTimetable}
-      tilesOf={classTiles}
+      query={useTimetableQuery(useWeekRange())}
+      toTiles={classTiles}
     />
   );
 }

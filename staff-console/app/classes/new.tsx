@@ -1,15 +1,14 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { listClassTypes } from '@fitness/contract';
 import type { ReactNode } from 'react';
 import { NewClass } from '@/components/classes/NewClass';
-import { useDateParam } from '@/hooks/useDateParam';
-import { useStaffRead } from '@/hooks/useStaffRead';
+import { useClassTypesQuery } from '@/hooks/catalogue';
+import { useDateParam } from '@/lib/route-params';
 
 export default function NewClassRoute(): ReactNode {
   const date = useDateParam();
   return (
-    <QueryBoundary query={useStaffRead(listClassTypes)}>
-      {(answer) => <NewClass {...answer} date={date} />}
+    <QueryBoundary query={useClassTypesQuery()}>
+      {(data) => <NewClass {...data} date={date} />}
     </QueryBoundary>
   );
 }

@@ -1,11 +1,10 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { getSwimSession } from '@fitness/contract';
 import type { ReactNode } from 'react';
 import { EditSwim } from '@/components/swim/EditSwim';
-import { useIdParam } from '@/hooks/useIdParam';
-import { useStaffRead } from '@/hooks/useStaffRead';
+import { useSwimSessionQuery } from '@/hooks/swim';
+import { useIdParam } from '@/lib/route-params';
 
 export default function EditSwimRoute(): ReactNode {
-  const read = useStaffRead(getSwimSession, { params: { id: useIdParam() } });
-  return <QueryBoundary query={read}>{(answer) => <EditSwim {...answer} />}</QueryBoundary>;
+  const query = useSwimSessionQuery(useIdParam());
+  return <QueryBoundary query={query}>{(data) => <EditSwim {...data} />}</QueryBoundary>;
 }

@@ -1,6 +1,6 @@
-import { getSwimTimes } from '@fitness/contract';
 import type { ReactNode } from 'react';
-import { WeekPage } from '@/components/timetable/WeekPage';
+import { useWeekRange, WeekPage } from '@/components/timetable/WeekPage';
+import { useSwimTimesQuery } from '@/hooks/swim';
 
 export default function SwimRoute(): ReactNode {
   return (
@@ -8,8 +8,8 @@ export default function SwimRoute(): ReactNode {
       title="Swim"
       path="/swim"
       addLabel="Add swim session"
-      endpoint={getSwimTimes}
-      tilesOf={({ sessions }) =>
+      query={useSwimTimesQuery(useWeekRange())}
+      toTiles={({ sessions }) =>
         sessions.map((session) => ({ session, name: session.poolArea, detail: session.note }))
       }
     />

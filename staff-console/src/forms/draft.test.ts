@@ -1,14 +1,14 @@
 import { membershipTypeInput, scheduleSwims } from '@fitness/contract';
 import { expect, test } from 'vitest';
 import { changesBetween, merge } from './changes';
-import { draftOf, readDraft } from './draft';
+import { parseDraft, toDraft } from './draft';
+import { errorsByInput } from './errors';
 import type { Field } from './fields';
-import { besideFields } from './problems';
 
 const TYPE: Field[] = [
-  { name: 'name', kind: 'line', label: 'Name' },
+  { name: 'name', kind: 'text', label: 'Name' },
   { name: 'priceCents', kind: 'euro', label: 'Price' },
-  { name: 'period', kind: 'choice', label: 'Lasts', options: [] },
+  { name: 'period', kind: 'select', label: 'Lasts', options: [] },
   { name: 'endDate', kind: 'date', label: 'Last day', when: ({ period }) => period === 'term' },
   { name: 'benefits', kind: 'lines', label: 'Benefits' },
 ];
@@ -20,22 +20,22 @@ const term = {
   benefits: ['Gym', 'Pool'],
 };
 const read = (typed: object) =>
-  readDraft(TYPE, membershipTypeInput, { ...draftOf(TYPE, term), ...typed });
+  parseDraft(TYPE, membershipTypeInput, { ...toDraft(TYPE, term), ...typed });
 
 test('a record shown in a form reads back as it was', () => {
-  expect(draftOf(TYPE, term)).toMatchObject({ priceCents: '80.50', endDate: '07/05/2027' });
+  expect(toDraft(TYPE, term)).toMatchObject({ priceCents: '80.50', endDate: '07/05/2027' });
   expect(read({}).body).toEqual(term);
 });
 
 test('every field at fault is named at once, in the words of whichever check it failed', () => {
-  const { body, problems } = read({
+  const { body, errors } = read({
     name: ' ',
     priceCents: 'ten',
     endDate: '31/2/27',
     benefits: `Gym\n\n${'x'.repeat(201)}`,
   });
   expect(body).toBeUndefined();
-  expect(Object.fromEntries(besideFields(TYPE, problems))).toEqual({
+  expect(Object.fromEntries(errorsByInput(TYPE, errors))).toEqual({
     name: 'Required',
     priceCents: 'Must be an amount in euro, such as 25 or 19.50',
     endDate: 'There is no such date',
@@ -48,10 +48,12 @@ test('an optional date that cannot be read is refused, not left out', () => {
 });
 
 test('a missing time is blamed on the time alone, and a missing start on both inputs', () => {
-  const fields: Field[] = [{ name: 'startsAt', kind: 'moment', label: 'Date', timeLabel: 'Time' }];
+  const fields: Field[] = [
+    { name: 'startsAt', kind: 'dateTime', label: 'Date', timeLabel: 'Time' },
+  ];
   const schema = scheduleSwims.body.pick({ startsAt: true });
   const blamed = (date: string) =>
-    besideFields(fields, readDraft(fields, schema, { startsAt: { date, time: '' } }).problems).map(
+    errorsByInput(fields, parseDraft(fields, schema, { startsAt: { date, time: '' } }).errors).map(
       ([input]) => input,
     );
   expect(blamed('5/3/27')).toEqual(['startsAt.time']);
@@ -71,5 +73,5 @@ test('a merge keeps both people’s changes, and names those that disagree', () 
       { ...base, mine: 'm', both: 'm', agreed: 'z' },
       { ...base, theirs: 't', both: 't', agreed: 'z' },
     ),
-  ).toEqual({ draft: { mine: 'm', theirs: 't', both: 'm', agreed: 'z' }, clashes: ['both'] });
+  ).toEqual({ draft: { mine: 'm', theirs: 't', both: 'm', agreed: 'z' }, conflicts: ['both'] });
 });

@@ -1,13 +1,13 @@
 import { type Coordinates, coordinatePair } from '@fitness/contract';
 import { inDublin } from '@fitness/rules';
 import { z } from 'zod';
-import { type Draft, type Field, shownIn, type Values } from './fields';
-import { dayFirst, typedDate, typedEuro, typedMoment } from './typed';
+import { type Draft, type Field, type Values, visibleFields } from './fields';
+import { dateInput, dateTimeInput, euroInput, formatDayFirst } from './parsers';
 
 /** What is wrong, by dotted path, as the server's 400s have it. */
-export type Problems = Record<string, string>;
+export type ErrorsByPath = Record<string, string>;
 
-function textOf(kind: Field['kind'], value: unknown): string {
+function toText(kind: Field['kind'], value: unknown): string {
   if (value === undefined || value === null) return '';
   switch (kind) {
     case 'lines':
@@ -15,7 +15,7 @@ function textOf(kind: Field['kind'], value: unknown): string {
     case 'euro':
       return ((value as number) / 100).toFixed(2);
     case 'date':
-      return dayFirst(value as string);
+      return formatDayFirst(value as string);
     case 'coordinates':
       return `${(value as Coordinates).lat}, ${(value as Coordinates).lng}`;
     default:
@@ -23,41 +23,41 @@ function textOf(kind: Field['kind'], value: unknown): string {
   }
 }
 
-function typedForm(field: Field, value: unknown): unknown {
+function toInputValue(field: Field, value: unknown): unknown {
   if (field.kind === 'switch') return value === true;
   if (field.kind === 'rows') {
-    return ((value ?? []) as Values[]).map((row) => draftOf(field.fields, row));
+    return ((value ?? []) as Values[]).map((row) => toDraft(field.fields, row));
   }
-  if (field.kind !== 'moment') return textOf(field.kind, value);
+  if (field.kind !== 'dateTime') return toText(field.kind, value);
   // A new session can come with its day alone.
   const { date, time = '' } = (
     typeof value === 'string' ? inDublin(value) : (value ?? {})
   ) as Draft;
-  return { date: textOf('date', date), time };
+  return { date: toText('date', date), time };
 }
 
 /** A record as staff would have typed it. */
-export function draftOf(fields: Field[], record: Values): Draft {
+export function toDraft(fields: Field[], record: Values): Draft {
   return Object.fromEntries(
-    fields.map((field) => [field.name, typedForm(field, record[field.name])]),
+    fields.map((field) => [field.name, toInputValue(field, record[field.name])]),
   );
 }
 
 // What is not a number is passed on as it is, for the contract to say which numbers it takes.
-const typedWhole = z.string().transform((typed) => (/^\s*\d+\s*$/.test(typed) ? +typed : typed));
+const integerInput = z.string().transform((typed) => (/^\s*\d+\s*$/.test(typed) ? +typed : typed));
 
 /** Each turns typed text into the request’s form. With none, the text goes as it is. */
-const READERS: Record<Exclude<Field['kind'], 'rows'>, z.ZodType | undefined> = {
-  line: undefined,
-  prose: undefined,
+const PARSERS: Record<Exclude<Field['kind'], 'rows'>, z.ZodType | undefined> = {
+  text: undefined,
+  multiline: undefined,
   switch: undefined,
   lines: z.string().transform((typed) => typed.split('\n').filter((line) => line.trim())),
-  choice: z.string(),
-  numberChoice: typedWhole,
-  whole: typedWhole,
-  euro: typedEuro,
-  date: typedDate,
-  moment: typedMoment,
+  select: z.string(),
+  numberSelect: integerInput,
+  integer: integerInput,
+  euro: euroInput,
+  date: dateInput,
+  dateTime: dateTimeInput,
   coordinates: coordinatePair,
 };
 
@@ -65,44 +65,55 @@ function isBlank(typed: string | Record<string, string>): boolean {
   return Object.values(typed).join('').trim() === '';
 }
 
-function note(problems: Problems, at: PropertyKey[], error: z.ZodError | undefined): void {
+function collectErrors(
+  errors: ErrorsByPath,
+  at: PropertyKey[],
+  error: z.ZodError | undefined,
+): void {
   for (const { path, message } of error?.issues ?? []) {
-    problems[[...at, ...path].join('.')] ??= message;
+    errors[[...at, ...path].join('.')] ??= message;
   }
 }
 
-function readFields(fields: Field[], draft: Draft, at: PropertyKey[], problems: Problems): Values {
-  const read = (field: Field): unknown => {
+function parseFields(
+  fields: Field[],
+  draft: Draft,
+  at: PropertyKey[],
+  errors: ErrorsByPath,
+): Values {
+  const parse = (field: Field): unknown => {
     const typed = draft[field.name];
     const path = [...at, field.name];
     if (field.kind === 'rows') {
       return typed.map((row: Draft, index: number) =>
-        readFields(field.fields, row, [...path, index], problems),
+        parseFields(field.fields, row, [...path, index], errors),
       );
     }
-    const reader = READERS[field.kind];
-    if (!reader) return typed;
+    const parser = PARSERS[field.kind];
+    if (!parser) return typed;
     if (field.kind !== 'lines' && isBlank(typed)) return undefined;
-    const { data, error } = reader.safeParse(typed);
-    note(problems, path, error);
+    const { data, error } = parser.safeParse(typed);
+    collectErrors(errors, path, error);
     return data;
   };
-  return Object.fromEntries(shownIn(draft, fields).map((field) => [field.name, read(field)]));
+  return Object.fromEntries(
+    visibleFields(draft, fields).map((field) => [field.name, parse(field)]),
+  );
 }
 
-/** Reads a draft and checks it against the contract. There is a body only if there is no problem. */
-export function readDraft<Body>(
+/** Parses a draft and checks it against the contract. There is a body only if there is no error. */
+export function parseDraft<Body>(
   fields: Field[],
   schema: z.ZodType<Body>,
   draft: Draft,
-): { body?: Body; problems: Problems } {
-  const problems: Problems = {};
-  const { data, error } = schema.safeParse(readFields(fields, draft, [], problems));
-  const unread = Object.keys(problems).map((path) => path.replace(/\.(date|time)$/, ''));
-  // What could not be read is missing from the request, which is no second problem.
-  const checked: Problems = {};
-  note(checked, [], error);
-  for (const path of unread) delete checked[path];
-  const all = { ...checked, ...problems };
-  return { body: Object.keys(all).length === 0 ? data : undefined, problems: all };
+): { body?: Body; errors: ErrorsByPath } {
+  const errors: ErrorsByPath = {};
+  const { data, error } = schema.safeParse(parseFields(fields, draft, [], errors));
+  const unparsed = Object.keys(errors).map((path) => path.replace(/\.(date|time)$/, ''));
+  // A field that did not parse is missing from the request. It gets no second error for that.
+  const checked: ErrorsByPath = {};
+  collectErrors(checked, [], error);
+  for (const path of unparsed) delete checked[path];
+  const all = { ...checked, ...errors };
+  return { body: Object.keys(all).length === 0 ? data : undefined, errors: all };
 }

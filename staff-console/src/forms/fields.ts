@@ -7,7 +7,7 @@ export type Draft = FieldValues;
 export type Values = Record<string, unknown>;
 
 /** `lines` is a list with an entry on each line. */
-export type TextKind = 'line' | 'prose' | 'lines' | 'whole' | 'euro' | 'date' | 'coordinates';
+export type TextKind = 'text' | 'multiline' | 'lines' | 'integer' | 'euro' | 'date' | 'coordinates';
 
 interface Basics {
   /** The field's name in the request. */
@@ -18,8 +18,8 @@ interface Basics {
   width?: 'half' | 'narrow';
   /** Hidden, and read as blank, unless this holds for the form or for its row. */
   when?: (draft: Draft) => boolean;
-  /** Other names in the request whose problems are shown here. */
-  answersFor?: string[];
+  /** Other names in the request whose errors are shown here. */
+  errorPaths?: string[];
 }
 
 export interface RowsField extends Basics {
@@ -35,14 +35,14 @@ export type Field =
   | RowsField
   | (Basics & { kind: TextKind })
   | (Basics & { kind: 'switch' })
-  | (Basics & { kind: 'choice' | 'numberChoice'; options: Choice<string>[] })
+  | (Basics & { kind: 'select' | 'numberSelect'; options: Choice<string>[] })
   /** An instant, typed as a Dublin date and time. */
-  | (Basics & { kind: 'moment'; timeLabel: string });
+  | (Basics & { kind: 'dateTime'; timeLabel: string });
 
-export function choicesOf<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
+export function toOptions<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
-export function shownIn(draft: Draft, fields: Field[]): Field[] {
+export function visibleFields(draft: Draft, fields: Field[]): Field[] {
   return fields.filter(({ when }) => when?.(draft) ?? true);
 }

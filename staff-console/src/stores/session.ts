@@ -8,7 +8,7 @@ interface Session {
 }
 
 /** A desk is shared, so the key lasts only as long as the browser's tab. */
-export const useSession = create<Session>()(
+export const useSessionStore = create<Session>()(
   persist((): Session => ({ key: null, name: null }), {
     name: 'staff-key',
     storage: createJSONStorage(() => sessionStorage),
@@ -16,11 +16,11 @@ export const useSession = create<Session>()(
 );
 
 export function useSignedIn(): boolean {
-  return useSession(({ key }) => key !== null);
+  return useSessionStore(({ key }) => key !== null);
 }
 
 /** Loads the page anew, so that nothing read or typed is left for the next person. */
 export function signOut(): void {
-  useSession.persist.clearStorage();
+  useSessionStore.persist.clearStorage();
   location.reload();
 }

@@ -1,11 +1,10 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { getClass } from '@fitness/contract';
 import type { ReactNode } from 'react';
 import { ClassPage } from '@/components/classes/ClassPage';
-import { useIdParam } from '@/hooks/useIdParam';
-import { useStaffRead } from '@/hooks/useStaffRead';
+import { useClassQuery } from '@/hooks/classes';
+import { useIdParam } from '@/lib/route-params';
 
 export default function ClassPageRoute(): ReactNode {
-  const read = useStaffRead(getClass, { params: { id: useIdParam() } }, { live: true });
-  return <QueryBoundary query={read}>{(answer) => <ClassPage {...answer} />}</QueryBoundary>;
+  const query = useClassQuery(useIdParam(), { poll: true });
+  return <QueryBoundary query={query}>{(data) => <ClassPage {...data} />}</QueryBoundary>;
 }

@@ -1,9 +1,8 @@
 import { QueryBoundary, serverNow } from '@fitness/client/react';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
-import { Missing } from '@/components/shell/Missing';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { call } from '@/lib/api';
+import { NotFound } from '@/components/shell/NotFound';
+import { submitEntryEdit, submitNewEntry, useCatalogueQuery } from '@/hooks/catalogue';
 import type { Catalogue } from './catalogue';
 
 export function NewEntry({ catalogue }: { catalogue: Catalogue }): ReactNode {
@@ -18,23 +17,19 @@ export function NewEntry({ catalogue }: { catalogue: Catalogue }): ReactNode {
       fields={fields}
       schema={add.body}
       record={blank}
-      send={async ({ body }, idempotencyKey) => {
-        await call(add, { body, idempotencyKey });
-        return { message: pushNote ? 'Published' : 'Saved', next: path };
-      }}
+      mutationFn={submitNewEntry(catalogue)}
+      afterSave={() => ({ message: pushNote ? 'Published' : 'Saved', next: path })}
     />
   );
 }
 
 export function EditEntry({ catalogue, id }: { catalogue: Catalogue; id: string }): ReactNode {
-  const { title, path, pushNote, fields, add, edit, editSchema = add.body } = catalogue;
+  const { title, path, pushNote, fields, add, editSchema = add.body } = catalogue;
   return (
-    <QueryBoundary query={useStaffRead(catalogue.list)}>
-      {(answer) => {
-        const entry = catalogue
-          .entriesOf(answer, serverNow())
-          .find(({ record }) => record.id === id);
-        if (!entry) return <Missing />;
+    <QueryBoundary query={useCatalogueQuery(catalogue)}>
+      {(data) => {
+        const entry = catalogue.toEntries(data, serverNow()).find(({ record }) => record.id === id);
+        if (!entry) return <NotFound />;
         return (
           <Editor
             label={title}
@@ -45,10 +40,8 @@ export function EditEntry({ catalogue, id }: { catalogue: Catalogue; id: string 
             fields={fields}
             schema={editSchema}
             record={entry.record}
-            send={async ({ changes, ifMatch }, idempotencyKey) => {
-              await call(edit, { params: { id }, body: changes, ifMatch, idempotencyKey });
-              return { message: 'Saved', next: path };
-            }}
+            mutationFn={submitEntryEdit(catalogue, id)}
+            afterSave={() => ({ message: 'Saved', next: path })}
           />
         );
       }}

@@ -6,23 +6,14 @@ import type { ReactNode } from 'react';
 import { Actions } from '@/components/shell/Actions';
 import { Page } from '@/components/shell/Page';
 import { RowPill } from '@/components/shell/RowPill';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { useStaffWrite } from '@/hooks/useStaffWrite';
-import { call } from '@/lib/api';
+import { useCatalogueQuery, useSetActiveMutation } from '@/hooks/catalogue';
 import type { Catalogue, Entry } from './catalogue';
 
 function EntryRow({ catalogue, entry }: { catalogue: Catalogue; entry: Entry }): ReactNode {
   const { record, name, detail } = entry;
   const state = record.active ? entry.state : { label: 'Withdrawn' };
   const action = record.active ? 'Withdraw' : 'Restore';
-  const write = useStaffWrite({
-    mutationFn: (active: boolean, idempotencyKey) =>
-      call(catalogue.edit, {
-        params: { id: record.id },
-        body: { active },
-        ifMatch: record.version,
-        idempotencyKey,
-      }),
+  const setActive = useSetActiveMutation(catalogue, record, {
     onSuccess: (_, active) => toast.success(active ? 'Restored' : 'Withdrawn', name),
   });
   const actions = (
@@ -40,8 +31,8 @@ function EntryRow({ catalogue, entry }: { catalogue: Catalogue; entry: Entry }):
         aria-label={`${action} ${name}`}
         kind="quiet"
         compact
-        busy={write.isPending}
-        onPress={() => write.mutate(!record.active)}
+        busy={setActive.isPending}
+        onPress={() => setActive.mutate(!record.active)}
       />
     </Actions>
   );
@@ -50,16 +41,16 @@ function EntryRow({ catalogue, entry }: { catalogue: Catalogue; entry: Entry }):
 
 export function CatalogueList({ catalogue }: { catalogue: Catalogue }): ReactNode {
   const { title, path, noun, icon, about } = catalogue;
-  const read = useStaffRead(catalogue.list);
+  const query = useCatalogueQuery(catalogue);
   const add = (
     <Button label={`Add ${noun}`} icon={Plus} compact onPress={() => router.push(`${path}/new`)} />
   );
   return (
     <Page narrow label="In the app" title={title} actions={add}>
       <Text tone="secondary">{about}</Text>
-      <QueryBoundary query={read}>
-        {(answer) => {
-          const entries = catalogue.entriesOf(answer, serverNow());
+      <QueryBoundary query={query}>
+        {(data) => {
+          const entries = catalogue.toEntries(data, serverNow());
           if (entries.length === 0) {
             return (
               <EmptyView

@@ -2,19 +2,25 @@ import type { Endpoint, ResponseOf } from '@fitness/contract';
 import type { IconComponent, PillProps } from '@fitness/ui';
 import type { z } from 'zod';
 import type { Field, Values } from '@/forms/fields';
+import type { CatalogueEndpoints } from '@/hooks/catalogue';
 
 export interface Entry {
   record: Values & { id: string; version: number; active: boolean };
   name: string;
   detail: string;
-  /** How it stands with members, unless it is withdrawn. */
+  /** Its status for members, unless it is withdrawn. */
   state?: PillProps;
 }
 
-type Write = Endpoint & { body: z.ZodType<Values> };
+export const IMAGE_FIELD: Field = {
+  name: 'imageUrl',
+  kind: 'text',
+  label: 'Picture address',
+  hint: 'Optional. It starts with https://',
+};
 
 /** A kind of record that staff list, add, edit and withdraw. */
-export interface Catalogue<List extends Endpoint = Endpoint> {
+export interface Catalogue<List extends Endpoint = Endpoint> extends CatalogueEndpoints<List> {
   path: string;
   title: string;
   noun: string;
@@ -26,10 +32,7 @@ export interface Catalogue<List extends Endpoint = Endpoint> {
   fields: Field[];
   /** What a new one starts with. */
   blank?: Values;
-  list: List;
-  entriesOf(answer: ResponseOf<List>, now: number): Entry[];
-  add: Write;
-  edit: Write;
+  toEntries(data: ResponseOf<List>, now: number): Entry[];
   /** For an edit, where it needs more than a new one does. */
   editSchema?: z.ZodType<Values>;
 }

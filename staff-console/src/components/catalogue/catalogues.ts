@@ -5,7 +5,7 @@ import { membershipTypes } from './kinds/membership-types';
 import { news } from './kinds/news';
 import { offers } from './kinds/offers';
 
-// Each reads only its own list's answer, which is all that the shared screens pass to it.
+// Each reads only its own list's data, which is all that the shared screens pass to it.
 export const CATALOGUES = [
   classTypes,
   news,

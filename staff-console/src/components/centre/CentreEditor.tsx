@@ -1,10 +1,10 @@
-import { type Centre, type Coordinates, centreInput, saveCentre } from '@fitness/contract';
+import { type Centre, type Coordinates, centreInput } from '@fitness/contract';
 import { eircodeLabel } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Editor } from '@/components/editor/Editor';
-import type { Editable } from '@/hooks/useDraft';
-import { call } from '@/lib/api';
+import type { Editable } from '@/forms/useDraft';
+import { submitCentre } from '@/hooks/centre';
 import { CENTRE_FIELDS, MONDAY_FIRST } from './centre-fields';
 
 /** The form has one field for what the request has as `lat` and `lng`. */
@@ -14,7 +14,7 @@ const SCHEMA = z.preprocess(
 );
 
 /** The centre as staff write it. */
-function recordOf(centre: Centre): Editable {
+function toRecord(centre: Centre): Editable {
   const { lat, lng, eircode, phoneDisplay, contacts, openingHours } = centre;
   return {
     ...centre,
@@ -37,11 +37,9 @@ export function CentreEditor({ centre }: { centre: Centre | null }): ReactNode {
       saveLabel="Save"
       fields={CENTRE_FIELDS}
       schema={SCHEMA}
-      record={centre ? recordOf(centre) : {}}
-      send={async ({ body, ifMatch }, idempotencyKey) => {
-        const saved = await call(saveCentre, { body, ifMatch, idempotencyKey });
-        return { message: 'Centre saved', record: recordOf(saved.centre) };
-      }}
+      record={centre ? toRecord(centre) : {}}
+      mutationFn={submitCentre}
+      afterSave={(saved) => ({ message: 'Centre saved', record: toRecord(saved.centre) })}
     />
   );
 }

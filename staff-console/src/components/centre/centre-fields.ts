@@ -1,28 +1,28 @@
 import { WAY_NAMES } from '@fitness/contract';
 import { WEEKDAYS } from '@fitness/rules';
-import { choicesOf, type Draft, type Field } from '@/forms/fields';
+import { type Draft, type Field, toOptions } from '@/forms/fields';
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const DAYS = MONDAY_FIRST.map((day) => ({ value: String(day), label: WEEKDAYS[day] ?? '' }));
 
 const TIMES: Field[] = [
-  { name: 'open', kind: 'line', label: 'Opens', width: 'narrow' },
-  { name: 'close', kind: 'line', label: 'Closes', width: 'narrow' },
+  { name: 'open', kind: 'text', label: 'Opens', width: 'narrow' },
+  { name: 'close', kind: 'text', label: 'Closes', width: 'narrow' },
 ];
 
 export const CENTRE_FIELDS: Field[] = [
-  { name: 'name', kind: 'line', label: 'Name' },
-  { name: 'phone', kind: 'line', label: 'Main phone', hint: 'With its area code', width: 'half' },
-  { name: 'email', kind: 'line', label: 'Main e-mail', width: 'half' },
-  { name: 'address', kind: 'prose', label: 'Address' },
-  { name: 'eircode', kind: 'line', label: 'Eircode', hint: 'Optional', width: 'half' },
+  { name: 'name', kind: 'text', label: 'Name' },
+  { name: 'phone', kind: 'text', label: 'Main phone', hint: 'With its area code', width: 'half' },
+  { name: 'email', kind: 'text', label: 'Main e-mail', width: 'half' },
+  { name: 'address', kind: 'multiline', label: 'Address' },
+  { name: 'eircode', kind: 'text', label: 'Eircode', hint: 'Optional', width: 'half' },
   {
     name: 'entrance',
     kind: 'coordinates',
     label: 'Entrance coordinates',
     hint: 'Drop a pin on the main door in a maps app, copy its coordinates and paste them here',
     width: 'half',
-    answersFor: ['lat', 'lng'],
+    errorPaths: ['lat', 'lng'],
   },
   { name: 'facilities', kind: 'lines', label: 'Facilities', hint: 'One on each line' },
   {
@@ -32,7 +32,7 @@ export const CENTRE_FIELDS: Field[] = [
     noun: 'period',
     hint: 'A day with no period is closed, and a day can have several. Closing before the opening time means the next morning.',
     fields: [
-      { name: 'day', kind: 'numberChoice', label: 'Day', width: 'narrow', options: DAYS },
+      { name: 'day', kind: 'numberSelect', label: 'Day', width: 'narrow', options: DAYS },
       ...TIMES,
     ],
     next: (last) => ({ ...last, day: (Number(last?.day ?? 0) + 1) % 7 }),
@@ -47,7 +47,7 @@ export const CENTRE_FIELDS: Field[] = [
       { name: 'date', kind: 'date', label: 'Date', width: 'narrow' },
       { name: 'closed', kind: 'switch', label: 'Closed' },
       ...TIMES.map((field) => ({ ...field, when: ({ closed }: Draft) => !closed })),
-      { name: 'note', kind: 'line', label: 'Note' },
+      { name: 'note', kind: 'text', label: 'Note' },
     ],
   },
   {
@@ -57,9 +57,9 @@ export const CENTRE_FIELDS: Field[] = [
     noun: 'contact',
     hint: 'Such as the pool or hall hire. Each needs a phone number or an e-mail address.',
     fields: [
-      { name: 'label', kind: 'line', label: 'Who', width: 'narrow' },
-      { name: 'phone', kind: 'line', label: 'Phone', width: 'narrow' },
-      { name: 'email', kind: 'line', label: 'E-mail', width: 'half' },
+      { name: 'label', kind: 'text', label: 'Who', width: 'narrow' },
+      { name: 'phone', kind: 'text', label: 'Phone', width: 'narrow' },
+      { name: 'email', kind: 'text', label: 'E-mail', width: 'half' },
     ],
   },
   {
@@ -69,8 +69,8 @@ export const CENTRE_FIELDS: Field[] = [
     noun: 'note',
     hint: 'What a map does not say: the right door, the bus stop, the bike racks.',
     fields: [
-      { name: 'mode', kind: 'choice', label: 'About', options: choicesOf(WAY_NAMES) },
-      { name: 'text', kind: 'prose', label: 'Directions' },
+      { name: 'mode', kind: 'select', label: 'About', options: toOptions(WAY_NAMES) },
+      { name: 'text', kind: 'multiline', label: 'Directions' },
     ],
     next: () => ({ mode: 'entrance' }),
   },

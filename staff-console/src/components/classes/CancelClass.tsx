@@ -1,14 +1,12 @@
 import { errorMessage } from '@fitness/client/react';
-import { type ClassSession, editClass, getClassReach } from '@fitness/contract';
+import type { ClassSession } from '@fitness/contract';
 import { ConfirmSheet, Notice, Text, toast } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
-import type { Scope } from '@/hooks/useEditor';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { useStaffWrite } from '@/hooks/useStaffWrite';
-import { call } from '@/lib/api';
-import { datedSlot } from '@/lib/words';
-import { Reach } from './Consequence';
+import type { SeriesScope } from '@/forms/submission';
+import { useCancelClassMutation, useClassReachQuery } from '@/hooks/classes';
+import { formatSlot } from '@/lib/format';
+import { AffectedMembers } from './AffectedMembers';
 
 interface CancelClassProps {
   session: ClassSession;
@@ -17,21 +15,12 @@ interface CancelClassProps {
 }
 
 export function CancelClass({ session, name, onClose }: CancelClassProps): ReactNode {
-  const [scope, setScope] = useState<Scope>('one');
+  const [scope, setScope] = useState<SeriesScope>('one');
   const [failure, setFailure] = useState<string>();
-  const params = { id: session.id };
-  const reach = useStaffRead(getClassReach, { params, query: { scope } });
-  const cancel = useStaffWrite({
-    mutationFn: (query: { scope: Scope }, idempotencyKey) =>
-      call(editClass, {
-        params,
-        query,
-        body: { status: 'cancelled' },
-        ifMatch: session.version,
-        idempotencyKey,
-      }),
-    onSuccess: (_, query) => {
-      toast.success(query.scope === 'one' ? 'Class cancelled' : 'Classes cancelled');
+  const reach = useClassReachQuery(session.id, scope);
+  const cancel = useCancelClassMutation(session, {
+    onSuccess: (_, cancelled) => {
+      toast.success(cancelled === 'one' ? 'Class cancelled' : 'Classes cancelled');
       onClose();
     },
     onError: (error) => setFailure(errorMessage(error)),
@@ -44,15 +33,15 @@ export function CancelClass({ session, name, onClose }: CancelClassProps): React
       keepLabel="Keep class"
       busy={cancel.isPending}
       disabled={!reach.data}
-      onConfirm={() => cancel.mutate({ scope })}
+      onConfirm={() => cancel.mutate(scope)}
       onClose={onClose}
     >
       <Text variant="strong">
-        {name}, {datedSlot(session)}
+        {name}, {formatSlot(session)}
       </Text>
       <Text>Every booking and waitlist place is cancelled too. This cannot be undone.</Text>
       <ScopeChoice session={session} value={scope} onChange={setScope} />
-      <Reach read={reach} verb="cancels" tells />
+      <AffectedMembers query={reach} verb="cancels" notifies />
       {failure && <Notice tone="bad" title={failure} />}
     </ConfirmSheet>
   );

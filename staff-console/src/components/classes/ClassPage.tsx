@@ -1,15 +1,15 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
-import { type ClassSession, type ClassType, getRoster } from '@fitness/contract';
+import type { ClassSession, ClassType } from '@fitness/contract';
 import { endOf, hasStarted } from '@fitness/rules';
 import { Button, Notice, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { Register } from '@/components/register/Register';
 import { Page } from '@/components/shell/Page';
 import { weekOf } from '@/components/timetable/scheduling';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { datedSlot, joined } from '@/lib/words';
+import { useRosterQuery } from '@/hooks/roster';
+import { formatSlot, joinDetails } from '@/lib/format';
 import { CancelClass } from './CancelClass';
-import { Register } from './Register';
 
 export function ClassPage({
   session,
@@ -19,7 +19,7 @@ export function ClassPage({
   classType: ClassType;
 }): ReactNode {
   const now = useNow();
-  const roster = useStaffRead(getRoster, { params: { id: session.id } }, { live: true });
+  const roster = useRosterQuery(session.id);
   const [cancelling, setCancelling] = useState(false);
   const scheduled = session.status === 'scheduled';
   const actions = (
@@ -44,9 +44,9 @@ export function ClassPage({
     </>
   );
   return (
-    <Page narrow label={datedSlot(session)} title={classType.name} actions={actions}>
+    <Page narrow label={formatSlot(session)} title={classType.name} actions={actions}>
       <Text tone="secondary">
-        {joined(session.room, session.instructorName, session.seriesId && 'Weekly')}
+        {joinDetails(session.room, session.instructorName, session.seriesId && 'Weekly')}
       </Text>
       {scheduled ? (
         <QueryBoundary query={roster}>

@@ -1,11 +1,4 @@
-import {
-  type ClassSession,
-  type ClassType,
-  editClass,
-  getClassEditOverlaps,
-  getClassReach,
-  scheduleClasses,
-} from '@fitness/contract';
+import { type ClassSession, type ClassType, scheduleClasses } from '@fitness/contract';
 import { ConfirmSheet } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
@@ -13,39 +6,35 @@ import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { EditSummary } from '@/components/timetable/EditSummary';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
 import { checkMove } from '@/components/timetable/scheduling';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { call } from '@/lib/api';
-import { datedSlot } from '@/lib/words';
-import { OverlapWarning, Reach } from './Consequence';
+import { submitClassEdit, useClassEditOverlapsQuery, useClassReachQuery } from '@/hooks/classes';
+import { formatSlot } from '@/lib/format';
+import { AffectedMembers } from './AffectedMembers';
 import { CLASS_FIELDS } from './class-fields';
+import { OverlapWarning } from './OverlapWarning';
 
 const SCHEMA = scheduleClasses.body.omit({ classTypeId: true, repeatWeeklyUntil: true });
 
 type EditReviewProps = ReviewProps<z.output<typeof SCHEMA>> & { session: ClassSession };
 
-function EditReview({ session, proposal, onConfirm, ...question }: EditReviewProps): ReactNode {
-  const [scope, setScope] = useState(proposal.scope);
-  const { room, startsAt, durationMin } = proposal.changes;
-  const params = { id: session.id };
-  const reach = useStaffRead(getClassReach, { params, query: { scope } });
-  const overlaps = useStaffRead(getClassEditOverlaps, {
-    params,
-    query: { scope, room, startsAt, durationMin },
-  });
+function EditReview({ session, submission, onConfirm, ...dialog }: EditReviewProps): ReactNode {
+  const [scope, setScope] = useState(submission.scope);
+  const { room, startsAt, durationMin } = submission.changes;
+  const reach = useClassReachQuery(session.id, scope);
+  const overlaps = useClassEditOverlapsQuery(session.id, { scope, room, startsAt, durationMin });
   const moves = startsAt !== undefined;
   return (
     <ConfirmSheet
-      {...question}
+      {...dialog}
       title={moves ? 'Move this class?' : 'Save these changes?'}
       confirmLabel={moves ? 'Move class' : 'Save'}
       keepLabel="Go back"
       disabled={!reach.data || !overlaps.data}
-      onConfirm={() => onConfirm({ ...proposal, scope })}
+      onConfirm={() => onConfirm({ ...submission, scope })}
     >
-      <EditSummary session={session} fields={CLASS_FIELDS} proposal={proposal} />
+      <EditSummary session={session} fields={CLASS_FIELDS} submission={submission} />
       <ScopeChoice session={session} value={scope} onChange={setScope} />
-      <Reach read={reach} verb={moves ? 'moves' : 'changes'} tells={moves} />
-      <OverlapWarning read={overlaps} />
+      <AffectedMembers query={reach} verb={moves ? 'moves' : 'changes'} notifies={moves} />
+      <OverlapWarning query={overlaps} />
     </ConfirmSheet>
   );
 }
@@ -60,7 +49,7 @@ export function EditClass({
   const register = `/classes/${session.id}`;
   return (
     <Editor
-      label={datedSlot(session)}
+      label={formatSlot(session)}
       title={`Edit ${classType.name}`}
       note="A new date or time moves the class with its bookings. More capacity lets in those waiting."
       parent={register}
@@ -70,11 +59,11 @@ export function EditClass({
       record={session}
       check={({ changes }) => checkMove(session.startsAt, changes.startsAt)}
       review={(review) => <EditReview {...review} session={session} />}
-      send={async ({ changes, scope, ifMatch }, idempotencyKey) => {
-        const params = { id: session.id };
-        await call(editClass, { params, query: { scope }, body: changes, ifMatch, idempotencyKey });
-        return { message: changes.startsAt ? 'Class moved' : 'Class saved', next: register };
-      }}
+      mutationFn={submitClassEdit(session.id)}
+      afterSave={(_, { changes }) => ({
+        message: changes.startsAt ? 'Class moved' : 'Class saved',
+        next: register,
+      })}
     />
   );
 }

@@ -1,9 +1,4 @@
-import {
-  type ClassType,
-  getNewClassOverlaps,
-  type ParsedInput,
-  scheduleClasses,
-} from '@fitness/contract';
+import { type ClassType, type ParsedInput, scheduleClasses } from '@fitness/contract';
 import { pluralise } from '@fitness/rules';
 import { Button, EmptyView, Text } from '@fitness/ui';
 import { router } from 'expo-router';
@@ -12,19 +7,18 @@ import type { ReactNode } from 'react';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
 import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { call } from '@/lib/api';
-import { OverlapWarning } from './Consequence';
+import { submitNewClasses, useNewClassOverlapsQuery } from '@/hooks/classes';
 import { CLASS_FIELDS } from './class-fields';
+import { OverlapWarning } from './OverlapWarning';
 
-type Plan = ParsedInput<typeof scheduleClasses, 'body'>;
+type NewClasses = ParsedInput<typeof scheduleClasses, 'body'>;
 
 function NewClassReview({
   classTypes,
   ...review
-}: ReviewProps<Plan> & { classTypes: ClassType[] }): ReactNode {
-  const { classTypeId, instructorName, capacity: _, ...query } = review.proposal.body;
-  const overlaps = useStaffRead(getNewClassOverlaps, { query });
+}: ReviewProps<NewClasses> & { classTypes: ClassType[] }): ReactNode {
+  const { classTypeId, instructorName, capacity: _, ...query } = review.submission.body;
+  const overlaps = useNewClassOverlapsQuery(query);
   const name = classTypes.find(({ id }) => id === classTypeId)?.name;
   return (
     <SeriesReview
@@ -33,7 +27,7 @@ function NewClassReview({
       name={`${name} with ${instructorName}, in ${query.room}`}
       disabled={!overlaps.data}
     >
-      <OverlapWarning read={overlaps} />
+      <OverlapWarning query={overlaps} />
       <Text tone="secondary">Members who follow News get one push about it.</Text>
     </SeriesReview>
   );
@@ -67,7 +61,7 @@ export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
       parent={{ pathname: '/classes', params: { date } }}
       saveLabel="Continue"
       fields={[
-        { name: 'classTypeId', kind: 'choice', label: 'Class type', options },
+        { name: 'classTypeId', kind: 'select', label: 'Class type', options },
         ...CLASS_FIELDS,
         REPEAT,
       ]}
@@ -75,11 +69,11 @@ export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
       record={{ startsAt: { date } }}
       check={({ body }) => startsOf(body)}
       review={(review) => <NewClassReview {...review} classTypes={classTypes} />}
-      send={async ({ body }, idempotencyKey) => {
-        const { sessions } = await call(scheduleClasses, { body, idempotencyKey });
-        const message = `Added ${pluralise(sessions.length, 'class')}`;
-        return { message, next: weekOf('/classes', body.startsAt) };
-      }}
+      mutationFn={submitNewClasses}
+      afterSave={({ sessions }, { body }) => ({
+        message: `Added ${pluralise(sessions.length, 'class')}`,
+        next: weekOf('/classes', body.startsAt),
+      })}
     />
   );
 }

@@ -2,9 +2,9 @@ import { DURATION, START } from '@/components/timetable/scheduling';
 import type { Field } from '@/forms/fields';
 
 export const CLASS_FIELDS: Field[] = [
-  { name: 'instructorName', kind: 'line', label: 'Instructor', width: 'half' },
-  { name: 'room', kind: 'line', label: 'Room', width: 'half' },
+  { name: 'instructorName', kind: 'text', label: 'Instructor', width: 'half' },
+  { name: 'room', kind: 'text', label: 'Room', width: 'half' },
   START,
   DURATION,
-  { name: 'capacity', kind: 'whole', label: 'Capacity', width: 'half' },
+  { name: 'capacity', kind: 'integer', label: 'Capacity', width: 'half' },
 ];

@@ -3,7 +3,7 @@ import { spacesLeft } from '@fitness/rules';
 import type { PillProps } from '@fitness/ui';
 import type { Tile } from '@/components/timetable/SessionTile';
 
-function takeUp(session: ClassSession): PillProps {
+function occupancy(session: ClassSession): PillProps {
   const { bookedCount, capacity, waitlistCount } = session;
   if (spacesLeft(session) > 0) return { label: `${bookedCount} of ${capacity}` };
   return { label: waitlistCount > 0 ? `Full +${waitlistCount}` : 'Full', tone: 'caution' };
@@ -14,6 +14,6 @@ export function classTiles({ sessions, classTypes }: Timetable): Tile[] {
     session,
     name: classTypes.find(({ id }) => id === session.classTypeId)?.name ?? '',
     detail: `${session.room}\n${session.instructorName}`,
-    state: takeUp(session),
+    state: occupancy(session),
   }));
 }

@@ -4,20 +4,21 @@ import { type ReactNode, useState } from 'react';
 import { Actions } from '@/components/shell/Actions';
 import { Page } from '@/components/shell/Page';
 import type { Values } from '@/forms/fields';
-import { type EditorPlan, type Proposal, useEditor } from '@/hooks/useEditor';
-import { DiscardQuestion } from './DiscardQuestion';
+import type { Submission } from '@/forms/submission';
+import { type EditorOptions, useEditor } from '@/forms/useEditor';
+import { ConflictCallout } from './ConflictCallout';
+import { DiscardDialog } from './DiscardDialog';
+import { ErrorSummary } from './ErrorSummary';
 import { Fields } from './Fields';
-import { TheirChanges } from './TheirChanges';
-import { Verdict } from './Verdict';
 
 export interface ReviewProps<Body> {
-  proposal: Proposal<Body>;
+  submission: Submission<Body>;
   busy: boolean;
-  onConfirm: (proposal: Proposal<Body>) => void;
+  onConfirm: (submission: Submission<Body>) => void;
   onClose: () => void;
 }
 
-interface EditorProps<Body> extends EditorPlan<Body> {
+interface EditorProps<Body, Data> extends EditorOptions<Body, Data> {
   /** The small line over the title. */
   label: string;
   /** What saving will do. */
@@ -25,30 +26,30 @@ interface EditorProps<Body> extends EditorPlan<Body> {
   saveLabel: string;
   /** Where Cancel goes. Without it, the form stays and can be put back as it was. */
   parent?: Href;
-  /** A question that names the consequence before anything is sent. */
+  /** A dialog that says what saving will do, before anything is sent. */
   review?: (props: ReviewProps<Body>) => ReactNode;
   /** Shown over the fields. */
   children?: ReactNode;
 }
 
 /** The page of every form in the console. */
-export function Editor<Body extends Values>(props: EditorProps<Body>): ReactNode {
+export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>): ReactNode {
   const { label, title, note, saveLabel, parent, review, fields, record, children } = props;
   const editor = useEditor(props, review !== undefined);
-  const { form, base, proposal, busy, unsaved, clashes } = editor;
-  const [asking, setAsking] = useState(false);
+  const { form, base, submission, busy, unsaved, conflicts } = editor;
+  const [confirming, setConfirming] = useState(false);
 
   function discard(): void {
-    setAsking(false);
-    editor.drop();
+    setConfirming(false);
+    editor.discard();
     if (parent) router.replace(parent);
-    else editor.carryOn(record, form.getValues());
+    else editor.resetTo(record, form.getValues());
   }
 
   const footer = (
     <>
-      {clashes && <TheirChanges fields={fields} clashes={clashes} theirs={base.draft} />}
-      <Verdict control={form.control} fields={fields} failure={editor.failure} />
+      {conflicts && <ConflictCallout fields={fields} conflicts={conflicts} theirs={base.draft} />}
+      <ErrorSummary control={form.control} fields={fields} failure={editor.failure} />
       <Actions>
         <Button label={saveLabel} compact busy={busy} onPress={editor.submit} />
         {(parent || unsaved) && (
@@ -57,7 +58,7 @@ export function Editor<Body extends Values>(props: EditorProps<Body>): ReactNode
             kind="secondary"
             compact
             disabled={busy}
-            onPress={() => (unsaved ? setAsking(true) : discard())}
+            onPress={() => (unsaved ? setConfirming(true) : discard())}
           />
         )}
       </Actions>
@@ -69,11 +70,12 @@ export function Editor<Body extends Values>(props: EditorProps<Body>): ReactNode
       {!!note && <Text tone="secondary">{note}</Text>}
       {editor.resumed && <Notice title="This is what you typed earlier. It is not saved yet" />}
       {children}
-      {/* Enter sends only as far as a question, so that a slip cannot publish or push. */}
+      {/* Enter only opens the review, so that a stray key cannot publish or push. */}
       <Fields control={form.control} fields={fields} onEnter={review && editor.submit} />
-      {proposal && review?.({ proposal, busy, onConfirm: editor.save, onClose: editor.withdraw })}
-      {asking && (
-        <DiscardQuestion what={title} onDiscard={discard} onClose={() => setAsking(false)} />
+      {submission &&
+        review?.({ submission, busy, onConfirm: editor.save, onClose: editor.closeReview })}
+      {confirming && (
+        <DiscardDialog what={title} onDiscard={discard} onClose={() => setConfirming(false)} />
       )}
     </Page>
   );

@@ -2,9 +2,9 @@ import { FormPicker, FormSwitch, space } from '@fitness/ui';
 import { Fragment, type ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { type Draft, type Field, shownIn } from '@/forms/fields';
+import { type Draft, type Field, visibleFields } from '@/forms/fields';
 import { Rows } from './Rows';
-import { TypedInput } from './TypedInput';
+import { TextInputField } from './TextInputField';
 
 interface FieldsProps {
   control: Control<Draft>;
@@ -15,10 +15,11 @@ interface FieldsProps {
 }
 
 export function Fields({ control, fields, row, onEnter }: FieldsProps): ReactNode {
-  const shownNames = useWatch({
+  const visibleNames = useWatch({
     control,
     name: row as string,
-    compute: (draft: Draft | undefined) => shownIn(draft ?? {}, fields).map(({ name }) => name),
+    compute: (draft: Draft | undefined) =>
+      visibleFields(draft ?? {}, fields).map(({ name }) => name),
   });
 
   function input(field: Field): ReactNode {
@@ -39,17 +40,17 @@ export function Fields({ control, fields, row, onEnter }: FieldsProps): ReactNod
             <FormSwitch {...bound} />
           </View>
         );
-      case 'choice':
-      case 'numberChoice':
+      case 'select':
+      case 'numberSelect':
         return <FormPicker {...bound} hint={hint} options={field.options} style={style} />;
-      case 'moment': {
+      case 'dateTime': {
         const half = { control, onEnter, style: styles.half };
         return (
           <>
-            <TypedInput {...half} kind="date" name={`${name}.date`} label={label} hint={hint} />
-            <TypedInput
+            <TextInputField {...half} kind="date" name={`${name}.date`} label={label} hint={hint} />
+            <TextInputField
               {...half}
-              kind="line"
+              kind="text"
               name={`${name}.time`}
               label={field.timeLabel}
               hint="Dublin time, such as 18:00 or 6pm"
@@ -59,7 +60,13 @@ export function Fields({ control, fields, row, onEnter }: FieldsProps): ReactNod
       }
       default:
         return (
-          <TypedInput {...bound} kind={field.kind} hint={hint} style={style} onEnter={onEnter} />
+          <TextInputField
+            {...bound}
+            kind={field.kind}
+            hint={hint}
+            style={style}
+            onEnter={onEnter}
+          />
         );
     }
   }
@@ -67,7 +74,7 @@ export function Fields({ control, fields, row, onEnter }: FieldsProps): ReactNod
   return (
     <View style={styles.grid}>
       {fields
-        .filter(({ name }) => shownNames.includes(name))
+        .filter(({ name }) => visibleNames.includes(name))
         .map((field) => (
           <Fragment key={field.name}>{input(field)}</Fragment>
         ))}

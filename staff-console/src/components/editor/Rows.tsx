@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { type Control, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Actions } from '@/components/shell/Actions';
-import { draftOf } from '@/forms/draft';
+import { toDraft } from '@/forms/draft';
 import type { Draft, RowsField } from '@/forms/fields';
 
 interface RowsProps {
@@ -21,7 +21,7 @@ export function Rows({ control, field, style, children }: RowsProps): ReactNode 
   const { name, label, hint, noun, next } = field;
   const { fields: rows, append, remove } = useFieldArray({ control, name });
   const last: Draft | undefined = useWatch({ control, name })?.at(-1);
-  const problem = useFormState({ control, name }).errors[name]?.root?.message;
+  const error = useFormState({ control, name }).errors[name]?.root?.message;
   return (
     <View style={style}>
       <Section title={label}>
@@ -44,14 +44,14 @@ export function Rows({ control, field, style, children }: RowsProps): ReactNode 
             </View>
           </Card>
         ))}
-        {typeof problem === 'string' && <Notice tone="bad" title={problem} />}
+        {typeof error === 'string' && <Notice tone="bad" title={error} />}
         <Actions>
           <Button
             label={`Add ${noun}`}
             kind="secondary"
             icon={Plus}
             compact
-            onPress={() => append(draftOf(field.fields, next?.(last) ?? {}))}
+            onPress={() => append(toDraft(field.fields, next?.(last) ?? {}))}
           />
         </Actions>
       </Section>

@@ -5,9 +5,8 @@ import Cake from 'lucide-react-native/icons/cake';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { RowPill } from '@/components/shell/RowPill';
-import { joined } from '@/lib/words';
-import { standingOf } from './membership-words';
+import { joinDetails } from '@/lib/format';
+import { MembershipPill } from './MembershipPill';
 
 const UNKNOWN = 'Not given';
 
@@ -31,15 +30,15 @@ export function MemberFacts({ member }: { member: MemberDetails }): ReactNode {
         <Row
           title={
             membership
-              ? joined(membership.name, priceLabel(membership.priceCents))
+              ? joinDetails(membership.name, priceLabel(membership.priceCents))
               : 'Has not joined'
           }
-          detail={joined(
+          detail={joinDetails(
             !membership && 'They choose a membership in the app, under Account',
             startDate && endDate && `${dateLabel(startDate)} to ${dateLabel(endDate)}`,
             paymentRef && `Reference ${paymentRef}`,
           )}
-          end={<RowPill {...standingOf(membership)} />}
+          end={<MembershipPill membership={membership} />}
         />
       </RowGroup>
     </>

@@ -4,29 +4,29 @@ import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { Page } from '@/components/shell/Page';
-import { choicesOf, type Field } from '@/forms/fields';
-import { call } from '@/lib/api';
-import { NO_NAME } from '@/lib/words';
+import { type Field, toOptions } from '@/forms/fields';
+import { submitPayment } from '@/hooks/members';
+import { NO_NAME } from '@/lib/format';
 import { MemberFacts } from './MemberFacts';
 
 const FIELDS: Field[] = [
   {
     name: 'outcome',
-    kind: 'choice',
+    kind: 'select',
     label: 'Payment at reception',
     width: 'half',
-    options: choicesOf({ paid: 'Paid', failed: 'Failed' }),
+    options: toOptions({ paid: 'Paid', failed: 'Failed' }),
   },
   {
     name: 'paymentRef',
-    kind: 'line',
+    kind: 'text',
     label: 'Receipt reference',
     hint: 'From the till or the terminal. Never a card number',
     width: 'half',
   },
 ];
 
-/** A member's details and, while a payment is pending, the form that settles it. */
+/** A member's details and, while a payment is pending, the form that records it. */
 export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
   const { membership } = member;
   const name = member.name ?? NO_NAME;
@@ -47,18 +47,18 @@ export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
       fields={FIELDS}
       schema={recordPayment.body}
       record={{ outcome: 'paid' }}
-      review={({ proposal, onConfirm, ...question }) => {
-        const paid = proposal.body.outcome === 'paid';
+      review={({ submission, onConfirm, ...dialog }) => {
+        const paid = submission.body.outcome === 'paid';
         return (
           <ConfirmSheet
-            {...question}
+            {...dialog}
             title={
               paid ? `Has ${priceLabel(membership.priceCents)} been paid?` : 'Did the payment fail?'
             }
             confirmLabel={paid ? 'Record as paid' : 'Record as failed'}
             keepLabel="Go back"
             destructive={!paid}
-            onConfirm={() => onConfirm(proposal)}
+            onConfirm={() => onConfirm(submission)}
           >
             <Text>
               {paid
@@ -69,12 +69,11 @@ export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
           </ConfirmSheet>
         );
       }}
-      send={async ({ body }, idempotencyKey) => {
-        await call(recordPayment, { params: { id: membership.id }, body, idempotencyKey });
-        const message =
-          body.outcome === 'paid' ? 'The membership has started' : 'Recorded as failed';
-        return { message, record: { outcome: 'paid' } };
-      }}
+      mutationFn={submitPayment(membership.id)}
+      afterSave={(_, { body }) => ({
+        message: body.outcome === 'paid' ? 'The membership has started' : 'Recorded as failed',
+        record: { outcome: 'paid' },
+      })}
     >
       {facts}
     </Editor>

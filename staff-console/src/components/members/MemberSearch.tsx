@@ -1,14 +1,13 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { findMembers, SEARCH_LENGTH } from '@fitness/contract';
+import { SEARCH_LENGTH } from '@fitness/contract';
 import { EmptyView, Row, RowGroup, Section, Text, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 import { Page } from '@/components/shell/Page';
-import { RowPill } from '@/components/shell/RowPill';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { joined, NO_NAME } from '@/lib/words';
-import { standingOf } from './membership-words';
+import { useMemberSearchQuery } from '@/hooks/members';
+import { joinDetails, NO_NAME } from '@/lib/format';
+import { MembershipPill } from './MembershipPill';
 
 const NOBODY_FOUND = {
   title: 'Nobody found',
@@ -24,7 +23,7 @@ export function MemberSearch(): ReactNode {
   // Not in the address, so that a shared desk's history holds nobody's name.
   const [typed, setTyped] = useState('');
   const q = typed.trim();
-  const read = useStaffRead(findMembers, { query: { q } }, { live: true, steady: true });
+  const query = useMemberSearchQuery(q);
   return (
     <Page narrow label="Reception" title="Members">
       <TextField
@@ -36,7 +35,7 @@ export function MemberSearch(): ReactNode {
         value={typed}
         onChangeText={setTyped}
       />
-      <QueryBoundary query={read}>
+      <QueryBoundary query={query}>
         {({ members, more }) =>
           members.length === 0 ? (
             <EmptyView icon={UserSearch} {...(q ? NOBODY_FOUND : NONE_PENDING)} />
@@ -47,8 +46,8 @@ export function MemberSearch(): ReactNode {
                   <Row
                     key={id}
                     title={name ?? NO_NAME}
-                    detail={joined(email, phoneDisplay, membership?.name)}
-                    end={<RowPill {...standingOf(membership)} />}
+                    detail={joinDetails(email, phoneDisplay, membership?.name)}
+                    end={<MembershipPill membership={membership} />}
                     onPress={() => router.push(`/members/${id}`)}
                   />
                 ))}

@@ -1,22 +1,21 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { type BroadcastTopic, getPushReach, type ParsedInput, sendPush } from '@fitness/contract';
+import { type BroadcastTopic, type ParsedInput, sendPush } from '@fitness/contract';
 import { pluralise } from '@fitness/rules';
 import { Card, ConfirmSheet, Notice, Skeleton, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
-import { choicesOf, type Field } from '@/forms/fields';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { call } from '@/lib/api';
+import { type Field, toOptions } from '@/forms/fields';
+import { submitPush, usePushReachQuery } from '@/hooks/push';
 
 const TOPICS: Record<BroadcastTopic, string> = { news: 'News', events: 'Events', offers: 'Offers' };
 const BLANK = { topic: 'news' };
 
 const FIELDS: Field[] = [
-  { name: 'topic', kind: 'choice', label: 'Topic', options: choicesOf(TOPICS) },
-  { name: 'title', kind: 'line', label: 'Title' },
+  { name: 'topic', kind: 'select', label: 'Topic', options: toOptions(TOPICS) },
+  { name: 'title', kind: 'text', label: 'Title' },
   {
     name: 'body',
-    kind: 'prose',
+    kind: 'multiline',
     label: 'Message',
     hint: 'A locked phone shows only the first few lines',
   },
@@ -24,17 +23,17 @@ const FIELDS: Field[] = [
 
 type Message = ParsedInput<typeof sendPush, 'body'>;
 
-function PushReview({ proposal, onConfirm, ...question }: ReviewProps<Message>): ReactNode {
-  const { topic, title, body } = proposal.body;
-  const reach = useStaffRead(getPushReach, { query: { topic } });
+function PushReview({ submission, onConfirm, ...dialog }: ReviewProps<Message>): ReactNode {
+  const { topic, title, body } = submission.body;
+  const reach = usePushReachQuery(topic);
   return (
     <ConfirmSheet
-      {...question}
+      {...dialog}
       title="Send this message?"
       confirmLabel="Send"
       keepLabel="Go back"
       disabled={!reach.data}
-      onConfirm={() => onConfirm(proposal)}
+      onConfirm={() => onConfirm(submission)}
     >
       <Card>
         <Text variant="strong">{title}</Text>
@@ -65,10 +64,11 @@ export function PushEditor(): ReactNode {
       schema={sendPush.body}
       record={BLANK}
       review={(review) => <PushReview {...review} />}
-      send={async ({ body }, idempotencyKey) => {
-        const { devices } = await call(sendPush, { body, idempotencyKey });
-        return { message: `On its way to ${pluralise(devices, 'device')}`, record: BLANK };
-      }}
+      mutationFn={submitPush}
+      afterSave={({ devices }) => ({
+        message: `On its way to ${pluralise(devices, 'device')}`,
+        record: BLANK,
+      })}
     />
   );
 }

@@ -3,9 +3,9 @@ import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CATALOGUES } from '@/components/catalogue/catalogues';
-import { DiscardQuestion } from '@/components/editor/DiscardQuestion';
-import { dropAllDrafts, useDrafts } from '@/stores/drafts';
-import { signOut, useSession } from '@/stores/session';
+import { DiscardDialog } from '@/components/editor/DiscardDialog';
+import { clearDrafts, useDraftStore } from '@/stores/drafts';
+import { signOut, useSessionStore } from '@/stores/session';
 import { MenuLink } from './MenuLink';
 import { UnsavedLinks } from './UnsavedLinks';
 
@@ -22,15 +22,15 @@ const SECTIONS = [
 export function Menu({ atSide }: { atSide: boolean }): ReactNode {
   const styles = useStyles();
   const here = `${usePathname()}/`;
-  const keyName = useSession(({ name }) => name);
-  const unsaved = useDrafts((drafts) =>
+  const keyName = useSessionStore(({ name }) => name);
+  const unsaved = useDraftStore((drafts) =>
     Object.values(drafts)
       .map(({ title }) => title)
       .join(', '),
   );
-  const [asking, setAsking] = useState(false);
+  const [confirming, setConfirming] = useState(false);
   const leave = (): void => {
-    dropAllDrafts();
+    clearDrafts();
     signOut();
   };
   return (
@@ -57,11 +57,11 @@ export function Menu({ atSide }: { atSide: boolean }): ReactNode {
           label="Sign out"
           kind="secondary"
           compact
-          onPress={() => (unsaved ? setAsking(true) : leave())}
+          onPress={() => (unsaved ? setConfirming(true) : leave())}
         />
       </View>
-      {asking && (
-        <DiscardQuestion what={unsaved} onDiscard={leave} onClose={() => setAsking(false)} />
+      {confirming && (
+        <DiscardDialog what={unsaved} onDiscard={leave} onClose={() => setConfirming(false)} />
       )}
     </ScrollView>
   );

@@ -1,22 +1,21 @@
 import { errorMessage } from '@fitness/client/react';
 import { HttpError } from '@fitness/contract';
 import { Button, Notice, space, TextField, Title } from '@fitness/ui';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { signIn } from '@/lib/api';
-import { useSession } from '@/stores/session';
+import { useSignInMutation } from '@/hooks/staff-key';
+import { useSessionStore } from '@/stores/session';
 
-function problemWith(error: Error): string {
+function signInError(error: Error): string {
   return error instanceof HttpError
     ? 'This is not a staff key, or it has been revoked'
     : errorMessage(error);
 }
 
 export function SignIn(): ReactNode {
-  const revoked = useSession(({ name }) => name);
+  const revoked = useSessionStore(({ name }) => name);
   const [key, setKey] = useState('');
-  const { mutate, isPending, error } = useMutation({ mutationFn: signIn });
+  const { mutate, isPending, error } = useSignInMutation();
   const submit = (): void => mutate(key.trim());
   return (
     <ScrollView role="main" contentContainerStyle={styles.page}>
@@ -36,7 +35,7 @@ export function SignIn(): ReactNode {
           autoComplete="off"
           label="Staff key"
           hint="Whoever runs the server makes one with “fitness-booking staff-key add”. It is kept until this tab is closed."
-          error={error ? problemWith(error) : undefined}
+          error={error ? signInError(error) : undefined}
           value={key}
           onChangeText={setKey}
           blurOnSubmit={false}

@@ -3,29 +3,29 @@ import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { DiscardQuestion } from '@/components/editor/DiscardQuestion';
-import { dropDraft, useDrafts } from '@/stores/drafts';
+import { DiscardDialog } from '@/components/editor/DiscardDialog';
+import { removeDraft, useDraftStore } from '@/stores/drafts';
 import { MenuLink } from './MenuLink';
 
 /** The way back to each form that was left with text in it. */
 export function UnsavedLinks(): ReactNode {
   const styles = useStyles();
   const here = usePathname();
-  const [asking, setAsking] = useState<string>();
-  const close = (): void => setAsking(undefined);
-  return Object.entries(useDrafts())
+  const [confirming, setConfirming] = useState<string>();
+  const close = (): void => setConfirming(undefined);
+  return Object.entries(useDraftStore())
     .filter(([path]) => path !== here)
     .map(([path, { title }]) => (
       <View key={path} style={styles.unsaved}>
         <MenuLink href={path} label={`Unsaved: ${title}`} />
-        <RoundButton icon={X} label={`Discard ${title}`} onPress={() => setAsking(path)} />
-        {asking === path && (
-          <DiscardQuestion
+        <RoundButton icon={X} label={`Discard ${title}`} onPress={() => setConfirming(path)} />
+        {confirming === path && (
+          <DiscardDialog
             what={title}
             onClose={close}
             onDiscard={() => {
               close();
-              dropDraft(path);
+              removeDraft(path);
             }}
           />
         )}

@@ -1,4 +1,4 @@
-import { editSwim, fields, type SwimSession, scheduleSwims } from '@fitness/contract';
+import { fields, type SwimSession, scheduleSwims } from '@fitness/contract';
 import { ConfirmSheet, Notice } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
@@ -6,9 +6,9 @@ import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { EditSummary } from '@/components/timetable/EditSummary';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
 import { checkMove, weekOf } from '@/components/timetable/scheduling';
-import { choicesOf, type Field } from '@/forms/fields';
-import { call } from '@/lib/api';
-import { datedSlot } from '@/lib/words';
+import { type Field, toOptions } from '@/forms/fields';
+import { submitSwimEdit } from '@/hooks/swim';
+import { formatSlot } from '@/lib/format';
 import { SWIM_FIELDS } from './swim-fields';
 
 const SCHEMA = scheduleSwims.body
@@ -19,28 +19,28 @@ const FIELDS: Field[] = [
   ...SWIM_FIELDS,
   {
     name: 'status',
-    kind: 'choice',
+    kind: 'select',
     label: 'Status',
     hint: 'A cancelled session stays on the timetable, marked as cancelled. It can be put back',
-    options: choicesOf<SwimSession['status']>({ scheduled: 'Going ahead', cancelled: 'Cancelled' }),
+    options: toOptions<SwimSession['status']>({ scheduled: 'Going ahead', cancelled: 'Cancelled' }),
   },
 ];
 
 type SwimReviewProps = ReviewProps<z.output<typeof SCHEMA>> & { session: SwimSession };
 
-function SwimReview({ session, proposal, onConfirm, ...question }: SwimReviewProps): ReactNode {
-  const [scope, setScope] = useState(proposal.scope);
-  const cancels = proposal.changes.status === 'cancelled';
+function SwimReview({ session, submission, onConfirm, ...dialog }: SwimReviewProps): ReactNode {
+  const [scope, setScope] = useState(submission.scope);
+  const cancels = submission.changes.status === 'cancelled';
   return (
     <ConfirmSheet
-      {...question}
+      {...dialog}
       title={cancels ? 'Cancel this session?' : 'Save these changes?'}
       confirmLabel={cancels ? 'Cancel session' : 'Save'}
       keepLabel="Go back"
       destructive={cancels}
-      onConfirm={() => onConfirm({ ...proposal, scope })}
+      onConfirm={() => onConfirm({ ...submission, scope })}
     >
-      <EditSummary session={session} fields={FIELDS} proposal={proposal} />
+      <EditSummary session={session} fields={FIELDS} submission={submission} />
       <ScopeChoice session={session} value={scope} onChange={setScope} />
       <Notice
         title="No member will be told"
@@ -53,7 +53,7 @@ function SwimReview({ session, proposal, onConfirm, ...question }: SwimReviewPro
 export function EditSwim({ session }: { session: SwimSession }): ReactNode {
   return (
     <Editor
-      label={datedSlot(session)}
+      label={formatSlot(session)}
       title="Edit swim session"
       parent={weekOf('/swim', session.startsAt)}
       saveLabel="Continue"
@@ -62,11 +62,11 @@ export function EditSwim({ session }: { session: SwimSession }): ReactNode {
       record={session}
       check={({ changes }) => checkMove(session.startsAt, changes.startsAt)}
       review={(review) => <SwimReview {...review} session={session} />}
-      send={async ({ body, changes, scope, ifMatch }, idempotencyKey) => {
-        const params = { id: session.id };
-        await call(editSwim, { params, query: { scope }, body: changes, ifMatch, idempotencyKey });
-        return { message: 'Swim times saved', next: weekOf('/swim', body.startsAt) };
-      }}
+      mutationFn={submitSwimEdit(session.id)}
+      afterSave={(_, { body }) => ({
+        message: 'Swim times saved',
+        next: weekOf('/swim', body.startsAt),
+      })}
     />
   );
 }

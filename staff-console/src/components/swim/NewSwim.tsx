@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
 import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
-import { call } from '@/lib/api';
+import { submitNewSwims } from '@/hooks/swim';
 import { SWIM_FIELDS } from './swim-fields';
 
 const FIELDS = [...SWIM_FIELDS, REPEAT];
@@ -21,13 +21,13 @@ export function NewSwim({ date }: { date: string | undefined }): ReactNode {
       record={{ startsAt: { date } }}
       check={({ body }) => startsOf(body)}
       review={(review) => (
-        <SeriesReview {...review} noun="swim session" name={review.proposal.body.poolArea} />
+        <SeriesReview {...review} noun="swim session" name={review.submission.body.poolArea} />
       )}
-      send={async ({ body }, idempotencyKey) => {
-        const { sessions } = await call(scheduleSwims, { body, idempotencyKey });
-        const message = `Added ${pluralise(sessions.length, 'swim session')}`;
-        return { message, next: weekOf('/swim', body.startsAt) };
-      }}
+      mutationFn={submitNewSwims}
+      afterSave={({ sessions }, { body }) => ({
+        message: `Added ${pluralise(sessions.length, 'swim session')}`,
+        next: weekOf('/swim', body.startsAt),
+      })}
     />
   );
 }

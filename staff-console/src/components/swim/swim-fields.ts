@@ -4,6 +4,6 @@ import type { Field } from '@/forms/fields';
 export const SWIM_FIELDS: Field[] = [
   START,
   DURATION,
-  { name: 'poolArea', kind: 'line', label: 'Pool or lanes', width: 'half' },
-  { name: 'note', kind: 'line', label: 'Note', hint: 'Optional. Members see it on the timetable' },
+  { name: 'poolArea', kind: 'text', label: 'Pool or lanes', width: 'half' },
+  { name: 'note', kind: 'text', label: 'Note', hint: 'Optional. Members see it on the timetable' },
 ];

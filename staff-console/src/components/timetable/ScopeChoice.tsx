@@ -1,15 +1,18 @@
 import { Segmented } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { choicesOf } from '@/forms/fields';
-import type { Scope } from '@/hooks/useEditor';
+import { toOptions } from '@/forms/fields';
+import type { SeriesScope } from '@/forms/submission';
 import type { Session } from './SessionTile';
 
-const SCOPES = choicesOf<Scope>({ one: 'Only this one', following: 'This and the following' });
+const SCOPES = toOptions<SeriesScope>({
+  one: 'Only this one',
+  following: 'This and the following',
+});
 
 interface ScopeChoiceProps {
   session: Session;
-  value: Scope;
-  onChange: (scope: Scope) => void;
+  value: SeriesScope;
+  onChange: (scope: SeriesScope) => void;
 }
 
 /** Offered only for a session of a weekly series. */

@@ -2,7 +2,7 @@ import { inDublin, pluralise, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/ru
 import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { ReviewProps } from '@/components/editor/Editor';
-import { datedDay, datedSlot } from '@/lib/words';
+import { formatDay, formatSlot } from '@/lib/format';
 import { type Series, startsOf } from './scheduling';
 
 interface SeriesReviewProps<Body> extends ReviewProps<Body> {
@@ -14,23 +14,23 @@ interface SeriesReviewProps<Body> extends ReviewProps<Body> {
 
 /** Reads a new session or series back before it goes on the timetable. */
 export function SeriesReview<Body extends Series>(props: SeriesReviewProps<Body>): ReactNode {
-  const { proposal, noun, name, children, onConfirm, ...question } = props;
-  const { body } = proposal;
+  const { submission, noun, name, children, onConfirm, ...dialog } = props;
+  const { body } = submission;
   const dates = startsOf(body).map((start) => inDublin(start).date);
   const [first = '', last = ''] = [dates[0], dates.at(-1)];
   return (
     <ConfirmSheet
-      {...question}
+      {...dialog}
       title={`Add ${pluralise(dates.length, noun)}?`}
       confirmLabel="Add to timetable"
       keepLabel="Go back"
-      onConfirm={() => onConfirm(proposal)}
+      onConfirm={() => onConfirm(submission)}
     >
       <Text variant="strong">{name}</Text>
       <Text>
         {dates.length === 1
-          ? datedSlot(body)
-          : `${WEEKDAYS[weekdayOf(first)]}s, ${spanLabel(body)}, from ${datedDay(first)} to ${datedDay(last)}`}
+          ? formatSlot(body)
+          : `${WEEKDAYS[weekdayOf(first)]}s, ${spanLabel(body)}, from ${formatDay(first)} to ${formatDay(last)}`}
       </Text>
       {children}
     </ConfirmSheet>

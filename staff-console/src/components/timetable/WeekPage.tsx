@@ -1,57 +1,61 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
-import type { getSwimTimes, getTimetable, ResponseOf } from '@fitness/contract';
 import { addDays, dayLabel, inDublin, mondayOf } from '@fitness/rules';
 import { Button, EmptyView } from '@fitness/ui';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/shell/Page';
-import { useDateParam } from '@/hooks/useDateParam';
-import { useStaffRead } from '@/hooks/useStaffRead';
-import { datedDay } from '@/lib/words';
+import { formatDay } from '@/lib/format';
+import { useDateParam } from '@/lib/route-params';
 import type { Tile } from './SessionTile';
 import { Week } from './Week';
-import { WeekSteps } from './WeekSteps';
+import { WeekNavigation } from './WeekNavigation';
 
-type Listing = typeof getTimetable | typeof getSwimTimes;
+interface DateRange {
+  from: string;
+  to: string;
+}
 
-interface WeekPageProps<E extends Listing> {
+/** This week, or the one that holds the address's `?date=`. */
+export function useWeekRange(): DateRange {
+  const today = inDublin(useNow()).date;
+  const from = mondayOf(useDateParam() ?? today);
+  return { from, to: addDays(from, 6) };
+}
+
+interface WeekPageProps<Data> {
   title: string;
   path: string;
   addLabel: string;
-  endpoint: E;
-  tilesOf: (answer: ResponseOf<E>) => Tile[];
+  query: UseQueryResult<Data>;
+  toTiles: (data: Data) => Tile[];
 }
 
-/** A week of classes or of swim sessions: this week, or the one that holds the address's `?date=`. */
-export function WeekPage<E extends Listing>(props: WeekPageProps<E>): ReactNode {
-  const { title, path, addLabel, endpoint, tilesOf } = props;
+/** A week of classes or of swim sessions. */
+export function WeekPage<Data extends { sessions: unknown[] }>(
+  props: WeekPageProps<Data>,
+): ReactNode {
+  const { title, path, addLabel, query, toTiles } = props;
   const today = inDublin(useNow()).date;
-  const from = mondayOf(useDateParam() ?? today);
-  const to = addDays(from, 6);
-  const read = useStaffRead<Listing>(endpoint, { query: { from, to } }, { live: true });
+  const { from, to } = useWeekRange();
   return (
     <Page
-      label={`${dayLabel(from)} to ${datedDay(to)}`}
+      label={`${dayLabel(from)} to ${formatDay(to)}`}
       title={title}
       actions={
         <>
-          <WeekSteps monday={from} />
+          <WeekNavigation monday={from} />
           <Button label={addLabel} icon={Plus} compact onPress={() => router.push(`${path}/new`)} />
         </>
       }
     >
-      <QueryBoundary query={read}>
-        {(answer) => (
+      <QueryBoundary query={query}>
+        {(data) => (
           <>
-            <Week
-              monday={from}
-              today={today}
-              path={path}
-              tiles={tilesOf(answer as ResponseOf<E>)}
-            />
-            {answer.sessions.length === 0 && (
+            <Week monday={from} today={today} path={path} tiles={toTiles(data)} />
+            {data.sessions.length === 0 && (
               <EmptyView
                 icon={CalendarDays}
                 title="Nothing this week"

@@ -12,14 +12,14 @@ export interface Series {
 
 export const START: Field = {
   name: 'startsAt',
-  kind: 'moment',
+  kind: 'dateTime',
   label: 'Date',
   timeLabel: 'Start time',
 };
 
 export const DURATION: Field = {
   name: 'durationMin',
-  kind: 'whole',
+  kind: 'integer',
   label: 'Length in minutes',
   width: 'half',
 };
@@ -31,12 +31,12 @@ export const REPEAT: Field = {
   hint: 'The last date, included. Leave it empty for a single session',
 };
 
-/** The start of each session, or the server's own refusal of these dates. */
+/** The start of each session. It throws the server's own error for bad dates. */
 export function startsOf({ startsAt, repeatWeeklyUntil }: Series): string[] {
   return weeklyStarts(startsAt, repeatWeeklyUntil, serverNow());
 }
 
-/** Refuses a move as the server would. */
+/** Throws on a bad move, as the server would. */
 export function checkMove(from: string, to: string | undefined): void {
   movedStart(from, from, to ?? from, serverNow());
 }

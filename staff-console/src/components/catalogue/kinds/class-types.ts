@@ -1,10 +1,9 @@
 import { addClassType, CATEGORY_NAMES, editClassType, listClassTypes } from '@fitness/contract';
 import { summaryOf } from '@fitness/rules';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { choicesOf } from '@/forms/fields';
-import { joined } from '@/lib/words';
-import type { Catalogue } from '../catalogue';
-import { IMAGE } from './image';
+import { toOptions } from '@/forms/fields';
+import { joinDetails } from '@/lib/format';
+import { type Catalogue, IMAGE_FIELD } from '../catalogue';
 
 export const classTypes: Catalogue<typeof listClassTypes> = {
   path: '/class-types',
@@ -14,24 +13,24 @@ export const classTypes: Catalogue<typeof listClassTypes> = {
   about:
     'A type gives its classes their name and description. Withdrawing one leaves its classes as they are.',
   fields: [
-    { name: 'name', kind: 'line', label: 'Name', width: 'half' },
+    { name: 'name', kind: 'text', label: 'Name', width: 'half' },
     {
       name: 'category',
-      kind: 'choice',
+      kind: 'select',
       label: 'Category',
       width: 'half',
-      options: choicesOf(CATEGORY_NAMES),
+      options: toOptions(CATEGORY_NAMES),
     },
-    { name: 'description', kind: 'prose', label: 'Description' },
-    IMAGE,
+    { name: 'description', kind: 'multiline', label: 'Description' },
+    IMAGE_FIELD,
   ],
   blank: { category: 'cardio' },
   list: listClassTypes,
-  entriesOf: (answer) =>
-    answer.classTypes.map((record) => ({
+  toEntries: (data) =>
+    data.classTypes.map((record) => ({
       record,
       name: record.name,
-      detail: joined(CATEGORY_NAMES[record.category], summaryOf(record.description)),
+      detail: joinDetails(CATEGORY_NAMES[record.category], summaryOf(record.description)),
     })),
   add: addClassType,
   edit: editClassType,

@@ -6,8 +6,8 @@ import {
 } from '@fitness/contract';
 import { inDublin, isOnSale, priceLabel } from '@fitness/rules';
 import IdCard from 'lucide-react-native/icons/id-card';
-import { choicesOf } from '@/forms/fields';
-import { datedDay, joined } from '@/lib/words';
+import { toOptions } from '@/forms/fields';
+import { formatDay, joinDetails } from '@/lib/format';
 import type { Catalogue } from '../catalogue';
 
 const PERIODS: Record<Period, string> = { month: 'A month', term: 'A term', year: 'A year' };
@@ -20,9 +20,9 @@ export const membershipTypes: Catalogue<typeof listMembershipTypes> = {
   about:
     'What members can join. A new price or a withdrawal does not touch those who already have.',
   fields: [
-    { name: 'name', kind: 'line', label: 'Name' },
+    { name: 'name', kind: 'text', label: 'Name' },
     { name: 'priceCents', kind: 'euro', label: 'Price in euro', width: 'half' },
-    { name: 'period', kind: 'choice', label: 'Lasts', width: 'half', options: choicesOf(PERIODS) },
+    { name: 'period', kind: 'select', label: 'Lasts', width: 'half', options: toOptions(PERIODS) },
     {
       name: 'endDate',
       kind: 'date',
@@ -34,14 +34,14 @@ export const membershipTypes: Catalogue<typeof listMembershipTypes> = {
   ],
   blank: { period: 'month' },
   list: listMembershipTypes,
-  entriesOf: (answer, now) =>
-    answer.membershipTypes.map((record) => ({
+  toEntries: (data, now) =>
+    data.membershipTypes.map((record) => ({
       record,
       name: record.name,
-      detail: joined(
+      detail: joinDetails(
         priceLabel(record.priceCents),
         PERIODS[record.period],
-        record.endDate && `Until ${datedDay(record.endDate)}`,
+        record.endDate && `Until ${formatDay(record.endDate)}`,
       ),
       state: isOnSale(record, inDublin(now).date)
         ? { label: 'On sale', tone: 'good' }

@@ -1,9 +1,8 @@
 import { addNewsItem, editNewsItem, fields, listNews, type NewsItem } from '@fitness/contract';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { choicesOf } from '@/forms/fields';
-import { datedDay, datedMoment, joined } from '@/lib/words';
-import type { Catalogue } from '../catalogue';
-import { IMAGE } from './image';
+import { toOptions } from '@/forms/fields';
+import { formatDateTime, formatDay, joinDetails } from '@/lib/format';
+import { type Catalogue, IMAGE_FIELD } from '../catalogue';
 
 const KINDS: Record<NewsItem['kind'], string> = { news: 'News', event: 'Event' };
 
@@ -15,7 +14,7 @@ export const news: Catalogue<typeof listNews> = {
   about: 'Members see the latest on Home. Withdrawing one hides it.',
   pushNote: 'It is pushed once, when it goes live, to those who follow News or Events.',
   fields: [
-    { name: 'kind', kind: 'choice', label: 'Kind', width: 'half', options: choicesOf(KINDS) },
+    { name: 'kind', kind: 'select', label: 'Kind', width: 'half', options: toOptions(KINDS) },
     {
       name: 'eventDate',
       kind: 'date',
@@ -23,12 +22,12 @@ export const news: Catalogue<typeof listNews> = {
       width: 'half',
       when: ({ kind }) => kind === 'event',
     },
-    { name: 'title', kind: 'line', label: 'Title' },
-    { name: 'body', kind: 'prose', label: 'Text' },
-    IMAGE,
+    { name: 'title', kind: 'text', label: 'Title' },
+    { name: 'body', kind: 'multiline', label: 'Text' },
+    IMAGE_FIELD,
     {
       name: 'publishedAt',
-      kind: 'moment',
+      kind: 'dateTime',
       label: 'Live from',
       timeLabel: 'Time',
       hint: 'A new one with no date and time goes live at once',
@@ -36,13 +35,13 @@ export const news: Catalogue<typeof listNews> = {
   ],
   blank: { kind: 'news' },
   list: listNews,
-  entriesOf: (answer, now) =>
-    answer.news.map((record) => ({
+  toEntries: (data, now) =>
+    data.news.map((record) => ({
       record,
       name: record.title,
-      detail: joined(
-        record.eventDate ? `Event on ${datedDay(record.eventDate)}` : KINDS[record.kind],
-        `From ${datedMoment(record.publishedAt)}`,
+      detail: joinDetails(
+        record.eventDate ? `Event on ${formatDay(record.eventDate)}` : KINDS[record.kind],
+        `From ${formatDateTime(record.publishedAt)}`,
       ),
       // The server's clock is known only to the second, and one published just now is live.
       state:

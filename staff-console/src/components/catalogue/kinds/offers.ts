@@ -2,11 +2,10 @@ import { addOffer, editOffer, listOffers, type Offer } from '@fitness/contract';
 import { inDublin } from '@fitness/rules';
 import type { PillProps } from '@fitness/ui';
 import Tag from 'lucide-react-native/icons/tag';
-import { datedDay } from '@/lib/words';
-import type { Catalogue } from '../catalogue';
-import { IMAGE } from './image';
+import { formatDay } from '@/lib/format';
+import { type Catalogue, IMAGE_FIELD } from '../catalogue';
 
-function stateOf({ validFrom, validTo }: Offer, today: string): PillProps {
+function offerStatus({ validFrom, validTo }: Offer, today: string): PillProps {
   if (today < validFrom) return { label: 'Not live yet', tone: 'caution' };
   return today > validTo ? { label: 'Ended' } : { label: 'Live', tone: 'good' };
 }
@@ -19,19 +18,19 @@ export const offers: Catalogue<typeof listOffers> = {
   about: 'Members see an offer on Home from its first day to its last. Withdrawing one hides it.',
   pushNote: 'It is pushed once, when it goes live, to those who follow Offers.',
   fields: [
-    { name: 'title', kind: 'line', label: 'Title' },
-    { name: 'body', kind: 'prose', label: 'Text' },
+    { name: 'title', kind: 'text', label: 'Title' },
+    { name: 'body', kind: 'multiline', label: 'Text' },
     { name: 'validFrom', kind: 'date', label: 'First day', width: 'half' },
     { name: 'validTo', kind: 'date', label: 'Last day', width: 'half' },
-    IMAGE,
+    IMAGE_FIELD,
   ],
   list: listOffers,
-  entriesOf: (answer, now) =>
-    answer.offers.map((record) => ({
+  toEntries: (data, now) =>
+    data.offers.map((record) => ({
       record,
       name: record.title,
-      detail: `${datedDay(record.validFrom)} to ${datedDay(record.validTo)}`,
-      state: stateOf(record, inDublin(now).date),
+      detail: `${formatDay(record.validFrom)} to ${formatDay(record.validTo)}`,
+      state: offerStatus(record, inDublin(now).date),
     })),
   add: addOffer,
   edit: editOffer,

@@ -6,8 +6,8 @@ import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { NO_NAME } from '@/lib/words';
-import { Marks } from './Marks';
+import { NO_NAME } from '@/lib/format';
+import { AttendanceControl } from './AttendanceControl';
 
 interface RegisterProps {
   session: ClassSession;
@@ -61,7 +61,7 @@ export function Register({ session, bookings, started }: RegisterProps): ReactNo
               title={nameOf(entry)}
               icon={MARK_ICONS[entry.status]}
               danger={entry.status === 'noShow'}
-              end={<Marks entry={entry} name={nameOf(entry)} />}
+              end={<AttendanceControl entry={entry} name={nameOf(entry)} />}
             />
           ) : (
             memberRow(entry)

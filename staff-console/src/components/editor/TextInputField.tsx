@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Draft, TextKind } from '@/forms/fields';
-import { typedDate } from '@/forms/typed';
+import { dateInput } from '@/forms/parsers';
 
-interface TypedInputProps {
+interface TextInputFieldProps {
   control: Control<Draft>;
   name: string;
   kind: TextKind;
@@ -17,27 +17,27 @@ interface TypedInputProps {
 }
 
 const KEYPADS: Partial<Record<TextKind, 'numeric' | 'decimal'>> = {
-  whole: 'numeric',
+  integer: 'numeric',
   euro: 'decimal',
 };
 
 const LINE_LENGTH = 80;
-const MOST_LINES = 16;
+const MAX_LINES = 16;
 
 /** About how tall a box must be to show this text. */
 function linesIn(text: string): number {
   const wrapped = text.split('\n').map(({ length }) => Math.floor(length / LINE_LENGTH) + 1);
   return Math.min(
-    MOST_LINES,
+    MAX_LINES,
     wrapped.reduce((sum, lines) => sum + lines),
   );
 }
 
 /** A text field. A date is read back in words, so that a slip shows before it is saved. */
-export function TypedInput({ kind, hint, onEnter, ...bound }: TypedInputProps): ReactNode {
+export function TextInputField({ kind, hint, onEnter, ...bound }: TextInputFieldProps): ReactNode {
   const typed = useWatch({ control: bound.control, name: bound.name });
-  const date = kind === 'date' ? typedDate.safeParse(typed).data : undefined;
-  const multiline = kind === 'prose' || kind === 'lines';
+  const date = kind === 'date' ? dateInput.safeParse(typed).data : undefined;
+  const multiline = kind === 'multiline' || kind === 'lines';
   return (
     <FormText
       {...bound}

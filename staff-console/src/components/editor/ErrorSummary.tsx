@@ -3,24 +3,24 @@ import type { ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import type { Draft, Field } from '@/forms/fields';
 
-interface VerdictProps {
+interface ErrorSummaryProps {
   control: Control<Draft>;
   fields: Field[];
   failure: string | undefined;
 }
 
-/** Why the form was refused, beside its button, since the field at fault may be out of view. */
-export function Verdict({ control, fields, failure }: VerdictProps): ReactNode {
+/** Why the form was not saved. It sits beside the button, since the invalid field may be out of view. */
+export function ErrorSummary({ control, fields, failure }: ErrorSummaryProps): ReactNode {
   const { errors } = useFormState({ control });
-  const atFault = fields.flatMap((field) => {
+  const invalid = fields.flatMap((field) => {
     const error = errors[field.name];
     if (!error) return [];
-    if (field.kind !== 'moment') return field.label;
+    if (field.kind !== 'dateTime') return field.label;
     return [
       ...('date' in error ? [field.label] : []),
       ...('time' in error ? [field.timeLabel] : []),
     ];
   });
-  if (atFault.length > 0) return <Notice tone="bad" title={`Check: ${atFault.join(', ')}`} />;
+  if (invalid.length > 0) return <Notice tone="bad" title={`Check: ${invalid.join(', ')}`} />;
   return failure && <Notice tone="bad" title={failure} detail="What you typed is still here." />;
 }

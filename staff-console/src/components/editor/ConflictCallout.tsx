@@ -3,26 +3,26 @@ import { Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { Draft, Field } from '@/forms/fields';
 
-interface TheirChangesProps {
+interface ConflictCalloutProps {
   fields: Field[];
-  clashes: string[];
+  conflicts: string[];
   theirs: Draft;
 }
 
-function theirValue(field: Field, theirs: Draft): string {
+function describeConflict(field: Field, theirs: Draft): string {
   const typed = theirs[field.name];
   if (field.kind === 'rows') return `They changed ${field.label} too.`;
   const text =
-    field.kind === 'moment'
+    field.kind === 'dateTime'
       ? `${typed.date} ${typed.time}`
       : ('options' in field && field.options.find(({ value }) => value === typed)?.label) || typed;
   return `They set ${field.label} to “${summaryOf(String(text))}”.`;
 }
 
 /** Someone else saved this record first. Says what saving again would replace. */
-export function TheirChanges({ fields, clashes, theirs }: TheirChangesProps): ReactNode {
-  const disputed = fields.filter(({ name }) => clashes.includes(name));
-  const lines = disputed.map((field) => theirValue(field, theirs));
+export function ConflictCallout({ fields, conflicts, theirs }: ConflictCalloutProps): ReactNode {
+  const conflicting = fields.filter(({ name }) => conflicts.includes(name));
+  const lines = conflicting.map((field) => describeConflict(field, theirs));
   return (
     <Notice
       announce

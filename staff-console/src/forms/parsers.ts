@@ -2,12 +2,12 @@ import { dayFirstDate, membershipTypeInput, timeOfDay } from '@fitness/contract'
 import { fromDublin, priceLabel, toInstant } from '@fitness/rules';
 import { z } from 'zod';
 
-const MOST_CENTS = membershipTypeInput.shape.priceCents.maxValue ?? Infinity;
+const MAX_CENTS = membershipTypeInput.shape.priceCents.maxValue ?? Infinity;
 /** Thousands are set apart by a space or a comma, or by a point where a comma marks the cents. */
 const EURO = /^(\d+|\d{1,3}(?:[, ]\d{3})+|\d{1,3}(?:\.\d{3})+(?=,))(?:[.,](\d{1,2}))?$/;
 
 /** A price as people type it: `25`, `€25.50`, `25,5`, `1,200 euro`, `free`. It comes out in cents. */
-export const typedEuro = z
+export const euroInput = z
   .string()
   .transform((typed, context): number => {
     const amount = typed
@@ -20,10 +20,10 @@ export const typedEuro = z
     context.addIssue('Must be an amount in euro, such as 25 or 19.50');
     return z.NEVER;
   })
-  .refine((cents) => cents <= MOST_CENTS, `At most ${priceLabel(MOST_CENTS)}`);
+  .refine((cents) => cents <= MAX_CENTS, `At most ${priceLabel(MAX_CENTS)}`);
 
 /** A date, day first. Staff plan ahead, so `5/3/27` is in this century. */
-export const typedDate = z
+export const dateInput = z
   .string()
   .trim()
   .overwrite((typed) =>
@@ -32,11 +32,11 @@ export const typedDate = z
   .pipe(dayFirstDate);
 
 /** A date and a time on Dublin's clock, whatever this computer's zone. It comes out as an instant. */
-export const typedMoment = z
-  .object({ date: typedDate, time: timeOfDay })
+export const dateTimeInput = z
+  .object({ date: dateInput, time: timeOfDay })
   .transform((wallClock) => toInstant(fromDublin(wallClock)));
 
 /** "25/03/2027" */
-export function dayFirst(date: string): string {
+export function formatDayFirst(date: string): string {
   return date.split('-').reverse().join('/');
 }

@@ -6,16 +6,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { Actions } from '@/components/shell/Actions';
-import { typedDate } from '@/forms/typed';
+import { dateInput } from '@/forms/parsers';
 
 const show = (date: string | undefined): void => router.setParams({ date });
 
 function GoToDate({ onClose }: { onClose: () => void }): ReactNode {
   const [typed, setTyped] = useState('');
-  const [problem, setProblem] = useState<string>();
+  const [fieldError, setFieldError] = useState<string>();
   function go(): void {
-    const { data, error } = typedDate.safeParse(typed);
-    setProblem(error?.issues[0]?.message);
+    const { data, error } = dateInput.safeParse(typed);
+    setFieldError(error?.issues[0]?.message);
     if (!data) return;
     show(data);
     onClose();
@@ -30,7 +30,7 @@ function GoToDate({ onClose }: { onClose: () => void }): ReactNode {
         autoFocus
         label="Date"
         placeholder="dd/mm/yyyy"
-        error={problem}
+        error={fieldError}
         value={typed}
         onChangeText={setTyped}
         blurOnSubmit={false}
@@ -40,7 +40,7 @@ function GoToDate({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-export function WeekSteps({ monday }: { monday: string }): ReactNode {
+export function WeekNavigation({ monday }: { monday: string }): ReactNode {
   const [choosing, setChoosing] = useState(false);
   return (
     <Actions role="navigation" aria-label="Weeks">

@@ -1,5 +1,7 @@
 import type { Membership } from '@fitness/contract';
 import type { PillProps } from '@fitness/ui';
+import type { ReactNode } from 'react';
+import { RowPill } from '@/components/shell/RowPill';
 
 const STATES: Record<Membership['status'], PillProps> = {
   pending: { label: 'Payment pending', tone: 'caution' },
@@ -8,6 +10,6 @@ const STATES: Record<Membership['status'], PillProps> = {
   failed: { label: 'Payment failed', tone: 'bad' },
 };
 
-export function standingOf(membership: Membership | null): PillProps {
-  return membership ? STATES[membership.status] : { label: 'No membership' };
+export function MembershipPill({ membership }: { membership: Membership | null }): ReactNode {
+  return <RowPill {...(membership ? STATES[membership.status] : { label: 'No membership' })} />;
 }

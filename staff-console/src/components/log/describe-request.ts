@@ -19,7 +19,7 @@ import {
 } from '@fitness/contract';
 
 /** What each write did, and the section that has a page for the record that it names. */
-const WRITES: [endpoint: Endpoint, words: string, section?: string][] = [
+const WRITES: [endpoint: Endpoint, title: string, section?: string][] = [
   [scheduleClasses, 'Added classes'],
   [editClass, 'Edited, moved or cancelled a class', '/classes'],
   [markAttendance, 'Marked attendance'],
@@ -38,15 +38,15 @@ const WRITES: [endpoint: Endpoint, words: string, section?: string][] = [
   [saveCentre, 'Saved the centre’s details'],
 ];
 
-/** Puts a recorded request, such as `PATCH /api/admin/news/ID`, into words. */
-export function describeWrite(request: string): { words: string; href?: string } {
-  for (const [{ method, path }, words, section] of WRITES) {
+/** Puts a recorded request, such as `PATCH /api/admin/news/ID`, into a sentence. */
+export function describeRequest(request: string): { title: string; href?: string } {
+  for (const [{ method, path }, title, section] of WRITES) {
     const match = RegExp(`^${method} /api${path.replace(':id', '([\\w-]+)')}(\\?|$)`).exec(request);
     if (!match) continue;
     return {
-      words: request.includes('scope=following') ? `${words}, and the following ones` : words,
+      title: request.includes('scope=following') ? `${title}, and the following ones` : title,
       href: section && `${section}/${match[1]}`,
     };
   }
-  return { words: request };
+  return { title: request };
 }

@@ -1,8 +1,7 @@
 import { themed } from '@fitness/ui';
 import { Slot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useSingleClicks } from '@/hooks/useSingleClicks';
 import { useSignedIn } from '@/stores/session';
 import { Menu } from './Menu';
 import { SignIn } from './SignIn';
@@ -10,11 +9,23 @@ import { SignIn } from './SignIn';
 /** From this width the menu is at the side. On a tablet held upright it is across the top. */
 const SIDE_MENU_FROM = 900;
 
-export function Desk(): ReactNode {
+/**
+ * Makes a double click one press. Its second click would land on whatever the first brought up: a
+ * dialog's backdrop, or Restore where Withdraw was. Navigation can still be clicked through fast.
+ */
+function ignoreSecondClick(event: MouseEvent): void {
+  const repeatable = (event.target as Element).closest('nav, input, textarea, select');
+  if (event.detail > 1 && !repeatable) event.stopPropagation();
+}
+
+export function AppShell(): ReactNode {
   const styles = useStyles();
   const signedIn = useSignedIn();
   const atSide = useWindowDimensions().width >= SIDE_MENU_FROM;
-  useSingleClicks();
+  useEffect(() => {
+    addEventListener('click', ignoreSecondClick, true);
+    return () => removeEventListener('click', ignoreSecondClick, true);
+  }, []);
   return (
     <View style={styles.window}>
       {!signedIn && <SignIn />}

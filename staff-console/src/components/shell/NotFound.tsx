@@ -2,7 +2,7 @@ import { EmptyView } from '@fitness/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-export function Missing(): ReactNode {
+export function NotFound(): ReactNode {
   return (
     <EmptyView
       icon={SearchX}

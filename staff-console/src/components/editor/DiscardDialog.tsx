@@ -1,14 +1,14 @@
 import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 
-interface DiscardQuestionProps {
+interface DiscardDialogProps {
   /** The title of each form whose text would go. */
   what: string;
   onDiscard: () => void;
   onClose: () => void;
 }
 
-export function DiscardQuestion({ what, onDiscard, onClose }: DiscardQuestionProps): ReactNode {
+export function DiscardDialog({ what, onDiscard, onClose }: DiscardDialogProps): ReactNode {
   return (
     <ConfirmSheet
       destructive

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { typedDate, typedEuro, typedMoment } from './typed';
+import { dateInput, dateTimeInput, euroInput } from './parsers';
 
 test.each([
   ['25', 2500],
@@ -16,20 +16,20 @@ test.each([
   ['Free', 0],
   ['100000', 10_000_000],
 ])('the price "%s" is %i cents', (typed, cents) => {
-  expect(typedEuro.parse(typed)).toBe(cents);
+  expect(euroInput.parse(typed)).toBe(cents);
 });
 
 test.each(['-5', '1.200', '25.999', '1,20,0', '£25', '1e3', '25 a month', '€', '100000.01'])(
   'the price "%s" is refused, not guessed at',
-  (typed) => expect(typedEuro.safeParse(typed).success).toBe(false),
+  (typed) => expect(euroInput.safeParse(typed).success).toBe(false),
 );
 
 test.each(['05/03/2027', '5/3/27', '5.3.27 ', '5 March 27', '5 Mar 2027', '2027-03-05'])(
   '"%s" is 5 March 2027',
-  (typed) => expect(typedDate.parse(typed)).toBe('2027-03-05'),
+  (typed) => expect(dateInput.parse(typed)).toBe('2027-03-05'),
 );
 
 test('a date and time are on Dublin’s clock', () => {
-  expect(typedMoment.parse({ date: '27/3/27', time: '6pm' })).toBe('2027-03-27T18:00:00.000Z');
-  expect(typedMoment.parse({ date: '28/3/27', time: '6pm' })).toBe('2027-03-28T17:00:00.000Z');
+  expect(dateTimeInput.parse({ date: '27/3/27', time: '6pm' })).toBe('2027-03-27T18:00:00.000Z');
+  expect(dateTimeInput.parse({ date: '28/3/27', time: '6pm' })).toBe('2027-03-28T17:00:00.000Z');
 });

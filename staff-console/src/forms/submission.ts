@@ -1,0 +1,19 @@
+import type { Endpoint, ParsedInput, ResponseOf } from '@fitness/contract';
+import type { MutationFn } from '@/lib/query';
+
+export type SeriesScope = 'one' | 'following';
+
+/** What staff are about to save. */
+export interface Submission<Body> {
+  body: Body;
+  changes: Partial<Body>;
+  /** The version that the changes were made to. */
+  ifMatch: number;
+  scope: SeriesScope;
+}
+
+/** The `mutationFn` of an `Editor` that saves through this endpoint. */
+export type SubmitFn<E extends Endpoint> = MutationFn<
+  Submission<ParsedInput<E, 'body'>>,
+  ResponseOf<E>
+>;

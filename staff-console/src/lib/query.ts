@@ -1,0 +1,84 @@
+import type { RequestOptions } from '@fitness/client';
+import {
+  type IdempotentMutation,
+  type IdempotentMutationOptions,
+  useIdempotentMutation,
+} from '@fitness/client/react';
+import type { Endpoint, ResponseOf } from '@fitness/contract';
+import {
+  keepPreviousData,
+  QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
+import { useSignedIn } from '@/stores/session';
+import { api } from './api';
+
+const POLL_MS = 15_000;
+
+// Other desks change the same records, so a page never opens on cached data.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, gcTime: 0 },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Every query key: the endpoint's path, then its parameters. */
+function queryKey<E extends Endpoint>(endpoint: E, request?: RequestOptions<E>): QueryKey {
+  return [endpoint.path, request];
+}
+
+export interface ApiQueryOptions {
+  /** Refetch while the page is open, as members book and join. */
+  poll?: boolean;
+  /** Show the previous request's data until this one's arrives. */
+  keepPrevious?: boolean;
+}
+
+export type ApiQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
+
+/** Queries a GET endpoint. It refetches when the tab regains focus or a key is signed in. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  request?: RequestOptions<E>,
+  { poll, keepPrevious }: ApiQueryOptions = {},
+): ApiQuery<E> {
+  return useQuery<ResponseOf<E>>({
+    queryKey: queryKey(endpoint, request),
+    queryFn: () => api<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
+    enabled: useSignedIn(),
+    refetchInterval: poll && POLL_MS,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+export type MutationFn<Input, Data = unknown> = IdempotentMutationOptions<
+  Input,
+  Data
+>['mutationFn'];
+export type MutationCallbacks<Input, Data = unknown> = Omit<
+  IdempotentMutationOptions<Input, Data>,
+  'mutationFn'
+>;
+
+/** An idempotent mutation. The page's queries are refetched whether it succeeds or fails. */
+export function useApiMutation<Input = void, Data = unknown>({
+  mutationFn,
+  onSuccess,
+  onError,
+}: IdempotentMutationOptions<Input, Data>): IdempotentMutation<Input> {
+  return useIdempotentMutation<Input, Data>({
+    mutationFn: (input, idempotencyKey) =>
+      mutationFn(input, idempotencyKey).catch((error: Error) => {
+        void queryClient.invalidateQueries();
+        throw error;
+      }),
+    onSuccess: (data, input) => {
+      onSuccess?.(data, input);
+      return queryClient.invalidateQueries();
+    },
+    onError,
+  });
+}

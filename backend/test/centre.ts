@@ -18,11 +18,12 @@ export async function openCentre({ now = MONDAY, env = {}, url, ...parts } = {})
   const scratch = url ? undefined : await scratchDatabase();
   const databaseUrl = url ?? scratch.url;
   const clock = { now: new Date(now).getTime() };
+  const database = await Database.open(engineFor(databaseUrl));
   const server = await buildServer({
-    database: await Database.open(engineFor(databaseUrl)),
+    database,
     settings: readSettings({ LOG_LEVEL: 'silent', ...env }),
     integrations: {},
-    now: () => clock.now,
+    clock: () => clock.now,
     ...parts,
   });
   onTestFinished(async () => {
@@ -103,7 +104,7 @@ export async function openCentre({ now = MONDAY, env = {}, url, ...parts } = {})
 
   return {
     ...server,
-    db: context.db,
+    db: database.db,
     url: databaseUrl,
     clock,
     as,
@@ -114,6 +115,6 @@ export async function openCentre({ now = MONDAY, env = {}, url, ...parts } = {})
     addClassType,
     addClass,
     /** The pushes in the outbox, oldest first. */
-    queued: () => context.db.selectFrom('outbox').selectAll().orderBy('id').execute(),
+    queued: () => database.db.selectFrom('outbox').selectAll().orderBy('id').execute(),
   };
 }

@@ -15,7 +15,9 @@ async function holdLock(url) {
   const gate = {};
   let held;
   await new Promise((taken) => {
-    held = other.locked(() => new Promise((release) => taken(Object.assign(gate, { release }))));
+    held = other.transaction(
+      () => new Promise((release) => taken(Object.assign(gate, { release }))),
+    );
   });
   return async () => {
     gate.release();

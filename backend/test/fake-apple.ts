@@ -14,13 +14,13 @@ const signing = await generateKeyPair('RS256');
 const centreKey = await generateKeyPair('ES256', { extractable: true });
 
 /** Apple's keys, sign-in page, token exchange and revocation, as documented. `env` points a server at it. */
-export async function fakeApple(now: () => number) {
+export async function fakeApple(_now: () => number) {
   const codes = new Map();
   /** The client of each refresh token that is still live. */
   const grants = new Map();
 
   function identityToken(claims?: object, { key = signing.privateKey, ...header } = {}) {
-    const exp = Math.floor(now() / 1000) + 600;
+    const exp = Math.floor(clock() / 1000) + 600;
     return new SignJWT({ iss: ISSUER, aud: BUNDLE_ID, exp, ...PERSON, ...claims })
       .setProtectedHeader({ alg: 'RS256', kid: 'apple-1', ...header })
       .sign(key);
@@ -60,7 +60,7 @@ export async function fakeApple(now: () => number) {
       audience: ISSUER,
       subject: form.get('client_id') ?? '',
       requiredClaims: ['iat', 'exp'],
-      currentDate: new Date(now()),
+      currentDate: new Date(clock()),
     }).catch(() => undefined);
     return verified?.protectedHeader.kid === 'KEY1234567';
   }

@@ -17,7 +17,7 @@ let jobs;
 let stopJobs;
 let skew = 0;
 let faults = [];
-const now = () => Date.now() + skew;
+const clock = () => Date.now() + skew;
 
 function setClock(instant) {
   skew = instant ? Date.parse(instant) - Date.now() : 0;
@@ -33,7 +33,7 @@ const controls = {
       database: await Database.open(engineFor('file::memory:')),
       settings: readSettings({ PUBLIC_URL: address(), LOG_LEVEL: 'error' }),
       web: EXPORTED_WEB,
-      now,
+      clock,
       ...(await sampleCentre()),
     });
     await fresh.app.ready();
@@ -77,7 +77,7 @@ const effects = {
 };
 
 const listener = createServer(async (request, response) => {
-  response.setHeader('date', new Date(now()).toUTCString());
+  response.setHeader('date', new Date(clock()).toUTCString());
   const control = controls[/^\/fake\/(\w+)$/.exec(request.url)?.[1]];
   if (control) {
     return control(await json(request)).then(

@@ -1,5 +1,5 @@
 import { inDublin } from '@fitness/rules';
-import type { Db } from '../src/db/tables';
+import type { Reader } from '../src/db/tables';
 
 const TWO_HOURS = 2 * 60 * 60 * 1000;
 
@@ -13,7 +13,7 @@ function groupBy<Row>(rows: Row[], key: keyof Row) {
  * The booking invariants that the stored rows break, as sentences. It shares no code with the rules.
  * Call it while nothing is writing.
  */
-export async function brokenInvariants(db: Db, now: number) {
+export async function brokenInvariants(db: Reader, now: number) {
   const sessions = await db.selectFrom('classSessions').selectAll().execute();
   const live = await db
     .selectFrom('bookings')

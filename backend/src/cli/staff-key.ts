@@ -2,13 +2,13 @@ import { fields } from '@fitness/contract';
 import { inDublin } from '@fitness/rules';
 import { Command, InvalidArgumentError } from 'commander';
 import { Database, engineFor } from '../db/database';
-import type { Db } from '../db/tables';
+import type { Transaction } from '../db/tables';
 import { addStaffKey, listStaffKeys, revokeStaffKey } from '../modules/staff/keys';
 import { databaseUrl, readSettings } from '../settings';
 
-async function inDatabase<T>(work: (trx: Db) => Promise<T>): Promise<T> {
+async function inDatabase<T>(work: (trx: Transaction) => Promise<T>): Promise<T> {
   const database = await Database.open(engineFor(databaseUrl(readSettings(process.env), 'centre')));
-  return database.locked(work).finally(() => database.close());
+  return database.transaction(work).finally(() => database.close());
 }
 
 function keyName(typed: string): string {

@@ -4,7 +4,7 @@ import { codeOf, type Engine } from './engine';
 import { type DatabaseKind, migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
-import type { Db, Tables } from './tables';
+import type { Tables, Transaction } from './tables';
 
 const LOCK_WAIT_MS = 3000;
 const START_UP_LOCK_WAIT_MS = 60_000;
@@ -20,7 +20,8 @@ export function engineFor(url: string): Engine {
 }
 
 export class Database {
-  readonly db: Db;
+  /** For the server's `read`, and for tests. Nothing else may query outside a transaction. */
+  readonly db: Kysely<Tables>;
   readonly engine: Engine;
 
   private constructor(engine: Engine) {
@@ -31,7 +32,7 @@ export class Database {
   static async open(engine: Engine, kind?: DatabaseKind): Promise<Database> {
     const database = new Database(engine);
     try {
-      await database.locked((trx) => migrate(trx, kind), START_UP_LOCK_WAIT_MS);
+      await database.transaction((trx) => migrate(trx, kind), START_UP_LOCK_WAIT_MS);
     } catch (error) {
       await database.close();
       // A refused connection to a name with several addresses has a code and no message.
@@ -45,7 +46,10 @@ export class Database {
    * The one lock helper: runs `work` in a transaction under the centre-wide lock. `work` must query
    * through `trx` alone, since on SQLite that is the only connection.
    */
-  async locked<T>(work: (trx: Db) => Promise<T>, waitMs: number = LOCK_WAIT_MS): Promise<T> {
+  async transaction<T>(
+    work: (trx: Transaction) => Promise<T>,
+    waitMs: number = LOCK_WAIT_MS,
+  ): Promise<T> {
     const deadline = performance.now() + waitMs;
     for (;;) {
       let holdsLock = false;
@@ -56,7 +60,7 @@ export class Database {
           try {
             await run(this.engine.begin);
             holdsLock = true;
-            const result = await work(trx);
+            const result = await work(trx as Transaction);
             await run('commit');
             return result;
           } catch (error) {

@@ -3,7 +3,7 @@ import { createClasses } from './migrations/classes';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
-import type { Db } from './tables';
+import type { Transaction } from './tables';
 
 /** A database's `schema` is how many of these it has had. Add to the end; never edit a released one. */
 const MIGRATIONS = [createPeople, createClasses, createPublishing, createPush];
@@ -16,7 +16,7 @@ const WRONG_KIND: Record<DatabaseKind, string> = {
 };
 
 /** Brings the schema up to date. With no `kind`, either is accepted and a new one is a centre's. */
-export async function migrate(trx: Db, kind: DatabaseKind | undefined): Promise<void> {
+export async function migrate(trx: Transaction, kind: DatabaseKind | undefined): Promise<void> {
   await trx.schema
     .createTable('meta')
     .ifNotExists()

@@ -208,5 +208,10 @@ export interface Tables {
   };
 }
 
-/** The database, or inside a write the connection that holds the lock. */
-export type Db = Kysely<Tables>;
+/** Can only select. A `Transaction` is one too, so a query function serves reads and writes alike. */
+export type Reader = Pick<Kysely<Tables>, 'selectFrom'>;
+
+declare const holdsLock: unique symbol;
+
+/** The connection that holds the write lock. Only `Database.transaction` makes one. */
+export type Transaction = Kysely<Tables> & { readonly [holdsLock]: true };

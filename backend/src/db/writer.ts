@@ -1,11 +1,12 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HttpError } from '@fitness/contract';
 import type { Database } from './database';
-import type { Db } from './tables';
+import type { Transaction } from './tables';
 
 /** Decides many commands in one transaction. A `HttpError` in the result fails its command alone. */
 export type Batch<Command, Result> = (
-  trx: Db,
+  trx: Transaction,
   commands: Command[],
   now: number,
 ) => Promise<(Result | HttpError)[]>;
@@ -30,24 +31,38 @@ export class Writer {
   commits = 0;
 
   private readonly database: Database;
-  private readonly now: () => number;
+  private readonly clock: () => number;
   private readonly limits: WriterLimits;
+  private readonly inRun = new AsyncLocalStorage<true>();
   private queue: Waiting[] = [];
   private running: Promise<void> | undefined;
 
-  constructor(database: Database, now: () => number, limits: WriterLimits) {
+  constructor(database: Database, clock: () => number, limits: WriterLimits) {
     this.database = database;
-    this.now = now;
+    this.clock = clock;
     this.limits = limits;
   }
 
   /** Runs `work` in a transaction of its own. If it throws, nothing is written. */
-  run<T>(work: (trx: Db, now: number) => Promise<T>): Promise<T> {
-    return this.submit(async (trx, _, now) => [await work(trx, now)], undefined);
+  run<T>(work: (trx: Transaction, now: number) => Promise<T>): Promise<T> {
+    return this.submit(async (trx, _, now) => {
+      try {
+        return [await this.inRun.run(true, work, trx, now)];
+      } finally {
+        // While it is enabled, every promise of the process pays for it.
+        this.inRun.disable();
+      }
+    }, undefined);
+  }
+
+  /** Inside `run`, any query but through `trx` would wait for ever, or miss what `trx` has written. */
+  refuseReentry(call: string): void {
+    if (this.inRun.getStore()) throw new Error(`${call} was called inside writer.run. Use its trx`);
   }
 
   /** Shares a transaction with the other commands now waiting for the same `batch`. */
   submit<Command, Result>(batch: Batch<Command, Result>, command: Command): Promise<Result> {
+    this.refuseReentry('The writer');
     if (this.queue.length >= this.limits.queueSize) {
       return Promise.reject(new HttpError('unavailable'));
     }
@@ -86,7 +101,9 @@ export class Writer {
     if (!first) return;
     const commands = group.map(({ command }) => command);
     try {
-      const results = await this.database.locked((trx) => first.batch(trx, commands, this.now()));
+      const results = await this.database.transaction((trx) =>
+        first.batch(trx, commands, this.clock()),
+      );
       this.commits += 1;
       group.forEach(({ resolve, reject }, index) => {
         const result = results[index];

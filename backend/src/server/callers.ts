@@ -27,16 +27,18 @@ export type Identify = (
   authorization: string | undefined,
 ) => Promise<Member | Staff | undefined>;
 
-export function identifier({ db, now }: Context): Identify {
+export function identifier({ read }: Context): Identify {
   // One query for all the requests of an event-loop turn. Nothing is cached, so revoking is instant.
   const members = new DataLoader<string, Member | undefined>(
     async (hashes) => {
-      const rows = await db
-        .selectFrom('signIns')
-        .select(['userId as id', 'tokenHash'])
-        .where('tokenHash', 'in', hashes)
-        .where('expiresAt', '>', toInstant(now()))
-        .execute();
+      const rows = await read((db, now) =>
+        db
+          .selectFrom('signIns')
+          .select(['userId as id', 'tokenHash'])
+          .where('tokenHash', 'in', hashes)
+          .where('expiresAt', '>', toInstant(now))
+          .execute(),
+      );
       const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
       return hashes.map((hash) => byHash.get(hash));
     },
@@ -44,12 +46,14 @@ export function identifier({ db, now }: Context): Identify {
   );
 
   function staffWith(keyHash: string): Promise<Staff | undefined> {
-    return db
-      .selectFrom('staffKeys')
-      .select(['id', 'name'])
-      .where('keyHash', '=', keyHash)
-      .where('revokedAt', 'is', null)
-      .executeTakeFirst();
+    return read((db) =>
+      db
+        .selectFrom('staffKeys')
+        .select(['id', 'name'])
+        .where('keyHash', '=', keyHash)
+        .where('revokedAt', 'is', null)
+        .executeTakeFirst(),
+    );
   }
 
   return async (access, authorization) => {

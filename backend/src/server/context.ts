@@ -1,15 +1,15 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import type { Db } from '../db/tables';
+import type { Reader } from '../db/tables';
 import type { Writer } from '../db/writer';
 import type { Integrations } from '../integrations';
 import type { Settings } from '../settings';
 import type { Routes } from './routes';
 
 export interface Context {
-  /** For reads. Every write goes through `writer`. */
-  db: Db;
+  /** For reads outside a GET handler, which is handed its own. It throws inside `writer.run`. */
+  read<T>(work: (db: Reader, now: number) => Promise<T>): Promise<T>;
   writer: Writer;
-  now(): number;
+  clock(): number;
   settings: Settings;
   /** The base of shared links, with no trailing slash. */
   publicUrl(): string;

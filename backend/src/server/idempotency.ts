@@ -1,7 +1,7 @@
 import { HttpError, invalid } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/rules';
 import type { FastifyRequest } from 'fastify';
-import type { Db } from '../db/tables';
+import type { Transaction } from '../db/tables';
 import { sha256 } from '../lib/secrets';
 import type { Job } from './context';
 
@@ -40,7 +40,7 @@ export class IdempotencyStore<Answer> {
   }
 
   static async load<Answer>(
-    trx: Db,
+    trx: Transaction,
     intents: (IdempotentRequest | undefined)[],
   ): Promise<IdempotencyStore<Answer>> {
     const keys = intents.flatMap((intent) => intent?.key ?? []);
@@ -68,7 +68,7 @@ export class IdempotencyStore<Answer> {
     this.fresh.push(stored);
   }
 
-  async save(trx: Db, now: number): Promise<void> {
+  async save(trx: Transaction, now: number): Promise<void> {
     if (this.fresh.length === 0) return;
     const createdAt = toInstant(now);
     const rows = this.fresh.map((stored) => ({ ...stored, createdAt }));

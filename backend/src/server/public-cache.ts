@@ -58,7 +58,7 @@ export class PublicCache {
   }
 
   private page(url: string, build: () => Promise<unknown>): Promise<Page> {
-    const now = this.context.now();
+    const now = this.context.clock();
     const { commits } = this.context.writer;
     const isRecent = (time: number): boolean => now >= time && now - time < MAX_AGE_MS;
     if (!isRecent(this.spell.from)) this.spell = { from: now, rebuilds: 0 };

@@ -8,6 +8,7 @@ import {
 } from '@fitness/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
+import type { Reader } from '../db/tables';
 import { type CallerFor, identifier, type Member, type Staff } from './callers';
 import type { Context } from './context';
 import { PublicCache } from './public-cache';
@@ -32,16 +33,21 @@ type Handler<E extends Endpoint, Extra = unknown> = (
   asked: RouteRequest<E> & Extra,
 ) => Promise<ResponseOf<E>>;
 
+/** Only a GET handler is given `db`, so none is in scope where a write's transaction runs. */
+type ReadAccess<E extends Endpoint> = E['method'] extends 'GET'
+  ? { db: Reader; now: number }
+  : unknown;
+
 type StaffWrite = Endpoint & { access: 'staff'; method: Exclude<Endpoint['method'], 'GET'> };
 type NotStaffWrite = Endpoint & ({ method: 'GET' } | { access: 'public' | 'optional' | 'member' });
 
 /** Serves the contract's endpoints: access, limits, validation and OpenAPI all follow from each. */
 export interface Routes {
-  add<E extends NotStaffWrite>(endpoint: E, handler: Handler<E>): void;
+  add<E extends NotStaffWrite>(endpoint: E, handler: Handler<E, ReadAccess<E>>): void;
   /** A read that is the same for everyone: served from memory, never more than a second old. */
   cached<E extends Endpoint & { access: 'public'; method: 'GET' }>(
     endpoint: E,
-    handler: Handler<E>,
+    handler: Handler<E, ReadAccess<E>>,
   ): void;
   /** The handler runs in a transaction, once per `Idempotency-Key`, and the write is recorded. */
   staffWrite<E extends StaffWrite>(endpoint: E, handler: Handler<E, StaffTransaction>): void;
@@ -126,15 +132,25 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
     });
   }
 
+  function handle<E extends Endpoint>(
+    handler: Handler<E, ReadAccess<E>>,
+    request: FastifyRequest,
+  ): Promise<ResponseOf<E>> {
+    type Input = Parameters<typeof handler>[0];
+    const input = routeRequest<E>(request);
+    if (request.method !== 'GET' && request.method !== 'HEAD') return handler(input as Input);
+    return context.read((db, now) => handler({ ...input, db, now } as Input));
+  }
+
   return {
     api,
     add: (endpoint, handler) =>
-      mount(endpoint, (request) => handler(routeRequest(request)), endpoint.method === 'GET'),
+      mount(endpoint, (request) => handle(handler, request), endpoint.method === 'GET'),
     cached: (endpoint, handler) => {
       const cache = new PublicCache(context);
       mount(
         endpoint,
-        (request, reply) => cache.send(request, reply, () => handler(routeRequest(request))),
+        (request, reply) => cache.send(request, reply, () => handle(handler, request)),
         false,
       );
     },

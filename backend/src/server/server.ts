@@ -19,7 +19,7 @@ export interface ServerParts {
   /** The sample centre's own routes and jobs. A real centre has none. */
   demo?: Module;
   web?: WebRoots;
-  now?: () => number;
+  clock?: () => number;
 }
 
 export interface Server {
@@ -37,7 +37,7 @@ export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string
 }
 
 export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { database, settings, integrations, demo, web, now = Date.now } = parts;
+  const { database, settings, integrations, demo, web, clock = Date.now } = parts;
   const answerFailure = failureHandler(database.engine);
   const app = fastify({
     logger: { level: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info') },
@@ -52,13 +52,17 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     throw new HttpError('not_found', 'There is nothing at this address');
   });
 
+  const writer = new Writer(database, clock, {
+    batchSize: settings.WRITE_BATCH_SIZE,
+    queueSize: settings.WRITE_QUEUE_SIZE,
+  });
   const context: Context = {
-    db: database.db,
-    writer: new Writer(database, now, {
-      batchSize: settings.WRITE_BATCH_SIZE,
-      queueSize: settings.WRITE_QUEUE_SIZE,
-    }),
-    now,
+    read: (work) => {
+      writer.refuseReentry('read');
+      return work(database.db, clock());
+    },
+    writer,
+    clock,
     settings,
     publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
     demo: demo !== undefined,

@@ -1,7 +1,7 @@
 import { HttpError, invalid } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { FastifyRequest } from 'fastify';
-import type { Db } from '../db/tables';
+import type { Transaction } from '../db/tables';
 import type { Writer } from '../db/writer';
 import { newId } from '../lib/ids';
 import { found } from '../lib/records';
@@ -9,7 +9,7 @@ import type { Staff } from './callers';
 import { IdempotencyStore, idempotentRequestOf } from './idempotency';
 
 export interface StaffTransaction {
-  trx: Db;
+  trx: Transaction;
   now: number;
   /** The record about to be edited: 404 if there is none, 409 if the request's `If-Match` is stale. */
   editable<Row extends { version: number }>(row: Row | undefined): Row;

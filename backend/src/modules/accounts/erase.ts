@@ -1,10 +1,10 @@
 import { HttpError } from '@fitness/contract';
 import { withdrawMember } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 
 /** Frees future spaces and promotes. Past classes lose the member's rows too, so their counts fall. */
-async function leaveClasses(trx: Db, userId: string, now: number): Promise<void> {
+async function leaveClasses(trx: Transaction, userId: string, now: number): Promise<void> {
   const held = await trx
     .selectFrom('bookings')
     .select('id')
@@ -19,7 +19,7 @@ async function leaveClasses(trx: Db, userId: string, now: number): Promise<void>
 }
 
 /** A membership stays only for its payment reference, or while the gateway may yet give it one. */
-async function anonymisePayments(trx: Db, userId: string): Promise<void> {
+async function anonymisePayments(trx: Transaction, userId: string): Promise<void> {
   await trx
     .deleteFrom('memberships')
     .where('userId', '=', userId)
@@ -34,14 +34,14 @@ async function anonymisePayments(trx: Db, userId: string): Promise<void> {
 }
 
 /** Answers remembered for staff can quote a member too, with no foreign key to say so. */
-async function forgetAnswers(trx: Db, userId: string): Promise<void> {
+async function forgetAnswers(trx: Transaction, userId: string): Promise<void> {
   await trx
     .deleteFrom('idempotency')
     .where((eb) => eb('owner', '=', userId).or('answer', 'like', `%${userId}%`))
     .execute();
 }
 
-export async function eraseMember(trx: Db, userId: string, now: number): Promise<void> {
+export async function eraseMember(trx: Transaction, userId: string, now: number): Promise<void> {
   await leaveClasses(trx, userId, now);
   await anonymisePayments(trx, userId);
   await forgetAnswers(trx, userId);

@@ -1,5 +1,5 @@
 import { MINUTE, toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import type { Authorization, Grant } from '../../integrations/apple-grants';
 import { newId } from '../../lib/ids';
 import type { Context, Job } from '../../server/context';
@@ -10,18 +10,18 @@ const REVOKED_AT_ONCE = 20;
 
 /** The code lasts five minutes, so it is exchanged now. A failure never stops the sign-in. */
 export async function obtainGrant(
-  { integrations, now, log }: Context,
+  { integrations, clock, log }: Context,
   authorization: Authorization,
 ): Promise<Grant | undefined> {
   try {
-    return await integrations.appleGrants?.exchange(authorization, now());
+    return await integrations.appleGrants?.exchange(authorization, clock());
   } catch (error) {
     log.warn({ cause: String(error) }, 'could not exchange Apple’s authorization code');
     return undefined;
   }
 }
 
-export async function keepGrant(trx: Db, userId: string, grant: Grant): Promise<void> {
+export async function keepGrant(trx: Transaction, userId: string, grant: Grant): Promise<void> {
   await trx
     .insertInto('appleGrants')
     .values({ id: newId(), userId, ...grant })
@@ -33,22 +33,24 @@ export async function keepGrant(trx: Db, userId: string, grant: Grant): Promise<
 export const revokeGrants: Job = {
   name: 'revoke deleted accounts’ Apple grants',
   schedule: '*/5 * * * * *',
-  async run({ db, writer, integrations: { appleGrants }, now, log }) {
+  async run({ read, writer, integrations: { appleGrants }, clock, log }) {
     if (!appleGrants) return;
-    const due = await db
-      .selectFrom('appleGrants')
-      .selectAll()
-      .where('userId', 'is', null)
-      .where('retryAt', '<=', toInstant(now()))
-      .limit(REVOKED_AT_ONCE)
-      .execute();
+    const due = await read((db, now) =>
+      db
+        .selectFrom('appleGrants')
+        .selectAll()
+        .where('userId', 'is', null)
+        .where('retryAt', '<=', toInstant(now))
+        .limit(REVOKED_AT_ONCE)
+        .execute(),
+    );
 
     await Promise.all(
       due.map(async (grant) => {
         const attempts = grant.attempts + 1;
         let isDone = true;
         try {
-          await appleGrants.revoke(grant, now());
+          await appleGrants.revoke(grant, clock());
         } catch (error) {
           log.warn({ attempts, cause: String(error) }, 'could not revoke an Apple grant');
           isDone = attempts >= MOST_ATTEMPTS;

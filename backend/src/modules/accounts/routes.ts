@@ -8,7 +8,7 @@ import { webSignInRoutes } from './web-sign-in';
 
 export const accounts: Module = {
   routes(routes, context) {
-    const { db, writer, now } = context;
+    const { writer } = context;
 
     routes.add(signInWithApple, ({ body }) => signIn(context, body));
 
@@ -26,7 +26,7 @@ export const accounts: Module = {
       }),
     );
 
-    routes.add(getAccount, async ({ caller }) => {
+    routes.add(getAccount, async ({ db, now, caller }) => {
       const user = await db
         .selectFrom('users')
         .selectAll()
@@ -34,7 +34,7 @@ export const accounts: Module = {
         .executeTakeFirst();
       if (!user) throw new HttpError('unauthorized');
       const latest = await latestMembership(db, user.id);
-      return { user, membership: latest ? toMembership(latest, now()) : null };
+      return { user, membership: latest ? toMembership(latest, now) : null };
     });
 
     routes.add(deleteAccount, ({ caller }) =>

@@ -1,6 +1,6 @@
 import { type AppleCredential, HttpError, type SignedIn } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
 import type { Context, Job } from '../../server/context';
@@ -16,7 +16,7 @@ export interface Person {
 }
 
 /** Finds or makes the member, and gives them a new sign-in token. */
-export async function admit(trx: Db, person: Person, now: number): Promise<SignedIn> {
+export async function admit(trx: Transaction, person: Person, now: number): Promise<SignedIn> {
   const user = await trx
     .insertInto('users')
     .values({ id: newId(), ...person, createdAt: toInstant(now) })
@@ -50,7 +50,7 @@ export async function signIn(
 ): Promise<SignedIn> {
   const { verifyApple } = context.integrations;
   if (!verifyApple) throw new HttpError('unavailable', 'This centre has not set up sign-in yet');
-  const { sub, email, clientId } = await verifyApple(identityToken, nonce, context.now());
+  const { sub, email, clientId } = await verifyApple(identityToken, nonce, context.clock());
   const grant = authorizationCode
     ? await obtainGrant(context, { code: authorizationCode, clientId, redirectUri })
     : undefined;

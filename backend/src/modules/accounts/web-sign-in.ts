@@ -32,12 +32,14 @@ async function receive(
 ): Promise<WebSignInReturn> {
   const secretHash = sha256(state);
   // Anyone can post here, so a state that was never issued does not reach the writer.
-  const begun = await context.db
-    .selectFrom('webSignIns')
-    .selectAll()
-    .where('secretHash', '=', secretHash)
-    .where('sealed', 'is', null)
-    .executeTakeFirst();
+  const begun = await context.read((db) =>
+    db
+      .selectFrom('webSignIns')
+      .selectAll()
+      .where('secretHash', '=', secretHash)
+      .where('sealed', 'is', null)
+      .executeTakeFirst(),
+  );
   if (!begun) return { error: 'expired' };
 
   const from = begun.fromPath ? { from: begun.fromPath } : {};

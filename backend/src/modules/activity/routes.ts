@@ -9,10 +9,10 @@ import {
   type WeekTotals,
 } from '@fitness/contract';
 import { highestTotals, weekStartOf, withBadges } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader, Transaction } from '../../db/tables';
 import type { Module } from '../../server/context';
 
-async function storedWeeks(db: Db, userId: string): Promise<ActivityWeek[]> {
+async function storedWeeks(db: Reader, userId: string): Promise<ActivityWeek[]> {
   const rows = await db
     .selectFrom('activityWeeks')
     .selectAll()
@@ -30,13 +30,13 @@ function checkDates(weeks: WeekTotals[], now: number): void {
   }
 }
 
-async function forgetWeeks(trx: Db, userId: string): Promise<void> {
+async function forgetWeeks(trx: Transaction, userId: string): Promise<void> {
   await trx.deleteFrom('activityWeeks').where('userId', '=', userId).execute();
 }
 
 export const activity: Module = {
-  routes(routes, { db, writer }) {
-    routes.add(getActivityWeeks, async ({ caller }) => ({
+  routes(routes, { writer }) {
+    routes.add(getActivityWeeks, async ({ db, caller }) => ({
       weeks: (await storedWeeks(db, caller.id)).slice(-ACTIVITY_WEEKS),
     }));
 

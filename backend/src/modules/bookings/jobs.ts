@@ -1,5 +1,5 @@
 import { inDublin, LATE_WITHIN, promote, REMINDER_BEFORE, toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import type { Job } from '../../server/context';
 import { queuePushes } from '../push/outbox';
@@ -7,7 +7,7 @@ import { withLedger } from './ledger-store';
 
 // Each job looks first without the lock, so that an idle centre writes nothing.
 
-async function spacesWithWaiters(db: Db, now: number): Promise<string[]> {
+async function spacesWithWaiters(db: Reader, now: number): Promise<string[]> {
   const rows = await db
     .selectFrom('classSessions')
     .select('id')
@@ -23,8 +23,8 @@ async function spacesWithWaiters(db: Db, now: number): Promise<string[]> {
 export const promoteWaiters: Job = {
   name: 'promote waiting members',
   schedule: '*/15 * * * * *',
-  async run({ db, writer, now }) {
-    const sessions = await spacesWithWaiters(db, now());
+  async run({ read, writer }) {
+    const sessions = await read(spacesWithWaiters);
     if (sessions.length === 0) return;
     await writer.run((trx, at) =>
       withLedger(trx, at, { sessions }, (ledger) => {
@@ -43,7 +43,7 @@ interface Due {
   name: string;
 }
 
-function dueReminders(db: Db, now: number): Promise<Due[]> {
+function dueReminders(db: Reader, now: number): Promise<Due[]> {
   return db
     .selectFrom('classSessions as session')
     .innerJoin('bookings', 'bookings.sessionId', 'session.id')
@@ -59,8 +59,8 @@ function dueReminders(db: Db, now: number): Promise<Due[]> {
 export const sendReminders: Job = {
   name: 'queue class reminders',
   schedule: '*/15 * * * * *',
-  async run({ db, writer, now }) {
-    if ((await dueReminders(db, now())).length === 0) return;
+  async run({ read, writer }) {
+    if ((await read(dueReminders)).length === 0) return;
     await writer.run(async (trx, at) => {
       const due = await dueReminders(trx, at);
       for (const some of chunks(due.map(({ id }) => id))) {

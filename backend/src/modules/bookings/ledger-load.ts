@@ -1,6 +1,6 @@
 import type { Booking, ClassSession } from '@fitness/contract';
 import { hasStarted, inDublin, Ledger, spacesLeft, toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
 import { sessionsById } from '../classes/queries';
@@ -24,10 +24,10 @@ class Loader {
   readonly bookings = new Map<string, Booking>();
   readonly paidUp = new Set<string>();
   private readonly members = new Set<string>();
-  private readonly trx: Db;
+  private readonly trx: Transaction;
   private readonly now: number;
 
-  constructor(trx: Db, now: number) {
+  constructor(trx: Transaction, now: number) {
     this.trx = trx;
     this.now = now;
   }
@@ -86,7 +86,11 @@ class Loader {
  * Two rings are enough. The first is what the commands name, with those members' other bookings.
  * The second is who waits where a space is or may come free. A promotion frees nothing, so it ends there.
  */
-export async function loadLedger(trx: Db, now: number, scope: LedgerScope): Promise<Ledger> {
+export async function loadLedger(
+  trx: Transaction,
+  now: number,
+  scope: LedgerScope,
+): Promise<Ledger> {
   const { members = [], sessions = [], bookings = [], leavers = [], wholeSessions = [] } = scope;
   const loader = new Loader(trx, now);
 

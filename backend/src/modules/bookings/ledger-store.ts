@@ -1,5 +1,5 @@
 import type { Ledger } from '@fitness/rules';
-import { type Db, flag } from '../../db/tables';
+import { flag, type Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { replacing } from '../../lib/records';
 import { queuePushes, recallPushes } from '../push/outbox';
@@ -26,7 +26,7 @@ const BOOKING_CHANGES = replacing(
   'updatedAt',
 );
 
-async function save(trx: Db, ledger: Ledger): Promise<void> {
+async function save(trx: Transaction, ledger: Ledger): Promise<void> {
   const sessions = [...ledger.changedSessions].map(
     ({ opensAt, closesAt, lateFrom, ...row }) => row,
   );
@@ -65,7 +65,7 @@ async function save(trx: Db, ledger: Ledger): Promise<void> {
 
 /** Inside a write: loads the rows, lets the pure rules decide, and stores the changes and pushes. */
 export async function withLedger<T>(
-  trx: Db,
+  trx: Transaction,
   now: number,
   scope: LedgerScope,
   decide: (ledger: Ledger) => T,

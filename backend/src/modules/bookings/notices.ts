@@ -1,6 +1,6 @@
 import type { ClassSession } from '@fitness/contract';
 import { endOf, inDublin, type LedgerEvent, momentLabel, toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { classNamer } from '../class-types/queries';
 import type { Push } from '../push/outbox';
 
@@ -40,7 +40,7 @@ function word(notice: LedgerEvent, nameOf: (session: ClassSession) => string): W
 }
 
 /** These concern the member's own booking, so they ignore topics. */
-export async function pushesFor(db: Db, notices: LedgerEvent[]): Promise<Push[]> {
+export async function pushesFor(db: Reader, notices: LedgerEvent[]): Promise<Push[]> {
   const nameOf = await classNamer(
     db,
     notices.flatMap((notice) =>

@@ -1,6 +1,6 @@
 import type { getOwnBookings, ResponseOf } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { found } from '../../lib/records';
 import { classTypesOf } from '../class-types/queries';
 import { sessionsById } from '../classes/queries';
@@ -9,7 +9,7 @@ import { BOOKING_COLUMNS, toBooking } from './rows';
 const PAST_PAGE = 20;
 
 export async function ownBookings(
-  db: Db,
+  db: Reader,
   userId: string,
   before: string | undefined,
   now: number,

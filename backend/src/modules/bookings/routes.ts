@@ -19,7 +19,7 @@ import { ownBookings } from './own-bookings';
 import { BOOKING_COLUMNS, toBooking } from './rows';
 
 export const bookings: Module = {
-  routes(routes, { db, writer, now }) {
+  routes(routes, { writer }) {
     const submit = (request: FastifyRequest, command: MemberCommand): Promise<BookingOutcome> =>
       writer.submit(bookingBatch, { command, intent: idempotentRequestOf(request) });
 
@@ -40,11 +40,11 @@ export const bookings: Module = {
       }),
     );
 
-    routes.add(getOwnBookings, ({ caller, query }) =>
-      ownBookings(db, caller.id, query.before, now()),
+    routes.add(getOwnBookings, ({ db, now, caller, query }) =>
+      ownBookings(db, caller.id, query.before, now),
     );
 
-    routes.add(getRoster, async ({ params }) => {
+    routes.add(getRoster, async ({ db, params }) => {
       const session = await sessionById(db, params.id);
       const rows = await db
         .selectFrom('bookings')

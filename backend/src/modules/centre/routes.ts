@@ -3,8 +3,8 @@ import type { Module } from '../../server/context';
 import { CENTRE_ID, toCentre, toDocument } from './document';
 
 export const centre: Module = {
-  routes(routes, { db }) {
-    routes.cached(getCentre, async () => {
+  routes(routes) {
+    routes.cached(getCentre, async ({ db }) => {
       const row = await db.selectFrom('centre').selectAll().executeTakeFirst();
       return { centre: row ? toCentre(row) : null };
     });

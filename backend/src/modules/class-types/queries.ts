@@ -1,9 +1,9 @@
 import type { ClassType } from '@fitness/contract';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { withActive } from '../../lib/records';
 
 export async function classTypesOf(
-  db: Db,
+  db: Reader,
   sessions: { classTypeId: string }[],
 ): Promise<ClassType[]> {
   if (sessions.length === 0) return [];
@@ -19,7 +19,7 @@ export async function classTypesOf(
 
 /** Returns a way to name any of these sessions. */
 export async function classNamer(
-  db: Db,
+  db: Reader,
   sessions: { classTypeId: string }[],
 ): Promise<(session: { classTypeId: string }) => string> {
   const names = new Map((await classTypesOf(db, sessions)).map(({ id, name }) => [id, name]));

@@ -5,8 +5,8 @@ import { withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
 
 export const classTypes: Module = {
-  routes(routes, { db }) {
-    routes.add(listClassTypes, async () => {
+  routes(routes) {
+    routes.add(listClassTypes, async ({ db }) => {
       const rows = await db.selectFrom('classTypes').selectAll().execute();
       return {
         classTypes: rows.map(withActive).sort((a, b) => a.name.localeCompare(b.name, 'en-IE')),

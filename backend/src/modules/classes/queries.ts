@@ -1,25 +1,25 @@
 import type { ClassSession } from '@fitness/contract';
 import { toInstant, windowOf } from '@fitness/rules';
 import type { Selectable } from 'kysely';
-import type { Db, Tables } from '../../db/tables';
+import type { Reader, Tables } from '../../db/tables';
 import { found } from '../../lib/records';
 
 export function toSession(row: Selectable<Tables['classSessions']>): ClassSession {
   return Object.assign(row, windowOf(row.startsAt));
 }
 
-export async function sessionsById(db: Db, ids: string[]): Promise<ClassSession[]> {
+export async function sessionsById(db: Reader, ids: string[]): Promise<ClassSession[]> {
   if (ids.length === 0) return [];
   const rows = await db.selectFrom('classSessions').selectAll().where('id', 'in', ids).execute();
   return rows.map(toSession);
 }
 
-export async function sessionById(db: Db, id: string): Promise<ClassSession> {
+export async function sessionById(db: Reader, id: string): Promise<ClassSession> {
   return found((await sessionsById(db, [id]))[0], 'This class is no longer on the timetable');
 }
 
 export async function sessionsBetween(
-  db: Db,
+  db: Reader,
   span: { from: string; until: string },
 ): Promise<ClassSession[]> {
   const rows = await db
@@ -35,7 +35,7 @@ export async function sessionsBetween(
 
 /** The class, then with scope `following` the later ones of its series that are still to run. */
 export async function sessionsInScope(
-  db: Db,
+  db: Reader,
   first: ClassSession,
   scope: 'one' | 'following',
   now: number,

@@ -41,23 +41,23 @@ function announcement(name: string, first: ClassSession): Push {
 }
 
 export const classes: Module = {
-  routes(routes, { db, now }) {
-    routes.cached(getTimetable, async ({ query }) => {
-      const sessions = await sessionsBetween(db, spanOf(query, now()));
+  routes(routes) {
+    routes.cached(getTimetable, async ({ db, now, query }) => {
+      const sessions = await sessionsBetween(db, spanOf(query, now));
       return { sessions, classTypes: await classTypesOf(db, sessions) };
     });
 
-    routes.add(getClass, async ({ params }) => {
+    routes.add(getClass, async ({ db, params }) => {
       const session = await sessionById(db, params.id);
       return { session, classType: found((await classTypesOf(db, [session]))[0]) };
     });
 
-    routes.add(getClassReach, async ({ params, query }) => {
+    routes.add(getClassReach, async ({ db, now, params, query }) => {
       const sessions = await sessionsInScope(
         db,
         await sessionById(db, params.id),
         query.scope,
-        now(),
+        now,
       );
       const { members } = await db
         .selectFrom('bookings')

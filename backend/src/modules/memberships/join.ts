@@ -7,7 +7,7 @@ import {
   priceLabel,
   toInstant,
 } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { readPhone } from '../../lib/phone';
 import { found } from '../../lib/records';
@@ -31,7 +31,7 @@ function detailsOf({ name, dateOfBirth, phone }: Application, today: string): De
   });
 }
 
-async function refuseDuplicate(trx: Db, userId: string, today: string): Promise<void> {
+async function refuseDuplicate(trx: Transaction, userId: string, today: string): Promise<void> {
   const held = await trx
     .selectFrom('memberships')
     .select(['status', 'endDate'])
@@ -48,7 +48,7 @@ async function refuseDuplicate(trx: Db, userId: string, today: string): Promise<
 }
 
 async function enrol(
-  trx: Db,
+  trx: Transaction,
   now: number,
   userId: string,
   application: Application,
@@ -118,5 +118,5 @@ export async function join(
   const latest = await (isRepeat
     ? lookUp(context, row)
     : charge(context, row, application.testCard));
-  return toJoining(latest, context.now());
+  return toJoining(latest, context.clock());
 }

@@ -82,7 +82,7 @@ export function charge(
 }
 
 export function lookUp(context: Context, row: MembershipRow): Promise<MembershipRow> {
-  const isOverdue = ageOf(row, context.now()) >= CHARGE_ARRIVES_WITHIN;
+  const isOverdue = ageOf(row, context.clock()) >= CHARGE_ARRIVES_WITHIN;
   return consult(
     context,
     row,
@@ -96,13 +96,15 @@ export const followUpPayments: Job = {
   name: 'follow up pending payments',
   schedule: '*/5 * * * * *',
   async run(context) {
-    const due = await context.db
-      .selectFrom('memberships')
-      .selectAll()
-      .where('checkAt', '<=', toInstant(context.now()))
-      .orderBy('checkAt')
-      .limit(CHECKS_AT_ONCE)
-      .execute();
+    const due = await context.read((db, now) =>
+      db
+        .selectFrom('memberships')
+        .selectAll()
+        .where('checkAt', '<=', toInstant(now))
+        .orderBy('checkAt')
+        .limit(CHECKS_AT_ONCE)
+        .execute(),
+    );
     await Promise.all(due.map((row) => lookUp(context, row)));
   },
 };

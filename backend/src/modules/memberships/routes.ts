@@ -10,16 +10,16 @@ import { membershipTypeRoutes } from './types';
 
 export const memberships: Module = {
   routes(routes, context) {
-    membershipTypeRoutes(routes, context);
+    membershipTypeRoutes(routes);
 
     routes.add(joinMembership, ({ request, caller, body }) =>
       join(context, caller.id, body, idempotentRequestOf(request)),
     );
 
     routes.add(checkPayment, async ({ caller, params }) => {
-      const row = await membershipById(context.db, params.id);
+      const row = await context.read((db) => membershipById(db, params.id));
       const own = found(row?.userId === caller.id ? row : undefined);
-      return toJoining(await lookUp(context, own), context.now());
+      return toJoining(await lookUp(context, own), context.clock());
     });
 
     routes.staffWrite(recordPayment, async ({ trx, now, params, body }) => {

@@ -1,7 +1,7 @@
 import type { Joining, Membership, MembershipType, Payment } from '@fitness/contract';
 import { inDublin, membershipStatus, priceLabel } from '@fitness/rules';
 import type { Selectable } from 'kysely';
-import type { Db, Tables } from '../../db/tables';
+import type { Reader, Tables, Transaction } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 
 export type MembershipRow = Selectable<Tables['memberships']>;
@@ -46,11 +46,11 @@ export function toJoining(row: MembershipRow, now: number): Joining {
   return { membership: toMembership(row, now), payment: toPayment(row) };
 }
 
-export function membershipById(db: Db, id: string): Promise<MembershipRow | undefined> {
+export function membershipById(db: Reader, id: string): Promise<MembershipRow | undefined> {
   return db.selectFrom('memberships').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function latestMembership(db: Db, userId: string): Promise<MembershipRow | undefined> {
+export function latestMembership(db: Reader, userId: string): Promise<MembershipRow | undefined> {
   return db
     .selectFrom('memberships')
     .selectAll()
@@ -61,7 +61,7 @@ export function latestMembership(db: Db, userId: string): Promise<MembershipRow 
 }
 
 export function amendMembership(
-  trx: Db,
+  trx: Transaction,
   id: string,
   change: Partial<MembershipRow>,
 ): Promise<MembershipRow> {

@@ -1,6 +1,6 @@
 import { HttpError } from '@fitness/contract';
 import { inDublin, membershipEnd, reconsider } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 import { amendMembership, type MembershipRow } from './rows';
 
@@ -12,7 +12,7 @@ export function hasTermEnded({ termEnd }: MembershipRow, now: number): boolean {
 
 /** Ends a pending payment. A membership that starts lets its member into the spaces they wait for. */
 export async function settle(
-  trx: Db,
+  trx: Transaction,
   now: number,
   { id, userId, period, termEnd }: MembershipRow,
   { paid, paymentRef, reason = null }: Verdict,
@@ -32,7 +32,7 @@ export async function settle(
 
 /** Saying the same thing twice is harmless. Contradicting a settled payment is refused. */
 export async function settleAtReception(
-  trx: Db,
+  trx: Transaction,
   now: number,
   row: MembershipRow,
   { paid, paymentRef }: Verdict,

@@ -8,13 +8,15 @@ import {
   type Period,
 } from '@fitness/contract';
 import { inDublin, isOnSale } from '@fitness/rules';
-import { type Db, flag } from '../../db/tables';
+import { flag, type Reader } from '../../db/tables';
 import { newId } from '../../lib/ids';
-import type { Context } from '../../server/context';
 import type { Routes } from '../../server/routes';
 import { toMembershipType } from './rows';
 
-export async function membershipTypeById(db: Db, id: string): Promise<MembershipType | undefined> {
+export async function membershipTypeById(
+  db: Reader,
+  id: string,
+): Promise<MembershipType | undefined> {
   const row = await db
     .selectFrom('membershipTypes')
     .selectAll()
@@ -23,7 +25,7 @@ export async function membershipTypeById(db: Db, id: string): Promise<Membership
   return row && toMembershipType(row);
 }
 
-async function cheapestFirst(db: Db): Promise<MembershipType[]> {
+async function cheapestFirst(db: Reader): Promise<MembershipType[]> {
   const rows = await db
     .selectFrom('membershipTypes')
     .selectAll()
@@ -40,13 +42,13 @@ function endDateFor(period: Period, given: string | null | undefined): string | 
   return null;
 }
 
-export function membershipTypeRoutes(routes: Routes, { db, now }: Context): void {
-  routes.cached(getMembershipTypes, async () => {
-    const today = inDublin(now()).date;
+export function membershipTypeRoutes(routes: Routes): void {
+  routes.cached(getMembershipTypes, async ({ db, now }) => {
+    const today = inDublin(now).date;
     return { membershipTypes: (await cheapestFirst(db)).filter((type) => isOnSale(type, today)) };
   });
 
-  routes.add(listMembershipTypes, async () => ({ membershipTypes: await cheapestFirst(db) }));
+  routes.add(listMembershipTypes, async ({ db }) => ({ membershipTypes: await cheapestFirst(db) }));
 
   routes.staffWrite(addMembershipType, async ({ trx, body: { currency, ...body } }) => {
     const row = await trx

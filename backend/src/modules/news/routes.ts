@@ -8,7 +8,7 @@ import {
   type NewsItem,
 } from '@fitness/contract';
 import { DAY, summaryOf, toInstant } from '@fitness/rules';
-import { flag } from '../../db/tables';
+import { flag, type Reader } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
@@ -30,26 +30,23 @@ function announcement(item: NewsItem, now: number): Announcement {
 }
 
 export const news: Module = {
-  routes(routes, { db, now }) {
-    const newestFirst = db
-      .selectFrom('news')
-      .selectAll()
-      .orderBy('publishedAt', 'desc')
-      .orderBy('id', 'desc');
-    const published = (): typeof newestFirst =>
-      newestFirst.where('active', '=', 1).where('publishedAt', '<=', toInstant(now()));
+  routes(routes) {
+    const newestFirst = (db: Reader) =>
+      db.selectFrom('news').selectAll().orderBy('publishedAt', 'desc').orderBy('id', 'desc');
+    const published = (db: Reader, now: number): ReturnType<typeof newestFirst> =>
+      newestFirst(db).where('active', '=', 1).where('publishedAt', '<=', toInstant(now));
 
-    routes.cached(getNews, async () => ({
-      news: (await published().limit(NEWS_LISTED.public).execute()).map(withActive),
+    routes.cached(getNews, async ({ db, now }) => ({
+      news: (await published(db, now).limit(NEWS_LISTED.public).execute()).map(withActive),
     }));
 
-    routes.add(getNewsItem, async ({ params }) => {
-      const row = await published().where('id', '=', params.id).executeTakeFirst();
+    routes.add(getNewsItem, async ({ db, now, params }) => {
+      const row = await published(db, now).where('id', '=', params.id).executeTakeFirst();
       return { newsItem: withActive(found(row, 'This news item is no longer available')) };
     });
 
-    routes.add(listNews, async () => ({
-      news: (await newestFirst.limit(NEWS_LISTED.staff).execute()).map(withActive),
+    routes.add(listNews, async ({ db }) => ({
+      news: (await newestFirst(db).limit(NEWS_LISTED.staff).execute()).map(withActive),
     }));
 
     routes.staffWrite(addNewsItem, async ({ trx, now, body }) => {

@@ -9,7 +9,7 @@ import {
   type Offer,
 } from '@fitness/contract';
 import { addDays, inDublin, startOfDay, summaryOf } from '@fitness/rules';
-import { flag } from '../../db/tables';
+import { flag, type Reader } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
@@ -31,31 +31,28 @@ function checkDates({ validFrom, validTo }: Pick<Offer, 'validFrom' | 'validTo'>
 }
 
 export const offers: Module = {
-  routes(routes, { db, now }) {
-    const newestFirst = db
-      .selectFrom('offers')
-      .selectAll()
-      .orderBy('validFrom', 'desc')
-      .orderBy('id', 'desc');
-    const current = (): typeof newestFirst => {
-      const today = inDublin(now()).date;
-      return newestFirst
+  routes(routes) {
+    const newestFirst = (db: Reader) =>
+      db.selectFrom('offers').selectAll().orderBy('validFrom', 'desc').orderBy('id', 'desc');
+    const current = (db: Reader, now: number): ReturnType<typeof newestFirst> => {
+      const today = inDublin(now).date;
+      return newestFirst(db)
         .where('active', '=', 1)
         .where('validFrom', '<=', today)
         .where('validTo', '>=', today);
     };
 
-    routes.cached(getOffers, async () => ({
-      offers: (await current().limit(OFFERS_LISTED.public).execute()).map(withActive),
+    routes.cached(getOffers, async ({ db, now }) => ({
+      offers: (await current(db, now).limit(OFFERS_LISTED.public).execute()).map(withActive),
     }));
 
-    routes.add(getOffer, async ({ params }) => {
-      const row = await current().where('id', '=', params.id).executeTakeFirst();
+    routes.add(getOffer, async ({ db, now, params }) => {
+      const row = await current(db, now).where('id', '=', params.id).executeTakeFirst();
       return { offer: withActive(found(row, 'This offer is no longer available')) };
     });
 
-    routes.add(listOffers, async () => ({
-      offers: (await newestFirst.limit(OFFERS_LISTED.staff).execute()).map(withActive),
+    routes.add(listOffers, async ({ db }) => ({
+      offers: (await newestFirst(db).limit(OFFERS_LISTED.staff).execute()).map(withActive),
     }));
 
     routes.staffWrite(addOffer, async ({ trx, now, body }) => {

@@ -1,7 +1,7 @@
 import type { DevicePlatform } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { Insertable, Selectable } from 'kysely';
-import { type Db, flag, type Lane, type Tables } from '../../db/tables';
+import { flag, type Lane, type Reader, type Tables, type Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
 import type { Context } from '../../server/context';
@@ -13,9 +13,13 @@ export const PAGE = 250;
 
 type Queued = Selectable<Tables['outbox']>;
 type Address = Pick<Insertable<Tables['deliveries']>, 'pushId' | 'token' | 'platform'>;
-type Addresser = (trx: Db, pushes: Queued[], platforms: DevicePlatform[]) => Promise<Address[]>;
+type Addresser = (
+  trx: Transaction,
+  pushes: Queued[],
+  platforms: DevicePlatform[],
+) => Promise<Address[]>;
 
-function unaddressed(db: Db, lane: Lane, now: number): Promise<Queued[]> {
+function unaddressed(db: Reader, lane: Lane, now: number): Promise<Queued[]> {
   return db
     .selectFrom('outbox')
     .selectAll()
@@ -67,8 +71,8 @@ const toNextPage: Addresser = async (trx, [push], platforms) => {
 
 /** Turns a page of the outbox into a delivery for each device. Says whether there was any work. */
 export async function addressPage(context: Context, lane: Lane): Promise<boolean> {
-  const { db, writer, now, integrations } = context;
-  if ((await unaddressed(db, lane, now())).length === 0) return false;
+  const { read, writer, integrations } = context;
+  if ((await read((db, now) => unaddressed(db, lane, now))).length === 0) return false;
   return writer.run(async (trx, at) => {
     const pushes = await unaddressed(trx, lane, at);
     if (pushes.length === 0) return false;

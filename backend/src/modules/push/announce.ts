@@ -1,5 +1,5 @@
 import { toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { type Push, queuePushes, recallPushes } from './outbox';
 
 /** The one push about a published record. */
@@ -16,7 +16,7 @@ function isWanted(record: Published, push: Announcement, now: number): boolean {
 
 /** Queues a new record's push, unless the record is withdrawn or its time has passed. */
 export async function announce(
-  trx: Db,
+  trx: Transaction,
   record: Published,
   push: Announcement,
   now: number,
@@ -26,7 +26,7 @@ export async function announce(
 
 /** Rewrites the push in place, so that an edit in mid-broadcast neither repeats it nor ends it. */
 export async function amendAnnouncement(
-  trx: Db,
+  trx: Transaction,
   record: Published,
   push: Announcement,
   now: number,

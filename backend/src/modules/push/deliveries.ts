@@ -1,6 +1,6 @@
 import type { DevicePlatform } from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/rules';
-import type { Db, Lane } from '../../db/tables';
+import type { Lane, Reader, Transaction } from '../../db/tables';
 import { type Parcel, PUSH_TIMEOUT_MS, type Receipt } from '../../integrations/push';
 import { wants } from './devices';
 import { dropFinished } from './outbox';
@@ -25,7 +25,7 @@ export interface Claim {
   wanted: boolean;
 }
 
-export async function dueDeliveries(db: Db, route: Route, now: number): Promise<Claim[]> {
+export async function dueDeliveries(db: Reader, route: Route, now: number): Promise<Claim[]> {
   const rows = await db
     .selectFrom('deliveries as due')
     .innerJoin('outbox as push', 'push.id', 'due.pushId')
@@ -68,7 +68,7 @@ export async function dueDeliveries(db: Db, route: Route, now: number): Promise<
 
 const idsOf = (claims: Claim[]): string[] => claims.map(({ id }) => id);
 
-async function finish(trx: Db, claims: Claim[]): Promise<void> {
+async function finish(trx: Transaction, claims: Claim[]): Promise<void> {
   if (claims.length === 0) return;
   await trx.deleteFrom('deliveries').where('id', 'in', idsOf(claims)).execute();
   await dropFinished(
@@ -78,7 +78,11 @@ async function finish(trx: Db, claims: Claim[]): Promise<void> {
 }
 
 /** Leases a batch to this process. If the process dies, they fall due again as the lease ends. */
-export async function claimDeliveries(trx: Db, route: Route, now: number): Promise<Claim[]> {
+export async function claimDeliveries(
+  trx: Transaction,
+  route: Route,
+  now: number,
+): Promise<Claim[]> {
   const claims = await dueDeliveries(trx, route, now);
   if (claims.length === 0) return [];
   await trx
@@ -95,7 +99,11 @@ export async function claimDeliveries(trx: Db, route: Route, now: number): Promi
 
 export type Attempt = Claim & Receipt;
 
-export async function settleDeliveries(trx: Db, attempts: Attempt[], now: number): Promise<void> {
+export async function settleDeliveries(
+  trx: Transaction,
+  attempts: Attempt[],
+  now: number,
+): Promise<void> {
   for (const attempt of attempts) {
     if (attempt.outcome === 'dead') {
       await trx.deleteFrom('devices').where('token', '=', attempt.parcel.token).execute();

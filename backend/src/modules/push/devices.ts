@@ -7,7 +7,7 @@ import {
 } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
 import type { Selectable } from 'kysely';
-import { type Db, flag, type Tables } from '../../db/tables';
+import { flag, type Reader, type Tables } from '../../db/tables';
 import type { Batch } from '../../db/writer';
 import type { Integrations } from '../../integrations';
 import { replacing } from '../../lib/records';
@@ -78,7 +78,11 @@ export function wants(
 }
 
 /** How many devices a broadcast would be sent to. */
-export async function reach(db: Db, followed: Topic, platforms: DevicePlatform[]): Promise<number> {
+export async function reach(
+  db: Reader,
+  followed: Topic,
+  platforms: DevicePlatform[],
+): Promise<number> {
   if (platforms.length === 0) return 0;
   const { devices } = await db
     .selectFrom('devices')

@@ -24,8 +24,8 @@ function report({ log }: Context, { platform }: Route, attempts: Attempt[]): voi
 type Progress = 'idle' | 'moving' | 'failing';
 
 async function sendBatch(context: Context, route: Route, sender: PushSender): Promise<Progress> {
-  const { db, writer, now } = context;
-  if ((await dueDeliveries(db, route, now())).length === 0) return 'idle';
+  const { read, writer, clock } = context;
+  if ((await read((db, now) => dueDeliveries(db, route, now))).length === 0) return 'idle';
   const claims = await writer.run((trx, at) => claimDeliveries(trx, route, at));
   if (claims.length === 0) return 'moving';
 
@@ -33,7 +33,7 @@ async function sendBatch(context: Context, route: Route, sender: PushSender): Pr
     claims.map(async (claim) => ({
       ...claim,
       ...(await sender
-        .send(claim.parcel, now())
+        .send(claim.parcel, clock())
         .catch((error: Error): Receipt => ({ outcome: 'retry', reason: error.message }))),
     })),
   );
@@ -62,10 +62,17 @@ function courier(route: Route): Job {
 const dropExpired: Job = {
   name: 'drop expired pushes',
   schedule: '30 * * * * *',
-  async run({ db, writer, now }) {
-    const instant = toInstant(now());
-    const expired = db.selectFrom('outbox').select('id').where('expiresAt', '<=', instant);
-    if (!(await expired.limit(1).executeTakeFirst())) return;
+  async run({ read, writer, clock }) {
+    const instant = toInstant(clock());
+    const expired = await read((db) =>
+      db
+        .selectFrom('outbox')
+        .select('id')
+        .where('expiresAt', '<=', instant)
+        .limit(1)
+        .executeTakeFirst(),
+    );
+    if (!expired) return;
     await writer.run((trx) => trx.deleteFrom('outbox').where('expiresAt', '<=', instant).execute());
   },
 };

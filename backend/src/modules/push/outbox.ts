@@ -1,6 +1,6 @@
 import type { Topic } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
 
@@ -21,7 +21,7 @@ export type Push = Audience & {
 };
 
 /** Call it inside the write that the pushes tell of, so that both commit or neither does. */
-export async function queuePushes(trx: Db, pushes: Push[], now: number): Promise<void> {
+export async function queuePushes(trx: Transaction, pushes: Push[], now: number): Promise<void> {
   const rows = pushes.map((push) => ({
     id: newId(),
     userId: null,
@@ -34,14 +34,14 @@ export async function queuePushes(trx: Db, pushes: Push[], now: number): Promise
 }
 
 /** Drops the unsent pushes about these records. */
-export async function recallPushes(trx: Db, subjects: string[]): Promise<void> {
+export async function recallPushes(trx: Transaction, subjects: string[]): Promise<void> {
   for (const some of chunks(subjects)) {
     await trx.deleteFrom('outbox').where('subject', 'in', some).execute();
   }
 }
 
 /** Of these pushes, drops those that are owed to no device. */
-export async function dropFinished(trx: Db, pushIds: string[]): Promise<void> {
+export async function dropFinished(trx: Transaction, pushIds: string[]): Promise<void> {
   await trx
     .deleteFrom('outbox')
     .where('id', 'in', [...new Set(pushIds)])

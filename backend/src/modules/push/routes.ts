@@ -6,14 +6,14 @@ import { pushJobs } from './jobs';
 import { queuePushes } from './outbox';
 
 export const push: Module = {
-  routes(routes, { db, writer, integrations }) {
+  routes(routes, { writer, integrations }) {
     const platforms = servedPlatforms(integrations);
 
     routes.add(registerDevice, ({ body, caller }) =>
       writer.submit(registerDevices, { ...body, member: caller }),
     );
 
-    routes.add(getPushReach, async ({ query }) => ({
+    routes.add(getPushReach, async ({ db, query }) => ({
       devices: await reach(db, query.topic, platforms),
     }));
 

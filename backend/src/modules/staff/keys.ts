@@ -1,5 +1,5 @@
 import { toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader, Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { newSecret, STAFF_PREFIX, sha256 } from '../../lib/secrets';
 
@@ -9,7 +9,7 @@ export interface StaffKey {
   revokedAt: string | null;
 }
 
-export function listStaffKeys(db: Db): Promise<StaffKey[]> {
+export function listStaffKeys(db: Reader): Promise<StaffKey[]> {
   return db
     .selectFrom('staffKeys')
     .select(['name', 'createdAt', 'revokedAt'])
@@ -18,7 +18,7 @@ export function listStaffKeys(db: Db): Promise<StaffKey[]> {
 }
 
 /** Returns the key, which is not stored and cannot be shown again. */
-export async function addStaffKey(trx: Db, name: string, now: number): Promise<string> {
+export async function addStaffKey(trx: Transaction, name: string, now: number): Promise<string> {
   if ((await listStaffKeys(trx)).some((key) => key.name === name && !key.revokedAt)) {
     throw new Error(`There is already a key named "${name}". Revoke it first, or use another name`);
   }
@@ -31,7 +31,11 @@ export async function addStaffKey(trx: Db, name: string, now: number): Promise<s
 }
 
 /** Says whether there was such a key in use. */
-export async function revokeStaffKey(trx: Db, name: string, now: number): Promise<boolean> {
+export async function revokeStaffKey(
+  trx: Transaction,
+  name: string,
+  now: number,
+): Promise<boolean> {
   const { numUpdatedRows } = await trx
     .updateTable('staffKeys')
     .set({ revokedAt: toInstant(now) })

@@ -5,7 +5,7 @@ import {
   type ResponseOf,
 } from '@fitness/contract';
 import { sql } from 'kysely';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { displayPhone } from '../../lib/phone';
 import { toMembership } from '../memberships/rows';
 import { prefixOf } from './search-terms';
@@ -13,7 +13,7 @@ import { prefixOf } from './search-terms';
 /** One member can match by several terms, so more are read than members are shown. */
 const TERMS_READ = MEMBERS_FOUND * 6;
 
-async function matching(db: Db, prefix: Buffer): Promise<string[]> {
+async function matching(db: Reader, prefix: Buffer): Promise<string[]> {
   if (prefix.length === 0) return [];
   const rows = await db
     .selectFrom('memberTerms')
@@ -28,7 +28,7 @@ async function matching(db: Db, prefix: Buffer): Promise<string[]> {
 }
 
 /** The latest to join come first: they are the likeliest to be at the desk. */
-async function withPaymentPending(db: Db): Promise<string[]> {
+async function withPaymentPending(db: Reader): Promise<string[]> {
   const rows = await db
     .selectFrom('memberships')
     .select('userId')
@@ -41,7 +41,11 @@ async function withPaymentPending(db: Db): Promise<string[]> {
 }
 
 /** In the order of `ids`. */
-export async function membersById(db: Db, ids: string[], now: number): Promise<MemberDetails[]> {
+export async function membersById(
+  db: Reader,
+  ids: string[],
+  now: number,
+): Promise<MemberDetails[]> {
   if (ids.length === 0) return [];
   const [users, held] = await Promise.all([
     db.selectFrom('users').selectAll().where('id', 'in', ids).execute(),
@@ -60,7 +64,7 @@ export async function membersById(db: Db, ids: string[], now: number): Promise<M
 }
 
 export async function searchMembers(
-  db: Db,
+  db: Reader,
   typed: string | null | undefined,
   now: number,
 ): Promise<ResponseOf<typeof findMembers>> {

@@ -1,6 +1,6 @@
 import { type ClassSession, OVERLAPS_LISTED, type Overlaps } from '@fitness/contract';
 import { DAY, endOf, overlaps, toInstant } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { classNamer } from '../class-types/queries';
 import { sessionsBetween } from '../classes/queries';
 import { fold } from './search-terms';
@@ -9,7 +9,7 @@ import { fold } from './search-terms';
 type Placement = Pick<ClassSession, 'room' | 'startsAt' | 'durationMin'> & { id?: string };
 
 /** The other scheduled classes that would be in the same room at the same time. */
-export async function overlapsWith(db: Db, placements: Placement[]): Promise<Overlaps> {
+export async function overlapsWith(db: Reader, placements: Placement[]): Promise<Overlaps> {
   const nearby = await sessionsBetween(db, {
     // No class lasts more than a day.
     from: toInstant(Math.min(...placements.map(({ startsAt }) => Date.parse(startsAt))) - DAY),

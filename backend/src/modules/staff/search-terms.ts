@@ -1,6 +1,6 @@
 import type { User } from '@fitness/contract';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
-import type { Db } from '../../db/tables';
+import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 
 // A member is found by how one of their terms begins, which an index answers at any size.
@@ -63,7 +63,7 @@ export function prefixOf(typed: string): Buffer {
 }
 
 /** Call wherever a member's name, e-mail or phone is written. */
-export async function makeFindable(trx: Db, members: Findable[]): Promise<void> {
+export async function makeFindable(trx: Transaction, members: Findable[]): Promise<void> {
   for (const ids of chunks(members.map(({ id }) => id))) {
     await trx.deleteFrom('memberTerms').where('userId', 'in', ids).execute();
   }

@@ -6,12 +6,12 @@ import {
   scheduleSwims,
 } from '@fitness/contract';
 import { movedStart, toInstant, weeklyStarts } from '@fitness/rules';
-import type { Db } from '../../db/tables';
+import type { Reader } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { found, spanOf } from '../../lib/records';
 import type { Module } from '../../server/context';
 
-async function swimById(db: Db, id: string): Promise<SwimSession> {
+async function swimById(db: Reader, id: string): Promise<SwimSession> {
   return found(
     await db.selectFrom('swimSessions').selectAll().where('id', '=', id).executeTakeFirst(),
     'This swim session is no longer on the timetable',
@@ -19,7 +19,7 @@ async function swimById(db: Db, id: string): Promise<SwimSession> {
 }
 
 /** The later sessions of a series. Cancelled ones count only after a cancelled one, to restore them. */
-async function following(db: Db, first: SwimSession, now: number): Promise<SwimSession[]> {
+async function following(db: Reader, first: SwimSession, now: number): Promise<SwimSession[]> {
   if (!first.seriesId) return [];
   return db
     .selectFrom('swimSessions')
@@ -32,9 +32,9 @@ async function following(db: Db, first: SwimSession, now: number): Promise<SwimS
 }
 
 export const swim: Module = {
-  routes(routes, { db, now }) {
-    routes.cached(getSwimTimes, async ({ query }) => {
-      const { from, until } = spanOf(query, now());
+  routes(routes) {
+    routes.cached(getSwimTimes, async ({ db, now, query }) => {
+      const { from, until } = spanOf(query, now);
       const sessions = await db
         .selectFrom('swimSessions')
         .selectAll()
@@ -46,7 +46,9 @@ export const swim: Module = {
       return { sessions };
     });
 
-    routes.add(getSwimSession, async ({ params }) => ({ session: await swimById(db, params.id) }));
+    routes.add(getSwimSession, async ({ db, params }) => ({
+      session: await swimById(db, params.id),
+    }));
 
     routes.staffWrite(scheduleSwims, async ({ trx, now, body }) => {
       const { repeatWeeklyUntil, ...details } = body;

@@ -1,7 +1,7 @@
 import { HOUR, toInstant } from '@fitness/rules';
 import { onTestFinished } from 'vitest';
 import { Database, engineFor } from '../src/db/database';
-import { addStaffKey } from '../src/modules/staff/keys';
+import { addStaffKey } from '../src/modules/staff-keys/keys';
 import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 import { scratchDatabase } from './databases';

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { errors } from '@fitness/contract';
 import { Database, engineFor } from '../src/db/database';
 import { sampleCentre, topUpSample } from '../src/demo';
-import { addStaffKey } from '../src/modules/staff/keys';
+import { addStaffKey } from '../src/modules/staff-keys/keys';
 import { startJobs } from '../src/server/jobs';
 import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';

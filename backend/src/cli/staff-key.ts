@@ -3,7 +3,7 @@ import { inDublin } from '@fitness/rules';
 import { Command, InvalidArgumentError } from 'commander';
 import { Database, engineFor } from '../db/database';
 import type { Transaction } from '../db/tables';
-import { addStaffKey, listStaffKeys, revokeStaffKey } from '../modules/staff/keys';
+import { addStaffKey, listStaffKeys, revokeStaffKey } from '../modules/staff-keys/keys';
 import { databaseUrl, readSettings } from '../settings';
 
 async function inDatabase<T>(work: (trx: Transaction) => Promise<T>): Promise<T> {

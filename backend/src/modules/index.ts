@@ -6,12 +6,15 @@ import { bookings } from './bookings/routes';
 import { centre } from './centre/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
+import { members } from './members/routes';
 import { memberships } from './memberships/routes';
 import { news } from './news/routes';
 import { offers } from './offers/routes';
 import { push } from './push/routes';
+import { scheduling } from './scheduling/routes';
 import { service } from './service/routes';
-import { staff } from './staff/routes';
+import { staffKeys } from './staff-keys/routes';
+import { staffLog } from './staff-log/routes';
 import { swim } from './swim/routes';
 
 export const centreModules: Module[] = [
@@ -20,12 +23,15 @@ export const centreModules: Module[] = [
   memberships,
   classTypes,
   classes,
+  scheduling,
   bookings,
   news,
   offers,
   swim,
   push,
-  staff,
+  members,
+  staffKeys,
+  staffLog,
   centre,
   activity,
   appLinks,

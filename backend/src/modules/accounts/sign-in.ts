@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
 import type { Context, Job } from '../../server/context';
-import { makeFindable } from '../staff/search-terms';
+import { indexMembers } from '../member-index/terms';
 import { keepGrant, obtainGrant } from './grants';
 
 const SIGN_IN_LASTS = 365 * DAY;
@@ -29,7 +29,7 @@ export async function admit(trx: Transaction, person: Person, now: number): Prom
     )
     .returningAll()
     .executeTakeFirstOrThrow();
-  await makeFindable(trx, [user]);
+  await indexMembers(trx, [user]);
   const token = newSecret(MEMBER_PREFIX);
   await trx
     .insertInto('signIns')

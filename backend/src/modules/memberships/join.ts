@@ -13,7 +13,7 @@ import { readPhone } from '../../lib/phone';
 import { found } from '../../lib/records';
 import type { Context } from '../../server/context';
 import { IdempotencyStore, type IdempotentRequest } from '../../server/idempotency';
-import { makeFindable } from '../staff/search-terms';
+import { indexMembers } from '../member-index/terms';
 import { charge, lookUp, nextCheck } from './online-payment';
 import { type MembershipRow, membershipById, toJoining } from './rows';
 import { settle } from './settle';
@@ -61,7 +61,7 @@ async function enrol(
     .where('id', '=', userId)
     .returningAll()
     .execute();
-  await makeFindable(trx, updated);
+  await indexMembers(trx, updated);
   await refuseDuplicate(trx, userId, today);
 
   const type = await membershipTypeById(trx, application.membershipTypeId);

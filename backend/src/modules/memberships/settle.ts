@@ -1,5 +1,5 @@
 import { HttpError } from '@fitness/contract';
-import { inDublin, membershipEnd, reconsider } from '@fitness/rules';
+import { inDublin, membershipEnd, promoteMember } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 import { amendMembership, type MembershipRow } from './rows';
@@ -25,7 +25,7 @@ export async function settle(
   const endDate = membershipEnd({ period, endDate: termEnd }, startDate);
   const row = await amendMembership(trx, id, { ...closed, status: 'active', startDate, endDate });
   if (userId) {
-    await withLedger(trx, now, { members: [userId] }, (ledger) => reconsider(ledger, userId));
+    await withLedger(trx, now, { members: [userId] }, (ledger) => promoteMember(ledger, userId));
   }
   return row;
 }

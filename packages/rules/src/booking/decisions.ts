@@ -8,7 +8,7 @@ import {
   windowErrorCode,
 } from './policy';
 
-// What a request would do. The server acts on these verdicts, and the app words its buttons from them.
+// What a request would do. The server acts on these decisions, and the app words its buttons from them.
 
 /** What the rules need to know of a member. */
 export interface Eligibility {
@@ -41,7 +41,7 @@ export type BookDecision = Rejection | { action: 'keep' | 'take' | 'book' | 'wai
 export function decideBook(
   session: ClassSession,
   held: Booking | undefined,
-  standing: Eligibility,
+  eligibility: Eligibility,
   now: number,
 ): BookDecision {
   if (session.status === 'cancelled') return reject('session_cancelled');
@@ -49,11 +49,11 @@ export function decideBook(
   if (held && !(held.status === 'waitlisted' && free)) return { action: 'keep' };
   const outsideWindow = windowErrorCode(session, now);
   if (outsideWindow) return reject(outsideWindow);
-  if (!standing.paidUp) return reject('membership_required');
+  if (!eligibility.paidUp) return reject('membership_required');
   if (!free) {
     return session.waitlistCount < WAITLIST_PLACES ? { action: 'wait' } : reject('waitlist_full');
   }
-  if (!canTakeSpace(standing)) return reject('booking_limit');
+  if (!canTakeSpace(eligibility)) return reject('booking_limit');
   return { action: held ? 'take' : 'book' };
 }
 
@@ -86,7 +86,7 @@ export type ChangeDecision = Rejection | { action: 'change' };
 
 export function decideChange(
   { booking, from, to, heldOnTarget }: ChangeRequest,
-  standing: Eligibility,
+  eligibility: Eligibility,
   now: number,
 ): ChangeDecision {
   if (!isLive(booking)) return reject('booking_changed', 'This booking was cancelled');
@@ -101,8 +101,8 @@ export function decideChange(
   }
   const outsideWindow = windowErrorCode(to, now);
   if (outsideWindow) return reject(outsideWindow);
-  if (!standing.paidUp) return reject('membership_required');
+  if (!eligibility.paidUp) return reject('membership_required');
   if (spacesLeft(to) <= 0) return reject('session_full');
-  if (booking.status === 'waitlisted' && !canTakeSpace(standing)) return reject('booking_limit');
+  if (booking.status === 'waitlisted' && !canTakeSpace(eligibility)) return reject('booking_limit');
   return { action: 'change' };
 }

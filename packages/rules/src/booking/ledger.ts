@@ -17,7 +17,7 @@ export interface LedgerRows {
   paidUp: ReadonlySet<string>;
 }
 
-function file<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
+function append<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
   const values = index.get(key);
   if (values) values.push(value);
   else index.set(key, [value]);
@@ -34,7 +34,7 @@ export class Ledger {
   readonly changedBookings = new Set<Booking>();
   readonly events: LedgerEvent[] = [];
 
-  private readonly stamp: string;
+  private readonly timestamp: string;
   private readonly newId: () => string;
   private readonly paidUp: ReadonlySet<string>;
   private readonly sessions = new Map<string, ClassSession>();
@@ -44,7 +44,7 @@ export class Ledger {
 
   constructor(rows: LedgerRows, now: number, newId: () => string) {
     this.now = now;
-    this.stamp = toInstant(now);
+    this.timestamp = toInstant(now);
     this.newId = newId;
     this.paidUp = rows.paidUp;
     for (const session of rows.sessions) this.sessions.set(session.id, session);
@@ -93,7 +93,7 @@ export class Ledger {
       .map(({ sessionId }) => this.session(sessionId));
   }
 
-  standing(userId: string): Eligibility {
+  eligibility(userId: string): Eligibility {
     return { paidUp: this.paidUp.has(userId), bookedAhead: this.bookedAhead(userId).length };
   }
 
@@ -108,8 +108,8 @@ export class Ledger {
       late: false,
       lateWaived: false,
       waitlistPosition: status === 'booked' ? null : session.waitlistCount,
-      createdAt: this.stamp,
-      updatedAt: this.stamp,
+      createdAt: this.timestamp,
+      updatedAt: this.timestamp,
     };
     this.index(booking);
     this.changedSessions.add(session);
@@ -124,22 +124,22 @@ export class Ledger {
       session.bookedCount -= 1;
     } else {
       for (const behind of this.waitlist(session).slice(booking.waitlistPosition)) {
-        this.amend(behind, { waitlistPosition: (behind.waitlistPosition ?? 0) - 1 });
+        this.update(behind, { waitlistPosition: (behind.waitlistPosition ?? 0) - 1 });
       }
       session.waitlistCount -= 1;
     }
     if (status !== 'cancelled') session.bookedCount += 1;
     this.changedSessions.add(session);
-    this.amend(booking, { status, waitlistPosition: null });
+    this.update(booking, { status, waitlistPosition: null });
   }
 
-  amend(booking: Booking, change: Partial<Booking>): void {
-    this.changedBookings.add(Object.assign(booking, change, { updatedAt: this.stamp }));
+  update(booking: Booking, change: Partial<Booking>): void {
+    this.changedBookings.add(Object.assign(booking, change, { updatedAt: this.timestamp }));
   }
 
   private index(booking: Booking): void {
     this.bookings.set(booking.id, booking);
-    file(this.byMember, booking.userId, booking);
-    file(this.bySession, booking.sessionId, booking);
+    append(this.byMember, booking.userId, booking);
+    append(this.bySession, booking.sessionId, booking);
   }
 }

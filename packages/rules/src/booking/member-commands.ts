@@ -2,7 +2,7 @@ import { type Booking, type BookingOutcome, type ClassSession, HttpError } from 
 import { decideBook, decideCancel, decideChange, type Rejection } from './decisions';
 import type { Ledger } from './ledger';
 import { cancelsLate, hasStarted } from './policy';
-import { offerSpace, promote, reconsider } from './promotion';
+import { offerSpace, promote, promoteMember } from './promotion';
 
 export type MemberCommand = { userId: string } & (
   | { kind: 'book'; sessionId: string }
@@ -10,9 +10,9 @@ export type MemberCommand = { userId: string } & (
   | { kind: 'change'; bookingId: string; sessionId: string }
 );
 
-function allowed<Verdict extends { action: string }>(verdict: Verdict | Rejection): Verdict {
-  if ('code' in verdict) throw new HttpError(verdict.code, verdict.message);
-  return verdict;
+function orThrow<Decision extends { action: string }>(decision: Decision | Rejection): Decision {
+  if ('code' in decision) throw new HttpError(decision.code, decision.message);
+  return decision;
 }
 
 /** Copies, since later commands go on changing the ledger's rows. */
@@ -28,10 +28,10 @@ function takeSpace(ledger: Ledger, userId: string, session: ClassSession): Booki
 }
 
 /** Cancels a live booking and hands on its space, if it held one. */
-function giveUp(ledger: Ledger, booking: Booking): void {
+function cancelAndOffer(ledger: Ledger, booking: Booking): void {
   const session = ledger.session(booking.sessionId);
   const heldSpace = booking.status === 'booked';
-  ledger.amend(booking, { late: cancelsLate(booking, session, ledger.now) });
+  ledger.update(booking, { late: cancelsLate(booking, session, ledger.now) });
   ledger.setStatus(booking, 'cancelled');
   if (heldSpace) offerSpace(ledger, session);
 }
@@ -40,7 +40,7 @@ function book(ledger: Ledger, userId: string, sessionId: string): BookingOutcome
   const session = ledger.session(sessionId);
   promote(ledger, session);
   const held = ledger.held(userId, session);
-  const { action } = allowed(decideBook(session, held, ledger.standing(userId), ledger.now));
+  const { action } = orThrow(decideBook(session, held, ledger.eligibility(userId), ledger.now));
   if (held && action === 'keep') return outcomeOf(held, [session]);
   const booking =
     action === 'wait'
@@ -51,10 +51,10 @@ function book(ledger: Ledger, userId: string, sessionId: string): BookingOutcome
 
 function cancel(ledger: Ledger, booking: Booking, leaving: boolean): BookingOutcome {
   const session = ledger.session(booking.sessionId);
-  const { action } = allowed(decideCancel(booking, session, leaving, ledger.now));
+  const { action } = orThrow(decideCancel(booking, session, leaving, ledger.now));
   if (action === 'keep') return outcomeOf(booking, [session]);
-  giveUp(ledger, booking);
-  return outcomeOf(booking, [session, ...reconsider(ledger, booking.userId)]);
+  cancelAndOffer(ledger, booking);
+  return outcomeOf(booking, [session, ...promoteMember(ledger, booking.userId)]);
 }
 
 function change(ledger: Ledger, booking: Booking, sessionId: string): BookingOutcome {
@@ -63,12 +63,12 @@ function change(ledger: Ledger, booking: Booking, sessionId: string): BookingOut
   const to = ledger.session(sessionId);
   promote(ledger, to);
   const request = { booking, from, to, heldOnTarget: ledger.held(userId, to) };
-  allowed(decideChange(request, ledger.standing(userId), ledger.now));
-  giveUp(ledger, booking);
+  orThrow(decideChange(request, ledger.eligibility(userId), ledger.now));
+  cancelAndOffer(ledger, booking);
   return outcomeOf(takeSpace(ledger, userId, to), [to, from]);
 }
 
-/** Carries out a member's command, or throws a `HttpError` before any of it is done. */
+/** Carries out a member's command, or throws an `HttpError` before any of it is done. */
 export function applyCommand(ledger: Ledger, command: MemberCommand): BookingOutcome {
   if (command.kind === 'book') return book(ledger, command.userId, command.sessionId);
   const booking = ledger.booking(command.bookingId, command.userId);
@@ -80,6 +80,6 @@ export function applyCommand(ledger: Ledger, command: MemberCommand): BookingOut
 /** For an account that is being deleted: gives up every future booking and waitlist entry. */
 export function withdrawMember(ledger: Ledger, userId: string): void {
   for (const booking of ledger.heldBy(userId)) {
-    if (!hasStarted(ledger.session(booking.sessionId), ledger.now)) giveUp(ledger, booking);
+    if (!hasStarted(ledger.session(booking.sessionId), ledger.now)) cancelAndOffer(ledger, booking);
   }
 }

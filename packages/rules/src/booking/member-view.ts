@@ -11,7 +11,7 @@ import {
 } from './decisions';
 import { countsToLimit, isLive, overlaps } from './policy';
 
-// The verdicts as one member meets them on screen.
+// The decisions as one member meets them on screen.
 
 export interface Member {
   paidUp: boolean;
@@ -21,7 +21,7 @@ export interface Member {
 /** A visitor is offered what a new member would be, and signs in on the way. */
 export const VISITOR: Member = { paidUp: true, bookings: [] };
 
-function standingOf({ paidUp, bookings }: Member, now: number): Eligibility {
+function eligibilityOf({ paidUp, bookings }: Member, now: number): Eligibility {
   const ahead = bookings.filter((booking) => countsToLimit(booking, booking.session, now));
   return { paidUp, bookedAhead: ahead.length };
 }
@@ -87,28 +87,28 @@ function closedLabel(code: ErrorCode, session: ClassSession, now: number): strin
 
 export function classChoices(session: ClassSession, member: Member, now: number): ClassChoices {
   const held = heldOn(member.bookings, session.id);
-  const standing = standingOf(member, now);
-  const verdict = decideBook(session, held, standing, now);
+  const eligibility = eligibilityOf(member, now);
+  const decision = decideBook(session, held, eligibility, now);
   const closed = (code: ErrorCode): ClassChoices => ({
     buttons: [{ label: closedLabel(code, session, now) }],
   });
-  const lack = standing.paidUp ? 'booking_limit' : 'membership_required';
-  const obstacle = canTakeSpace(standing) ? undefined : lack;
+  const lack = eligibility.paidUp ? 'booking_limit' : 'membership_required';
+  const obstacle = canTakeSpace(eligibility) ? undefined : lack;
 
   if (held && session.status !== 'cancelled') {
     const leaving = decideCancel(held, session, false, now);
     if (leaving.action === 'refuse') return closed(leaving.code);
     if (held.status !== 'waitlisted') return { buttons: offer('cancel', 'change') };
-    if (verdict.action === 'take') return { buttons: offer('leave', 'take') };
+    if (decision.action === 'take') return { buttons: offer('leave', 'take') };
     return { buttons: obstacle ? offer('leave') : offer('leave', 'change'), obstacle };
   }
-  if (verdict.action !== 'refuse') {
-    return { buttons: offer(verdict.action === 'wait' ? 'wait' : 'book'), obstacle };
+  if (decision.action !== 'refuse') {
+    return { buttons: offer(decision.action === 'wait' ? 'wait' : 'book'), obstacle };
   }
-  if (verdict.code === 'membership_required') return { buttons: offer('join'), obstacle };
+  if (decision.code === 'membership_required') return { buttons: offer('join'), obstacle };
   // Book stays on offer: a booking cancelled elsewhere may have made room, and the server knows.
-  if (verdict.code === 'booking_limit') return { buttons: offer('book'), obstacle };
-  return closed(verdict.code);
+  if (decision.code === 'booking_limit') return { buttons: offer('book'), obstacle };
+  return closed(decision.code);
 }
 
 export interface ChangeChoices {
@@ -124,18 +124,18 @@ export function changeChoices(
   member: Member,
   now: number,
 ): ChangeChoices {
-  const standing = standingOf(member, now);
+  const eligibility = eligibilityOf(member, now);
   const choices: ChangeChoices = { targets: [] };
   for (const to of sessions) {
     const heldOnTarget = heldOn(member.bookings, to.id);
-    const verdict = decideChange(
+    const decision = decideChange(
       { booking, from: booking.session, to, heldOnTarget },
-      standing,
+      eligibility,
       now,
     );
-    if (verdict.action === 'change') choices.targets.push(to);
-    else if (verdict.code === 'booking_limit' || verdict.code === 'membership_required') {
-      choices.obstacle = verdict;
+    if (decision.action === 'change') choices.targets.push(to);
+    else if (decision.code === 'booking_limit' || decision.code === 'membership_required') {
+      choices.obstacle = decision;
     }
   }
   return choices;

@@ -12,7 +12,7 @@ export function promote(ledger: Ledger, session: ClassSession): boolean {
   if (waiting === 0 || spacesLeft(session) <= 0 || isShortNotice(session, ledger.now)) return false;
   for (const entry of ledger.waitlist(session)) {
     const { userId } = entry;
-    if (spacesLeft(session) === 0 || !canTakeSpace(ledger.standing(userId))) continue;
+    if (spacesLeft(session) === 0 || !canTakeSpace(ledger.eligibility(userId))) continue;
     const clash = ledger.bookedAhead(userId).find((other) => overlaps(other, session));
     ledger.setStatus(entry, 'booked');
     ledger.events.push({ kind: 'promoted', userId, session, clash });
@@ -35,7 +35,7 @@ export function offerSpace(ledger: Ledger, session: ClassSession): void {
  * The member may now take a space for which they were passed over, soonest class first. Returns
  * the classes that changed.
  */
-export function reconsider(ledger: Ledger, userId: string): ClassSession[] {
+export function promoteMember(ledger: Ledger, userId: string): ClassSession[] {
   return ledger
     .heldBy(userId)
     .filter(({ status }) => status === 'waitlisted')

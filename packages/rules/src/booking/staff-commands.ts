@@ -8,14 +8,14 @@ import {
 import { momentLabel } from '../time-labels';
 import type { Ledger } from './ledger';
 import { endOf, hasStarted, isLive, windowOf } from './policy';
-import { offerSpace, promote, reconsider } from './promotion';
+import { offerSpace, promote, promoteMember } from './promotion';
 
 export interface SessionEdit {
   sessionId: string;
   edit: ClassEdit;
 }
 
-function check(session: ClassSession, edit: ClassEdit, now: number): void {
+function assertEditable(session: ClassSession, edit: ClassEdit, now: number): void {
   if (session.status === 'cancelled') {
     throw new HttpError('session_cancelled', 'This class was cancelled, which cannot be undone');
   }
@@ -31,9 +31,9 @@ function check(session: ClassSession, edit: ClassEdit, now: number): void {
   }
 }
 
-function callOff(ledger: Ledger, session: ClassSession): void {
+function cancelSession(ledger: Ledger, session: ClassSession): void {
   for (const booking of ledger.bookingsOf(session)) {
-    if (booking.late) ledger.amend(booking, { late: false });
+    if (booking.late) ledger.update(booking, { late: false });
     if (!isLive(booking)) continue;
     ledger.setStatus(booking, 'cancelled');
     ledger.events.push({ kind: 'cancelled', userId: booking.userId, session });
@@ -43,7 +43,7 @@ function callOff(ledger: Ledger, session: ClassSession): void {
 function move(ledger: Ledger, session: ClassSession, from: string): void {
   Object.assign(session, windowOf(session.startsAt));
   for (const booking of ledger.bookingsOf(session)) {
-    ledger.amend(booking, { late: false, lateWaived: true });
+    ledger.update(booking, { late: false, lateWaived: true });
     if (isLive(booking)) {
       ledger.events.push({ kind: 'moved', userId: booking.userId, session, from });
     }
@@ -58,19 +58,19 @@ export function editSessions(ledger: Ledger, edits: SessionEdit[]): void {
       return { session, edit, before: { ...session } };
     })
     .filter(({ session, edit }) => session.status !== 'cancelled' || edit.status !== 'cancelled');
-  for (const { session, edit } of steps) check(session, edit, ledger.now);
+  for (const { session, edit } of steps) assertEditable(session, edit, ledger.now);
 
   for (const { session, edit, before } of steps) {
     // Telling members of a new time for a cancelled class would only confuse them.
     const changes = edit.status === 'cancelled' ? { status: edit.status } : edit;
     ledger.changedSessions.add(Object.assign(session, changes, { version: session.version + 1 }));
-    if (session.status === 'cancelled') callOff(ledger, session);
+    if (session.status === 'cancelled') cancelSession(ledger, session);
     else if (session.startsAt !== before.startsAt) move(ledger, session, before.startsAt);
   }
 
   for (const { session, before } of steps) {
     if (session.status === 'cancelled') {
-      for (const { userId } of ledger.bookingsOf(session)) reconsider(ledger, userId);
+      for (const { userId } of ledger.bookingsOf(session)) promoteMember(ledger, userId);
     } else if (session.capacity > before.capacity) {
       offerSpace(ledger, session);
     } else {

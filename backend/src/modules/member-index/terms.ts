@@ -2,25 +2,14 @@ import type { User } from '@fitness/contract';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
+import { fold } from '../../lib/fold';
 
 // A member is found by how one of their terms begins, which an index answers at any size.
 
-type Findable = Pick<User, 'id' | 'name' | 'email' | 'phone'>;
+type Searchable = Pick<User, 'id' | 'name' | 'email' | 'phone'>;
 
 const TERM_LENGTH = 64;
 const PUNCTUATION = /['’‘`´.,()\p{Pd}]/gu;
-/** Letters that Unicode does not split into a base and an accent. */
-const PLAIN: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
-
-/** Text without its case, fadas or invisible marks. */
-export function fold(text: string): string {
-  return text
-    .replaceAll('´', "'")
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .toLowerCase()
-    .replace(/[łøđıßæœ]/g, (letter) => PLAIN[letter] ?? letter);
-}
 
 const wordsOf = (text: string): string[] =>
   fold(text).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
@@ -32,7 +21,7 @@ const toTerm = (text: string): Buffer => Buffer.from(text).subarray(0, TERM_LENG
  * A name from each of its words on and round again, and with middle names left out. The words are
  * run together, so that "O'Brien", "O Brien" and "obrien" are one.
  */
-function ordersOf(name: string): string[] {
+function nameTerms(name: string): string[] {
   const words = wordsOf(name);
   return words.flatMap((_, at) => {
     const [before, from] = [words.slice(0, at), words.slice(at)];
@@ -41,17 +30,17 @@ function ordersOf(name: string): string[] {
 }
 
 /** With and without the country code and the 0, and the last seven and four digits. */
-function formsOf(phone: string): string[] {
+function phoneTerms(phone: string): string[] {
   const number = parsePhoneNumberFromString(phone);
   if (!number) return [];
   const national = number.nationalNumber;
   return [number.number.slice(1), `0${national}`, national, national.slice(-7), national.slice(-4)];
 }
 
-function termsOf({ name, email, phone }: Findable): string[] {
+function termsOf({ name, email, phone }: Searchable): string[] {
   // Only the whole address, or "example" would find everyone at example.com.
   const address = wordsOf(email ?? '').join('');
-  return [...ordersOf(name ?? ''), address, ...formsOf(phone ?? '')].filter(Boolean);
+  return [...nameTerms(name ?? ''), address, ...phoneTerms(phone ?? '')].filter(Boolean);
 }
 
 /** What staff typed, as the beginning of a term. It is empty if they typed only punctuation. */
@@ -63,7 +52,7 @@ export function prefixOf(typed: string): Buffer {
 }
 
 /** Call wherever a member's name, e-mail or phone is written. */
-export async function makeFindable(trx: Transaction, members: Findable[]): Promise<void> {
+export async function indexMembers(trx: Transaction, members: Searchable[]): Promise<void> {
   for (const ids of chunks(members.map(({ id }) => id))) {
     await trx.deleteFrom('memberTerms').where('userId', 'in', ids).execute();
   }

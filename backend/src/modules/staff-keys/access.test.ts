@@ -36,17 +36,18 @@ test('every admin route refuses a visitor, a member and a revoked key, and admit
 
   expect(routes).not.toEqual([]);
   for (const route of routes) {
-    const ask = async ({ token }) => {
-      const answer = await centre.app.inject({
+    const statusFor = async ({ token }) => {
+      const response = await centre.app.inject({
         method: route.method,
         url: `/api${route.path.replace(/:\w+/g, 'unknown')}`,
         headers: token ? { authorization: `Bearer ${token}` } : {},
       });
-      return answer.statusCode;
+      return response.statusCode;
     };
-    expect([await ask(centre.visitor), await ask(member), await ask(leaver)], named(route)).toEqual(
-      [401, 403, 401],
-    );
-    expect([200, 400, 404], named(route)).toContain(await ask(centre.staff));
+    expect(
+      [await statusFor(centre.visitor), await statusFor(member), await statusFor(leaver)],
+      named(route),
+    ).toEqual([401, 403, 401]);
+    expect([200, 400, 404], named(route)).toContain(await statusFor(centre.staff));
   }
 });

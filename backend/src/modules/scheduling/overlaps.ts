@@ -1,9 +1,9 @@
 import { type ClassSession, OVERLAPS_LISTED, type Overlaps } from '@fitness/contract';
 import { DAY, endOf, overlaps, toInstant } from '@fitness/rules';
 import type { Reader } from '../../db/tables';
+import { fold } from '../../lib/fold';
 import { classNamer } from '../class-types/queries';
 import { sessionsBetween } from '../classes/queries';
-import { fold } from './search-terms';
 
 /** Where and when a class would run. One that exists already has its `id`. */
 type Placement = Pick<ClassSession, 'room' | 'startsAt' | 'durationMin'> & { id?: string };

@@ -1,0 +1,8 @@
+import { getStaffKey } from '@fitness/contract';
+import type { Module } from '../../server/context';
+
+export const staffKeys: Module = {
+  routes(routes) {
+    routes.add(getStaffKey, async ({ caller }) => ({ name: caller.name }));
+  },
+};

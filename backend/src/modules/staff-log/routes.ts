@@ -1,0 +1,15 @@
+import { listStaffWrites, STAFF_WRITES_A_PAGE } from '@fitness/contract';
+import type { Module } from '../../server/context';
+
+export const staffLog: Module = {
+  routes(routes) {
+    routes.add(listStaffWrites, async ({ db, query: { before } }) => {
+      const newestFirst = db.selectFrom('staffWrites').selectAll().orderBy('id', 'desc');
+      const rows = await (before ? newestFirst.where('id', '<', before) : newestFirst)
+        .limit(STAFF_WRITES_A_PAGE + 1)
+        .execute();
+      const writes = rows.slice(0, STAFF_WRITES_A_PAGE);
+      return { writes, next: (rows.length > writes.length && writes.at(-1)?.id) || null };
+    });
+  },
+};

@@ -27,15 +27,15 @@ export const map = new Command('map')
     450,
   )
   .action(async (file: string, { at, out, width }: MapOptions) => {
-    const { readExport } = await import('../map/osm/read');
+    const { readExport } = await import('../map/osm/read-file');
     const { appMapFolder, saveMap } = await import('../map/save-map');
     const folder = out ?? appMapFolder(process.cwd());
     const osm = await readExport(file);
     const { makeMap } = await import('../map/make-map');
-    const finished = makeMap(osm, at, width);
-    await saveMap(finished, folder);
+    const rendered = makeMap(osm, at, width);
+    await saveMap(rendered, folder);
 
-    const { details, png, notes } = finished;
+    const { details, png, notes } = rendered;
     const size = `${details.width} × ${details.height} px, ${Math.round(png.length / 1000)} KB`;
     const across = `${Math.round(mapWidthMetres(details.bounds))} m across`;
     const wrote = `Wrote map.png (${size}, ${across}) and map.json to ${folder}`;

@@ -1,5 +1,5 @@
 import type { Frame } from './frame';
-import { distanceToLines, ringsHold } from './geometry';
+import { distanceToLines, ringsContain } from './geometry';
 import { middleOf, ofKind, type Scene, type Shape } from './scene';
 
 /** A pin dropped at the door often lands on the forecourt. */
@@ -13,15 +13,15 @@ export function findCentre(scene: Scene, { entrance, pointsPerMetre }: Frame): S
   const [nearest] = ofKind(scene.areas, 'building')
     .map((building) => ({
       building,
-      gap: ringsHold(building.lines, entrance) ? 0 : distanceToLines(building.lines, entrance),
+      gap: ringsContain(building.lines, entrance) ? 0 : distanceToLines(building.lines, entrance),
     }))
     .filter(({ gap }) => gap <= REACH_METRES * pointsPerMetre)
     .map((near) => ({
       ...near,
       venue: scene.sportsVenues.find(
         (venue) =>
-          ringsHold(venue.lines, middleOf(near.building)) ||
-          ringsHold(near.building.lines, middleOf(venue)),
+          ringsContain(venue.lines, middleOf(near.building)) ||
+          ringsContain(near.building.lines, middleOf(venue)),
       ),
     }))
     .sort((a, b) => Number(!a.venue) - Number(!b.venue) || a.gap - b.gap);

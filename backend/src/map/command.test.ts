@@ -42,7 +42,7 @@ async function filesIn(folder: string) {
   return Promise.all(names.map((name) => readFile(join(folder, name), 'latin1')));
 }
 
-async function expectRefusal(args: string[], cause: string | RegExp) {
+async function expectFailure(args: string[], cause: string | RegExp) {
   await expect(run(...args)).rejects.toThrow(cause);
   expect(await filesIn(appFolder)).toEqual(['old details', 'old picture']);
 }
@@ -108,7 +108,7 @@ test.each([
   ['bare ground', new Sketch().node({ natural: 'tree' }, [0, 0]).xml, 'no roads or buildings'],
 ])('refuses %s and keeps the old map', async (_, contents, cause) => {
   await writeFile(source, contents);
-  await expectRefusal([source, '--at', AT], cause);
+  await expectFailure([source, '--at', AT], cause);
 });
 
 test.each([
@@ -119,24 +119,24 @@ test.each([
   ['53.3852', 'a latitude and a longitude'],
 ])('says what is wrong with --at %s', async (point, cause) => {
   await writeFile(source, xml);
-  await expectRefusal([source, '--at', point], cause);
+  await expectFailure([source, '--at', point], cause);
 });
 
 test('refuses a file over the limit by its size alone', async () => {
   await writeFile(source, xml);
   await truncate(source, 50_000_001);
-  await expectRefusal([source, '--at', AT], 'is 51 MB, and the limit is 50 MB');
+  await expectFailure([source, '--at', AT], 'is 51 MB, and the limit is 50 MB');
 });
 
 test('names a missing file, a folder, a bad width and a place that it cannot write', async () => {
-  await expectRefusal([source, '--at', AT], `${source} does not exist`);
-  await expectRefusal([root, '--at', AT], 'is not a file');
+  await expectFailure([source, '--at', AT], `${source} does not exist`);
+  await expectFailure([root, '--at', AT], 'is not a file');
   await writeFile(source, xml);
-  await expectRefusal([source, '--at', AT, '--width', '5km'], 'from 200 to 1500');
-  await expectRefusal([source, '--at', AT, '--out', source], `Cannot write the map to ${source}`);
+  await expectFailure([source, '--at', AT, '--width', '5km'], 'from 200 to 1500');
+  await expectFailure([source, '--at', AT, '--out', source], `Cannot write the map to ${source}`);
 });
 
 test('asks for --out outside a checkout', async () => {
   vi.spyOn(process, 'cwd').mockReturnValue(root);
-  await expectRefusal([source, '--at', AT], '--out');
+  await expectFailure([source, '--at', AT], '--out');
 });

@@ -4,18 +4,18 @@ import { geoMercator } from 'd3-geo';
 import { type Box, boxOf, type Point } from './geometry';
 
 /** Everything is drawn in points of the app's card, so a size here is the size that a member sees. */
-export const SHEET: Box = { left: 0, top: 0, right: 360, bottom: 270 };
+export const CANVAS: Box = { left: 0, top: 0, right: 360, bottom: 270 };
 
 /** Where the entrance may fall and still leave room for the app's pin. */
-const PIN_ROOM: Box = { left: 22, top: 48, right: SHEET.right - 22, bottom: SHEET.bottom - 36 };
+const PIN_AREA: Box = { left: 22, top: 48, right: CANVAS.right - 22, bottom: CANVAS.bottom - 36 };
 const NARROWEST_METRES = 200;
 
 export interface Frame {
   bounds: MapBounds;
-  /** From longitude and latitude to the sheet. */
+  /** From longitude and latitude to the canvas. */
   project: (position: Point) => Point;
   entrance: Point;
-  /** The part of the world that the export covers, on the sheet. */
+  /** The part of the world that the export covers, on the canvas. */
   covered: Box;
   pointsPerMetre: number;
 }
@@ -36,24 +36,24 @@ export function frameAround({ lat, lng }: Coordinates, coverage: MapBounds, metr
   const ground = coveredBox();
   const widest = Math.min(
     ground.right - ground.left,
-    ((ground.bottom - ground.top) * SHEET.right) / SHEET.bottom,
+    ((ground.bottom - ground.top) * CANVAS.right) / CANVAS.bottom,
   );
-  const pointsPerMetre = SHEET.right / clamp(widest, NARROWEST_METRES, metres);
+  const pointsPerMetre = CANVAS.right / clamp(widest, NARROWEST_METRES, metres);
   projection.scale(metresPerRadian * pointsPerMetre);
 
   const reach = coveredBox();
-  const x = clamp(SHEET.right / 2, SHEET.right - reach.right, -reach.left);
-  const y = clamp(SHEET.bottom / 2, SHEET.bottom - reach.bottom, -reach.top);
+  const x = clamp(CANVAS.right / 2, CANVAS.right - reach.right, -reach.left);
+  const y = clamp(CANVAS.bottom / 2, CANVAS.bottom - reach.bottom, -reach.top);
   const entrance: Point = [
-    clamp(x, PIN_ROOM.left, PIN_ROOM.right),
-    clamp(y, PIN_ROOM.top, PIN_ROOM.bottom),
+    clamp(x, PIN_AREA.left, PIN_AREA.right),
+    clamp(y, PIN_AREA.top, PIN_AREA.bottom),
   ];
   projection.translate(entrance);
 
   const corner = (point: Point): Point =>
     projection.invert?.(point)?.map((degrees) => Number(degrees.toFixed(7))) as Point;
-  const [west, north] = corner([SHEET.left, SHEET.top]);
-  const [east, south] = corner([SHEET.right, SHEET.bottom]);
+  const [west, north] = corner([CANVAS.left, CANVAS.top]);
+  const [east, south] = corner([CANVAS.right, CANVAS.bottom]);
   return {
     bounds: { south, west, north, east },
     project,

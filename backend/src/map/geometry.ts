@@ -49,12 +49,12 @@ export function overlap(a: Box, b: Box): boolean {
   return a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 }
 
-export function boxHolds({ left, top, right, bottom }: Box, [x, y]: Point): boolean {
+export function boxContains({ left, top, right, bottom }: Box, [x, y]: Point): boolean {
   return x >= left && x <= right && y >= top && y <= bottom;
 }
 
 /** By the even-odd rule, so a ring within a ring is a courtyard. */
-export function ringsHold(rings: Line[], point: Point): boolean {
+export function ringsContain(rings: Line[], point: Point): boolean {
   return rings.filter((ring) => polygonContains(ring, point)).length % 2 === 1;
 }
 

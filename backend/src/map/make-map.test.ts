@@ -7,12 +7,12 @@ import UPNG from 'upng-js';
 import { describe, expect, test } from 'vitest';
 import { at, block, ENTRANCE, line, Sketch } from '../../test/osm-sketch';
 import { boxAround, overlap } from './geometry';
-import { type FinishedMap, makeMap } from './make-map';
+import { makeMap, type RenderedMap } from './make-map';
 import { parseOsm } from './osm/parse';
-import { readExport } from './osm/read';
+import { readExport } from './osm/read-file';
 
 /** Reads the picture at the place where the app would put a pin. */
-function lookAt({ png, details }: FinishedMap) {
+function lookAt({ png, details }: RenderedMap) {
   const [pixels] = UPNG.toRGBA8(UPNG.decode(png.slice().buffer));
   const rgba = Buffer.from(pixels);
   return (point: Coordinates): string | undefined => {
@@ -28,11 +28,11 @@ function lookAt({ png, details }: FinishedMap) {
   };
 }
 
-function words({ labels }: FinishedMap): string[] {
+function words({ labels }: RenderedMap): string[] {
   return labels.map(({ text }) => text);
 }
 
-function collisions({ labels, details }: FinishedMap, entrance: Coordinates): string[] {
+function collisions({ labels, details }: RenderedMap, entrance: Coordinates): string[] {
   const { x, y } = positionOnMap(details.bounds, entrance);
   const pin = { text: 'pin', boxes: [boxAround([x * 360, y * 270 - 16], 24, 32)] };
   return [pin, ...labels].flatMap((one, index) =>
@@ -138,7 +138,7 @@ test('writes names as they are, and falls back to English for letters that it ca
   ]);
 });
 
-test('inks the letters of every cut, which vanish silently without their font', () => {
+test('draws the letters of every font style, which vanish silently without their font', () => {
   const sketch = new Sketch()
     .way({ building: 'yes', name: 'HHHH' }, block(-60, -100, 60, 0))
     .way({ leisure: 'park', name: 'MMMM' }, block(-200, 40, -100, 100))

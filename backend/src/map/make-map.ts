@@ -1,12 +1,12 @@
 import type { Coordinates } from '@fitness/contract';
 import type { MapBounds } from '@fitness/rules';
 import { findCentre } from './centre-building';
+import { drawCanvas } from './draw/canvas';
 import { rasterise } from './draw/png';
-import { drawSheet } from './draw/sheet';
-import { type Frame, frameAround, SHEET } from './frame';
+import { CANVAS, type Frame, frameAround } from './frame';
 import { distance } from './geometry';
-import { labelScene } from './labels/label-scene';
 import type { Label } from './labels/layout';
+import { placeLabels } from './labels/place-labels';
 import { coverageAround } from './osm/coverage';
 import type { OsmExport } from './osm/parse';
 import { composeScene, type Shape } from './scene';
@@ -20,7 +20,7 @@ interface MapDetails {
   sample: boolean;
 }
 
-export interface FinishedMap {
+export interface RenderedMap {
   png: Uint8Array;
   details: MapDetails;
   labels: Label[];
@@ -28,13 +28,13 @@ export interface FinishedMap {
   notes: string[];
 }
 
-function notesOn({ entrance }: Frame, labels: Label[], centre: Shape | undefined): string[] {
+function operatorNotes({ entrance }: Frame, labels: Label[], centre: Shape | undefined): string[] {
   const notes = [
     centre
       ? `Picked out as the centre: ${centre.tags.name ?? 'a building with no name'}.`
       : 'No building is near that point, so none is picked out. Check --at.',
   ];
-  if (distance(entrance, [SHEET.right / 2, SHEET.bottom / 2]) > SHEET.bottom / 4) {
+  if (distance(entrance, [CANVAS.right / 2, CANVAS.bottom / 2]) > CANVAS.bottom / 4) {
     notes.push('The entrance is near the edge of the export. Export more around it to centre it.');
   }
   if (!labels.some(({ text }) => text === 'busStop' || text === 'station')) {
@@ -43,16 +43,16 @@ function notesOn({ entrance }: Frame, labels: Label[], centre: Shape | undefined
   return notes;
 }
 
-export function makeMap(osm: OsmExport, entrance: Coordinates, widthMetres: number): FinishedMap {
+export function makeMap(osm: OsmExport, entrance: Coordinates, widthMetres: number): RenderedMap {
   const frame = frameAround(entrance, coverageAround(osm, entrance), widthMetres);
   const scene = composeScene(osm, frame);
   if (scene.ways.length + scene.areas.length === 0) {
     throw new Error(`The export has no roads or buildings around ${entrance.lat},${entrance.lng}.`);
   }
   const centre = findCentre(scene, frame);
-  const labels = labelScene(scene, frame, centre);
+  const labels = placeLabels(scene, frame, centre);
   const { png, width, height } = rasterise(
-    drawSheet(
+    drawCanvas(
       scene,
       frame,
       centre,
@@ -65,6 +65,6 @@ export function makeMap(osm: OsmExport, entrance: Coordinates, widthMetres: numb
     png,
     details: { bounds: frame.bounds, attribution, width, height, sample },
     labels,
-    notes: notesOn(frame, labels, centre),
+    notes: operatorNotes(frame, labels, centre),
   };
 }

@@ -1,16 +1,16 @@
 import { polygonArea } from 'd3-polygon';
-import { type Frame, SHEET } from './frame';
+import { CANVAS, type Frame } from './frame';
 import { boxAround, boxOf, distance, isRing, type Line, overlap, type Point } from './geometry';
 import {
   type AreaKind,
   areaKind,
   isForSport,
-  isOutOfSight,
+  isHidden,
   isSurface,
   type LineKind,
   lineKind,
-  type SpotKind,
-  spotKind,
+  type PoiKind,
+  poiKind,
 } from './osm/kinds';
 import type { OsmElement, OsmExport, Tags } from './osm/parse';
 import { ringsOf } from './osm/rings';
@@ -23,23 +23,23 @@ export interface Shape {
 
 export type Feature<Kind> = Shape & { kind: Kind };
 
-/** What falls on the sheet, in the sheet's points. */
+/** What falls on the canvas, in the canvas's points. */
 export interface Scene {
   areas: Feature<AreaKind>[];
   ways: Feature<LineKind>[];
-  spots: Feature<SpotKind>[];
+  pois: Feature<PoiKind>[];
   sportsVenues: Shape[];
 }
 
-// A wide road just off the sheet still shows its edge.
-const NEAR_SHEET = boxAround(
-  [SHEET.right / 2, SHEET.bottom / 2],
-  SHEET.right + 20,
-  SHEET.bottom + 20,
+// A wide road just off the canvas still shows its edge.
+const NEAR_CANVAS = boxAround(
+  [CANVAS.right / 2, CANVAS.bottom / 2],
+  CANVAS.right + 20,
+  CANVAS.bottom + 20,
 );
 
-/** In points, about 100 km. A node beyond it is a mapper's slip, and counts as missing. */
-const HORIZON = 80_000;
+/** In points, about 100 km. A node beyond it is a mapping error, and counts as missing. */
+const MAX_NODE_DISTANCE = 80_000;
 
 export function composeScene(osm: OsmExport, { project, entrance }: Frame): Scene {
   /** A way is broken where a node is missing, and not drawn straight across the gap. */
@@ -48,7 +48,7 @@ export function composeScene(osm: OsmExport, { project, entrance }: Frame): Scen
     for (const id of nodeIds) {
       const position = osm.nodes.get(id);
       const point = position && project(position);
-      if (point && distance(point, entrance) < HORIZON) found.at(-1)?.push(point);
+      if (point && distance(point, entrance) < MAX_NODE_DISTANCE) found.at(-1)?.push(point);
       else found.push([]);
     }
     return found.filter((run) => run.length > 0);
@@ -60,18 +60,18 @@ export function composeScene(osm: OsmExport, { project, entrance }: Frame): Scen
     return ringsOf([...new Set(refs)].flatMap((id) => runs(osm.ways.get(id) ?? [])));
   }
 
-  const scene: Scene = { areas: [], ways: [], spots: [], sportsVenues: [] };
+  const scene: Scene = { areas: [], ways: [], pois: [], sportsVenues: [] };
   for (const element of osm.tagged) {
     const { tags, type } = element;
-    const [area, way, spot] = [areaKind(tags), lineKind(tags), spotKind(tags)];
-    if (isOutOfSight(tags) || !(area || way || spot || isForSport(tags))) continue;
+    const [area, way, poi] = [areaKind(tags), lineKind(tags), poiKind(tags)];
+    if (isHidden(tags) || !(area || way || poi || isForSport(tags))) continue;
     const lines = linesOf(element);
-    if (!overlap(boxOf(lines.flat()), NEAR_SHEET)) continue;
+    if (!overlap(boxOf(lines.flat()), NEAR_CANVAS)) continue;
 
     const enclosed = lines.every(isRing) && isSurface(tags);
     if (area && enclosed) scene.areas.push({ kind: area, tags, lines });
     else if (way && type === 'way') scene.ways.push({ kind: way, tags, lines });
-    if (spot) scene.spots.push({ kind: spot, tags, lines });
+    if (poi) scene.pois.push({ kind: poi, tags, lines });
     if (isForSport(tags)) scene.sportsVenues.push({ tags, lines });
   }
   return scene;

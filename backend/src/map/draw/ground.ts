@@ -33,17 +33,17 @@ function cornersOf(ring: Line): Line {
 /** Touchlines and a halfway line tell a pitch from a lawn without relying on colour. */
 function markings(pitch: Shape): string {
   const middle = middleOf(pitch);
-  const chalk = stroke(colours.paving, 0.5);
+  const lineStyle = stroke(colours.paving, 0.5);
   const outline = cornersOf(pitch.lines[0] ?? []).map((corner) => between(middle, corner, 0.9));
-  if (outline.length !== 4) return path(pitch.lines, chalk);
+  if (outline.length !== 4) return path(pitch.lines, lineStyle);
   const [a, b, c, d] = outline as [Point, Point, Point, Point];
   const halfway: [Point, Point] =
     distance(a, b) > distance(b, c)
       ? [between(a, b, 0.5), between(c, d, 0.5)]
       : [between(b, c, 0.5), between(d, a, 0.5)];
-  const circle = { cx: middle[0], cy: middle[1], r: distance(...halfway) / 7, ...chalk };
+  const circle = { cx: middle[0], cy: middle[1], r: distance(...halfway) / 7, ...lineStyle };
   const hasCircle = /soccer|basketball/.test(pitch.tags.sport ?? '');
-  return path([[...outline, a], halfway], chalk) + (hasCircle ? element('circle', circle) : '');
+  return path([[...outline, a], halfway], lineStyle) + (hasCircle ? element('circle', circle) : '');
 }
 
 /** The largest surfaces go underneath, so a pond shows in its park and an island in its lake. */
@@ -62,8 +62,8 @@ export function drawGround({ areas }: Scene): string {
   );
 }
 
-export function drawTrees({ spots }: Scene, pointsPerMetre: number): string {
-  return ofKind(spots, 'tree')
+export function drawTrees({ pois }: Scene, pointsPerMetre: number): string {
+  return ofKind(pois, 'tree')
     .map(middleOf)
     .map(([cx, cy]) => element('circle', { cx, cy, r: 3.2 * pointsPerMetre, fill: colours.tree }))
     .join('');

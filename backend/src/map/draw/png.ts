@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { initWasm, Resvg } from '@resvg/resvg-wasm';
 import UPNG from 'upng-js';
-import { FONT_FILES } from '../labels/lettering';
+import { FONT_FILES } from '../labels/text';
 
 export interface Picture {
   png: Uint8Array;

@@ -2,14 +2,14 @@ import { isRing, type Line } from '../geometry';
 
 export type Attributes = Record<string, string | number>;
 
-export function escaped(text: string): string {
+export function escapeXml(text: string): string {
   return text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 }
 
-/** `children` is markup, so text goes through `escaped` first. */
+/** `children` is markup, so text goes through `escapeXml` first. */
 export function element(name: string, attributes: Attributes, ...children: string[]): string {
   const pairs = Object.entries(attributes).map(
-    ([key, value]) => ` ${key}="${escaped(`${value}`)}"`,
+    ([key, value]) => ` ${key}="${escapeXml(`${value}`)}"`,
   );
   return `<${name}${pairs.join('')}>${children.join('')}</${name}>`;
 }

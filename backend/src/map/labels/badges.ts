@@ -1,10 +1,10 @@
 import { mapColours as colours } from '@fitness/ui/map-colours';
 import { element, stroke } from '../draw/svg';
 import { type Box, boxAround, overlap, type Point } from '../geometry';
-import type { SpotKind } from '../osm/kinds';
+import type { PoiKind } from '../osm/kinds';
 import type { Layout } from './layout';
 
-export type BadgeKind = Exclude<SpotKind, 'tree'>;
+export type BadgeKind = Exclude<PoiKind, 'tree'>;
 
 /** Glyphs are strokes on a 12-point square around the origin. */
 const BADGES: Record<BadgeKind, { colour: string; glyph: string; weight: number }> = {
@@ -48,7 +48,7 @@ const NUDGES: Point[] = [3, 6].flatMap((step): Point[] => [
 /** Rows of bike stands and strips of parking are mapped one by one; one badge serves them. */
 const CLUSTER_SIZE = 40;
 /** In a town centre, any more would leave no room for names. */
-const MOST_OF_A_KIND = 6;
+const MAX_PER_KIND = 6;
 
 /** Puts a badge at the first of the points that has room, and gives the room that it took. */
 export function placeBadge(layout: Layout, kind: BadgeKind, points: Point[]): Box | undefined {
@@ -60,7 +60,7 @@ export function placeBadge(layout: Layout, kind: BadgeKind, points: Point[]): Bo
   const others = layout.labels
     .filter((label) => label.kind === 'badge' && label.text === kind)
     .flatMap(({ boxes }) => boxes);
-  if (others.length >= MOST_OF_A_KIND) return undefined;
+  if (others.length >= MAX_PER_KIND) return undefined;
   const clustered = others.some((other) => overlap(other, boxAround(at, CLUSTER_SIZE)));
   // Stops on the two sides of a road are different buses.
   if (clustered && kind !== 'busStop') return undefined;

@@ -1,8 +1,8 @@
-import { type Frame, SHEET } from '../frame';
+import { CANVAS, type Frame } from '../frame';
 import {
   type Box,
   boxAround,
-  boxHolds,
+  boxContains,
   type Line,
   overlap,
   type Point,
@@ -21,13 +21,13 @@ const MARGIN = 3;
 const WITHIN_MARGINS: Box = {
   left: MARGIN,
   top: MARGIN,
-  right: SHEET.right - MARGIN,
-  bottom: SHEET.bottom - MARGIN,
+  right: CANVAS.right - MARGIN,
+  bottom: CANVAS.bottom - MARGIN,
 };
 
 /** What the app lays over the picture: the pin, the full-screen button, and the scale bar. */
 function overlays([x, y]: Frame['entrance']): Box[] {
-  const { right, bottom } = SHEET;
+  const { right, bottom } = CANVAS;
   return [
     boxAround([x, y - 18], 30, 42),
     { left: right - 40, top: 0, right, bottom: 40 },
@@ -35,7 +35,7 @@ function overlays([x, y]: Frame['entrance']): Box[] {
   ];
 }
 
-/** Hands out room on the sheet, first come first served. */
+/** Hands out room on the canvas, first come first served. */
 export class Layout {
   readonly labels: Label[] = [];
   private readonly taken: Box[];
@@ -45,20 +45,20 @@ export class Layout {
     this.taken = overlays(entrance);
     this.roadPoints = roads
       .flatMap((road) => resample(road, 4))
-      .filter((at) => boxHolds(SHEET, at));
+      .filter((at) => boxContains(CANVAS, at));
   }
 
   /** How much road a box would hide, or crowd out its name from. */
   roadUnder({ left, top, right, bottom }: Box): number {
     const near = { left: left - 3, top: top - 3, right: right + 3, bottom: bottom + 3 };
-    return this.roadPoints.filter((at) => boxHolds(near, at)).length;
+    return this.roadPoints.filter((at) => boxContains(near, at)).length;
   }
 
   isFree(boxes: Box[]): boolean {
     return boxes.every(
       (box) =>
-        boxHolds(WITHIN_MARGINS, [box.left, box.top]) &&
-        boxHolds(WITHIN_MARGINS, [box.right, box.bottom]) &&
+        boxContains(WITHIN_MARGINS, [box.left, box.top]) &&
+        boxContains(WITHIN_MARGINS, [box.right, box.bottom]) &&
         !this.taken.some((other) => overlap(box, other)),
     );
   }

@@ -1,8 +1,8 @@
-import { element, escaped, path } from '../draw/svg';
-import { SHEET } from '../frame';
+import { element, escapeXml, path } from '../draw/svg';
+import { CANVAS } from '../frame';
 import {
   boxAround,
-  boxHolds,
+  boxContains,
   distance,
   ends,
   joinLines,
@@ -13,7 +13,7 @@ import {
 } from '../geometry';
 import type { Shape } from '../scene';
 import type { Layout } from './layout';
-import { BASELINE_DROP, type Lettering, lettered, nameOf, widthOf } from './lettering';
+import { BASELINE_DROP, nameOf, type TextStyle, textGroup, textWidth } from './text';
 
 const STEP = 3;
 const MAX_BEND_RADIANS = 0.75;
@@ -53,14 +53,14 @@ function nameAlong(
   layout: Layout,
   lines: Line[],
   text: string,
-  lettering: Lettering,
+  style: TextStyle,
   near: Point,
 ): boolean {
-  const count = Math.ceil(widthOf(text, lettering) / STEP) + 2;
+  const count = Math.ceil(textWidth(text, style) / STEP) + 2;
   const [best] = lines
     .flatMap((line) =>
       line.flatMap((start, index) =>
-        boxHolds(SHEET, start) && index + count <= line.length
+        boxContains(CANVAS, start) && index + count <= line.length
           ? [line.slice(index, index + count)]
           : [],
       ),
@@ -68,13 +68,13 @@ function nameAlong(
     .map((run) => ({
       run,
       bend: bendOf(run),
-      boxes: run.map((point) => boxAround(point, lettering.size)),
+      boxes: run.map((point) => boxAround(point, style.size)),
       gap: distance(run[count >> 1] as Point, near),
     }))
     .filter(({ bend, boxes }) => bend <= MAX_BEND_RADIANS && layout.isFree(boxes))
     .map(({ run, boxes, bend, gap }) => {
-      const hasAir = layout.isFree(run.map((point) => boxAround(point, lettering.size * 2.5)));
-      return { run, boxes, cost: gap + bend * 150 + (hasAir ? 0 : 100) };
+      const hasMargin = layout.isFree(run.map((point) => boxAround(point, style.size * 2.5)));
+      return { run, boxes, cost: gap + bend * 150 + (hasMargin ? 0 : 100) };
     })
     .sort((a, b) => a.cost - b.cost);
   if (!best) return false;
@@ -84,21 +84,16 @@ function nameAlong(
   const words = element(
     'textPath',
     { href: `#${id}`, startOffset: '50%' },
-    element('tspan', { dy: BASELINE_DROP * lettering.size }, escaped(text)),
+    element('tspan', { dy: BASELINE_DROP * style.size }, escapeXml(text)),
   );
   const leftToRight = from[0] <= to[0] ? best.run : best.run.toReversed();
-  const svg = path([leftToRight], { id }) + lettered(lettering, [element('text', {}, words)]);
+  const svg = path([leftToRight], { id }) + textGroup(style, [element('text', {}, words)]);
   layout.place({ kind: 'street', text, boxes: best.boxes, svg });
   return true;
 }
 
 /** Names each street once, on a straight and free stretch near a point, shortened if need be. */
-export function nameStreets(
-  layout: Layout,
-  ways: Shape[],
-  lettering: Lettering,
-  near: Point,
-): void {
+export function nameStreets(layout: Layout, ways: Shape[], style: TextStyle, near: Point): void {
   const streets = new Map<string, Line[]>();
   for (const { tags, lines } of ways) {
     const name = nameOf(tags);
@@ -108,6 +103,6 @@ export function nameStreets(
     const forms = [name, name.replace(/(?<= )\S+/g, (word) => SHORT_FORMS.get(word) ?? word)];
     if (forms.some((form) => layout.has('street', form))) continue;
     const lines = joinLines(pieces).map((line) => smoothed(resample(line, STEP)));
-    forms.some((form) => nameAlong(layout, lines, form, lettering, near));
+    forms.some((form) => nameAlong(layout, lines, form, style, near));
   }
 }

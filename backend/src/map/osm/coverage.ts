@@ -3,7 +3,7 @@ import { type MapBounds, positionOnMap } from '@fitness/rules';
 import { boxOf } from '../geometry';
 import type { OsmExport } from './parse';
 
-function slips({ lat, lng }: Coordinates): [cause: string, meant: Coordinates][] {
+function likelyTypos({ lat, lng }: Coordinates): [cause: string, meant: Coordinates][] {
   const signs = (first: number, second: number): Coordinates[] => [
     { lat: first, lng: -second },
     { lat: -first, lng: second },
@@ -23,18 +23,18 @@ export function coverageAround(osm: OsmExport, entrance: Coordinates): MapBounds
   const { left, top, right, bottom } = boxOf([...osm.nodes.values()]);
   const extent = { south: top, west: left, north: bottom, east: right };
   const areas = osm.bounds.length > 0 ? osm.bounds : [extent];
-  const areaHolding = (point: Coordinates): MapBounds | undefined =>
+  const areaContaining = (point: Coordinates): MapBounds | undefined =>
     areas.find((area) => positionOnMap(area, point));
 
-  const coverage = areaHolding(entrance);
+  const coverage = areaContaining(entrance);
   if (coverage) return coverage;
 
   const covered = areas
     .map(({ south, west, north, east }) => `${south},${west} to ${north},${east}`)
     .join(' and ');
-  const slip = slips(entrance).find(([, meant]) => areaHolding(meant));
-  const advice = slip
-    ? `${slip[0]}: try --at ${slip[1].lat},${slip[1].lng}`
+  const typo = likelyTypos(entrance).find(([, meant]) => areaContaining(meant));
+  const advice = typo
+    ? `${typo[0]}: try --at ${typo[1].lat},${typo[1].lng}`
     : 'Check the coordinates, or export the area around them.';
   throw new Error(
     `${entrance.lat},${entrance.lng} is outside the export, which covers ${covered}. ${advice}`,

@@ -1,7 +1,7 @@
 import type { Tags } from './parse';
 
 /** For each kind, the values by key that make it; `*` is any but "no". The first match wins. */
-type Key = Record<string, Record<string, string>>;
+type TagRules = Record<string, Record<string, string>>;
 
 const AREAS = {
   building: { building: '*' },
@@ -16,7 +16,7 @@ const AREAS = {
     natural: 'grassland heath wetland',
   },
   square: { place: 'square', highway: 'pedestrian footway' },
-} satisfies Key;
+} satisfies TagRules;
 
 const LINES = {
   mainRoad: {
@@ -34,22 +34,22 @@ const LINES = {
   stream: { waterway: 'stream drain ditch' },
   hedge: { barrier: 'hedge', natural: 'tree_row' },
   wall: { barrier: 'wall fence city_wall retaining_wall' },
-} satisfies Key;
+} satisfies TagRules;
 
-const SPOTS = {
+const POIS = {
   station: { railway: 'station halt tram_stop' },
   busStop: { highway: 'bus_stop', amenity: 'bus_station' },
   bikeParking: { amenity: 'bicycle_parking' },
   carParking: { amenity: 'parking', building: 'parking' },
   gate: { barrier: 'gate lift_gate swing_gate' },
   tree: { natural: 'tree' },
-} satisfies Key;
+} satisfies TagRules;
 
 export type AreaKind = keyof typeof AREAS;
 export type LineKind = keyof typeof LINES;
-export type SpotKind = keyof typeof SPOTS;
+export type PoiKind = keyof typeof POIS;
 
-function matcher<Kinds extends Key>(kinds: Kinds): (tags: Tags) => keyof Kinds | undefined {
+function matcher<Kinds extends TagRules>(kinds: Kinds): (tags: Tags) => keyof Kinds | undefined {
   const rules = Object.entries(kinds).flatMap(([kind, byKey]) =>
     Object.entries(byKey).map(([key, values]) => ({ kind, key, values: values.split(' ') })),
   );
@@ -62,7 +62,7 @@ function matcher<Kinds extends Key>(kinds: Kinds): (tags: Tags) => keyof Kinds |
 
 export const areaKind = matcher(AREAS);
 export const lineKind = matcher(LINES);
-export const spotKind = matcher(SPOTS);
+export const poiKind = matcher(POIS);
 
 /** A closed footway is a loop, unless it says that it is a surface. */
 export function isSurface({ area, highway, type }: Tags): boolean {
@@ -70,7 +70,7 @@ export function isSurface({ area, highway, type }: Tags): boolean {
 }
 
 /** What someone outdoors at street level cannot see. A passage through a building is kept. */
-export function isOutOfSight({ tunnel = 'no', indoor = 'no', location, parking }: Tags): boolean {
+export function isHidden({ tunnel = 'no', indoor = 'no', location, parking }: Tags): boolean {
   return (
     !['no', 'building_passage'].includes(tunnel) ||
     indoor !== 'no' ||

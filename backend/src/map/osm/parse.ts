@@ -21,7 +21,7 @@ export interface OsmExport {
   sample: boolean;
 }
 
-// The file, not an option, says that it is fiction, so real data cannot lose its credit by a slip.
+// The file, not an option, says that it is fiction, so real data cannot lose its credit by mistake.
 const SAMPLE_GENERATOR = 'fitness-booking sample';
 const ELEMENT_TYPES = ['node', 'way', 'relation'];
 
@@ -61,7 +61,7 @@ export function parseOsm(xml: string): OsmExport {
         east: degrees(attributes, 'maxlon'),
       });
     }
-    // Overpass closes its answer properly when it runs out of time, and says so only here.
+    // Overpass closes its response properly when it runs out of time, and says so only here.
     if (type === 'remark') {
       throw new Error('is cut short: Overpass stopped early. Export a smaller area.');
     }

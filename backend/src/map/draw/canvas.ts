@@ -1,5 +1,5 @@
 import { mapColours as colours } from '@fitness/ui/map-colours';
-import { type Frame, SHEET } from '../frame';
+import { CANVAS, type Frame } from '../frame';
 import type { Box, Line } from '../geometry';
 import type { Scene, Shape } from '../scene';
 import { drawBuildings, drawGround, drawTrees } from './ground';
@@ -15,7 +15,7 @@ function outline({ left, top, right, bottom }: Box): Line {
   ];
 }
 
-export function drawSheet(
+export function drawCanvas(
   scene: Scene,
   frame: Frame,
   centre: Shape | undefined,
@@ -25,19 +25,19 @@ export function drawSheet(
     'svg',
     {
       xmlns: 'http://www.w3.org/2000/svg',
-      viewBox: `0 0 ${SHEET.right} ${SHEET.bottom}`,
+      viewBox: `0 0 ${CANVAS.right} ${CANVAS.bottom}`,
       fill: 'none',
       'fill-rule': 'evenodd',
       'stroke-linecap': 'round',
       'stroke-linejoin': 'round',
     },
-    path([outline(SHEET)], { fill: colours.ground }),
+    path([outline(CANVAS)], { fill: colours.ground }),
     drawGround(scene),
     drawWays(scene, frame.pointsPerMetre),
     drawTrees(scene, frame.pointsPerMetre),
     drawBuildings(scene, centre),
     // Ground beyond the export is faded, so that it is not taken for an empty field.
-    path([outline(SHEET), outline(frame.covered)], { fill: colours.halo, 'fill-opacity': 0.6 }),
+    path([outline(CANVAS), outline(frame.covered)], { fill: colours.halo, 'fill-opacity': 0.6 }),
     ...labels,
   );
 }

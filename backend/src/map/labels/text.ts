@@ -7,34 +7,34 @@ import type { Tags } from '../osm/parse';
 
 const { resolve } = createRequire(import.meta.url);
 
-function loadCut(cut: string, weight: number, slant: string) {
+function loadFont(font: string, weight: number, slant: string) {
   const file = readFileSync(
-    resolve(`@expo-google-fonts/plus-jakarta-sans/${cut}/PlusJakartaSans_${cut}.ttf`),
+    resolve(`@expo-google-fonts/plus-jakarta-sans/${font}/PlusJakartaSans_${font}.ttf`),
   );
-  return { file, font: create(file) as Font, weight, slant };
+  return { file, metrics: create(file) as Font, weight, slant };
 }
 
-const CUTS = {
-  plain: loadCut('600SemiBold', 600, 'normal'),
-  italic: loadCut('600SemiBold_Italic', 600, 'italic'),
-  bold: loadCut('800ExtraBold', 800, 'normal'),
+const FONTS = {
+  plain: loadFont('600SemiBold', 600, 'normal'),
+  italic: loadFont('600SemiBold_Italic', 600, 'italic'),
+  bold: loadFont('800ExtraBold', 800, 'normal'),
 };
 
-export const FONT_FILES = Object.values(CUTS).map(({ file }) => file);
+export const FONT_FILES = Object.values(FONTS).map(({ file }) => file);
 
-export interface Lettering {
-  cut: keyof typeof CUTS;
+export interface TextStyle {
+  font: keyof typeof FONTS;
   size: number;
   colour: string;
 }
 
-export const LETTERING = {
-  centre: { cut: 'bold', size: 11, colour: colours.centreText },
-  place: { cut: 'plain', size: 9, colour: colours.text },
-  street: { cut: 'plain', size: 9, colour: colours.streetText },
-  green: { cut: 'italic', size: 9, colour: colours.greenText },
-  water: { cut: 'italic', size: 9, colour: colours.waterText },
-} satisfies Record<string, Lettering>;
+export const TEXT_STYLES = {
+  centre: { font: 'bold', size: 11, colour: colours.centreText },
+  place: { font: 'plain', size: 9, colour: colours.text },
+  street: { font: 'plain', size: 9, colour: colours.streetText },
+  green: { font: 'italic', size: 9, colour: colours.greenText },
+  water: { font: 'italic', size: 9, colour: colours.waterText },
+} satisfies Record<string, TextStyle>;
 
 /** How far a baseline lies below the middle of its line, as a share of the size. */
 export const BASELINE_DROP = 0.35;
@@ -42,10 +42,10 @@ export const BASELINE_DROP = 0.35;
 /** The typeface's own space closes up at this size. */
 const WORD_SPACING = 0.09;
 
-export function widthOf(text: string, { cut, size }: Lettering): number {
-  const { font } = CUTS[cut];
+export function textWidth(text: string, { font, size }: TextStyle): number {
+  const { metrics } = FONTS[font];
   const spaces = text.split(' ').length - 1;
-  return (font.layout(text).advanceWidth / font.unitsPerEm + spaces * WORD_SPACING) * size;
+  return (metrics.layout(text).advanceWidth / metrics.unitsPerEm + spaces * WORD_SPACING) * size;
 }
 
 /** The name on the sign, or the English one where the typeface lacks its letters. */
@@ -56,14 +56,14 @@ export function nameOf(tags: Tags): string | undefined {
       (name) =>
         name &&
         [...name].every((letter) =>
-          CUTS.plain.font.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0),
+          FONTS.plain.metrics.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0),
         ),
     );
 }
 
 /** Sets `<text>` elements over a halo that keeps them legible on any ground. */
-export function lettered({ cut, size, colour }: Lettering, texts: string[]): string {
-  const { weight, slant } = CUTS[cut];
+export function textGroup({ font, size, colour }: TextStyle, texts: string[]): string {
+  const { weight, slant } = FONTS[font];
   return element(
     'g',
     {

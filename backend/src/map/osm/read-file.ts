@@ -6,7 +6,7 @@ const MEGABYTE = 1_000_000;
 const MAX_MEGABYTES = 50;
 const PACKED = /\.(pbf|gz|bz2|zip)$/i;
 
-async function read(file: string): Promise<OsmExport> {
+async function readChecked(file: string): Promise<OsmExport> {
   const stats = await stat(file).catch(({ code }: NodeJS.ErrnoException) => {
     throw new Error(code === 'ENOENT' ? 'does not exist.' : `cannot be read (${code}).`);
   });
@@ -26,7 +26,7 @@ async function read(file: string): Promise<OsmExport> {
 
 export async function readExport(file: string): Promise<OsmExport> {
   try {
-    return await read(file);
+    return await readChecked(file);
   } catch (cause) {
     throw new Error(`${file} ${(cause as Error).message}`, { cause });
   }

@@ -10,27 +10,27 @@ import { displayPhone, readPhone } from '../../lib/phone';
 /** The table holds one row, because a server has one centre. */
 export const CENTRE_ID = 1;
 
-/** The centre as it is stored, without what is derived for each answer. */
+/** The centre as it is stored, without what is derived for each response. */
 interface CentreDocument extends Omit<Centre, 'version' | 'phoneDisplay' | 'contacts'> {
   contacts: Omit<Contact, 'phoneDisplay'>[];
 }
 
-/** Reads the phones, which the contract cannot. One refusal names every number at fault. */
+/** Normalises the phones, which the contract cannot. One error names every invalid number. */
 export function toDocument(input: ParsedInput<typeof saveCentre, 'body'>): string {
   const problems: Record<string, string> = {};
-  const read = (field: string, typed: string): string => {
-    const reading = readPhone(typed);
-    if ('phone' in reading) return reading.phone;
-    problems[field] = reading.problem;
+  const normalise = (field: string, typed: string): string => {
+    const parsed = readPhone(typed);
+    if ('phone' in parsed) return parsed.phone;
+    problems[field] = parsed.problem;
     return typed;
   };
   const document: CentreDocument = {
     ...input,
     eircode: input.eircode ?? null,
-    phone: read('phone', input.phone),
+    phone: normalise('phone', input.phone),
     contacts: input.contacts.map(({ label, phone, email }, index) => ({
       label,
-      phone: phone ? read(`contacts.${index}.phone`, phone) : null,
+      phone: phone ? normalise(`contacts.${index}.phone`, phone) : null,
       email: email ?? null,
     })),
   };

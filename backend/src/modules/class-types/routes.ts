@@ -1,8 +1,7 @@
 import { addClassType, editClassType, listClassTypes } from '@fitness/contract';
-import { flag } from '../../db/tables';
-import { newId } from '../../lib/ids';
 import { withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
+import { addVersioned, editVersioned } from '../../server/versioned';
 
 export const classTypes: Module = {
   routes(routes) {
@@ -13,29 +12,12 @@ export const classTypes: Module = {
       };
     });
 
-    routes.staffWrite(addClassType, async ({ trx, body }) => {
-      const row = await trx
-        .insertInto('classTypes')
-        .values({ id: newId(), ...body, active: flag(body.active) })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      return { classType: withActive(row) };
-    });
+    routes.staffWrite(addClassType, async (write) => ({
+      classType: withActive(await addVersioned(write, 'classTypes', write.body)),
+    }));
 
-    routes.staffWrite(editClassType, async ({ trx, params, body, editable }) => {
-      const { id, version } = editable(
-        await trx
-          .selectFrom('classTypes')
-          .selectAll()
-          .where('id', '=', params.id)
-          .executeTakeFirst(),
-      );
-      const row = await trx
-        .updateTable('classTypes')
-        .set({ ...body, active: flag(body.active), version: version + 1 })
-        .where('id', '=', id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    routes.staffWrite(editClassType, async (write) => {
+      const row = await editVersioned(write, 'classTypes', write.params.id, () => write.body);
       return { classType: withActive(row) };
     });
   },

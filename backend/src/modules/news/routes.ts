@@ -8,14 +8,14 @@ import {
   type NewsItem,
 } from '@fitness/contract';
 import { DAY, summaryOf, toInstant } from '@fitness/rules';
-import { flag, type Reader } from '../../db/tables';
-import { newId } from '../../lib/ids';
+import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
+import { addVersioned, editVersioned } from '../../server/versioned';
 import { type Announcement, amendAnnouncement, announce } from '../push/announce';
 
 /** After this long, an undelivered push is no longer news. */
-const PUSH_LIFE = 2 * DAY;
+const PUSH_TTL = 2 * DAY;
 
 function announcement(item: NewsItem, now: number): Announcement {
   const due = Math.max(Date.parse(item.publishedAt), now);
@@ -25,7 +25,7 @@ function announcement(item: NewsItem, now: number): Announcement {
     body: summaryOf(item.body),
     path: `/news/${item.id}`,
     sendAt: toInstant(due),
-    expiresAt: toInstant(due + PUSH_LIFE),
+    expiresAt: toInstant(due + PUSH_TTL),
   };
 }
 
@@ -49,29 +49,17 @@ export const news: Module = {
       news: (await newestFirst(db).limit(NEWS_LISTED.staff).execute()).map(withActive),
     }));
 
-    routes.staffWrite(addNewsItem, async ({ trx, now, body }) => {
+    routes.staffWrite(addNewsItem, async (write) => {
+      const { trx, now, body } = write;
       const publishedAt = body.publishedAt ?? toInstant(now);
-      const row = await trx
-        .insertInto('news')
-        .values({ id: newId(), ...body, publishedAt, active: flag(body.active) })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      const newsItem = withActive(row);
+      const newsItem = withActive(await addVersioned(write, 'news', { ...body, publishedAt }));
       await announce(trx, newsItem, announcement(newsItem, now), now);
       return { newsItem };
     });
 
-    routes.staffWrite(editNewsItem, async ({ trx, now, params, body, editable }) => {
-      const { id, version } = editable(
-        await trx.selectFrom('news').selectAll().where('id', '=', params.id).executeTakeFirst(),
-      );
-      const row = await trx
-        .updateTable('news')
-        .set({ ...body, active: flag(body.active), version: version + 1 })
-        .where('id', '=', id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      const newsItem = withActive(row);
+    routes.staffWrite(editNewsItem, async (write) => {
+      const { trx, now, params, body } = write;
+      const newsItem = withActive(await editVersioned(write, 'news', params.id, () => body));
       await amendAnnouncement(trx, newsItem, announcement(newsItem, now), now);
       return { newsItem };
     });

@@ -9,10 +9,10 @@ import {
   type Offer,
 } from '@fitness/contract';
 import { addDays, inDublin, startOfDay, summaryOf } from '@fitness/rules';
-import { flag, type Reader } from '../../db/tables';
-import { newId } from '../../lib/ids';
+import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
+import { addVersioned, editVersioned } from '../../server/versioned';
 import { type Announcement, amendAnnouncement, announce } from '../push/announce';
 
 function announcement(offer: Offer): Announcement {
@@ -55,29 +55,20 @@ export const offers: Module = {
       offers: (await newestFirst(db).limit(OFFERS_LISTED.staff).execute()).map(withActive),
     }));
 
-    routes.staffWrite(addOffer, async ({ trx, now, body }) => {
+    routes.staffWrite(addOffer, async (write) => {
+      const { trx, now, body } = write;
       checkDates(body);
-      const row = await trx
-        .insertInto('offers')
-        .values({ id: newId(), ...body, active: flag(body.active) })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      const offer = withActive(row);
+      const offer = withActive(await addVersioned(write, 'offers', body));
       await announce(trx, offer, announcement(offer), now);
       return { offer };
     });
 
-    routes.staffWrite(editOffer, async ({ trx, now, params, body, editable }) => {
-      const before = editable(
-        await trx.selectFrom('offers').selectAll().where('id', '=', params.id).executeTakeFirst(),
-      );
-      checkDates({ ...before, ...body });
-      const row = await trx
-        .updateTable('offers')
-        .set({ ...body, active: flag(body.active), version: before.version + 1 })
-        .where('id', '=', before.id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    routes.staffWrite(editOffer, async (write) => {
+      const { trx, now, params, body } = write;
+      const row = await editVersioned(write, 'offers', params.id, (before) => {
+        checkDates({ ...before, ...body });
+        return body;
+      });
       const offer = withActive(row);
       await amendAnnouncement(trx, offer, announcement(offer), now);
       return { offer };

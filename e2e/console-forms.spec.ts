@@ -7,10 +7,10 @@ import {
   registerDevice,
 } from '@fitness/contract';
 import type { FakeCentre } from '@fitness/fake-centre';
-import { AT_THE_DESK, CENTRE_DETAILS, Desk } from './support/console';
+import { CENTRE_DETAILS, DESKTOP, StaffConsole } from './support/console';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test.use(AT_THE_DESK);
+test.use(DESKTOP);
 
 async function anOffer(centre: FakeCentre) {
   const body = {
@@ -27,7 +27,7 @@ test('a wrong key is refused, and a right one lasts only as long as the tab', as
   context,
   centre,
 }) => {
-  const desk = new Desk(page);
+  const desk = new StaffConsole(page);
   await page.goto('/staff/offers');
   for (const wrong of [`${centre.staffKey}x`, (await centre.addMember()).token, 'eochair mhór']) {
     await page.reload();
@@ -42,7 +42,7 @@ test('a wrong key is refused, and a right one lasts only as long as the tab', as
 
   const other = await context.newPage();
   await other.goto('/staff/offers');
-  await new Desk(other).shows('Staff console');
+  await new StaffConsole(other).shows('Staff console');
 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await desk.shows('Staff console');
@@ -52,7 +52,7 @@ test('a wrong key is refused, and a right one lasts only as long as the tab', as
 });
 
 test('a refused form names each field and keeps what was typed', async ({ page, centre }) => {
-  const desk = await Desk.open(page, centre.staffKey, '/centre');
+  const desk = await StaffConsole.open(page, centre.staffKey, '/centre');
   await desk.fill({ ...CENTRE_DETAILS, 'Entrance coordinates': '53.3852, 6.2588' });
   await desk.press('Save');
   await expect(desk.field('Entrance coordinates')).toHaveAccessibleDescription(
@@ -96,7 +96,7 @@ test('a double click publishes once, and so does a second try after a lost answe
   page,
   centre,
 }) => {
-  const desk = await Desk.open(page, centre.staffKey, '/news/new');
+  const desk = await StaffConsole.open(page, centre.staffKey, '/news/new');
   await desk.fill({ Title: 'Clicked twice' });
   await desk.button('Publish').dblclick();
   await desk.shows('News and events');
@@ -115,7 +115,7 @@ test('a double click publishes once, and so does a second try after a lost answe
 
 test('a slow double click on Withdraw does not restore', async ({ page, centre }) => {
   await anOffer(centre);
-  const desk = await Desk.open(page, centre.staffKey, '/offers');
+  const desk = await StaffConsole.open(page, centre.staffKey, '/offers');
   await desk.press('Withdraw Half price');
   await expect(desk.button('Restore Half price')).toHaveAttribute('aria-busy', 'false');
   await page.mouse.down({ clickCount: 2 });
@@ -133,7 +133,7 @@ test('two people editing one record lose neither’s work, and the second is tol
   centre,
 }) => {
   const { id } = await anOffer(centre);
-  const desk = await Desk.open(page, centre.staffKey, `/offers/${id}`);
+  const desk = await StaffConsole.open(page, centre.staffKey, `/offers/${id}`);
   await desk.fill({ Title: 'Mine', Text: 'My text' });
   await centre.staff(editOffer, {
     params: { id },
@@ -158,7 +158,7 @@ test('typed text outlives Back, the menu and a refused key, and goes only after 
   page,
   centre,
 }) => {
-  const desk = await Desk.open(page, centre.staffKey, '/offers');
+  const desk = await StaffConsole.open(page, centre.staffKey, '/offers');
   await desk.press('Add offer');
   await desk.fill({ Title: 'Bring a friend', 'First day': '1/3/27', 'Last day': '7/3/27' });
   await page.goBack();
@@ -176,9 +176,9 @@ test('typed text outlives Back, the menu and a refused key, and goes only after 
   await page.close({ runBeforeUnload: true });
   await (await asked).dismiss();
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await desk.answer('Keep it');
+  await desk.confirm('Keep it');
   await desk.press('Cancel');
-  await desk.answer('Discard');
+  await desk.confirm('Discard');
   await desk.press('Add offer');
   await expect(desk.field('Title')).toHaveValue('');
 });
@@ -192,12 +192,12 @@ test('a push message says how many devices it will reach, then goes', async ({ p
   ] as const) {
     await member.call(registerDevice, { body: { token, platform: 'local', topics: [topic] } });
   }
-  const desk = await Desk.open(page, centre.staffKey, '/push');
+  const desk = await StaffConsole.open(page, centre.staffKey, '/push');
   await desk.fill({ Topic: 'Events', Title: 'Gala', Message: 'Tonight at 7' });
   await desk.button('Continue').dblclick();
   await expect(desk.dialog).toContainText('It will reach 2 devices');
   await expectAccessible(page);
-  await desk.answer('Send');
+  await desk.confirm('Send');
   await expect(page.getByText('On its way to 2 devices')).toBeVisible();
   await expect(desk.field('Message')).toHaveValue('');
 });

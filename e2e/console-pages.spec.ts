@@ -1,9 +1,9 @@
 import { getNews, getOffers, getSwimTimes, getTimetable } from '@fitness/contract';
 import type { Page } from '@playwright/test';
-import { AT_THE_DESK, CENTRE_DETAILS, Desk } from './support/console';
+import { CENTRE_DETAILS, DESKTOP, StaffConsole } from './support/console';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test.use(AT_THE_DESK);
+test.use(DESKTOP);
 
 async function expectSound(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar')).toBeHidden();
@@ -17,7 +17,7 @@ async function expectSound(page: Page): Promise<void> {
 }
 
 const SCREENS = {
-  'a monitor': { viewport: AT_THE_DESK.viewport },
+  'a monitor': { viewport: DESKTOP.viewport },
   'a tablet in the dark': { viewport: { width: 820, height: 1180 }, colorScheme: 'dark' as const },
 };
 
@@ -28,7 +28,7 @@ for (const [screen, options] of Object.entries(SCREENS)) {
     test('every page is accessible and fits', async ({ page, centre }) => {
       test.slow();
       await centre.reset({ sample: true });
-      const desk = await Desk.open(page, centre.staffKey);
+      const desk = await StaffConsole.open(page, centre.staffKey);
       const check = async (title: string | RegExp): Promise<void> => {
         await desk.shows(title);
         await expectSound(page);
@@ -90,7 +90,7 @@ test('markup typed into any field shows as text in both apps', async ({ page, ce
   }
   const slot = { Date: '2/3/27', 'Start time': '6pm', 'Length in minutes': '45' };
 
-  const desk = await Desk.open(page, centre.staffKey);
+  const desk = await StaffConsole.open(page, centre.staffKey);
   async function add(
     section: string,
     noun: string,
@@ -101,7 +101,7 @@ test('markup typed into any field shows as text in both apps', async ({ page, ce
     await desk.press(`Add ${noun}`);
     await desk.fill(typed);
     await desk.press(save);
-    if (save === 'Continue') await desk.answer('Add to timetable');
+    if (save === 'Continue') await desk.confirm('Add to timetable');
     await desk.shows(section);
   }
   await add('Class types', 'class type', typedInto('Name', 'Description'), 'Save');
@@ -136,7 +136,7 @@ test('markup typed into any field shows as text in both apps', async ({ page, ce
   await desk.fill(typedInto('Title', 'Message'));
   await desk.press('Continue');
   await expectAsText('Title', 'Message');
-  await desk.answer('Send');
+  await desk.confirm('Send');
 
   await centre.addMember(markup('Member'));
   await desk.menu('Members');

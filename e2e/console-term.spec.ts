@@ -3,7 +3,7 @@ import { addDays, fullDayLabel, inDublin, weekdayOf } from '@fitness/rules';
 import { fakeApple } from '../backend/test/fake-apple';
 import { runProgram, startProgram } from '../bench/src/program';
 import { button, words } from './support/booking';
-import { AT_THE_DESK, CENTRE_DETAILS, Desk } from './support/console';
+import { CENTRE_DETAILS, DESKTOP, StaffConsole } from './support/console';
 import { test as base, expect } from './support/fixtures';
 import { giveDetails } from './support/joining';
 
@@ -51,8 +51,11 @@ test('staff run a term through the console alone, on the real program', async ({
   const last = addDays(first, 11 * 7);
   const soon = addDays(today, 2);
 
-  const monitor = await browser.newPage({ ...AT_THE_DESK, baseURL: program.origin });
-  const desk = await Desk.open(monitor, await program.run('staff-key', 'add', 'Front desk'));
+  const monitor = await browser.newPage({ ...DESKTOP, baseURL: program.origin });
+  const desk = await StaffConsole.open(
+    monitor,
+    await program.run('staff-key', 'add', 'Front desk'),
+  );
 
   await test.step('set up the centre and a membership type', async () => {
     await desk.menu('Centre');
@@ -91,7 +94,7 @@ test('staff run a term through the console alone, on the real program', async ({
     });
     await desk.press('Continue');
     await expect(desk.dialog).toContainText('Add 12 classes?');
-    await desk.answer('Add to timetable');
+    await desk.confirm('Add to timetable');
     await expect(desk.tile(fullDayLabel(first))).toContainText('18:00–18:45');
     await desk.press('Next week');
     await expect(desk.tile(fullDayLabel(addDays(first, 7)))).toContainText('18:00–18:45');
@@ -113,7 +116,7 @@ test('staff run a term through the console alone, on the real program', async ({
     await desk.press('Edit or move');
     await desk.fill({ Date: dayFirst(soon) });
     await desk.press('Continue');
-    await desk.answer('Move class');
+    await desk.confirm('Move class');
     await desk.shows('Spin');
   });
   const classId = monitor.url().split('/').at(-1);
@@ -137,7 +140,7 @@ test('staff run a term through the console alone, on the real program', async ({
       await desk.main.getByRole('link', { name: /Róisín Ní Bhriain.*Payment pending/ }).click();
       await desk.fill(typed);
       await desk.press('Record payment');
-      await desk.answer(answer);
+      await desk.confirm(answer);
       await page.goto(`/class/${classId}`);
     }
     await joinAndPay({ 'Payment at reception': 'Failed' }, 'Record as failed');
@@ -156,7 +159,7 @@ test('staff run a term through the console alone, on the real program', async ({
     await expect(desk.main).toContainText('Booked: 1 of 12Róisín Ní Bhriain');
     await desk.press('Cancel class');
     await expect(desk.dialog).toContainText('1 member will be told');
-    await desk.answer('Cancel class');
+    await desk.confirm('Cancel class');
     await expect(desk.main).toContainText('This class was cancelled');
 
     await page.goto('/bookings');

@@ -1,8 +1,8 @@
 import { cancelBooking, editClass, getSwimTimes, getTimetable } from '@fitness/contract';
-import { AT_THE_DESK, Desk } from './support/console';
+import { DESKTOP, StaffConsole } from './support/console';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test.use(AT_THE_DESK);
+test.use(DESKTOP);
 
 const MARCH = { query: { from: '2027-03-01', to: '2027-03-31' } };
 const TUESDAYS = { startsAt: '2027-03-02T18:00:00Z', repeatWeeklyUntil: '2027-03-30' };
@@ -20,7 +20,7 @@ test('moving the rest of a series says who is told and what overlaps, and change
   });
   await centre.addClass({ startsAt: '2027-03-30T18:15:00Z', name: 'Yoga' });
 
-  const desk = await Desk.open(page, centre.staffKey);
+  const desk = await StaffConsole.open(page, centre.staffKey);
   await desk.tile('Tuesday 2 March').click();
   await desk.press('Edit or move');
   await desk.fill({ 'Start time': '7pm' });
@@ -31,7 +31,7 @@ test('moving the rest of a series says who is told and what overlaps, and change
   await expect(desk.dialog).toContainText('This moves 5 classes.');
   await expect(desk.dialog).toContainText('Yoga, Tue 30 Mar 2027, 19:15–20:00');
   await expectAccessible(page);
-  await desk.answer('Move class');
+  await desk.confirm('Move class');
 
   const spins = async () =>
     (await centre.staff(getTimetable, MARCH)).sessions
@@ -50,7 +50,7 @@ test('moving the rest of a series says who is told and what overlaps, and change
   await desk.press('Cancel class');
   await desk.dialog.getByRole('tab', { name: 'This and the following' }).click();
   await expect(desk.dialog).toContainText('2 members will be toldThis cancels 5 classes.');
-  await desk.answer('Cancel class');
+  await desk.confirm('Cancel class');
   await desk.menu('Classes');
   await desk.goToDate('30 March 2027');
   await expect(desk.tile('Tuesday 30 March')).toHaveText([/Spin.*Cancelled/s, /Yoga.*0 of 5/s]);
@@ -62,7 +62,7 @@ test('a move into the past and too small a capacity are refused at their fields'
 }) => {
   const session = await centre.addClass(TUESDAYS);
   await centre.fill(session, 3);
-  const desk = await Desk.open(page, centre.staffKey, `/classes/${session.id}/edit`);
+  const desk = await StaffConsole.open(page, centre.staffKey, `/classes/${session.id}/edit`);
   await desk.fill({ Date: '28/02/2027', Capacity: '2' });
   await desk.press('Continue');
   await expect(desk.field('Date')).toHaveAccessibleDescription('Cannot be moved into the past');
@@ -70,7 +70,7 @@ test('a move into the past and too small a capacity are refused at their fields'
   await desk.fill({ Date: '2/3/27' });
   await desk.press('Continue');
   await expect(desk.dialog).toContainText('No member will be told');
-  await desk.answer('Save');
+  await desk.confirm('Save');
   await expect(desk.field('Capacity')).toHaveAccessibleDescription(/^3 members are booked/);
   await expect(desk.field('Capacity')).toHaveValue('2');
 });
@@ -84,7 +84,7 @@ test('the register shows who is booked, waiting and late, and takes marks from t
   await leaver.call(cancelBooking, { params: { id: (await leaver.book(session)).id } });
   await centre.fill(session, 3);
 
-  const desk = await Desk.open(page, centre.staffKey, `/classes/${session.id}`);
+  const desk = await StaffConsole.open(page, centre.staffKey, `/classes/${session.id}`);
   await expect(desk.main).toContainText(
     /Booked: 2 of 2Member 1Member 2.*Waiting: 1Member 3Position 1Cancelled late: 1Late Leaver/,
   );
@@ -108,7 +108,7 @@ test('a swim series is added, then cancelled from its second week, by keyboard a
   page,
   centre,
 }) => {
-  const desk = new Desk(page);
+  const desk = new StaffConsole(page);
   const { keyboard } = page;
   /** Tabs until the control with this name has the focus, and presses it. */
   async function reach(name: RegExp): Promise<void> {

@@ -1,13 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** A reception monitor, on a computer whose zone is not Dublin's. */
-export const AT_THE_DESK = {
+export const DESKTOP = {
   viewport: { width: 1280, height: 800 },
   timezoneId: 'America/New_York',
 };
 
 /** Uses the staff console as staff do: by the words on the page. */
-export class Desk {
+export class StaffConsole {
   readonly page: Page;
   readonly main: Locator;
   readonly dialog: Locator;
@@ -18,8 +18,8 @@ export class Desk {
     this.dialog = page.getByRole('dialog');
   }
 
-  static async open(page: Page, key: string, route = '/'): Promise<Desk> {
-    const desk = new Desk(page);
+  static async open(page: Page, key: string, route = '/'): Promise<StaffConsole> {
+    const desk = new StaffConsole(page);
     await page.goto(`/staff${route}`);
     await desk.signIn(key);
     return desk;
@@ -44,8 +44,8 @@ export class Desk {
     return this.button(name).click();
   }
 
-  /** Answers the open question, and waits for it to go. */
-  async answer(name: string): Promise<void> {
+  /** Presses a button of the open dialog, and waits for it to close. */
+  async confirm(name: string): Promise<void> {
     await this.button(name, this.dialog).click();
     await expect(this.dialog).toBeHidden();
   }
@@ -72,7 +72,7 @@ export class Desk {
   async goToDate(date: string): Promise<void> {
     await this.press('Go to a date');
     await this.dialog.getByLabel('Date', { exact: true }).fill(date);
-    await this.answer('Show its week');
+    await this.confirm('Show its week');
   }
 
   /** Waits for a page, by its title. */

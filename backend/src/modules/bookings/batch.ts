@@ -6,18 +6,18 @@ import { withLedger } from './ledger-store';
 
 export interface BookingRequest {
   command: MemberCommand;
-  intent: IdempotentRequest | undefined;
+  idempotent: IdempotentRequest | undefined;
 }
 
-/** Ids only: a repeat is answered with the booking as it is now, never with a stale "booked". */
-type Remembered = [bookingId: string, ...sessionIds: string[]];
+/** Ids only: a repeat gets the booking as it is now, never with a stale "booked". */
+type StoredOutcome = [bookingId: string, ...sessionIds: string[]];
 
 function decide(
   ledger: Ledger,
-  answers: IdempotencyStore<Remembered>,
-  { command, intent }: BookingRequest,
+  idempotency: IdempotencyStore<StoredOutcome>,
+  { command, idempotent }: BookingRequest,
 ): BookingOutcome {
-  const earlier = answers.earlier(intent);
+  const earlier = idempotency.earlier(idempotent);
   if (earlier) {
     const [bookingId, ...sessionIds] = earlier;
     return outcomeOf(
@@ -26,15 +26,15 @@ function decide(
     );
   }
   const outcome = applyCommand(ledger, command);
-  answers.record(intent, [outcome.booking.id, ...outcome.sessions.map(({ id }) => id)]);
+  idempotency.record(idempotent, [outcome.booking.id, ...outcome.sessions.map(({ id }) => id)]);
   return outcome;
 }
 
 /** Decides every waiting book, change and cancel, in order, in one transaction. */
 export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, requests, now) => {
-  const answers = await IdempotencyStore.load<Remembered>(
+  const idempotency = await IdempotencyStore.load<StoredOutcome>(
     trx,
-    requests.map(({ intent }) => intent),
+    requests.map(({ idempotent }) => idempotent),
   );
   const scope = { members: [] as string[], sessions: [] as string[], bookings: [] as string[] };
   for (const { command } of requests) {
@@ -42,7 +42,7 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
     if (command.kind !== 'cancel') scope.sessions.push(command.sessionId);
     if (command.kind !== 'book') scope.bookings.push(command.bookingId);
   }
-  for (const [bookingId, ...sessionIds] of answers.all()) {
+  for (const [bookingId, ...sessionIds] of idempotency.all()) {
     scope.bookings.push(bookingId);
     scope.sessions.push(...sessionIds);
   }
@@ -50,13 +50,13 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
   const results = await withLedger(trx, now, scope, (ledger) =>
     requests.map((request) => {
       try {
-        return decide(ledger, answers, request);
+        return decide(ledger, idempotency, request);
       } catch (error) {
         if (error instanceof HttpError) return error;
         throw error;
       }
     }),
   );
-  await answers.save(trx, now);
+  await idempotency.save(trx, now);
   return results;
 };

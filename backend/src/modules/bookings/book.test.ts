@@ -22,14 +22,14 @@ test('1 space, 50 members at once: 1 booked, 10 waiting, 39 refused', async () =
   const centre = await openCentre();
   const session = await centre.addClass({ capacity: 1 });
   const members = await centre.members(50);
-  const answers = await Promise.all(members.map((member) => member.book(session)));
+  const responses = await Promise.all(members.map((member) => member.book(session)));
 
-  expect(tally(answers.map(({ body }) => body.booking?.status ?? body.code))).toEqual({
+  expect(tally(responses.map(({ body }) => body.booking?.status ?? body.code))).toEqual({
     booked: 1,
     waitlisted: 10,
     waitlist_full: 39,
   });
-  const positions = answers.flatMap(({ body }) => body.booking?.waitlistPosition ?? []);
+  const positions = responses.flatMap(({ body }) => body.booking?.waitlistPosition ?? []);
   expect(positions.sort((a, b) => a - b)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 });
 
@@ -38,9 +38,9 @@ test('one member booking 6 classes at once gets exactly 3', async () => {
   const member = await centre.member();
   const sessions = [];
   for (let hour = 24; hour < 30; hour += 1) sessions.push(await centre.addClass({ inHours: hour }));
-  const answers = await Promise.all(sessions.map((session) => member.book(session)));
+  const responses = await Promise.all(sessions.map((session) => member.book(session)));
 
-  expect(tally(answers.map(({ body }) => body.booking?.status ?? body.message))).toEqual({
+  expect(tally(responses.map(({ body }) => body.booking?.status ?? body.message))).toEqual({
     booked: 3,
     'Booking limit reached': 3,
   });
@@ -163,7 +163,7 @@ test('a repeated Idempotency-Key has no second effect, even after a cancellation
   expect((await neighbour.book(other, key)).body.booking.status).toBe('booked');
 });
 
-test('a key is kept for more than a day, and a refusal does not use it up', async () => {
+test('a key is kept for more than a day, and a rejected request does not use it up', async () => {
   const centre = await openCentre();
   const session = await centre.addClass({ inHours: 170 });
   const member = await centre.member();

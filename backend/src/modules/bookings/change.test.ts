@@ -42,7 +42,7 @@ test('inside two hours the old booking is marked late', async () => {
   expect(await places(centre, from, [member])).toEqual(['late']);
 });
 
-test('every refusal leaves the member’s bookings as they were', async () => {
+test('every rejected change leaves the member’s bookings as they were', async () => {
   const { centre, from, to, member, other, change } = await booked();
   const alreadyBooked = await centre.addClass();
   const cancelled = await centre.addClass();
@@ -102,7 +102,7 @@ test('a waitlist entry can be changed, subject to the limit', async () => {
   ]);
 });
 
-test('a change repeated with its key answers with the new booking', async () => {
+test('a change repeated with its key returns the new booking', async () => {
   const { to, change } = await booked();
   const key = { 'idempotency-key': 'move' };
   const [first, sameBatch] = await Promise.all([change(to, key), change(to, key)]);

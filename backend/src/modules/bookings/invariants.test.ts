@@ -24,10 +24,10 @@ const command = fc.oneof(
   weighted(5, 'resize', { session, capacity: fc.integer({ min: 1, max: 6 }) }),
   weighted(3, 'move', { session, hours: fc.integer({ min: 1, max: 30 }) }),
   weighted(3, 'mark', { booking: fc.nat(), status: fc.constantFrom('attended', 'noShow') }),
-  weighted(1, 'callOff', { session }),
+  weighted(1, 'cancelClass', { session }),
 );
 
-const stampede = session.map((target) =>
+const everyoneBooks = session.map((target) =>
   Array.from({ length: MEMBERS }, (_, index) => ({ kind: 'book', member: index, session: target })),
 );
 
@@ -35,7 +35,7 @@ const stampede = session.map((target) =>
 const round = fc.record({
   commands: fc.oneof(
     { weight: 12, arbitrary: fc.array(command, { minLength: 1, maxLength: 12, size: 'max' }) },
-    stampede,
+    everyoneBooks,
   ),
   minutes: fc.constantFrom(0, 0, 0, 0, 1, 15, 30, 30, 60, 120),
 });
@@ -66,7 +66,7 @@ async function play(rounds, seen) {
       move: () => edit({ startsAt: toInstant(centre.clock.now + step.hours * HOUR) }),
       mark: () =>
         centre.staff.patch(`/admin/bookings/${booking?.id}`, { status: step.status }, key),
-      callOff: () => edit({ status: 'cancelled' }),
+      cancelClass: () => edit({ status: 'cancelled' }),
     }[step.kind]();
   }
 
@@ -74,11 +74,11 @@ async function play(rounds, seen) {
     const before = await rows();
     const sendAt = (index) =>
       send(commands[index], before, { 'idempotency-key': `${number}.${index}` });
-    const answers = await Promise.all(commands.map((_, index) => sendAt(index)));
+    const responses = await Promise.all(commands.map((_, index) => sendAt(index)));
     const after = await rows();
     const pushes = await centre.queued();
 
-    for (const { status, body } of answers) {
+    for (const { status, body } of responses) {
       expect([200, 404, 409]).toContain(status);
       seen.add(body.code ?? body.booking?.status);
     }
@@ -88,9 +88,9 @@ async function play(rounds, seen) {
       (row, index) => row.status === 'cancelled' && after[index].status !== 'cancelled',
     );
     expect(revived).toEqual([]);
-    if (answers.every(({ status }) => status !== 200)) expect(after).toEqual(before);
+    if (responses.every(({ status }) => status !== 200)) expect(after).toEqual(before);
 
-    await Promise.all(answers.map(({ status }, index) => status === 200 && sendAt(index)));
+    await Promise.all(responses.map(({ status }, index) => status === 200 && sendAt(index)));
     expect([await rows(), await centre.queued()]).toEqual([after, pushes]);
 
     centre.clock.now += minutes * MINUTE;

@@ -7,7 +7,7 @@ import { withLedger } from './ledger-store';
 
 // Each job looks first without the lock, so that an idle centre writes nothing.
 
-async function spacesWithWaiters(db: Reader, now: number): Promise<string[]> {
+async function sessionsToPromoteIn(db: Reader, now: number): Promise<string[]> {
   const rows = await db
     .selectFrom('classSessions')
     .select('id')
@@ -24,7 +24,7 @@ export const promoteWaiters: Job = {
   name: 'promote waiting members',
   schedule: '*/15 * * * * *',
   async run({ read, writer }) {
-    const sessions = await read(spacesWithWaiters);
+    const sessions = await read(sessionsToPromoteIn);
     if (sessions.length === 0) return;
     await writer.run((trx, at) =>
       withLedger(trx, at, { sessions }, (ledger) => {
@@ -34,7 +34,7 @@ export const promoteWaiters: Job = {
   },
 };
 
-interface Due {
+interface DueReminder {
   id: string;
   userId: string;
   sessionId: string;
@@ -43,7 +43,7 @@ interface Due {
   name: string;
 }
 
-function dueReminders(db: Reader, now: number): Promise<Due[]> {
+function dueReminders(db: Reader, now: number): Promise<DueReminder[]> {
   return db
     .selectFrom('classSessions as session')
     .innerJoin('bookings', 'bookings.sessionId', 'session.id')

@@ -1,5 +1,5 @@
 import type { Booking, ClassSession } from '@fitness/contract';
-import { hasStarted, inDublin, Ledger, spacesLeft, toInstant } from '@fitness/rules';
+import { hasStarted, inDublin, isPaidUp, Ledger, spacesLeft, toInstant } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
@@ -54,20 +54,19 @@ class Loader {
     return added;
   }
 
-  /** Each member's standing: their future bookings and whether they are paid up. */
+  /** Each member's eligibility: their future bookings and whether they are paid up. */
   async addMembers(ids: string[]): Promise<void> {
     const fresh = [...new Set(ids)].filter((id) => !this.members.has(id));
     for (const id of fresh) this.members.add(id);
     await this.addBookings('userId', fresh, 'future');
+    const today = inDublin(this.now).date;
     for (const some of chunks(fresh)) {
       const rows = await this.trx
         .selectFrom('memberships')
-        .select('userId')
+        .select(['userId', 'status', 'startDate', 'endDate'])
         .where('userId', 'in', some)
-        .where('status', '=', 'active')
-        .where('endDate', '>=', inDublin(this.now).date)
         .execute();
-      for (const { userId } of rows) this.paidUp.add(userId as string);
+      for (const row of rows) if (isPaidUp(row, today)) this.paidUp.add(row.userId as string);
     }
   }
 
@@ -83,7 +82,7 @@ class Loader {
 }
 
 /**
- * Two rings are enough. The first is what the commands name, with those members' other bookings.
+ * Loads in two steps. The first is what the commands name, with those members' other bookings.
  * The second is who waits where a space is or may come free. A promotion frees nothing, so it ends there.
  */
 export async function loadLedger(

@@ -6,15 +6,15 @@ import type { Push } from '../push/outbox';
 
 type Wording = Pick<Push, 'title' | 'body' | 'expiresAt'>;
 
-function word(notice: LedgerEvent, nameOf: (session: ClassSession) => string): Wording {
-  const { session } = notice;
+function wordingOf(event: LedgerEvent, nameOf: (session: ClassSession) => string): Wording {
+  const { session } = event;
   const name = nameOf(session);
   const when = momentLabel(session.startsAt);
   const end = toInstant(endOf(session));
-  switch (notice.kind) {
+  switch (event.kind) {
     case 'promoted': {
-      const clash = notice.clash
-        ? ` It clashes with your ${nameOf(notice.clash)} at ${inDublin(notice.clash.startsAt).time}.`
+      const clash = event.clash
+        ? ` It clashes with your ${nameOf(event.clash)} at ${inDublin(event.clash.startsAt).time}.`
         : '';
       return {
         title: `You’re in: ${name}`,
@@ -33,23 +33,23 @@ function word(notice: LedgerEvent, nameOf: (session: ClassSession) => string): W
     case 'moved':
       return {
         title: `New time: ${name}`,
-        body: `Now ${when}, not ${momentLabel(notice.from)}. You keep your place, and cancelling will not count as late.`,
-        expiresAt: toInstant(Math.max(Date.parse(notice.from), endOf(session))),
+        body: `Now ${when}, not ${momentLabel(event.from)}. You keep your place, and cancelling will not count as late.`,
+        expiresAt: toInstant(Math.max(Date.parse(event.from), endOf(session))),
       };
   }
 }
 
 /** These concern the member's own booking, so they ignore topics. */
-export async function pushesFor(db: Reader, notices: LedgerEvent[]): Promise<Push[]> {
+export async function pushesFor(db: Reader, events: LedgerEvent[]): Promise<Push[]> {
   const nameOf = await classNamer(
     db,
-    notices.flatMap((notice) =>
-      notice.kind === 'promoted' && notice.clash ? [notice.session, notice.clash] : notice.session,
+    events.flatMap((event) =>
+      event.kind === 'promoted' && event.clash ? [event.session, event.clash] : event.session,
     ),
   );
-  return notices.map((notice) => ({
-    userId: notice.userId,
-    path: `/class/${notice.session.id}`,
-    ...word(notice, nameOf),
+  return events.map((event) => ({
+    userId: event.userId,
+    path: `/class/${event.session.id}`,
+    ...wordingOf(event, nameOf),
   }));
 }

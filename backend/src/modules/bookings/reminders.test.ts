@@ -45,10 +45,10 @@ test.each(['cancelled', 'changed'])(
     const later = await centre.addClass({ inHours: 48 });
     setClock(90 * MINUTE);
     const path = `/bookings/${booking.id}`;
-    const answer = await (how === 'changed'
+    const response = await (how === 'changed'
       ? member.patch(path, { sessionId: later.id })
       : member.delete(path));
-    expect(answer.status).toBe(200);
+    expect(response.status).toBe(200);
     setClock(HOUR);
     expect(await reminders()).toEqual([]);
   },

@@ -21,7 +21,7 @@ import { BOOKING_COLUMNS, toBooking } from './rows';
 export const bookings: Module = {
   routes(routes, { writer }) {
     const submit = (request: FastifyRequest, command: MemberCommand): Promise<BookingOutcome> =>
-      writer.submit(bookingBatch, { command, intent: idempotentRequestOf(request) });
+      writer.submit(bookingBatch, { command, idempotent: idempotentRequestOf(request) });
 
     routes.add(bookClass, ({ request, caller, body: { sessionId } }) =>
       submit(request, { kind: 'book', userId: caller.id, sessionId }),

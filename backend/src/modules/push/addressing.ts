@@ -5,8 +5,8 @@ import { flag, type Lane, type Reader, type Tables, type Transaction } from '../
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
 import type { Context } from '../../server/context';
-import { servedPlatforms, wants } from './devices';
-import { dropFinished } from './outbox';
+import { acceptsPush, servedPlatforms } from './devices';
+import { deleteDelivered } from './outbox';
 
 /** Bounds a transaction, and so how long a booking can wait behind one. */
 export const PAGE = 250;
@@ -45,7 +45,7 @@ const toMembers: Addresser = async (trx, pushes, platforms) => {
   await trx.updateTable('outbox').set({ addressed: 1 }).where('id', 'in', ids).execute();
   return pushes.flatMap((push) =>
     devices
-      .filter((device) => wants(device, push))
+      .filter((device) => acceptsPush(device, push))
       .map(({ token, platform }) => ({ pushId: push.id, token, platform })),
   );
 };
@@ -65,7 +65,7 @@ const toNextPage: Addresser = async (trx, [push], platforms) => {
     .where('id', '=', push.id)
     .execute();
   return devices
-    .filter((device) => platforms.includes(device.platform) && wants(device, push))
+    .filter((device) => platforms.includes(device.platform) && acceptsPush(device, push))
     .map(({ token, platform }) => ({ pushId: push.id, token, platform }));
 };
 
@@ -80,7 +80,7 @@ export async function addressPage(context: Context, lane: Lane): Promise<boolean
     const addresses = await address(trx, pushes, servedPlatforms(integrations));
     const rows = addresses.map((to) => ({ id: newId(), ...to, lane, dueAt: toInstant(at) }));
     for (const some of chunks(rows)) await trx.insertInto('deliveries').values(some).execute();
-    await dropFinished(
+    await deleteDelivered(
       trx,
       pushes.map(({ id }) => id),
     );

@@ -2,17 +2,17 @@ import type { DevicePlatform } from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/rules';
 import type { Lane, Reader, Transaction } from '../../db/tables';
 import { type Parcel, PUSH_TIMEOUT_MS, type Receipt } from '../../integrations/push';
-import { wants } from './devices';
-import { dropFinished } from './outbox';
+import { acceptsPush } from './devices';
+import { deleteDelivered } from './outbox';
 
-/** The most pushes in flight on one route. */
+/** The most pushes in flight on one queue. */
 export const BATCH = 100;
 /** Outlasts an attempt, which for FCM is two requests. */
 export const LEASE_MS = 3 * PUSH_TIMEOUT_MS;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * MINUTE;
 
-export interface Route {
+export interface SendQueue {
   platform: DevicePlatform;
   lane: Lane;
 }
@@ -20,12 +20,12 @@ export interface Route {
 export interface Claim {
   id: string;
   attempts: number;
-  parcel: Parcel;
+  push: Parcel;
   /** False once it has expired, or the device has signed out or left the topic. */
   wanted: boolean;
 }
 
-export async function dueDeliveries(db: Reader, route: Route, now: number): Promise<Claim[]> {
+export async function dueDeliveries(db: Reader, queue: SendQueue, now: number): Promise<Claim[]> {
   const rows = await db
     .selectFrom('deliveries as due')
     .innerJoin('outbox as push', 'push.id', 'due.pushId')
@@ -33,11 +33,11 @@ export async function dueDeliveries(db: Reader, route: Route, now: number): Prom
     .select(['due.id', 'due.token', 'attempts', 'pushId', 'title', 'body', 'path', 'topic'])
     .select(['expiresAt', 'push.userId as addressee', 'devices.userId'])
     .select(['news', 'events', 'offers', 'reminders'])
-    .where('due.platform', '=', route.platform)
-    .where('due.lane', '=', route.lane)
+    .where('due.platform', '=', queue.platform)
+    .where('due.lane', '=', queue.lane)
     .where('due.dueAt', '<=', toInstant(now))
     // A retried "You're in" must not arrive after the same class's "Cancelled".
-    .$if(route.lane === 'personal', (query) =>
+    .$if(queue.lane === 'personal', (query) =>
       query.where(({ not, exists, selectFrom }) =>
         not(
           exists(
@@ -60,8 +60,8 @@ export async function dueDeliveries(db: Reader, route: Route, now: number): Prom
     return {
       id,
       attempts: attempts + 1,
-      parcel: { id: pushId, token, title, body, path, topic, expiresAt },
-      wanted: expiresAt > now && wants(row, { userId: row.addressee, topic }),
+      push: { id: pushId, token, title, body, path, topic, expiresAt },
+      wanted: expiresAt > now && acceptsPush(row, { userId: row.addressee, topic }),
     };
   });
 }
@@ -71,19 +71,19 @@ const idsOf = (claims: Claim[]): string[] => claims.map(({ id }) => id);
 async function finish(trx: Transaction, claims: Claim[]): Promise<void> {
   if (claims.length === 0) return;
   await trx.deleteFrom('deliveries').where('id', 'in', idsOf(claims)).execute();
-  await dropFinished(
+  await deleteDelivered(
     trx,
-    claims.map(({ parcel }) => parcel.id),
+    claims.map(({ push }) => push.id),
   );
 }
 
 /** Leases a batch to this process. If the process dies, they fall due again as the lease ends. */
 export async function claimDeliveries(
   trx: Transaction,
-  route: Route,
+  queue: SendQueue,
   now: number,
 ): Promise<Claim[]> {
-  const claims = await dueDeliveries(trx, route, now);
+  const claims = await dueDeliveries(trx, queue, now);
   if (claims.length === 0) return [];
   await trx
     .updateTable('deliveries')
@@ -99,20 +99,20 @@ export async function claimDeliveries(
 
 export type Attempt = Claim & Receipt;
 
-export async function settleDeliveries(
+export async function recordAttempts(
   trx: Transaction,
   attempts: Attempt[],
   now: number,
 ): Promise<void> {
   for (const attempt of attempts) {
     if (attempt.outcome === 'dead') {
-      await trx.deleteFrom('devices').where('token', '=', attempt.parcel.token).execute();
+      await trx.deleteFrom('devices').where('token', '=', attempt.push.token).execute();
     } else if (attempt.outcome === 'retry') {
       const backOff = Math.min(FIRST_RETRY_MS * 2 ** (attempt.attempts - 1), LONGEST_RETRY_MS);
       const retryAt = now + Math.max(backOff, attempt.afterMs ?? 0);
       await trx
         .updateTable('deliveries')
-        .set({ dueAt: toInstant(Math.min(retryAt, attempt.parcel.expiresAt)) })
+        .set({ dueAt: toInstant(Math.min(retryAt, attempt.push.expiresAt)) })
         .where('id', '=', attempt.id)
         // Another process holds it now if this one outstayed its lease.
         .where('attempts', '=', attempt.attempts)

@@ -70,7 +70,7 @@ export function servedPlatforms({ push }: Integrations): DevicePlatform[] {
   return devicePlatform.options.filter((platform) => push?.[platform]);
 }
 
-export function wants(
+export function acceptsPush(
   device: Pick<Device, Topic | 'userId'>,
   push: { userId: string | null; topic: Topic | null },
 ): boolean {
@@ -78,7 +78,7 @@ export function wants(
 }
 
 /** How many devices a broadcast would be sent to. */
-export async function reach(
+export async function countFollowers(
   db: Reader,
   followed: Topic,
   platforms: DevicePlatform[],

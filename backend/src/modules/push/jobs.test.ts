@@ -15,15 +15,15 @@ const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 10 
 const SENT = { outcome: 'sent' };
 const DOWN = { outcome: 'retry', reason: 'down' };
 
-/** A sender that records each attempt, and answers as `answer` says. */
+/** A sender that records each attempt, and responds as `respond` says. */
 function scripted() {
   const sender = {
-    parcels: [],
-    answer: () => SENT,
-    tokens: () => sender.parcels.map(({ token }) => token).sort(),
-    async send(parcel) {
-      sender.parcels.push(parcel);
-      return sender.answer(parcel);
+    pushes: [],
+    respond: () => SENT,
+    tokens: () => sender.pushes.map(({ token }) => token).sort(),
+    async send(push) {
+      sender.pushes.push(push);
+      return sender.respond(push);
     },
   };
   return sender;
@@ -112,7 +112,7 @@ test('a failing device is retried alone, at doubling gaps, with the same id, unt
   const { register, queue, deliver, ios, clock, queued, owed } = await openPushing();
   await Promise.all([register('good'), register('bad')]);
   const tries = [];
-  ios.answer = ({ token }) => {
+  ios.respond = ({ token }) => {
     if (token === 'good') return SENT;
     tries.push((clock.now - MONDAY) / 1000);
     throw new Error('socket hang up');
@@ -122,20 +122,20 @@ test('a failing device is retried alone, at doubling gaps, with the same id, unt
 
   expect(tries).toEqual([0, 2, 6, 14]);
   expect(ios.tokens().filter((token) => token === 'good')).toHaveLength(1);
-  expect(new Set(ios.parcels.map(({ id }) => id)).size).toBe(1);
+  expect(new Set(ios.pushes.map(({ id }) => id)).size).toBe(1);
   expect([await queued(), await owed()]).toEqual([[], 0]);
 });
 
 test('a service’s Retry-After is obeyed', async () => {
   const { register, queue, deliver, ios, clock } = await openPushing();
   await register('a');
-  ios.answer = () => ({ ...DOWN, afterMs: MINUTE });
+  ios.respond = () => ({ ...DOWN, afterMs: MINUTE });
   await queue();
   const counts = [];
   for (const step of [0, MINUTE - 1, 1]) {
     clock.now += step;
     await deliver();
-    counts.push(ios.parcels.length);
+    counts.push(ios.pushes.length);
   }
   expect(counts).toEqual([1, 1, 2]);
 });
@@ -143,7 +143,7 @@ test('a service’s Retry-After is obeyed', async () => {
 test('a dead token is dropped, a refused one is kept, and neither is retried', async () => {
   const { register, queue, deliver, ios, db, queued } = await openPushing();
   await Promise.all([register('dead'), register('refused')]);
-  ios.answer = ({ token }) => ({ outcome: token, reason: 'no' });
+  ios.respond = ({ token }) => ({ outcome: token, reason: 'no' });
   await queue();
   await deliver();
   expect(await db.selectFrom('devices').select('token').execute()).toEqual([{ token: 'refused' }]);
@@ -154,7 +154,7 @@ test('a retry is dropped once the device has changed hands or left the topic', a
   const { members, register, queue, deliver, ios, clock, owed } = await openPushing();
   const [first, second] = await members(2);
   await register('shared', { as: first });
-  ios.answer = () => DOWN;
+  ios.respond = () => DOWN;
   await queue({ userId: first.id, topic: undefined });
   await queue();
   await deliver();
@@ -163,14 +163,14 @@ test('a retry is dropped once the device has changed hands or left the topic', a
   await register('shared', { as: second, topics: [] });
   clock.now += MINUTE;
   await deliver();
-  expect([ios.parcels.length, await owed()]).toEqual([2, 0]);
+  expect([ios.pushes.length, await owed()]).toEqual([2, 0]);
 });
 
 test('pushes about one class keep their order through a retry; others do not wait', async () => {
   const { member, register, queue, deliver, ios, clock } = await openPushing();
   const as = await member();
   await register('a', { as });
-  ios.answer = () => (ios.parcels.length === 1 ? DOWN : SENT);
+  ios.respond = () => (ios.pushes.length === 1 ? DOWN : SENT);
   await queue({ userId: as.id, title: 'In', path: '/class/1' });
   await deliver();
   await queue({ userId: as.id, title: 'Cancelled', path: '/class/1' });
@@ -178,20 +178,20 @@ test('pushes about one class keep their order through a retry; others do not wai
   await deliver();
   clock.now += MINUTE;
   await deliver();
-  expect(ios.parcels.map(({ title }) => title)).toEqual(['In', 'Other', 'In', 'Cancelled']);
+  expect(ios.pushes.map(({ title }) => title)).toEqual(['In', 'Other', 'In', 'Cancelled']);
 });
 
 test('a recall stops a push, whether it is waiting or being retried', async () => {
   const { register, queue, deliver, ios, context, clock, owed } = await openPushing();
   await register('a');
-  ios.answer = () => DOWN;
+  ios.respond = () => DOWN;
   await queue({ subject: 'begun' });
   await deliver();
   await queue({ subject: 'waiting' });
   await context.writer.run((trx) => recallPushes(trx, ['begun', 'waiting']));
   clock.now += MINUTE;
   await deliver();
-  expect([ios.parcels.length, await owed()]).toEqual([1, 0]);
+  expect([ios.pushes.length, await owed()]).toEqual([1, 0]);
 });
 
 test('two processes send each device one push between them', async () => {
@@ -213,26 +213,26 @@ test('a push held by a process that stopped dead is sent by another when its lea
   const other = await openPushing({ url: stuck.url });
   await stuck.register('a');
   await stuck.queue();
-  stuck.ios.answer = () => new Promise(() => {});
+  stuck.ios.respond = () => new Promise(() => {});
   void stuck.deliver();
-  await eventually(() => expect(stuck.ios.parcels).toHaveLength(1));
+  await eventually(() => expect(stuck.ios.pushes).toHaveLength(1));
 
   other.clock.now += LEASE_MS - 1;
   await other.deliver();
-  expect(other.ios.parcels).toEqual([]);
+  expect(other.ios.pushes).toEqual([]);
   other.clock.now += 1;
   await other.deliver();
-  expect(other.ios.parcels).toEqual(stuck.ios.parcels);
+  expect(other.ios.pushes).toEqual(stuck.ios.pushes);
 });
 
 test('a service that is down is offered one batch a run, and gets the rest when it is back', async () => {
   const { crowd, queue, deliver, ios, android, clock, owed } = await openPushing();
   await crowd(2 * BATCH + 2);
   await queue();
-  ios.answer = android.answer = () => DOWN;
+  ios.respond = android.respond = () => DOWN;
   await deliver();
-  expect(ios.parcels).toHaveLength(BATCH);
-  ios.answer = android.answer = () => SENT;
+  expect(ios.pushes).toHaveLength(BATCH);
+  ios.respond = android.respond = () => SENT;
   clock.now += MINUTE;
   await deliver();
   expect([new Set(ios.tokens()).size, await owed()]).toEqual([BATCH + 1, 0]);
@@ -243,11 +243,11 @@ test('a shutdown ends a broadcast after its batch, and the next start finishes i
   await crowd(4 * PAGE);
   await queue();
   const stopping = new AbortController();
-  ios.answer = () => stopping.abort() ?? SENT;
+  ios.respond = () => stopping.abort() ?? SENT;
   await deliver(stopping.signal);
-  expect(ios.parcels.length).toBeLessThanOrEqual(BATCH);
+  expect(ios.pushes.length).toBeLessThanOrEqual(BATCH);
   await deliver();
-  expect(ios.parcels).toHaveLength(2 * PAGE);
+  expect(ios.pushes).toHaveLength(2 * PAGE);
 });
 
 test('a broadcast to 20,000 devices holds up neither a booking nor a promotion’s push', async () => {
@@ -259,15 +259,15 @@ test('a broadcast to 20,000 devices holds up neither a booking nor a promotion�
   await crowd(20_000);
   await queue();
 
-  // APNs answers none of the broadcast until the end of the test.
+  // APNs responds to none of the broadcast until the end of the test.
   let resume;
   const stalled = new Promise((resolve) => {
     resume = () => resolve(SENT);
   });
   const cancelled = new Promise((resolve) => {
-    ios.answer = ({ token }) => {
+    ios.respond = ({ token }) => {
       if (token === 'waiter') return SENT;
-      if (ios.parcels.length === 1) {
+      if (ios.pushes.length === 1) {
         const unpaged = db.selectFrom('outbox').select('addressed').where('userId', 'is', null);
         resolve(release().then(async ({ status }) => [status, await unpaged.execute()]));
       }
@@ -278,11 +278,11 @@ test('a broadcast to 20,000 devices holds up neither a booking nor a promotion�
   expect(await cancelled).toEqual([200, [{ addressed: 0 }]]);
 
   await pushJobs.find(({ name }) => name === 'send personal pushes to ios devices').run(context);
-  expect(ios.parcels.slice(BATCH)).toMatchObject([{ token: 'waiter', title: 'You’re in: Spin' }]);
+  expect(ios.pushes.slice(BATCH)).toMatchObject([{ token: 'waiter', title: 'You’re in: Spin' }]);
 
-  await eventually(() => expect(android.parcels.length).toBe(10_000));
-  expect(ios.parcels.length).toBe(BATCH + 1);
+  await eventually(() => expect(android.pushes.length).toBe(10_000));
+  expect(ios.pushes.length).toBe(BATCH + 1);
   resume();
   await broadcast;
-  expect([ios.parcels.length, new Set(ios.tokens()).size]).toEqual([10_001, 10_001]);
+  expect([ios.pushes.length, new Set(ios.tokens()).size]).toEqual([10_001, 10_001]);
 }, 180_000);

@@ -7,13 +7,13 @@ import {
   type Attempt,
   claimDeliveries,
   dueDeliveries,
-  type Route,
-  settleDeliveries,
+  recordAttempts,
+  type SendQueue,
 } from './deliveries';
 
 // Each step looks first without the lock, so that an idle centre writes nothing.
 
-function report({ log }: Context, { platform }: Route, attempts: Attempt[]): void {
+function logFailures({ log }: Context, { platform }: SendQueue, attempts: Attempt[]): void {
   const failures = attempts.flatMap((attempt) =>
     'reason' in attempt ? `${attempt.outcome}: ${attempt.reason}` : [],
   );
@@ -23,35 +23,39 @@ function report({ log }: Context, { platform }: Route, attempts: Attempt[]): voi
 
 type Progress = 'idle' | 'moving' | 'failing';
 
-async function sendBatch(context: Context, route: Route, sender: PushSender): Promise<Progress> {
+async function sendBatch(
+  context: Context,
+  queue: SendQueue,
+  sender: PushSender,
+): Promise<Progress> {
   const { read, writer, clock } = context;
-  if ((await read((db, now) => dueDeliveries(db, route, now))).length === 0) return 'idle';
-  const claims = await writer.run((trx, at) => claimDeliveries(trx, route, at));
+  if ((await read((db, now) => dueDeliveries(db, queue, now))).length === 0) return 'idle';
+  const claims = await writer.run((trx, at) => claimDeliveries(trx, queue, at));
   if (claims.length === 0) return 'moving';
 
   const attempts = await Promise.all(
     claims.map(async (claim) => ({
       ...claim,
       ...(await sender
-        .send(claim.parcel, clock())
+        .send(claim.push, clock())
         .catch((error: Error): Receipt => ({ outcome: 'retry', reason: error.message }))),
     })),
   );
-  report(context, route, attempts);
-  await writer.run((trx, at) => settleDeliveries(trx, attempts, at));
+  logFailures(context, queue, attempts);
+  await writer.run((trx, at) => recordAttempts(trx, attempts, at));
   return attempts.every(({ outcome }) => outcome === 'retry') ? 'failing' : 'moving';
 }
 
-function courier(route: Route): Job {
+function sendJob(queue: SendQueue): Job {
   return {
-    name: `send ${route.lane} pushes to ${route.platform} devices`,
+    name: `send ${queue.lane} pushes to ${queue.platform} devices`,
     schedule: '* * * * * *',
     async run(context, stopping) {
-      const sender = context.integrations.push?.[route.platform];
+      const sender = context.integrations.push?.[queue.platform];
       if (!sender) return;
       while (!stopping?.aborted) {
-        const addressed = await addressPage(context, route.lane);
-        const progress = await sendBatch(context, route, sender);
+        const addressed = await addressPage(context, queue.lane);
+        const progress = await sendBatch(context, queue, sender);
         // A service that is down is offered one batch a second.
         if (progress === 'failing' || (progress === 'idle' && !addressed)) return;
       }
@@ -80,8 +84,8 @@ const dropExpired: Job = {
 /** A job for each service and lane, so that none waits for another. */
 export const pushJobs: Job[] = [
   ...devicePlatform.options.flatMap((platform) => [
-    courier({ platform, lane: 'personal' }),
-    courier({ platform, lane: 'broadcast' }),
+    sendJob({ platform, lane: 'personal' }),
+    sendJob({ platform, lane: 'broadcast' }),
   ]),
   dropExpired,
 ];

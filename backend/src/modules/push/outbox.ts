@@ -41,7 +41,7 @@ export async function recallPushes(trx: Transaction, subjects: string[]): Promis
 }
 
 /** Of these pushes, drops those that are owed to no device. */
-export async function dropFinished(trx: Transaction, pushIds: string[]): Promise<void> {
+export async function deleteDelivered(trx: Transaction, pushIds: string[]): Promise<void> {
   await trx
     .deleteFrom('outbox')
     .where('id', 'in', [...new Set(pushIds)])

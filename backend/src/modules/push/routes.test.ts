@@ -50,8 +50,8 @@ test.each([
   [{ token: 'a', topics: [], platform: 'pager' }, 'platform'],
 ])('a bad registration names its field (%#)', async (body, field) => {
   const { visitor } = await openCentre();
-  const answer = await visitor.put('/me/device-token', body);
-  expect([answer.status, Object.keys(answer.body.fields)]).toEqual([400, [field]]);
+  const response = await visitor.put('/me/device-token', body);
+  expect([response.status, Object.keys(response.body.fields)]).toEqual([400, [field]]);
 });
 
 test('a staff message reaches the followers of its topic, once, through the demo’s stand-in', async () => {

@@ -1,7 +1,7 @@
 import { getPushReach, registerDevice, sendPush } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/rules';
 import type { Module } from '../../server/context';
-import { reach, registerDevices, servedPlatforms } from './devices';
+import { countFollowers, registerDevices, servedPlatforms } from './devices';
 import { pushJobs } from './jobs';
 import { queuePushes } from './outbox';
 
@@ -14,12 +14,12 @@ export const push: Module = {
     );
 
     routes.add(getPushReach, async ({ db, query }) => ({
-      devices: await reach(db, query.topic, platforms),
+      devices: await countFollowers(db, query.topic, platforms),
     }));
 
     routes.staffWrite(sendPush, async ({ trx, now, body }) => {
       await queuePushes(trx, [{ ...body, path: '/', expiresAt: toInstant(now + DAY) }], now);
-      return { devices: await reach(trx, body.topic, platforms) };
+      return { devices: await countFollowers(trx, body.topic, platforms) };
     });
   },
   jobs: pushJobs,

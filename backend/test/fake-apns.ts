@@ -41,10 +41,10 @@ export async function fakeApns() {
   server.on('request', async (request, response) => {
     const bytes = await buffer(request).catch(() => {});
     if (!bytes) return;
-    const refusal = await decide(request, bytes);
+    const failure = await decide(request, bytes);
     response
-      .writeHead(refusal?.status ?? 200)
-      .end(refusal && JSON.stringify({ reason: refusal.reason }));
+      .writeHead(failure?.status ?? 200)
+      .end(failure && JSON.stringify({ reason: failure.reason }));
   });
 
   return Object.assign(service, {

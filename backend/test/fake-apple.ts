@@ -14,7 +14,7 @@ const signing = await generateKeyPair('RS256');
 const centreKey = await generateKeyPair('ES256', { extractable: true });
 
 /** Apple's keys, sign-in page, token exchange and revocation, as documented. `env` points a server at it. */
-export async function fakeApple(_now: () => number) {
+export async function fakeApple(clock: () => number) {
   const codes = new Map();
   /** The client of each refresh token that is still live. */
   const grants = new Map();
@@ -44,8 +44,8 @@ export async function fakeApple(_now: () => number) {
       nonce,
       redirect_uri,
     } = query;
-    const asked = [client_id, response_type, response_mode, scope].join();
-    if (asked !== `${SERVICES_ID},code id_token,form_post,name email`) throw new Error(asked);
+    const request = [client_id, response_type, response_mode, scope].join();
+    if (request !== `${SERVICES_ID},code id_token,form_post,name email`) throw new Error(request);
     return {
       state,
       code: authorizationCode(client_id, redirect_uri),
@@ -65,7 +65,7 @@ export async function fakeApple(_now: () => number) {
     return verified?.protectedHeader.kid === 'KEY1234567';
   }
 
-  const refused = (error: string) => ({ status: 400, json: { error } });
+  const oauthError = (error: string) => ({ status: 400, json: { error } });
   const routes: Record<string, (form: URLSearchParams, url: URL) => Promise<object>> = {
     '/auth/keys': async () => ({
       json: { keys: [{ ...(await exportJWK(signing.publicKey)), kid: 'apple-1', alg: 'RS256' }] },
@@ -79,22 +79,23 @@ export async function fakeApple(_now: () => number) {
       };
     },
     '/auth/token': async (form) => {
-      if (!(await isCentre(form))) return refused('invalid_client');
-      if (form.get('grant_type') !== 'authorization_code') return refused('unsupported_grant_type');
+      if (!(await isCentre(form))) return oauthError('invalid_client');
+      if (form.get('grant_type') !== 'authorization_code')
+        return oauthError('unsupported_grant_type');
       const issued = codes.get(form.get('code'));
       codes.delete(form.get('code'));
-      const fits =
+      const matches =
         issued?.clientId === form.get('client_id') &&
         issued.redirectUri === form.get('redirect_uri');
-      if (!fits) return refused('invalid_grant');
+      if (!matches) return oauthError('invalid_grant');
       const refresh_token = randomUUID();
       grants.set(refresh_token, issued.clientId);
       return { json: { refresh_token } };
     },
     '/auth/revoke': async (form) => {
       const isOwn = grants.get(form.get('token')) === form.get('client_id');
-      if (!(await isCentre(form)) || !isOwn) return refused('invalid_client');
-      if (form.get('token_type_hint') !== 'refresh_token') return refused('invalid_request');
+      if (!(await isCentre(form)) || !isOwn) return oauthError('invalid_client');
+      if (form.get('token_type_hint') !== 'refresh_token') return oauthError('invalid_request');
       grants.delete(form.get('token'));
       return {};
     },

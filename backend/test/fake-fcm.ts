@@ -21,7 +21,7 @@ const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 20
 
 /**
  * Lives as long as the test. `env` holds the settings that point a server at it, and `accessTokens`
- * those that it still honours. A scripted refusal may add `headers`.
+ * those that it still honours. A scripted failure may add `headers`.
  */
 export async function fakeFcm() {
   const server = createServer();
@@ -56,9 +56,9 @@ export async function fakeFcm() {
   }
 
   async function send(request, sent) {
-    const refusal = await decide(request, sent);
-    if (!refusal) return [200, { name: `projects/${PROJECT}/messages/${randomUUID()}` }];
-    const { status: code, reason: errorCode, headers } = refusal;
+    const failure = await decide(request, sent);
+    if (!failure) return [200, { name: `projects/${PROJECT}/messages/${randomUUID()}` }];
+    const { status: code, reason: errorCode, headers } = failure;
     const details = errorCode && [
       { '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode },
     ];

@@ -37,9 +37,9 @@ export async function fakePushService(server) {
     answer: (_push) => undefined,
     async receive(push) {
       service.attempts.push(push);
-      const refusal = await service.answer(push);
-      if (!refusal) service.accepted.push(push);
-      return refusal;
+      const failure = await service.answer(push);
+      if (!failure) service.accepted.push(push);
+      return failure;
     },
     /** Drops every connection, and refuses new ones until `start`. */
     async stop() {

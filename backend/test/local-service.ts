@@ -3,23 +3,23 @@ import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-type Answer = { status?: number; json?: unknown; html?: string; redirect?: string };
-type Asked = Pick<IncomingMessage, 'method' | 'headers'> & { url: URL; body: string };
+type StubResponse = { status?: number; json?: unknown; html?: string; redirect?: string };
+type StubRequest = Pick<IncomingMessage, 'method' | 'headers'> & { url: URL; body: string };
 
 /**
  * A stand-in's HTTP server on loopback. Set `fault` to `down` to drop each connection, or to
  * `silent` never to answer.
  */
 export async function localService(
-  respond: (asked: Asked) => Promise<Answer> | Answer | undefined,
+  respond: (request: StubRequest) => Promise<StubResponse> | StubResponse | undefined,
 ) {
   const server = createServer(async (request, response) => {
     if (service.fault === 'down') return request.socket.destroy();
     if (service.fault === 'silent') return;
     const { method, headers } = request;
     const url = new URL(request.url ?? '', service.url);
-    const answer = await respond({ method, url, headers, body: await text(request) });
-    const { status = 200, json, html, redirect } = answer ?? { status: 404 };
+    const stubbed = await respond({ method, url, headers, body: await text(request) });
+    const { status = 200, json, html, redirect } = stubbed ?? { status: 404 };
     if (redirect) return response.writeHead(303, { location: redirect }).end();
     response
       .writeHead(status, { 'content-type': html ? 'text/html; charset=utf-8' : 'application/json' })

@@ -1,6 +1,6 @@
 import { addDays, inDublin } from '@fitness/rules';
 import { newId } from '../src/lib/ids';
-import { admit } from '../src/modules/accounts/sign-in';
+import { signInAppleUser } from '../src/modules/accounts/sign-in';
 
 /** Gives a member a membership that runs for `days` more days, with no payment and no promotion. */
 async function grantMembership(trx, userId, now, days = 365) {
@@ -28,7 +28,11 @@ async function grantMembership(trx, userId, now, days = 365) {
 
 /** A signed-in member, as `{ token, user }`. */
 export async function addMember(trx, now, { name = 'Test Member', paidUp = true, days } = {}) {
-  const member = await admit(trx, { appleSub: `test.${newId()}`, name, email: null }, now);
+  const member = await signInAppleUser(
+    trx,
+    { appleSub: `test.${newId()}`, name, email: null },
+    now,
+  );
   if (paidUp) await grantMembership(trx, member.user.id, now, days);
   return member;
 }

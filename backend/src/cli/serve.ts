@@ -5,6 +5,7 @@ import { databaseUrl, readSettings } from '../settings';
 export const serve = new Command('serve').description('run a real centre').action(async () => {
   const settings = readSettings(process.env);
   const { connectIntegrations } = await import('../integrations');
+  const { appLinksOff } = await import('../modules/app-links/routes');
   const { buildServer } = await import('../server/server');
   const { BUILT_WEB, listen } = await import('./listen');
 
@@ -13,5 +14,5 @@ export const serve = new Command('serve').description('run a real centre').actio
   const addresses = await listen(
     await buildServer({ database, settings, integrations, web: BUILT_WEB }),
   );
-  console.log([...featuresOff, ...addresses].join('\n'));
+  console.log([...appLinksOff(settings), ...featuresOff, ...addresses].join('\n'));
 });

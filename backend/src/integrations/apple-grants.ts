@@ -8,7 +8,7 @@ export interface Authorization {
   redirectUri: string | undefined;
 }
 
-/** A member's leave for one client to use their Apple account. */
+/** A member's permission for one client to use their Apple account. */
 export interface Grant {
   clientId: string;
   refreshToken: string;
@@ -25,11 +25,11 @@ interface SigningKey {
   key: CryptoKey;
 }
 
-/** A sign-in waits for the exchange, and must still answer well before the app gives up. */
-const PATIENCE_MS = 3000;
-const SECRET_LASTS_SECONDS = 300;
+/** A sign-in waits for the exchange, and must still respond well before the app times out. */
+const TIMEOUT_MS = 3000;
+const SECRET_TTL_SECONDS = 300;
 
-const tokens = z.object({ refresh_token: z.string().min(1) });
+const tokenResponse = z.object({ refresh_token: z.string().min(1) });
 
 export function appleGrants(appleUrl: string, { teamId, keyId, key }: SigningKey): AppleGrants {
   async function post(
@@ -45,18 +45,18 @@ export function appleGrants(appleUrl: string, { teamId, keyId, key }: SigningKey
       .setSubject(clientId)
       .setAudience(APPLE_ISSUER)
       .setIssuedAt(issuedAt)
-      .setExpirationTime(issuedAt + SECRET_LASTS_SECONDS)
+      .setExpirationTime(issuedAt + SECRET_TTL_SECONDS)
       .sign(key);
-    const answer = await fetch(new URL(path, appleUrl), {
+    const response = await fetch(new URL(path, appleUrl), {
       method: 'POST',
       body: new URLSearchParams({ client_id: clientId, client_secret: secret, ...form }),
       redirect: 'error',
-      signal: AbortSignal.timeout(PATIENCE_MS),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    const text = await answer.text();
-    if (answer.ok) return text;
+    const text = await response.text();
+    if (response.ok) return text;
     const reason = /"error"\s*:\s*"(\w+)"/.exec(text)?.[1] ?? 'no reason';
-    throw new Error(`Apple answered ${answer.status}: ${reason}`);
+    throw new Error(`Apple answered ${response.status}: ${reason}`);
   }
 
   return {
@@ -66,8 +66,8 @@ export function appleGrants(appleUrl: string, { teamId, keyId, key }: SigningKey
         code,
         ...(redirectUri && { redirect_uri: redirectUri }),
       };
-      const answer = tokens.parse(JSON.parse(await post('/auth/token', clientId, form, now)));
-      return { clientId, refreshToken: answer.refresh_token };
+      const body = tokenResponse.parse(JSON.parse(await post('/auth/token', clientId, form, now)));
+      return { clientId, refreshToken: body.refresh_token };
     },
     async revoke({ clientId, refreshToken }, now) {
       const form = { token: refreshToken, token_type_hint: 'refresh_token' };

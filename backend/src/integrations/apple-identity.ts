@@ -25,7 +25,7 @@ const claims = z.object({
   email: z.string().nullish(),
 });
 
-function rejected(): HttpError {
+function invalidToken(): HttpError {
   return new HttpError('unauthorized', 'Apple’s sign-in could not be verified. Try again');
 }
 
@@ -34,10 +34,10 @@ export function appleVerifier(keys: JWTVerifyGetKey, clientIds: string[]): Apple
     try {
       return await keys(header, token);
     } catch (error) {
-      const isTokensFault =
+      const isUnknownKey =
         error instanceof errors.JWKSNoMatchingKey ||
         error instanceof errors.JWKSMultipleMatchingKeys;
-      if (isTokensFault) throw error;
+      if (isUnknownKey) throw error;
       throw new HttpError('unavailable', 'Apple could not be reached. Try again in a moment');
     }
   };
@@ -50,10 +50,10 @@ export function appleVerifier(keys: JWTVerifyGetKey, clientIds: string[]): Apple
       requiredClaims: ['exp'],
       currentDate: new Date(now),
     }).catch((error: unknown) => {
-      throw error instanceof HttpError ? error : rejected();
+      throw error instanceof HttpError ? error : invalidToken();
     });
     const identity = claims.safeParse(payload).data;
-    if (identity?.nonce !== sha256(nonce)) throw rejected();
+    if (identity?.nonce !== sha256(nonce)) throw invalidToken();
     return { sub: identity.sub, email: identity.email ?? null, clientId: identity.aud };
   };
 }

@@ -1,24 +1,23 @@
-import { appLinksOff } from '../modules/app-links/routes';
 import type { Settings } from '../settings';
 import { type Apple, connectApple } from './apple';
 import { loadGateway, type PaymentGateway } from './payment';
 import type { PushSenders } from './push';
 import { connectPush } from './push-senders';
 
-/** The services beyond this program. One that is missing is a feature switched off. */
+/** The external services. One that is missing is a feature switched off. */
 export interface Integrations extends Apple {
   gateway?: PaymentGateway;
   push?: PushSenders;
 }
 
-export interface Connected {
+interface ConnectedIntegrations {
   integrations: Integrations;
-  /** A line for each feature that is off, naming the setting that it wants. */
+  /** A line for each feature that is off, naming the setting that it needs. */
   featuresOff: string[];
 }
 
-export async function connectIntegrations(settings: Settings): Promise<Connected> {
-  const featuresOff = appLinksOff(settings);
+export async function connectIntegrations(settings: Settings): Promise<ConnectedIntegrations> {
+  const featuresOff: string[] = [];
   const integrations: Integrations = await connectApple(settings, featuresOff);
 
   if (settings.PAYMENT_GATEWAY) {

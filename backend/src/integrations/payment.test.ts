@@ -11,7 +11,7 @@ function load(source) {
   return loadGateway(join(folder, 'gateway.mjs'));
 }
 
-const ECHO = 'export default { charge: (answer) => answer, lookUp: (answer) => answer }';
+const ECHO = 'export default { charge: (result) => result, lookUp: (result) => result }';
 
 test('a module that is missing or incomplete is refused, naming the setting', async () => {
   await expect(loadGateway('nowhere.mjs')).rejects.toThrow(
@@ -27,10 +27,10 @@ test.each([
   { status: 'ok' },
   { status: 'paid' },
   { status: 'pending', url: 'javascript:alert(1)' },
-])('the answer %j is no outcome', async (answer) => {
+])('the result %j is no outcome', async (result) => {
   const gateway = await load(ECHO);
-  await expect(gateway.charge(answer)).rejects.toThrow();
-  await expect(gateway.lookUp(answer)).rejects.toThrow();
+  await expect(gateway.charge(result)).rejects.toThrow();
+  await expect(gateway.lookUp(result)).rejects.toThrow();
 });
 
 test('a gateway that never answers is given up on before the app would', async () => {
@@ -39,5 +39,5 @@ test('a gateway that never answers is given up on before the app would', async (
   onTestFinished(() => void vi.useRealTimers());
   const charged = gateway.charge(new Promise(() => {}));
   vi.advanceTimersByTime(9000);
-  await expect(charged).rejects.toThrow('No answer');
+  await expect(charged).rejects.toThrow('No response');
 });

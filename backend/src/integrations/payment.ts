@@ -41,18 +41,18 @@ export interface PaymentGateway {
   lookUp(order: Order): Promise<Outcome | null>;
 }
 
-/** Short of the ten seconds after which the app gives up on an answer. */
-const PATIENCE_MS = 7000;
+/** Short of the ten seconds after which the app times out. */
+const TIMEOUT_MS = 7000;
 
-function inTime<T>(answer: Promise<T>): Promise<T> {
+function withTimeout<T>(call: Promise<T>): Promise<T> {
   let timer: NodeJS.Timeout;
-  const late = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error(`No answer in ${PATIENCE_MS} ms`)), PATIENCE_MS);
+  const timeout = new Promise<never>((_, reject) => {
+    timer = setTimeout(() => reject(new Error(`No response in ${TIMEOUT_MS} ms`)), TIMEOUT_MS);
   });
-  return Promise.race([answer, late]).finally(() => clearTimeout(timer));
+  return Promise.race([call, timeout]).finally(() => clearTimeout(timer));
 }
 
-/** Loads a centre's own module. An answer that is late or malformed counts as a throw. */
+/** Loads a centre's own module. A result that is late or malformed counts as a throw. */
 export async function loadGateway(path: string): Promise<PaymentGateway> {
   const { default: gateway } = await import(pathToFileURL(resolve(path)).href).catch(
     (error: Error) => {
@@ -63,7 +63,7 @@ export async function loadGateway(path: string): Promise<PaymentGateway> {
     throw new Error(`PAYMENT_GATEWAY: the default export of ${path} needs charge() and lookUp()`);
   }
   return {
-    charge: async (order) => outcome.parse(await inTime(gateway.charge(order))),
-    lookUp: async (order) => outcome.nullable().parse(await inTime(gateway.lookUp(order))),
+    charge: async (order) => outcome.parse(await withTimeout(gateway.charge(order))),
+    lookUp: async (order) => outcome.nullable().parse(await withTimeout(gateway.lookUp(order))),
   };
 }

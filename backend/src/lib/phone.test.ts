@@ -43,7 +43,7 @@ test.each([
   ['01 555 0100-1', 'Check its digits'],
   ['01 555 010', 'Check its digits'],
   ['01 555 0100 01 555 0101', 'Check its digits'],
-  ['07911 123456', 'integrations Ireland'],
+  ['07911 123456', 'outside Ireland'],
   ['1890 123 456', 'no longer work'],
   ['ask at the desk', 'Must be a phone number'],
   ['01 555 0100 ext', 'Must be a phone number'],

@@ -1,7 +1,7 @@
 import { type PhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 /** `phone` is the stored form: `+35315550100`, with `;ext=12` where there is an extension. */
-export type PhoneReading = { phone: string } | { problem: string };
+type ParsedPhone = { phone: string } | { problem: string };
 
 const TYPED =
   /^(?:(?:tel|phone|ph)[.:]? ?)?([+\d ().-]+?)(?:[,;]? ?\(?(?:extension|extn?|x)[.:=]? ?(\d{1,6})\)?)?$/i;
@@ -20,7 +20,7 @@ function parse(digits: string): PhoneNumber | undefined {
 }
 
 /** Reads one number as people type it. Without a country code it is Irish. */
-export function readPhone(typed: string): PhoneReading {
+export function readPhone(typed: string): ParsedPhone {
   // Numbers copied from a phone's contacts carry invisible direction marks.
   const tidy = typed
     .replace(/\p{Cf}/gu, '')
@@ -41,7 +41,7 @@ export function readPhone(typed: string): PhoneReading {
 
   const number = parse(digits);
   if (!number) {
-    return { problem: 'Not a valid number. Check its digits; integrations Ireland, start with +' };
+    return { problem: 'Not a valid number. Check its digits; outside Ireland, start with +' };
   }
   if (WITHDRAWN.test(number.number)) return { problem: '1850 and 1890 numbers no longer work' };
   return { phone: extension ? `${number.number};ext=${extension}` : number.number };

@@ -1,9 +1,9 @@
 import { deleteAccount, getAccount, HttpError, signInWithApple, signOut } from '@fitness/contract';
 import type { Module } from '../../server/context';
-import { latestMembership, toMembership } from '../memberships/rows';
-import { eraseMember } from './erase';
-import { revokeGrants } from './grants';
-import { forgetExpiredSignIns, signIn } from './sign-in';
+import { latestMembership, toMembership } from '../memberships/queries';
+import { revokeGrants } from './apple-grants';
+import { deleteMember } from './delete-account';
+import { purgeExpiredSignIns, signIn } from './sign-in';
 import { webSignInRoutes } from './web-sign-in';
 
 export const accounts: Module = {
@@ -38,8 +38,8 @@ export const accounts: Module = {
     });
 
     routes.add(deleteAccount, ({ caller }) =>
-      writer.run((trx, at) => eraseMember(trx, caller.id, at)),
+      writer.run((trx, at) => deleteMember(trx, caller.id, at)),
     );
   },
-  jobs: [revokeGrants, forgetExpiredSignIns],
+  jobs: [revokeGrants, purgeExpiredSignIns],
 };

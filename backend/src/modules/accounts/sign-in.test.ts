@@ -8,7 +8,7 @@ import { BUNDLE_ID, fakeApple, PERSON, SERVICES_ID } from '../../../test/fake-ap
 import { startProgram } from '../../../test/program';
 import { NONCE, openWithApple, tablesMentioning } from '../../../test/signing-in';
 import { sha256 } from '../../lib/secrets';
-import { forgetExpiredSignIns } from './sign-in';
+import { purgeExpiredSignIns } from './sign-in';
 
 test('the first sign-in makes the member, and later ones find them and keep their name', async () => {
   const { signIn, as } = await openWithApple();
@@ -113,13 +113,13 @@ test('a token is stored only as its hash, lasts 365 days, and is then forgotten'
   expect(await tablesMentioning(db, [aoife.token])).toEqual([]);
 
   clock.now += 365 * DAY - 1;
-  await forgetExpiredSignIns.run(context);
+  await purgeExpiredSignIns.run(context);
   expect((await aoife.get('/me')).status).toBe(200);
   expect(await tablesMentioning(db, [sha256(aoife.token)])).toEqual(['signIns']);
 
   clock.now += 1;
   expect((await aoife.get('/me')).status).toBe(401);
-  await forgetExpiredSignIns.run(context);
+  await purgeExpiredSignIns.run(context);
   expect(await tablesMentioning(db, [sha256(aoife.token)])).toEqual([]);
 });
 

@@ -5,21 +5,25 @@ import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
 import type { Context, Job } from '../../server/context';
 import { indexMembers } from '../member-index/terms';
-import { keepGrant, obtainGrant } from './grants';
+import { obtainGrant, saveGrant } from './apple-grants';
 
-const SIGN_IN_LASTS = 365 * DAY;
+const SIGN_IN_TTL = 365 * DAY;
 
-export interface Person {
+export interface AppleUser {
   appleSub: string;
   name: string | null;
   email: string | null;
 }
 
 /** Finds or makes the member, and gives them a new sign-in token. */
-export async function admit(trx: Transaction, person: Person, now: number): Promise<SignedIn> {
+export async function signInAppleUser(
+  trx: Transaction,
+  appleUser: AppleUser,
+  now: number,
+): Promise<SignedIn> {
   const user = await trx
     .insertInto('users')
-    .values({ id: newId(), ...person, createdAt: toInstant(now) })
+    .values({ id: newId(), ...appleUser, createdAt: toInstant(now) })
     .onConflict((conflict) =>
       // Apple sends the name only once, and the one from the join form outranks it.
       conflict.column('appleSub').doUpdateSet(({ fn }) => ({
@@ -36,7 +40,7 @@ export async function admit(trx: Transaction, person: Person, now: number): Prom
     .values({
       tokenHash: sha256(token),
       userId: user.id,
-      expiresAt: toInstant(now + SIGN_IN_LASTS),
+      expiresAt: toInstant(now + SIGN_IN_TTL),
     })
     .execute();
   return { token, user };
@@ -55,14 +59,14 @@ export async function signIn(
     ? await obtainGrant(context, { code: authorizationCode, clientId, redirectUri })
     : undefined;
   return context.writer.run(async (trx, now) => {
-    const signedIn = await admit(trx, { appleSub: sub, email, name: name ?? null }, now);
-    if (grant) await keepGrant(trx, signedIn.user.id, grant);
+    const signedIn = await signInAppleUser(trx, { appleSub: sub, email, name: name ?? null }, now);
+    if (grant) await saveGrant(trx, signedIn.user.id, grant);
     return signedIn;
   });
 }
 
-export const forgetExpiredSignIns: Job = {
-  name: 'forget expired sign-ins',
+export const purgeExpiredSignIns: Job = {
+  name: 'purge expired sign-ins',
   schedule: '0 17 * * * *',
   run: ({ writer }) =>
     writer.run(async (trx, now) => {

@@ -1,3 +1,4 @@
+import formbody from '@fastify/formbody';
 import {
   beginWebSignIn,
   finishWebSignIn,
@@ -9,26 +10,32 @@ import { MINUTE, toInstant } from '@fitness/rules';
 import { newSecret, sha256 } from '../../lib/secrets';
 import type { Context } from '../../server/context';
 import type { Routes } from '../../server/routes';
-import { readApplePost, seal, unseal } from './apple-post';
+import {
+  type AppleForm,
+  appleForm,
+  decryptIdentity,
+  encryptIdentity,
+  identityIn,
+} from './apple-callback';
 import { signIn } from './sign-in';
 
 /** Long enough to find another device for Apple's second factor, or to reset a password. */
-const STATE_LASTS = 30 * MINUTE;
-const CODE_LASTS = 2 * MINUTE;
+const STATE_TTL = 30 * MINUTE;
+const CODE_TTL = 2 * MINUTE;
 const CALLBACK = '/auth/apple/web/callback';
 
 const callbackUrl = ({ publicUrl }: Context): string => `${publicUrl()}/api${CALLBACK}`;
 
-/** One of the app's two own addresses. The state names it, so that an expired one still leads home. */
+/** One of the app's two own addresses. The state names it, so that an expired one still returns to the app. */
 function returnUrl({ settings, publicUrl }: Context, state: string): string {
   return state.startsWith('phone_') ? `${settings.APP_SCHEME}://sign-in` : `${publicUrl()}/sign-in`;
 }
 
-/** Spends the state. If Apple sent an identity, it waits under a one-time code. */
-async function receive(
+/** Uses up the state. If Apple sent an identity, it is stored under a one-time code. */
+async function handleCallback(
   context: Context,
   state: string,
-  form: URLSearchParams,
+  form: AppleForm,
 ): Promise<WebSignInReturn> {
   const secretHash = sha256(state);
   // Anyone can post here, so a state that was never issued does not reach the writer.
@@ -43,16 +50,16 @@ async function receive(
   if (!begun) return { error: 'expired' };
 
   const from = begun.fromPath ? { from: begun.fromPath } : {};
-  const posted = readApplePost(form);
+  const posted = identityIn(form);
   const code = newSecret('');
-  const sealed = 'identityToken' in posted && (await seal(posted, code));
+  const sealed = 'identityToken' in posted && (await encryptIdentity(posted, code));
   return context.writer.run(async (trx, now) => {
-    const spent = await trx
+    const deleted = await trx
       .deleteFrom('webSignIns')
       .where('secretHash', '=', secretHash)
       .where('expiresAt', '>', toInstant(now))
       .executeTakeFirst();
-    if (spent.numDeletedRows === 0n) return { error: 'expired', ...from };
+    if (deleted.numDeletedRows === 0n) return { error: 'expired', ...from };
     if (!sealed) return { ...posted, ...from };
     await trx
       .insertInto('webSignIns')
@@ -60,7 +67,7 @@ async function receive(
         ...begun,
         secretHash: sha256(code),
         sealed,
-        expiresAt: toInstant(now + CODE_LASTS),
+        expiresAt: toInstant(now + CODE_TTL),
       })
       .execute();
     return { code, ...from };
@@ -82,7 +89,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
           secretHash: sha256(state),
           nonceHash,
           fromPath: from,
-          expiresAt: toInstant(now + STATE_LASTS),
+          expiresAt: toInstant(now + STATE_TTL),
         })
         .execute(),
     );
@@ -104,21 +111,17 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
 
   routes.api.register(async (forms) => {
     forms.removeAllContentTypeParsers();
-    forms.addContentTypeParser(
-      'application/x-www-form-urlencoded',
-      { parseAs: 'string' },
-      (_request, text, done) => done(null, text),
-    );
-    forms.post<{ Body?: string }>(CALLBACK, { schema: { hide: true } }, async (request, reply) => {
-      const form = new URLSearchParams(request.body);
-      const state = form.get('state') ?? '';
-      const query = new URLSearchParams(await receive(context, state, form));
+    await forms.register(formbody);
+    forms.post(CALLBACK, { schema: { hide: true } }, async (request, reply) => {
+      const form = appleForm.parse(request.body);
+      const { state = '' } = form;
+      const query = new URLSearchParams(await handleCallback(context, state, form));
       return reply.redirect(`${returnUrl(context, state)}?${query}`, 303);
     });
   });
 
   routes.add(finishWebSignIn, async ({ body: { code, nonce } }) => {
-    const waiting = await writer.run((trx, now) =>
+    const stored = await writer.run((trx, now) =>
       trx
         .deleteFrom('webSignIns')
         .where('secretHash', '=', sha256(code))
@@ -127,12 +130,12 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
         .returning('sealed')
         .executeTakeFirst(),
     );
-    if (!waiting?.sealed) {
+    if (!stored?.sealed) {
       throw new HttpError('unauthorized', WEB_SIGN_IN_LAPSED);
     }
     return signIn(
       context,
-      { ...(await unseal(waiting.sealed, code)), nonce },
+      { ...(await decryptIdentity(stored.sealed, code)), nonce },
       callbackUrl(context),
     );
   });

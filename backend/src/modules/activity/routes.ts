@@ -30,7 +30,7 @@ function checkDates(weeks: WeekTotals[], now: number): void {
   }
 }
 
-async function forgetWeeks(trx: Transaction, userId: string): Promise<void> {
+async function deleteWeeks(trx: Transaction, userId: string): Promise<void> {
   await trx.deleteFrom('activityWeeks').where('userId', '=', userId).execute();
 }
 
@@ -43,7 +43,7 @@ export const activity: Module = {
     routes.add(uploadActivityWeeks, ({ caller: { id: userId }, body }) =>
       writer.run(async (trx, now) => {
         checkDates(body.weeks, now);
-        // The account may have been deleted while this write was waiting its turn.
+        // The account may have been deleted while this write was queued.
         const user = trx.selectFrom('users').select('id').where('id', '=', userId);
         if (!(await user.executeTakeFirst())) throw new HttpError('unauthorized');
 
@@ -55,14 +55,14 @@ export const activity: Module = {
           userId,
           badges: JSON.stringify(week.badges),
         }));
-        await forgetWeeks(trx, userId);
+        await deleteWeeks(trx, userId);
         if (rows.length > 0) await trx.insertInto('activityWeeks').values(rows).execute();
         return { weeks: weeks.slice(-ACTIVITY_WEEKS) };
       }),
     );
 
     routes.add(deleteActivityWeeks, ({ caller }) =>
-      writer.run((trx) => forgetWeeks(trx, caller.id)),
+      writer.run((trx) => deleteWeeks(trx, caller.id)),
     );
   },
 };

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { openCentre } from '../../../test/centre';
-import { connectIntegrations } from '../../integrations';
 import { readSettings } from '../../settings';
+import { appLinksOff } from './routes';
 
 const APPLE = '/.well-known/apple-app-site-association';
 const ANDROID = '/.well-known/assetlinks.json';
@@ -12,10 +12,7 @@ const env = {
   ANDROID_CERT_SHA256: fingerprint,
 };
 
-const linesOff = async (given) =>
-  (await connectIntegrations(readSettings(given))).featuresOff.filter((line) =>
-    line.includes('links'),
-  );
+const linesOff = (given) => appLinksOff(readSettings(given));
 
 test('both files are served as JSON from the settings', async () => {
   const { app } = await openCentre({ env });
@@ -34,7 +31,7 @@ test('both files are served as JSON from the settings', async () => {
       },
     },
   ]);
-  expect(await linesOff(env)).toEqual([]);
+  expect(linesOff(env)).toEqual([]);
 });
 
 test('a file without all of its settings is a 404, and is reported as off', async () => {
@@ -42,7 +39,7 @@ test('a file without all of its settings is a 404, and is reported as off', asyn
   const { app } = await openCentre({ env: partial });
   expect((await app.inject(APPLE)).statusCode).toBe(404);
   expect((await app.inject(ANDROID)).statusCode).toBe(404);
-  expect(await linesOff(partial)).toEqual([
+  expect(linesOff(partial)).toEqual([
     expect.stringContaining('IOS_APP_ID'),
     expect.stringContaining('ANDROID_CERT_SHA256'),
   ]);

@@ -1,7 +1,7 @@
 import { DAY } from '@fitness/rules';
 import { expect, test } from 'vitest';
 import { openCentre } from '../../../test/centre';
-import { admit } from '../accounts/sign-in';
+import { signInAppleUser } from '../accounts/sign-in';
 
 async function openDesk() {
   const centre = await openCentre();
@@ -20,7 +20,7 @@ async function openDesk() {
     /** Signs a member in, and returns a way for them to join. */
     async signIn(name, email = null) {
       const { token, user } = await centre.context.writer.run((trx, now) =>
-        admit(trx, { appleSub: name, name, email }, now),
+        signInAppleUser(trx, { appleSub: name, name, email }, now),
       );
       const client = centre.as(token);
       const join = async (details) => {

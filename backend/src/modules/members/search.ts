@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Reader } from '../../db/tables';
 import { displayPhone } from '../../lib/phone';
 import { prefixOf } from '../member-index/terms';
-import { toMembership } from '../memberships/rows';
+import { toMembership } from '../memberships/queries';
 
 /** One member can match by several terms, so more are read than members are shown. */
 const TERMS_READ = MEMBERS_FOUND * 6;

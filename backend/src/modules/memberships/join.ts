@@ -14,24 +14,28 @@ import { found } from '../../lib/records';
 import type { Context } from '../../server/context';
 import { IdempotencyStore, type IdempotentRequest } from '../../server/idempotency';
 import { indexMembers } from '../member-index/terms';
-import { charge, lookUp, nextCheck } from './online-payment';
-import { type MembershipRow, membershipById, toJoining } from './rows';
+import { charge, lookUp, nextCheckAt } from './online-payment';
+import {
+  type MembershipRow,
+  membershipById,
+  membershipTypeById,
+  toMembershipWithPayment,
+} from './queries';
 import { settle } from './settle';
-import { membershipTypeById } from './types';
 
 type Details = Pick<Application, 'name' | 'dateOfBirth' | 'phone'>;
 
-function detailsOf({ name, dateOfBirth, phone }: Application, today: string): Details {
-  const reading = readPhone(phone.normalize('NFKC'));
-  const unborn = birthDateProblem(dateOfBirth, today);
-  if ('phone' in reading && !unborn) return { name, dateOfBirth, phone: reading.phone };
+function validateDetails({ name, dateOfBirth, phone }: Application, today: string): Details {
+  const parsed = readPhone(phone.normalize('NFKC'));
+  const dateProblem = birthDateProblem(dateOfBirth, today);
+  if ('phone' in parsed && !dateProblem) return { name, dateOfBirth, phone: parsed.phone };
   throw invalid({
-    ...(unborn && { dateOfBirth: unborn }),
-    ...('problem' in reading && { phone: reading.problem }),
+    ...(dateProblem && { dateOfBirth: dateProblem }),
+    ...('problem' in parsed && { phone: parsed.problem }),
   });
 }
 
-async function refuseDuplicate(trx: Transaction, userId: string, today: string): Promise<void> {
+async function assertCanJoin(trx: Transaction, userId: string, today: string): Promise<void> {
   const held = await trx
     .selectFrom('memberships')
     .select(['status', 'endDate'])
@@ -47,29 +51,29 @@ async function refuseDuplicate(trx: Transaction, userId: string, today: string):
   if (blocker) throw new HttpError('membership_exists');
 }
 
-async function enrol(
+async function createMembership(
   trx: Transaction,
   now: number,
   userId: string,
-  application: Application,
+  request: Application,
   hasGateway: boolean,
 ): Promise<MembershipRow> {
   const today = inDublin(now).date;
   const updated = await trx
     .updateTable('users')
-    .set(detailsOf(application, today))
+    .set(validateDetails(request, today))
     .where('id', '=', userId)
     .returningAll()
     .execute();
   await indexMembers(trx, updated);
-  await refuseDuplicate(trx, userId, today);
+  await assertCanJoin(trx, userId, today);
 
-  const type = await membershipTypeById(trx, application.membershipTypeId);
+  const type = await membershipTypeById(trx, request.membershipTypeId);
   if (!type || !isOnSale(type, today)) {
     throw new HttpError('not_found', 'This membership is no longer on sale');
   }
   const { priceCents } = type;
-  if ((application.priceCents ?? priceCents) !== priceCents) {
+  if ((request.priceCents ?? priceCents) !== priceCents) {
     const message = `The price is now ${priceLabel(priceCents)}. Nothing was charged`;
     throw new HttpError('edit_conflict', message);
   }
@@ -85,38 +89,36 @@ async function enrol(
       period: type.period,
       termEnd: type.endDate,
       status: 'pending',
-      ...(hasGateway && priceCents > 0 && { chargedAt: toInstant(now), checkAt: nextCheck(now) }),
+      ...(hasGateway && priceCents > 0 && { chargedAt: toInstant(now), checkAt: nextCheckAt(now) }),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
   return priceCents > 0 ? row : settle(trx, now, row, { paid: true, paymentRef: null });
 }
 
-/** Commits the pending membership, charges outside the lock, then settles. A repeat only looks. */
+/** Commits the pending membership, charges outside the lock, then settles. A repeat charges nothing. */
 export async function join(
   context: Context,
   userId: string,
-  application: Application,
-  intent: IdempotentRequest | undefined,
+  request: Application,
+  idempotent: IdempotentRequest | undefined,
 ): Promise<Joining> {
   const { row, isRepeat } = await context.writer.run(async (trx, now) => {
-    const answers = await IdempotencyStore.load<string>(trx, [intent]);
-    const earlier = answers.earlier(intent);
+    const store = await IdempotencyStore.load<string>(trx, [idempotent]);
+    const earlier = store.earlier(idempotent);
     if (earlier) return { row: found(await membershipById(trx, earlier)), isRepeat: true };
 
-    const row = await enrol(
+    const row = await createMembership(
       trx,
       now,
       userId,
-      application,
+      request,
       context.integrations.gateway !== undefined,
     );
-    answers.record(intent, row.id);
-    await answers.save(trx, now);
+    store.record(idempotent, row.id);
+    await store.save(trx, now);
     return { row, isRepeat: false };
   });
-  const latest = await (isRepeat
-    ? lookUp(context, row)
-    : charge(context, row, application.testCard));
-  return toJoining(latest, context.clock());
+  const latest = await (isRepeat ? lookUp(context, row) : charge(context, row, request.testCard));
+  return toMembershipWithPayment(latest, context.clock());
 }

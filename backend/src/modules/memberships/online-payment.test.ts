@@ -6,7 +6,7 @@ import { DETAILS, openForJoining } from '../../../test/joining';
 import { startProgram } from '../../../test/program';
 import { connectIntegrations } from '../../integrations';
 import { readSettings } from '../../settings';
-import { followUpPayments } from './online-payment';
+import { pollPendingPayments } from './online-payment';
 
 const KEY = { 'idempotency-key': 'one' };
 
@@ -25,7 +25,7 @@ async function openWithGateway(options) {
     /** Lets time pass, runs the job, and returns the member's membership. */
     async wait(ms) {
       centre.clock.now += ms;
-      await followUpPayments.run(centre.context);
+      await pollPendingPayments.run(centre.context);
       return (await centre.joiner.get('/me')).body.membership;
     },
   };

@@ -3,12 +3,12 @@ import { HOUR, MINUTE, toInstant } from '@fitness/rules';
 import type { Order, Outcome, PaymentGateway } from '../../integrations/payment';
 import { found } from '../../lib/records';
 import type { Context, Job } from '../../server/context';
-import { amendMembership, type MembershipRow, membershipById } from './rows';
+import { type MembershipRow, membershipById, updateMembership } from './queries';
 import { hasTermEnded, settle } from './settle';
 
 /** Until then, a charge that the gateway has not heard of may still be on its way there. */
-const CHARGE_ARRIVES_WITHIN = 2 * MINUTE;
-const CHECKS_AT_ONCE = 20;
+const CHARGE_GRACE_PERIOD = 2 * MINUTE;
+const BATCH_SIZE = 20;
 
 const UNKNOWN: Outcome = { status: 'pending' };
 const NEVER_CHARGED: Outcome = {
@@ -20,11 +20,15 @@ const ageOf = ({ chargedAt }: MembershipRow, now: number): number =>
   now - Date.parse(chargedAt ?? '');
 
 /** Often at first, while the member is likely to be on the payment page, and in the end hourly. */
-export function nextCheck(now: number, age = 0): string {
+export function nextCheckAt(now: number, age = 0): string {
   return toInstant(now + Math.min(Math.max(age / 10, MINUTE / 4), HOUR));
 }
 
-function record({ writer, log }: Context, id: string, outcome: Outcome): Promise<MembershipRow> {
+function saveOutcome(
+  { writer, log }: Context,
+  id: string,
+  outcome: Outcome,
+): Promise<MembershipRow> {
   return writer.run(async (trx, now) => {
     const row = found(await membershipById(trx, id));
     if (!row.checkAt) return row;
@@ -32,8 +36,8 @@ function record({ writer, log }: Context, id: string, outcome: Outcome): Promise
     const isAwaited = row.status === 'pending' && row.userId !== null;
 
     if (outcome.status === 'pending') {
-      return amendMembership(trx, id, {
-        checkAt: nextCheck(now, ageOf(row, now)),
+      return updateMembership(trx, id, {
+        checkAt: nextCheckAt(now, ageOf(row, now)),
         ...(isAwaited && { paymentRef, paymentUrl: outcome.url ?? row.paymentUrl }),
       });
     }
@@ -41,22 +45,22 @@ function record({ writer, log }: Context, id: string, outcome: Outcome): Promise
     if (paid && (!isAwaited || hasTermEnded(row, now))) {
       log.error({ membershipId: id, paymentRef }, 'an online payment came too late: refund it');
     }
-    const closed = await amendMembership(trx, id, { checkAt: null });
+    const closed = await updateMembership(trx, id, { checkAt: null });
     if (row.status !== 'pending') return closed;
     const reason = !paid && isAwaited ? outcome.reason : null;
     return settle(trx, now, row, { paid, paymentRef, reason });
   });
 }
 
-/** Asks outside the lock, then stores the answer. */
-async function consult(
+/** Calls the gateway outside the lock, then stores the outcome. */
+async function callGateway(
   context: Context,
   row: MembershipRow,
-  ask: (gateway: PaymentGateway, order: Order) => Promise<Outcome>,
+  call: (gateway: PaymentGateway, order: Order) => Promise<Outcome>,
 ): Promise<MembershipRow> {
   const { gateway } = context.integrations;
   if (!gateway || !row.checkAt) return row;
-  const outcome = await ask(gateway, {
+  const outcome = await call(gateway, {
     id: row.id,
     amountCents: row.priceCents,
     currency: 'EUR',
@@ -67,7 +71,7 @@ async function consult(
     context.log.error({ membershipId: row.id, cause: String(error) }, 'the payment gateway failed');
     return UNKNOWN;
   });
-  return record(context, row.id, outcome);
+  return saveOutcome(context, row.id, outcome);
 }
 
 /** Only the request that made the membership calls this, so no order is charged twice. */
@@ -76,14 +80,14 @@ export function charge(
   row: MembershipRow,
   testCard: TestCard | undefined,
 ): Promise<MembershipRow> {
-  return consult(context, row, (gateway, order) =>
+  return callGateway(context, row, (gateway, order) =>
     gateway.charge(context.demo ? { ...order, testCard } : order),
   );
 }
 
 export function lookUp(context: Context, row: MembershipRow): Promise<MembershipRow> {
-  const isOverdue = ageOf(row, context.clock()) >= CHARGE_ARRIVES_WITHIN;
-  return consult(
+  const isOverdue = ageOf(row, context.clock()) >= CHARGE_GRACE_PERIOD;
+  return callGateway(
     context,
     row,
     async (gateway, order) =>
@@ -92,8 +96,8 @@ export function lookUp(context: Context, row: MembershipRow): Promise<Membership
 }
 
 /** Settles what a closed browser tab, a gateway's outage or a crash left pending. */
-export const followUpPayments: Job = {
-  name: 'follow up pending payments',
+export const pollPendingPayments: Job = {
+  name: 'poll pending payments',
   schedule: '*/5 * * * * *',
   async run(context) {
     const due = await context.read((db, now) =>
@@ -102,7 +106,7 @@ export const followUpPayments: Job = {
         .selectAll()
         .where('checkAt', '<=', toInstant(now))
         .orderBy('checkAt')
-        .limit(CHECKS_AT_ONCE)
+        .limit(BATCH_SIZE)
         .execute(),
     );
     await Promise.all(due.map((row) => lookUp(context, row)));

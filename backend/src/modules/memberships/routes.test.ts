@@ -67,8 +67,8 @@ test('reception can repeat itself, but not contradict a settled payment', async 
 
 test('a second Join is blocked while one is pending or active, through its last day', async () => {
   const { join, settle, clock, joiner } = await openForJoining({ now: '2027-05-31T23:30:00Z' });
-  const answers = await Promise.all(Array.from({ length: 5 }, () => join()));
-  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
+  const responses = await Promise.all(Array.from({ length: 5 }, () => join()));
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
 
   const { membership } = (await settle((await joiner.get('/me')).body.membership)).body;
   expect([membership.startDate, membership.endDate]).toEqual(['2027-06-01', '2027-07-01']);
@@ -144,7 +144,7 @@ test('a 400 names the date of birth and the phone, and stores nothing', async ()
     400,
     {
       dateOfBirth: 'Must be in the past. Check the year',
-      phone: 'Not a valid number. Check its digits; integrations Ireland, start with +',
+      phone: 'Not a valid number. Check its digits; outside Ireland, start with +',
     },
   ]);
   expect((await joiner.get('/me')).body).toMatchObject({ user: { phone: null }, membership: null });

@@ -3,10 +3,10 @@ import { found } from '../../lib/records';
 import type { Module } from '../../server/context';
 import { idempotentRequestOf } from '../../server/idempotency';
 import { join } from './join';
-import { followUpPayments, lookUp } from './online-payment';
-import { membershipById, toJoining, toMembership } from './rows';
+import { lookUp, pollPendingPayments } from './online-payment';
+import { membershipById, toMembership, toMembershipWithPayment } from './queries';
 import { settleAtReception } from './settle';
-import { membershipTypeRoutes } from './types';
+import { membershipTypeRoutes } from './type-routes';
 
 export const memberships: Module = {
   routes(routes, context) {
@@ -19,7 +19,7 @@ export const memberships: Module = {
     routes.add(checkPayment, async ({ caller, params }) => {
       const row = await context.read((db) => membershipById(db, params.id));
       const own = found(row?.userId === caller.id ? row : undefined);
-      return toJoining(await lookUp(context, own), context.clock());
+      return toMembershipWithPayment(await lookUp(context, own), context.clock());
     });
 
     routes.staffWrite(recordPayment, async ({ trx, now, params, body }) => {
@@ -30,5 +30,5 @@ export const memberships: Module = {
       return { membership: toMembership(row, now) };
     });
   },
-  jobs: [followUpPayments],
+  jobs: [pollPendingPayments],
 };

@@ -2,40 +2,40 @@ import { HttpError } from '@fitness/contract';
 import { inDublin, membershipEnd, promoteMember } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
-import { amendMembership, type MembershipRow } from './rows';
+import { type MembershipRow, updateMembership } from './queries';
 
-type Verdict = { paid: boolean; paymentRef: string | null; reason?: string | null };
+type Settlement = { paid: boolean; paymentRef: string | null; reason?: string | null };
 
 export function hasTermEnded({ termEnd }: MembershipRow, now: number): boolean {
   return termEnd !== null && termEnd < inDublin(now).date;
 }
 
-/** Ends a pending payment. A membership that starts lets its member into the spaces they wait for. */
+/** Ends a pending payment. A membership that starts promotes its member where they were passed over. */
 export async function settle(
   trx: Transaction,
   now: number,
   { id, userId, period, termEnd }: MembershipRow,
-  { paid, paymentRef, reason = null }: Verdict,
+  { paid, paymentRef, reason = null }: Settlement,
 ): Promise<MembershipRow> {
   const closed = { paymentRef, paymentUrl: null };
   if (!paid) {
-    return amendMembership(trx, id, { ...closed, status: 'failed', declineReason: reason });
+    return updateMembership(trx, id, { ...closed, status: 'failed', declineReason: reason });
   }
   const startDate = inDublin(now).date;
   const endDate = membershipEnd({ period, endDate: termEnd }, startDate);
-  const row = await amendMembership(trx, id, { ...closed, status: 'active', startDate, endDate });
+  const row = await updateMembership(trx, id, { ...closed, status: 'active', startDate, endDate });
   if (userId) {
     await withLedger(trx, now, { members: [userId] }, (ledger) => promoteMember(ledger, userId));
   }
   return row;
 }
 
-/** Saying the same thing twice is harmless. Contradicting a settled payment is refused. */
+/** A repeat is harmless. Contradicting a settled payment is refused. */
 export async function settleAtReception(
   trx: Transaction,
   now: number,
   row: MembershipRow,
-  { paid, paymentRef }: Verdict,
+  { paid, paymentRef }: Settlement,
 ): Promise<MembershipRow> {
   if (row.status !== 'pending') {
     const agrees = paid

@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 
 /** Frees future spaces and promotes. Past classes lose the member's rows too, so their counts fall. */
-async function leaveClasses(trx: Transaction, userId: string, now: number): Promise<void> {
+async function cancelBookings(trx: Transaction, userId: string, now: number): Promise<void> {
   const held = await trx
     .selectFrom('bookings')
     .select('id')
@@ -33,19 +33,19 @@ async function anonymisePayments(trx: Transaction, userId: string): Promise<void
     .execute();
 }
 
-/** Answers remembered for staff can quote a member too, with no foreign key to say so. */
-async function forgetAnswers(trx: Transaction, userId: string): Promise<void> {
+/** Responses stored for staff can name a member too, with no foreign key to say so. */
+async function deleteStoredResponses(trx: Transaction, userId: string): Promise<void> {
   await trx
     .deleteFrom('idempotency')
     .where((eb) => eb('owner', '=', userId).or('answer', 'like', `%${userId}%`))
     .execute();
 }
 
-export async function eraseMember(trx: Transaction, userId: string, now: number): Promise<void> {
-  await leaveClasses(trx, userId, now);
+export async function deleteMember(trx: Transaction, userId: string, now: number): Promise<void> {
+  await cancelBookings(trx, userId, now);
   await anonymisePayments(trx, userId);
-  await forgetAnswers(trx, userId);
+  await deleteStoredResponses(trx, userId);
   // The schema's foreign keys take everything else.
-  const erased = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
-  if (erased.numDeletedRows === 0n) throw new HttpError('unauthorized');
+  const deleted = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
+  if (deleted.numDeletedRows === 0n) throw new HttpError('unauthorized');
 }

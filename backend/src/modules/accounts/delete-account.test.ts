@@ -7,8 +7,8 @@ import { brokenInvariants } from '../../../test/invariants';
 import { openForJoining } from '../../../test/joining';
 import { openWithApple, tablesMentioning } from '../../../test/signing-in';
 import { sha256 } from '../../lib/secrets';
-import { eraseMember } from './erase';
-import { revokeGrants } from './grants';
+import { revokeGrants } from './apple-grants';
+import { deleteMember } from './delete-account';
 
 const keyed = (key) => ({ 'idempotency-key': key });
 
@@ -126,10 +126,10 @@ test.each([
   const [leaver, session] = [await member(), await addClass()];
   const { booking } = (await leaver.book(session)).body;
 
-  // The deletion goes in just ahead of a write that has already been admitted.
+  // The deletion goes in just ahead of a write that has already been authenticated.
   const { writer } = context;
   vi.spyOn(writer, 'submit').mockImplementationOnce(async (...overtaken) => {
-    await writer.run((trx, now) => eraseMember(trx, leaver.id, now));
+    await writer.run((trx, now) => deleteMember(trx, leaver.id, now));
     return writer.submit(...overtaken);
   });
 

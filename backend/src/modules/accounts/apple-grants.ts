@@ -5,8 +5,8 @@ import { newId } from '../../lib/ids';
 import type { Context, Job } from '../../server/context';
 
 /** The wait doubles from a minute, so the last comes after about a day and a half. */
-const MOST_ATTEMPTS = 12;
-const REVOKED_AT_ONCE = 20;
+const MAX_ATTEMPTS = 12;
+const BATCH_SIZE = 20;
 
 /** The code lasts five minutes, so it is exchanged now. A failure never stops the sign-in. */
 export async function obtainGrant(
@@ -21,7 +21,7 @@ export async function obtainGrant(
   }
 }
 
-export async function keepGrant(trx: Transaction, userId: string, grant: Grant): Promise<void> {
+export async function saveGrant(trx: Transaction, userId: string, grant: Grant): Promise<void> {
   await trx
     .insertInto('appleGrants')
     .values({ id: newId(), userId, ...grant })
@@ -41,7 +41,7 @@ export const revokeGrants: Job = {
         .selectAll()
         .where('userId', 'is', null)
         .where('retryAt', '<=', toInstant(now))
-        .limit(REVOKED_AT_ONCE)
+        .limit(BATCH_SIZE)
         .execute(),
     );
 
@@ -53,7 +53,7 @@ export const revokeGrants: Job = {
           await appleGrants.revoke(grant, clock());
         } catch (error) {
           log.warn({ attempts, cause: String(error) }, 'could not revoke an Apple grant');
-          isDone = attempts >= MOST_ATTEMPTS;
+          isDone = attempts >= MAX_ATTEMPTS;
         }
         await writer.run(async (trx, at) => {
           const retryAt = toInstant(at + MINUTE * 2 ** grant.attempts);

@@ -42,7 +42,7 @@ function toPayment(row: MembershipRow): Payment {
     : { status: 'declined', message: row.declineReason ?? 'The payment was declined', url: null };
 }
 
-export function toJoining(row: MembershipRow, now: number): Joining {
+export function toMembershipWithPayment(row: MembershipRow, now: number): Joining {
   return { membership: toMembership(row, now), payment: toPayment(row) };
 }
 
@@ -60,7 +60,7 @@ export function latestMembership(db: Reader, userId: string): Promise<Membership
     .executeTakeFirst();
 }
 
-export function amendMembership(
+export function updateMembership(
   trx: Transaction,
   id: string,
   change: Partial<MembershipRow>,
@@ -71,4 +71,16 @@ export function amendMembership(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export async function membershipTypeById(
+  db: Reader,
+  id: string,
+): Promise<MembershipType | undefined> {
+  const row = await db
+    .selectFrom('membershipTypes')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && toMembershipType(row);
 }

@@ -1,17 +1,17 @@
 import { UiProvider } from '@fitness/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Screens } from '@/components/shell/Screens';
-import { useLaunch } from '@/hooks/useLaunch';
+import { RootStack } from '@/components/shell/RootStack';
+import { useLaunch } from '@/hooks/launch';
 import { queryClient } from '@/lib/query-client';
 
-export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
 export default function RootLayout(): ReactNode {
   const ready = useLaunch();
   return (
     <QueryClientProvider client={queryClient}>
-      <UiProvider>{ready && <Screens />}</UiProvider>
+      <UiProvider>{ready && <RootStack />}</UiProvider>
     </QueryClientProvider>
   );
 }

@@ -8,11 +8,11 @@ import { SamplePrompt } from '@/components/activity/SamplePrompt';
 import { Sharing } from '@/components/activity/Sharing';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { SignInFirst } from '@/components/shell/SignInFirst';
-import { useActivity } from '@/hooks/useActivity';
-import { useConfig } from '@/hooks/useConfig';
+import { useActivity } from '@/hooks/activity';
+import { useConfigQuery } from '@/hooks/config';
 
 export default function Activity(): ReactNode {
-  const config = useConfig();
+  const config = useConfigQuery();
   const { source, ...activity } = useActivity();
   return (
     <DetailScreen parent="/account" title="Your" accent="activity" onRefresh={activity.refresh}>

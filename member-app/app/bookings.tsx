@@ -2,11 +2,10 @@ import { QueryBoundary, useNow } from '@fitness/client/react';
 import { type Choice, Segmented, Skeleton } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { BookingList } from '@/components/booking/BookingList';
+import type { Period } from '@/components/booking/periods';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { SignInFirst } from '@/components/shell/SignInFirst';
-import { useBookingWrite } from '@/hooks/useBookingWrite';
-import { useOwnBookings } from '@/hooks/useMember';
-import type { Period } from '@/lib/booking-periods';
+import { useBookingMutation, useBookingsQuery } from '@/hooks/bookings';
 
 const PERIODS: Choice<Period>[] = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -15,15 +14,15 @@ const PERIODS: Choice<Period>[] = [
 
 export default function MyBookings(): ReactNode {
   const now = useNow();
-  const own = useOwnBookings();
-  const write = useBookingWrite();
+  const ownBookings = useBookingsQuery();
+  const mutation = useBookingMutation();
   const [period, setPeriod] = useState<Period>('upcoming');
   return (
-    <DetailScreen parent="/account" title="My" accent="bookings" reads={[own]}>
+    <DetailScreen parent="/account" title="My" accent="bookings" queries={[ownBookings]}>
       <SignInFirst to="see your bookings">
         <Segmented label="Bookings" options={PERIODS} value={period} onChange={setPeriod} />
-        <QueryBoundary query={own} skeleton={<Skeleton rows={3} height={160} />}>
-          {(page) => <BookingList page={page} period={period} now={now} write={write} />}
+        <QueryBoundary query={ownBookings} skeleton={<Skeleton rows={3} height={160} />}>
+          {(page) => <BookingList page={page} period={period} now={now} mutation={mutation} />}
         </QueryBoundary>
       </SignInFirst>
     </DetailScreen>

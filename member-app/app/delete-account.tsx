@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { DeleteButton } from '@/components/account/DeleteButton';
 import { DeletionWarning } from '@/components/account/DeletionWarning';
+import { BulletList } from '@/components/shell/BulletList';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { Points } from '@/components/shell/Points';
 import { SignInFirst } from '@/components/shell/SignInFirst';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccountQuery } from '@/hooks/account';
 
 const REMOVED = [
   'Your name, contact details and date of birth',
@@ -17,13 +17,13 @@ const REMOVED = [
 ];
 
 export default function DeleteAccount(): ReactNode {
-  const account = useAccount();
+  const account = useAccountQuery();
   return (
     <DetailScreen
       parent="/account"
       title="Delete"
       accent="account"
-      reads={[account]}
+      queries={[account]}
       footer={account.data && <DeleteButton membership={account.data.membership} />}
     >
       <SignInFirst to="delete your account">
@@ -32,7 +32,7 @@ export default function DeleteAccount(): ReactNode {
             <>
               <DeletionWarning membership={membership} />
               <Section title="What is removed">
-                <Points points={REMOVED} icon={X} tone="bad" />
+                <BulletList items={REMOVED} icon={X} tone="bad" />
               </Section>
               <Section title="What is kept">
                 <Text>The centre keeps a record of each payment, with no link to you.</Text>

@@ -5,16 +5,16 @@ import { NoCentreYet } from '@/components/centre/NoCentreYet';
 import { PlaceCard } from '@/components/centre/PlaceCard';
 import { FullMap } from '@/components/map/FullMap';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { useCentre, useEntrancePin } from '@/hooks/useCentre';
+import { useCentreQuery, useEntrancePin } from '@/hooks/centre';
 
 export default function CentreMap(): ReactNode {
-  const read = useCentre();
-  const centre = read.data?.centre;
+  const query = useCentreQuery();
+  const centre = query.data?.centre;
   const pin = useEntrancePin(centre);
   if (centre && pin) return <FullMap centre={centre} pin={pin} />;
   return (
-    <DetailScreen parent="/centre" title="Find" accent="us" reads={[read]}>
-      <QueryBoundary query={read}>
+    <DetailScreen parent="/centre" title="Find" accent="us" queries={[query]}>
+      <QueryBoundary query={query}>
         {() =>
           centre ? (
             <>

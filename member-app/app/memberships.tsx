@@ -2,16 +2,21 @@ import { QueryBoundary } from '@fitness/client/react';
 import { Notice, Skeleton } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { HeldMembership } from '@/components/membership/HeldMembership';
-import { OnwardButton } from '@/components/membership/OnwardButton';
+import { CurrentMembership } from '@/components/membership/CurrentMembership';
+import { DoneButton } from '@/components/membership/DoneButton';
 import { PaymentNotice } from '@/components/membership/PaymentNotice';
 import { Plans } from '@/components/membership/Plans';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { useMembershipChoice } from '@/hooks/useMembershipChoice';
-import { useSignedIn } from '@/stores/session';
+import { useAccountQuery } from '@/hooks/account';
+import { useCurrentMembership, useMembershipTypesQuery } from '@/hooks/memberships';
+import { useReturnPath } from '@/lib/navigation';
+import { useSignedIn } from '@/stores/token';
 
 export default function Memberships(): ReactNode {
-  const { types, account, held, classPath } = useMembershipChoice();
+  const types = useMembershipTypesQuery();
+  const account = useAccountQuery();
+  const current = useCurrentMembership();
+  const classPath = useReturnPath();
   const latest = account.data?.membership;
   const { after } = useLocalSearchParams();
   // A phone's payment page ends here too, in a browser where the member is not signed in.
@@ -21,17 +26,21 @@ export default function Memberships(): ReactNode {
       parent={classPath ?? '/account'}
       label="Compare and join"
       title="Memberships"
-      reads={[types, account]}
-      footer={held && classPath && <OnwardButton membership={held} classPath={classPath} />}
+      queries={[types, account]}
+      footer={current && classPath && <DoneButton membership={current} classPath={classPath} />}
     >
       {paidFromPhone && (
         <Notice title="You can close this page" detail="The app shows how your payment went." />
       )}
-      {held && <HeldMembership membership={held} />}
+      {current && <CurrentMembership membership={current} />}
       {latest?.status === 'failed' && <PaymentNotice membership={latest} />}
       <QueryBoundary query={types} skeleton={<Skeleton rows={3} height={240} />}>
         {({ membershipTypes }) => (
-          <Plans types={membershipTypes} canJoin={!held && !paidFromPhone} classPath={classPath} />
+          <Plans
+            types={membershipTypes}
+            canJoin={!current && !paidFromPhone}
+            classPath={classPath}
+          />
         )}
       </QueryBoundary>
     </DetailScreen>

@@ -2,14 +2,14 @@ import { QueryBoundary } from '@fitness/client/react';
 import type { ReactNode } from 'react';
 import { NotificationChoices } from '@/components/notifications/NotificationChoices';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { useConfig } from '@/hooks/useConfig';
+import { useConfigQuery } from '@/hooks/config';
 
 export default function NotificationSettings(): ReactNode {
-  const config = useConfig();
+  const config = useConfigQuery();
   return (
-    <DetailScreen parent="/account" title="Notification" accent="settings" reads={[config]}>
+    <DetailScreen parent="/account" title="Notification" accent="settings" queries={[config]}>
       <QueryBoundary query={config}>
-        {(answer) => <NotificationChoices config={answer} />}
+        {(data) => <NotificationChoices config={data} />}
       </QueryBoundary>
     </DetailScreen>
   );

@@ -5,12 +5,12 @@ import { type ReactNode, useCallback } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
 import { SignInChoices } from '@/components/sign-in/SignInChoices';
-import { useConfig } from '@/hooks/useConfig';
+import { useConfigQuery } from '@/hooks/config';
 import { goBack, ownPath } from '@/lib/navigation';
-import { useSignedIn } from '@/stores/session';
+import { useSignedIn } from '@/stores/token';
 
 export default function SignIn(): ReactNode {
-  const config = useConfig();
+  const config = useConfigQuery();
   const signedIn = useSignedIn();
   // A browser loses the screens behind this one on its way through Apple's page.
   const parent = ownPath(useLocalSearchParams().from) ?? '/account';

@@ -8,7 +8,7 @@ import { Platform, Share } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { bundledMap } from '@/lib/bundled-map';
 import { CACHE_KEY } from '@/lib/offline-cache';
-import { useCopyOffer } from '@/stores/copy-offer';
+import { useCopyFallback } from '@/stores/copy-fallback';
 import { useJourney } from '@/stores/journey';
 import { centre, closeApp, openApp, press } from './support/app';
 
@@ -67,7 +67,7 @@ async function expectCopy(button: string, text: string) {
 
 beforeEach(() => {
   open.mockReset().mockResolvedValue(true);
-  useCopyOffer.setState({ offer: null });
+  useCopyFallback.setState({ fallback: null });
   runOn('18.4');
 });
 

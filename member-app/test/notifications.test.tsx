@@ -14,8 +14,8 @@ import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 import { localPush } from '@/device/local-push';
 import { queryClient } from '@/lib/query-client';
-import { keyOf, PUSH_REGISTRATION } from '@/lib/query-keys';
-import { beginSession } from '@/stores/session';
+import { PUSH_REGISTRATION, queryKeyOf } from '@/lib/query-keys';
+import { saveToken } from '@/stores/token';
 import { centre, closeApp, openApp, press } from './support/app';
 import { phone } from './support/notifications';
 
@@ -27,7 +27,7 @@ afterEach(() => focusManager.setFocused(undefined));
 /** The app takes the fake for a real centre, so that it uses the phone's own notifications. */
 const openOnPhone: typeof openApp = async (...options) => {
   const config = { ...(await centre.staff(getConfig)), demo: false };
-  queryClient.setQueryData(keyOf(getConfig), config, { updatedAt: Date.now() + 3_600_000 });
+  queryClient.setQueryData(queryKeyOf(getConfig), config, { updatedAt: Date.now() + 3_600_000 });
   await openApp(...options);
 };
 
@@ -119,7 +119,7 @@ test('signing in links the device, and a sign-out made offline unlinks it later'
       expect(queryClient.getQueryState([...PUSH_REGISTRATION, token])?.status).toBe('success'),
     );
 
-  await beginSession(member.token);
+  await saveToken(member.token);
   router.navigate('/account');
   await screen.findByText('Active');
   await registered(member.token);

@@ -5,14 +5,14 @@ import { AccountLinks } from '@/components/account/AccountLinks';
 import { MemberCard } from '@/components/account/MemberCard';
 import { VisitorCard } from '@/components/account/VisitorCard';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { useAccount } from '@/hooks/useAccount';
-import { useSignedIn } from '@/stores/session';
+import { useAccountQuery } from '@/hooks/account';
+import { useSignedIn } from '@/stores/token';
 
 export default function Account(): ReactNode {
-  const account = useAccount();
+  const account = useAccountQuery();
   const signedIn = useSignedIn();
   return (
-    <TabScreen label="Membership" title="Your" accent="account" reads={[account]}>
+    <TabScreen label="Membership" title="Your" accent="account" queries={[account]}>
       {signedIn ? (
         <QueryBoundary query={account} skeleton={<Skeleton rows={1} height={150} />}>
           {(data) => <MemberCard {...data} />}

@@ -2,33 +2,33 @@ import { useNow } from '@fitness/client/react';
 import type { Category } from '@fitness/contract';
 import { DateStrip } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
+import { bookedDays } from '@/components/booking/periods';
 import { DayClasses } from '@/components/classes/DayClasses';
 import { DayHeading } from '@/components/classes/DayHeading';
-import { LoadedDay } from '@/components/shell/LoadedDay';
+import { DayBoundary } from '@/components/shell/DayBoundary';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { useDayStrip } from '@/hooks/useDayStrip';
-import { useOwnBookings } from '@/hooks/useMember';
-import { useTimetable } from '@/hooks/useTimetable';
-import { bookedDays } from '@/lib/booking-periods';
+import { useDateStrip } from '@/components/shell/useDateStrip';
+import { useBookingsQuery } from '@/hooks/bookings';
+import { useTimetableQuery } from '@/hooks/classes';
 
 export default function Classes(): ReactNode {
   const now = useNow();
-  const timetable = useTimetable();
-  const own = useOwnBookings();
-  const strip = useDayStrip(now);
+  const timetable = useTimetableQuery();
+  const ownBookings = useBookingsQuery();
+  const strip = useDateStrip(now);
   const [category, setCategory] = useState<Category>();
-  const bookings = own.data?.bookings ?? [];
+  const bookings = ownBookings.data?.bookings ?? [];
 
   return (
     <TabScreen
       label="Timetable"
       title="Find a"
       accent="class"
-      reads={[timetable, own]}
+      queries={[timetable, ownBookings]}
       pinned={<DateStrip {...strip} marks={bookedDays(bookings)} />}
     >
       <DayHeading date={strip.value} category={category} onPickCategory={setCategory} />
-      <LoadedDay read={timetable} date={strip.value}>
+      <DayBoundary query={timetable} date={strip.value}>
         {(data) => (
           <DayClasses
             timetable={data}
@@ -39,7 +39,7 @@ export default function Classes(): ReactNode {
             onPickDate={strip.onChange}
           />
         )}
-      </LoadedDay>
+      </DayBoundary>
     </TabScreen>
   );
 }

@@ -2,30 +2,30 @@ import { useNow } from '@fitness/client/react';
 import { fullDayLabel } from '@fitness/rules';
 import { DateStrip, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { LoadedDay } from '@/components/shell/LoadedDay';
+import { DayBoundary } from '@/components/shell/DayBoundary';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { useDateStrip } from '@/components/shell/useDateStrip';
 import { DaySwims } from '@/components/swim/DaySwims';
-import { useDayStrip } from '@/hooks/useDayStrip';
-import { useSwimTimes } from '@/hooks/useSwim';
+import { useSwimTimesQuery } from '@/hooks/swim';
 
 export default function Swim(): ReactNode {
   const now = useNow();
-  const times = useSwimTimes();
-  const strip = useDayStrip(now);
+  const times = useSwimTimesQuery();
+  const strip = useDateStrip(now);
   return (
     <TabScreen
       label="The pool"
       title="Go for a"
       accent="swim"
-      reads={[times]}
+      queries={[times]}
       pinned={<DateStrip {...strip} />}
     >
       <Text variant="strong" level={2}>
         {fullDayLabel(strip.value)}
       </Text>
-      <LoadedDay read={times} date={strip.value}>
+      <DayBoundary query={times} date={strip.value}>
         {({ sessions }) => <DaySwims sessions={sessions} date={strip.value} now={now} />}
-      </LoadedDay>
+      </DayBoundary>
     </TabScreen>
   );
 }

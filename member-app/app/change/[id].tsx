@@ -8,24 +8,23 @@ import { BookingFailure } from '@/components/booking/BookingFailure';
 import { ChangeOptions } from '@/components/booking/ChangeOptions';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { SignInFirst } from '@/components/shell/SignInFirst';
-import { useBookingWrite } from '@/hooks/useBookingWrite';
-import { useMember, useOwnBookings } from '@/hooks/useMember';
-import { useTimetable } from '@/hooks/useTimetable';
+import { useBookingMutation, useBookingsQuery, useMember } from '@/hooks/bookings';
+import { useTimetableQuery } from '@/hooks/classes';
 
 export default function ChangeBooking(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
-  const own = useOwnBookings();
-  const timetable = useTimetable();
+  const ownBookings = useBookingsQuery();
+  const timetable = useTimetableQuery();
   const member = useMember(now);
-  const write = useBookingWrite(
-    (intent) => 'sessionId' in intent && router.dismissTo(`/class/${intent.sessionId}`),
+  const mutation = useBookingMutation(
+    (request) => 'sessionId' in request && router.dismissTo(`/class/${request.sessionId}`),
   );
   const booking = member?.bookings.find((candidate) => candidate.id === id);
   const movable = booking && decideCancel(booking, booking.session, false, now).action === 'cancel';
 
   const options = (): ReactNode => {
-    if (!member || (write.isPending && !movable)) return <Skeleton />;
+    if (!member || (mutation.isPending && !movable)) return <Skeleton />;
     if (!movable) {
       return (
         <EmptyView
@@ -45,7 +44,7 @@ export default function ChangeBooking(): ReactNode {
             timetable={data}
             member={member}
             now={now}
-            write={write}
+            mutation={mutation}
           />
         )}
       </QueryBoundary>
@@ -57,18 +56,20 @@ export default function ChangeBooking(): ReactNode {
       parent="/bookings"
       title="Change"
       accent="booking"
-      reads={[own, timetable]}
+      queries={[ownBookings, timetable]}
       footer={
-        write.isPending ? (
+        mutation.isPending ? (
           <Notice announce title="Moving your booking…" />
         ) : (
-          write.error &&
-          write.variables && <BookingFailure error={write.error} intent={write.variables} />
+          mutation.error &&
+          mutation.variables && (
+            <BookingFailure error={mutation.error} request={mutation.variables} />
+          )
         )
       }
     >
       <SignInFirst to="change a booking">
-        <QueryBoundary query={own}>{options}</QueryBoundary>
+        <QueryBoundary query={ownBookings}>{options}</QueryBoundary>
       </SignInFirst>
     </DetailScreen>
   );

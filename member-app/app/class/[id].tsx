@@ -3,38 +3,39 @@ import { heldOn } from '@fitness/rules';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ClassActions } from '@/components/booking/ClassActions';
-import { UnknownStanding } from '@/components/booking/UnknownStanding';
+import { ClassActionsPlaceholder } from '@/components/booking/ClassActionsPlaceholder';
 import { ClassAbout } from '@/components/classes/ClassAbout';
-import { ShareClass } from '@/components/share/ShareClass';
+import { CATEGORIES } from '@/components/classes/categories';
+import { sharedClass } from '@/components/classes/labels';
+import { ShareButton } from '@/components/share/ShareButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
-import { useMember, useOwnBookings } from '@/hooks/useMember';
-import { useClassDetails } from '@/hooks/useTimetable';
-import { CATEGORIES } from '@/lib/categories';
-import { isOutdated } from '@/lib/reads';
+import { useBookingsQuery, useMember } from '@/hooks/bookings';
+import { useClassQuery } from '@/hooks/classes';
+import { isOutdated } from '@/hooks/endpoint';
 
 export default function ClassDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
-  const read = useClassDetails(id);
-  const own = useOwnBookings();
+  const query = useClassQuery(id);
+  const ownBookings = useBookingsQuery();
   const member = useMember(now);
-  const details = read.data;
+  const details = query.data;
   const { label, ...artwork } = CATEGORIES[details?.classType.category ?? 'other'];
   const actions = details && member && (
-    <ClassActions key={id} {...details} member={member} now={now} stale={isOutdated(read)} />
+    <ClassActions key={id} {...details} member={member} now={now} stale={isOutdated(query)} />
   );
   return (
     <DetailScreen
       parent="/classes"
       label={details && label}
       title={details?.classType.name ?? 'Class'}
-      share={details && <ShareClass {...details} />}
+      share={details && <ShareButton {...sharedClass(details)} />}
       hero={<Hero {...artwork} imageUrl={details?.classType.imageUrl} />}
-      reads={[read, own]}
-      footer={details && (actions ?? <UnknownStanding />)}
+      queries={[query, ownBookings]}
+      footer={details && (actions ?? <ClassActionsPlaceholder />)}
     >
-      <QueryBoundary query={read} missing="Class not found">
+      <QueryBoundary query={query} missing="Class not found">
         {(data) => <ClassAbout {...data} held={heldOn(member?.bookings ?? [], id)} now={now} />}
       </QueryBoundary>
     </DetailScreen>

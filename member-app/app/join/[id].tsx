@@ -3,52 +3,61 @@ import { Button, EmptyView, Text } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
-import { HeldMembership } from '@/components/membership/HeldMembership';
+import { CurrentMembership } from '@/components/membership/CurrentMembership';
+import { DoneButton } from '@/components/membership/DoneButton';
 import { JoinForm } from '@/components/membership/JoinForm';
-import { OnwardButton } from '@/components/membership/OnwardButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { SignInFirst } from '@/components/shell/SignInFirst';
-import { useConfig } from '@/hooks/useConfig';
-import { useMembershipChoice } from '@/hooks/useMembershipChoice';
-import { goBack } from '@/lib/navigation';
+import { useAccountQuery } from '@/hooks/account';
+import { useConfigQuery } from '@/hooks/config';
+import { useCurrentMembership, useMembershipTypesQuery } from '@/hooks/memberships';
+import { goBack, useReturnPath } from '@/lib/navigation';
 
 export default function Join(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { types, account, held, classPath } = useMembershipChoice();
-  const config = useConfig();
+  const types = useMembershipTypesQuery();
+  const account = useAccountQuery();
+  const current = useCurrentMembership();
+  const classPath = useReturnPath();
+  const config = useConfigQuery();
   const type = types.data?.membershipTypes.find((each) => each.id === id);
-  const reads = [types, account];
+  const queries = [types, account];
 
-  if (held) {
-    const isActive = held.status === 'active';
+  if (current) {
+    const isActive = current.status === 'active';
     return (
       <DetailScreen
         parent="/memberships"
         title={isActive ? 'You’re a' : 'Nearly'}
         accent={isActive ? 'member' : 'there'}
-        reads={reads}
-        footer={<OnwardButton membership={held} classPath={classPath} />}
+        queries={queries}
+        footer={<DoneButton membership={current} classPath={classPath} />}
       >
         <Text tone="secondary">
           {isActive ? 'You can book classes now.' : 'You can book classes once it is paid for.'}
         </Text>
-        <HeldMembership membership={held} />
+        <CurrentMembership membership={current} />
       </DetailScreen>
     );
   }
   if (type && account.data && config.data) {
     return (
-      <JoinForm type={type} account={account.data} payment={config.data.payment} reads={reads} />
+      <JoinForm
+        type={type}
+        account={account.data}
+        payment={config.data.payment}
+        queries={queries}
+      />
     );
   }
 
-  const awaited = [types, account, config].find((read) => read.isEnabled && !read.data) ?? types;
+  const awaited = [types, account, config].find((query) => query.isEnabled && !query.data) ?? types;
   return (
     <DetailScreen
       parent="/memberships"
       label="Join"
       title={type?.name ?? 'Membership'}
-      reads={reads}
+      queries={queries}
     >
       <SignInFirst to="join a membership">
         <QueryBoundary<unknown> query={awaited}>

@@ -6,7 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 import { Article } from '@/components/home/Article';
-import { useNewsItem } from '@/hooks/useNoticeboard';
+import { useNewsItemQuery } from '@/hooks/news';
 
 function factsOf({ kind, eventDate, publishedAt }: NewsItem): Fact[] {
   const posted = { icon: Newspaper, label: 'Posted', value: dateLabel(inDublin(publishedAt).date) };
@@ -16,11 +16,11 @@ function factsOf({ kind, eventDate, publishedAt }: NewsItem): Fact[] {
 
 export default function NewsDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const read = useNewsItem(id);
+  const query = useNewsItemQuery(id);
   return (
     <Article
-      read={read}
-      kind={read.data?.kind === 'event' ? 'Event' : 'News'}
+      query={query}
+      kind={query.data?.kind === 'event' ? 'Event' : 'News'}
       path={`/news/${id}`}
       missing="This news is no longer available"
       facts={factsOf}

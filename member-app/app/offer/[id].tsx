@@ -5,13 +5,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Article } from '@/components/home/Article';
-import { useOffer } from '@/hooks/useNoticeboard';
+import { useOfferQuery } from '@/hooks/offers';
 
 export default function OfferDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Article
-      read={useOffer(id, useNow())}
+      query={useOfferQuery(id, useNow())}
       kind="Offer"
       path={`/offer/${id}`}
       missing="This offer is no longer available"

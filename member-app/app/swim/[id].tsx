@@ -5,27 +5,27 @@ import type { ReactNode } from 'react';
 import { ShareButton } from '@/components/share/ShareButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
+import { sharedSwim } from '@/components/swim/labels';
 import { SwimAbout } from '@/components/swim/SwimAbout';
-import { sharedSwim } from '@/components/swim/swim-words';
-import { useSwimSession } from '@/hooks/useSwim';
+import { useSwimSessionQuery } from '@/hooks/swim';
 
 export default function SwimDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
-  const read = useSwimSession(id);
+  const query = useSwimSessionQuery(id);
   return (
     <DetailScreen
       parent="/swim"
-      label={read.data && 'Public swim'}
-      title={read.data?.poolArea ?? 'Public swim'}
+      label={query.data && 'Public swim'}
+      title={query.data?.poolArea ?? 'Public swim'}
       hero={<Hero motif="waves" tone="good" />}
-      share={read.data && <ShareButton {...sharedSwim(read.data)} />}
-      reads={[read]}
+      share={query.data && <ShareButton {...sharedSwim(query.data)} />}
+      queries={[query]}
       footer={
         <Button kind="secondary" label="All swim times" onPress={() => router.dismissTo('/swim')} />
       }
     >
-      <QueryBoundary query={read} missing="This swim is no longer on the timetable">
+      <QueryBoundary query={query} missing="This swim is no longer on the timetable">
         {(session) => <SwimAbout session={session} now={now} />}
       </QueryBoundary>
     </DetailScreen>

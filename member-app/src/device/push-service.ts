@@ -27,3 +27,10 @@ export async function sendDeviceToken(
 ): Promise<void> {
   await call(registerDevice, { body: { token: await service.getToken(), platform, topics } });
 }
+
+export const TOPIC_LABELS: Record<Topic, string> = {
+  news: 'News',
+  events: 'Events',
+  offers: 'Offers',
+  reminders: 'Booking reminders',
+};

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { TOPIC_LABELS } from '@/lib/topics';
-import { type PushService, sendDeviceToken } from './push-service';
+import { type PushService, sendDeviceToken, TOPIC_LABELS } from './push-service';
 
 const TOKEN_TIMEOUT_MS = 10_000;
 /** By the `channelId` that the server sends. */

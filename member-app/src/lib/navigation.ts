@@ -1,5 +1,5 @@
 import { screenPath } from '@fitness/contract';
-import { type Href, router } from 'expo-router';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
 
 /** A screen opened from a link has nothing behind it, and goes to `parent` instead. */
 export function goBack(parent: Href): void {
@@ -15,4 +15,9 @@ export function openSignIn(): void {
 /** A link's parameter, if it names one of the app's own screens. */
 export function ownPath(parameter: unknown): string | undefined {
   return screenPath.safeParse(parameter).data;
+}
+
+/** The class whose "Join a membership to book" led to this screen. */
+export function useReturnPath(): string | undefined {
+  return ownPath(useLocalSearchParams().then);
 }

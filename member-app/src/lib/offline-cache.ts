@@ -10,21 +10,26 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
-import { useSession } from '@/stores/session';
+import { useToken } from '@/stores/token';
 import { queryClient } from './query-client';
 
 export const CACHE_KEY = 'offline-cache';
 const KEPT_FOR = 30 * DAY;
 
-const readsByPath = new Map<unknown, contract.Endpoint>(
+const endpointsByPath = new Map<unknown, contract.Endpoint>(
   Object.values<unknown>(contract)
     .filter((item): item is contract.Endpoint => (item as contract.Endpoint).method === 'GET')
     .map((endpoint) => [endpoint.path, endpoint]),
 );
 
-const savedReads = z.array(
+const savedQueries = z.array(
   z.object({ queryKey: z.array(z.unknown()), data: z.unknown(), dataUpdatedAt: z.int().min(0) }),
 );
+
+/** A query's data is one response, or an infinite query's pages of them. */
+function dataSchema(response: z.ZodType): z.ZodType {
+  return response.or(z.object({ pages: z.array(response), pageParams: z.array(z.string()) }));
+}
 
 function serialize({ clientState }: PersistedClient): string {
   return JSON.stringify(
@@ -36,20 +41,20 @@ function serialize({ clientState }: PersistedClient): string {
   );
 }
 
-/** Each answer is checked as if it had just arrived, so no damaged or outdated one reaches a screen. */
+/** Each response is validated again, so that no damaged or outdated one reaches a screen. */
 function deserialize(text: string): PersistedClient {
-  const signedIn = useSession.getState().token !== null;
-  const queries = savedReads.parse(JSON.parse(text)).flatMap(({ queryKey, ...saved }) => {
-    const endpoint = readsByPath.get(queryKey[1]);
-    const data = endpoint?.response?.safeParse(saved.data).data;
+  const signedIn = useToken.getState().token !== null;
+  const queries = savedQueries.parse(JSON.parse(text)).flatMap(({ queryKey, ...saved }) => {
+    const endpoint = endpointsByPath.get(queryKey[1]);
+    const data = endpoint?.response && dataSchema(endpoint.response).safeParse(saved.data).data;
     if (!data || !(signedIn || endpoint?.access === 'public')) return [];
-    const state = { ...UNTOUCHED, ...saved, data };
+    const state = { ...RESTORED_STATE, ...saved, data };
     return [{ queryKey, queryHash: hashKey(queryKey), state, dehydratedAt: saved.dataUpdatedAt }];
   });
   return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
 }
 
-const UNTOUCHED = {
+const RESTORED_STATE = {
   status: 'success',
   fetchStatus: 'idle',
   isInvalidated: true,
@@ -62,29 +67,33 @@ const UNTOUCHED = {
   fetchMeta: null,
 } as const;
 
-/** A read whose refresh failed is kept: that is when it is needed. */
-function isWorthKeeping({ queryKey, state }: Query): boolean {
-  return readsByPath.has(queryKey[1]) && Date.now() - state.dataUpdatedAt < KEPT_FOR;
+/** A query whose refetch failed is kept: that is when it is needed. */
+function shouldSave({ queryKey, state }: Query): boolean {
+  return endpointsByPath.has(queryKey[1]) && Date.now() - state.dataUpdatedAt < KEPT_FOR;
 }
 
-/** Most polls bring no news. Those are saved once a minute, which is all that "last updated" shows. */
-function sparing(persister: Persister): Persister {
+/** Unchanged data is saved at most once a minute, which is all that "last updated" shows. */
+function skipUnchanged(persister: Persister): Persister {
   let saved: unknown[] | undefined;
   return {
     ...persister,
     persistClient: (client) => {
-      const marks = client.clientState.queries.flatMap(({ state }) => [
+      const fingerprint = client.clientState.queries.flatMap(({ state }) => [
         state.data,
         Math.floor(state.dataUpdatedAt / MINUTE),
       ]);
-      if (marks.length === saved?.length && saved.every((mark, at) => mark === marks[at])) return;
-      saved = marks;
+      if (
+        fingerprint.length === saved?.length &&
+        saved.every((part, index) => part === fingerprint[index])
+      )
+        return;
+      saved = fingerprint;
       return persister.persistClient(client);
     },
   };
 }
 
-/** Loads what was last read, and then saves each change until the result is called. */
+/** Restores the saved queries, then saves each change. Returns how to stop. */
 export async function openOfflineCache(): Promise<() => void> {
   const storage = {
     storage: AsyncStorage,
@@ -95,8 +104,8 @@ export async function openOfflineCache(): Promise<() => void> {
   };
   const options = {
     queryClient,
-    persister: sparing(createAsyncStoragePersister(storage)),
-    dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
+    persister: skipUnchanged(createAsyncStoragePersister(storage)),
+    dehydrateOptions: { shouldDehydrateQuery: shouldSave },
   };
   // The library erases a cache that it cannot read, and then throws.
   await persistQueryClientRestore(options).catch(() => {});

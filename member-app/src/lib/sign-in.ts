@@ -1,9 +1,4 @@
-import {
-  type AppleCredential,
-  issueSampleIdentity,
-  type SignedIn,
-  signInWithApple,
-} from '@fitness/contract';
+import { type AppleCredential, type SignedIn, signInWithApple } from '@fitness/contract';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { call } from './api';
 
@@ -22,11 +17,4 @@ export async function signInWithIdentity(identify: Identify): Promise<SignedIn> 
   const { nonce, nonceHash } = await newNonce();
   const identity = await identify(nonceHash);
   return call(signInWithApple, { body: { ...identity, nonce } });
-}
-
-/** The demo's stand-in signs the identity token, and the real verifier checks it. */
-export function signInAsSample(id: string): Promise<SignedIn> {
-  return signInWithIdentity((nonceHash) =>
-    call(issueSampleIdentity, { params: { id }, body: { nonceHash } }),
-  );
 }

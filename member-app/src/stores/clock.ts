@@ -1,15 +1,20 @@
 import { useClock } from '@fitness/client/react';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { createPersistedStore } from './persisted';
 
-const KEY = 'clock-offset';
-
-useClock.subscribe(({ offset }) => {
-  AsyncStorage.setItem(KEY, String(offset)).catch(() => {});
+const savedClock = createPersistedStore({
+  name: 'clock-offset',
+  schema: z.object({
+    offset: z.number().refine((offset) => !Number.isNaN(new Date(Date.now() + offset).getTime())),
+  }),
+  initial: { offset: 0 },
+  migrateText: (text) => ({ offset: Number(text) }),
 });
+
+useClock.subscribe((clock) => savedClock.setState(clock));
 
 /** So that a phone with a wrong clock still shows the right day when it starts offline. */
 export async function restoreClock(): Promise<void> {
-  const offset = Number(await AsyncStorage.getItem(KEY));
-  const isUsable = !Number.isNaN(new Date(Date.now() + offset).getTime());
-  useClock.setState({ offset: isUsable ? offset : 0 });
+  await savedClock.persist.rehydrate();
+  useClock.setState(savedClock.getState());
 }

@@ -1,29 +1,32 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
+import { z } from 'zod';
 import { queryClient } from '@/lib/query-client';
 import { HEALTH_READING } from '@/lib/query-keys';
-import { useSession } from './session';
-
-const KEY = 'health-link';
+import { createPersistedStore } from './persisted';
+import { useToken } from './token';
 
 /** `linked` reads workouts on the phone. `sharing` adds the consent to upload weekly totals. */
-export type HealthLink = 'off' | 'linked' | 'sharing';
+const healthLink = z.enum(['off', 'linked', 'sharing']);
+export type HealthLink = z.infer<typeof healthLink>;
 
-export const useHealthLink = create<{ link: HealthLink }>(() => ({ link: 'off' }));
+export const useHealthLink = createPersistedStore<{ link: HealthLink }>({
+  name: 'health-link',
+  schema: z.object({ link: healthLink }),
+  initial: { link: 'off' },
+  migrateText: (link) => ({ link }),
+});
 
 export function setHealthLink(link: HealthLink): void {
   useHealthLink.setState({ link });
   if (link === 'off') queryClient.removeQueries({ queryKey: HEALTH_READING });
-  AsyncStorage.setItem(KEY, link).catch(() => {});
 }
 
 // The next person to sign in on this phone has agreed to nothing.
-useSession.subscribe(({ token }, before) => {
+useToken.subscribe(({ token }, before) => {
   if (before.token !== null && token !== before.token) setHealthLink('off');
 });
 
 /** Call it once the token is restored: a link saved without one is forgotten. */
 export async function restoreHealthLink(): Promise<void> {
-  const saved = useSession.getState().token && (await AsyncStorage.getItem(KEY));
-  setHealthLink(saved === 'linked' || saved === 'sharing' ? saved : 'off');
+  if (useToken.getState().token) await useHealthLink.persist.rehydrate();
+  else setHealthLink('off');
 }

@@ -1,30 +1,16 @@
-import { MAPS_APPS, type MapsApp, TRAVEL_MODES, type TravelMode } from '@fitness/rules';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MAPS_APPS, TRAVEL_MODES } from '@fitness/rules';
 import { z } from 'zod';
-import { create } from 'zustand';
+import { createPersistedStore } from './persisted';
 
-const KEY = 'journey';
-
-export interface Journey {
-  mode: TravelMode;
-  /** Null until one is chosen. */
-  app: MapsApp | null;
-}
-
-const savedJourney = z.object({
+const schema = z.object({
   mode: z.enum(TRAVEL_MODES),
+  /** Null until one is chosen. */
   app: z.enum(Object.values(MAPS_APPS).flat()).nullable(),
 });
 
 /** How this person travels to the centre. Every Directions button follows it. */
-export const useJourney = create<Journey>(() => ({ mode: 'walk', app: null }));
-
-export function chooseJourney(choice: Partial<Journey>): void {
-  useJourney.setState(choice);
-  AsyncStorage.setItem(KEY, JSON.stringify(useJourney.getState())).catch(() => {});
-}
-
-export async function restoreJourney(): Promise<void> {
-  const saved = await AsyncStorage.getItem(KEY);
-  useJourney.setState(saved ? savedJourney.parse(JSON.parse(saved)) : useJourney.getInitialState());
-}
+export const useJourney = createPersistedStore<z.infer<typeof schema>>({
+  name: 'journey',
+  schema,
+  initial: { mode: 'walk', app: null },
+});

@@ -4,7 +4,10 @@ import { jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 // For tests of the phone's own health store, which the sample centre never opens.
-jest.mock('@/hooks/useConfig', () => ({ useConfig: () => ({ data: { demo: false } }) }));
+jest.mock('@/hooks/config', () => ({
+  ...jest.requireActual<object>('@/hooks/config'),
+  useConfigQuery: () => ({ data: { demo: false } }),
+}));
 
 export async function agreeToShare(): Promise<void> {
   fireEvent(await screen.findByLabelText('Share weekly totals'), 'valueChange', true);

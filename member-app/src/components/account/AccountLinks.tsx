@@ -7,8 +7,8 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { signOutHere } from '@/hooks/useAccount';
-import { useSignedIn } from '@/stores/session';
+import { signOutNow } from '@/hooks/account';
+import { useSignedIn } from '@/stores/token';
 
 const opens = (path: string) => (): void => router.push(path);
 
@@ -24,7 +24,7 @@ export function AccountLinks(): ReactNode {
       </RowGroup>
       {signedIn && (
         <RowGroup>
-          <Row icon={LogOut} title="Sign out" role="button" onPress={signOutHere} />
+          <Row icon={LogOut} title="Sign out" role="button" onPress={signOutNow} />
           <Row danger icon={UserRoundX} title="Delete account" onPress={opens('/delete-account')} />
         </RowGroup>
       )}

@@ -2,12 +2,12 @@ import { errorMessage } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
 import { Button, ConfirmSheet, Notice, Text } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
-import { useDeleteAccount } from '@/hooks/useDeleteAccount';
+import { useDeleteAccountMutation } from '@/hooks/account';
 import { DeletionWarning } from './DeletionWarning';
 
 export function DeleteButton({ membership }: { membership: Membership | null }): ReactNode {
   const [asking, setAsking] = useState(false);
-  const { mutate: run, reset, isPending: busy, error, offline } = useDeleteAccount();
+  const { mutate: run, reset, isPending: busy, error, offline } = useDeleteAccountMutation();
   const ask = (): void => {
     reset();
     setAsking(true);

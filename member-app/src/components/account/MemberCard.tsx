@@ -5,18 +5,18 @@ import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Account } from '@/hooks/useAccount';
+import type { Account } from '@/hooks/account';
 
-interface Wording {
+interface CardText {
   pill?: PillProps;
   line: string;
   action?: string;
 }
 
-function wordingOf(membership: Membership | null, today: string): Wording {
+function textFor(membership: Membership | null, today: string): CardText {
   if (!membership) return { line: 'Join a membership to book classes.', action: 'See memberships' };
   const end = membership.endDate && dateLabel(membership.endDate);
-  const wordings: Record<Membership['status'], Wording> = {
+  const texts: Record<Membership['status'], CardText> = {
     active: { pill: { label: 'Active', tone: 'good' }, line: `Valid until ${end}` },
     pending: {
       pill: { label: 'Awaiting payment', tone: 'caution' },
@@ -30,11 +30,11 @@ function wordingOf(membership: Membership | null, today: string): Wording {
       action: 'Try again',
     },
   };
-  return wordings[membershipStatus(membership, today)];
+  return texts[membershipStatus(membership, today)];
 }
 
 export function MemberCard({ user, membership }: Account): ReactNode {
-  const { pill, line, action } = wordingOf(membership, inDublin(useNow()).date);
+  const { pill, line, action } = textFor(membership, inDublin(useNow()).date);
   return (
     <Card style={styles.card}>
       <View>

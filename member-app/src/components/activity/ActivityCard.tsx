@@ -6,7 +6,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { progressLabel } from './activity-words';
+import { progressLabel } from './labels';
 import { Ring } from './Ring';
 
 export function ActivityCard({ weeks, now }: { weeks: WeekTotals[]; now: number }): ReactNode {
@@ -17,7 +17,7 @@ export function ActivityCard({ weeks, now }: { weeks: WeekTotals[]; now: number 
       <Ring week={week} size={48}>
         <Icon glyph={Activity} size={18} color={accent.text} />
       </Ring>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="strong">{`${week.activeMinutes}/${week.goalMinutes} minutes this week`}</Text>
         <Text variant="small" tone="secondary">
           {progressLabel(week)}
@@ -30,5 +30,5 @@ export function ActivityCard({ weeks, now }: { weeks: WeekTotals[]; now: number 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

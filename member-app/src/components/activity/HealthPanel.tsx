@@ -6,7 +6,7 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import type { HealthSource } from '@/device/health-source';
-import { type Activity, WEEKS_READ } from '@/hooks/useActivity';
+import { type Activity, WEEKS_READ } from '@/hooks/activity';
 import { setHealthLink } from '@/stores/health-link';
 import { ThisWeek } from './ThisWeek';
 

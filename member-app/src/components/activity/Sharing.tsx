@@ -1,24 +1,22 @@
-import { getActivityWeeks } from '@fitness/contract';
 import { pluralise } from '@fitness/rules';
-import { Button, Notice, Row, RowGroup, SwitchRow, toast } from '@fitness/ui';
+import { Button, Notice, Row, RowGroup, SwitchRow } from '@fitness/ui';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
-import type { HealthReading } from '@/hooks/useActivity';
-import { useRead } from '@/hooks/useRead';
-import { useWrite } from '@/hooks/useWrite';
-import { deleteUploaded, uploadIfAgreed, useUploadFailed } from '@/lib/activity-upload';
+import {
+  type HealthReading,
+  uploadIfAgreed,
+  useDeleteUploadedWeeksMutation,
+  useUploadedWeeksQuery,
+  useUploadFailed,
+} from '@/hooks/activity';
 import { type HealthLink, setHealthLink, useHealthLink } from '@/stores/health-link';
 
 /** The consent to upload. Withdrawing it takes effect at once, even offline, and then deletes. */
 export function Sharing({ reading }: { reading: HealthReading | undefined }): ReactNode {
   const { link } = useHealthLink();
   const uploadFailed = useUploadFailed();
-  const held = useRead(getActivityWeeks).data?.weeks.length ?? 0;
-  const erase = useWrite({
-    mutationFn: deleteUploaded,
-    onSuccess: () => toast.success('Your uploaded totals are deleted'),
-    onError: () => toast.error('Couldn’t delete your totals', 'No more will be uploaded.'),
-  });
+  const held = useUploadedWeeksQuery().data?.weeks.length ?? 0;
+  const erase = useDeleteUploadedWeeksMutation();
   const sharing = link === 'sharing';
   const upload = (): void => void uploadIfAgreed(Array.isArray(reading) ? reading : []);
   const change = (to: HealthLink): void => {

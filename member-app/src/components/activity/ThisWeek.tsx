@@ -13,7 +13,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { progressLabel } from './activity-words';
+import { progressLabel } from './labels';
 import { Ring } from './Ring';
 
 const BADGES: Record<Badge, { icon: IconComponent; how: string }> = {

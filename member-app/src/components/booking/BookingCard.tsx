@@ -4,17 +4,16 @@ import { Button, Card, Pill, radius, space, Text, Touchable, themed } from '@fit
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { Write } from '@/hooks/useWrite';
-import type { BookingIntent } from '@/lib/booking-intent';
-import { bookingBadge, deadlineLabel, whenLabel } from '@/lib/class-words';
+import { bookingBadge, deadlineLabel, whenLabel } from '@/components/classes/labels';
+import type { BookingMutation } from '@/hooks/bookings';
 import { BookingFailure } from './BookingFailure';
-import { GiveUpQuestion } from './GiveUpQuestion';
+import { ConfirmCancel } from './ConfirmCancel';
 
 interface BookingCardProps {
   booking: OwnBooking;
   name: string;
   now: number;
-  write: Write<BookingIntent>;
+  mutation: BookingMutation;
 }
 
 function noteOf(booking: OwnBooking, now: number): string | undefined {
@@ -25,21 +24,22 @@ function noteOf(booking: OwnBooking, now: number): string | undefined {
     : `Cancel by ${deadlineLabel(booking.session.lateFrom, now)}`;
 }
 
-export function BookingCard({ booking, name, now, write }: BookingCardProps): ReactNode {
+export function BookingCard({ booking, name, now, mutation }: BookingCardProps): ReactNode {
   const styles = useStyles();
   const [question, setQuestion] = useState<'cancel' | 'leave'>();
   const { session } = booking;
   const { date } = inDublin(session.startsAt);
   const when = whenLabel(session, now);
   const badge = bookingBadge(booking, session, now);
-  const verdict = decideCancel(booking, session, false, now);
-  const refused = verdict.action === 'refuse';
-  const note = refused ? verdict.message : noteOf(booking, now);
+  const decision = decideCancel(booking, session, false, now);
+  const refused = decision.action === 'refuse';
+  const note = refused ? decision.message : noteOf(booking, now);
   const leaving = booking.status === 'waitlisted' && !refused;
   const label = leaving ? 'Leave waitlist' : 'Cancel';
-  const intent = write.variables && 'bookingId' in write.variables ? write.variables : undefined;
-  const tried = intent?.bookingId === booking.id;
-  const busy = write.isPending && tried;
+  const request =
+    mutation.variables && 'bookingId' in mutation.variables ? mutation.variables : undefined;
+  const tried = request?.bookingId === booking.id;
+  const busy = mutation.isPending && tried;
 
   return (
     <Card flush>
@@ -50,7 +50,7 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
           </Text>
           <Text variant="headline">{Number(date.slice(8))}</Text>
         </View>
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="secondary">
             {`${when}\n${session.room}`}
@@ -62,7 +62,7 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
       </Touchable>
       {isLive(booking) && (
         <View style={styles.bottom}>
-          {tried && write.error && <BookingFailure error={write.error} intent={intent} />}
+          {tried && mutation.error && <BookingFailure error={mutation.error} request={request} />}
           <View style={styles.action}>
             <Text variant="small" tone="secondary" style={styles.note}>
               {note}
@@ -73,20 +73,20 @@ export function BookingCard({ booking, name, now, write }: BookingCardProps): Re
               label={label}
               aria-label={`${label}: ${name}, ${when}`}
               busy={busy}
-              disabled={!busy && (refused || write.offline || write.isPending)}
+              disabled={!busy && (refused || mutation.offline || mutation.isPending)}
               onPress={() => setQuestion(leaving ? 'leave' : 'cancel')}
             />
           </View>
         </View>
       )}
       {question && (
-        <GiveUpQuestion
+        <ConfirmCancel
           action={question}
           booking={booking}
           session={session}
           name={name}
           now={now}
-          write={write}
+          mutation={mutation}
           onClose={() => setQuestion(undefined)}
         />
       )}
@@ -104,7 +104,7 @@ const useStyles = themed((palette) => ({
     borderRadius: radius.field,
     backgroundColor: palette.well,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   badge: { paddingTop: space.xs + 2 },
   bottom: {
     gap: space.sm,

@@ -3,11 +3,11 @@ import { HttpError } from '@fitness/contract';
 import { Button, Notice } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useOwnBookings } from '@/hooks/useMember';
-import type { BookingIntent } from '@/lib/booking-intent';
-import { isOutdated } from '@/lib/reads';
+import { useBookingsQuery } from '@/hooks/bookings';
+import { isOutdated } from '@/hooks/endpoint';
+import type { BookingRequest } from '@/lib/booking-request';
 
-const STILL_TRUE: Record<BookingIntent['action'], string> = {
+const UNCHANGED: Record<BookingRequest['action'], string> = {
   book: 'You are not booked',
   take: 'You are still on the waitlist',
   wait: 'You are not on the waitlist',
@@ -17,9 +17,9 @@ const STILL_TRUE: Record<BookingIntent['action'], string> = {
 };
 
 /** Says what went wrong with a write, and what is true now. */
-export function BookingFailure(props: { error: Error; intent: BookingIntent }): ReactNode {
-  const { error, intent } = props;
-  const cannotTell = isOutdated(useOwnBookings());
+export function BookingFailure(props: { error: Error; request: BookingRequest }): ReactNode {
+  const { error, request } = props;
+  const cannotTell = isOutdated(useBookingsQuery());
   if (!(error instanceof HttpError) && cannotTell) {
     return (
       <Notice
@@ -32,12 +32,12 @@ export function BookingFailure(props: { error: Error; intent: BookingIntent }): 
   }
   if (!(error instanceof HttpError)) {
     return (
-      <Notice tone="bad" title={STILL_TRUE[intent.action]} detail={`${errorMessage(error)}.`} />
+      <Notice tone="bad" title={UNCHANGED[request.action]} detail={`${errorMessage(error)}.`} />
     );
   }
   if (error.code === 'booking_changed')
     return <Notice announce tone="accent" title={error.message} />;
-  const detail = intent.action === 'change' ? `${STILL_TRUE.change}.` : undefined;
+  const detail = request.action === 'change' ? `${UNCHANGED.change}.` : undefined;
   return (
     <Notice tone="bad" title={error.message} detail={detail}>
       {error.code === 'booking_limit' && (

@@ -1,69 +1,78 @@
-import { QueryBoundary } from '@fitness/client/react';
-import { getOwnBookings } from '@fitness/contract';
-import { Button, EmptyView, Skeleton } from '@fitness/ui';
+import { errorMessage } from '@fitness/client/react';
+import { Button, EmptyView, Notice } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
-import type { OwnBookings } from '@/hooks/useMember';
-import { useRead } from '@/hooks/useRead';
-import type { Write } from '@/hooks/useWrite';
-import type { BookingIntent } from '@/lib/booking-intent';
-import { type Period, sortBookings } from '@/lib/booking-periods';
-import { classNameOf } from '@/lib/class-words';
+import { classNameOf } from '@/components/classes/labels';
+import { type BookingMutation, type BookingsPage, useEarlierBookingsQuery } from '@/hooks/bookings';
 import { BookingCard } from './BookingCard';
+import { type Period, sortBookings } from './periods';
 
-interface ListProps {
+interface BookingListProps {
+  page: BookingsPage;
   period: Period;
   now: number;
-  write: Write<BookingIntent>;
+  mutation: BookingMutation;
 }
 
-const NOTHING: Record<Period, string> = { upcoming: 'Nothing booked', past: 'No past bookings' };
+const EMPTY_TITLES: Record<Period, string> = {
+  upcoming: 'Nothing booked',
+  past: 'No past bookings',
+};
 
-function Cards({ page, ...list }: ListProps & { page: OwnBookings }): ReactNode {
-  const { period, now, write } = list;
+function Cards({ page, period, now, mutation }: BookingListProps): ReactNode {
+  return sortBookings(page.bookings, now)[period].map((booking) => (
+    <BookingCard
+      key={booking.id}
+      booking={booking}
+      name={classNameOf(booking.session, page.classTypes)}
+      now={now}
+      mutation={mutation}
+    />
+  ));
+}
+
+function EarlierPages({ from, ...list }: BookingListProps & { from: string }): ReactNode {
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useEarlierBookingsQuery(from);
   return (
     <>
-      {sortBookings(page.bookings, now)[period].map((booking) => (
-        <BookingCard
-          key={booking.id}
-          booking={booking}
-          name={classNameOf(booking.session, page.classTypes)}
-          now={now}
-          write={write}
-        />
+      {data?.map((page) => (
+        <Cards key={page.next} {...list} page={page} />
       ))}
-      {period === 'upcoming' && <DirectionsRow />}
-      {period === 'past' && page.next && <Earlier key={page.next} before={page.next} {...list} />}
+      {error && (
+        <Notice tone="bad" title="Couldn’t load earlier bookings" detail={errorMessage(error)} />
+      )}
+      {(!data || hasNextPage) && (
+        <Button
+          kind="secondary"
+          label="Show earlier"
+          busy={isFetching}
+          onPress={() => fetchNextPage()}
+        />
+      )}
     </>
   );
 }
 
-/** The next page of history, read when asked for. It ends with the page after it. */
-function Earlier({ before, ...list }: ListProps & { before: string }): ReactNode {
-  const [wanted, setWanted] = useState(false);
-  const read = useRead(getOwnBookings, { query: { before } }, { enabled: wanted });
-  if (!wanted) {
-    return <Button kind="secondary" label="Show earlier" onPress={() => setWanted(true)} />;
+export function BookingList(props: BookingListProps): ReactNode {
+  const { page, period, now } = props;
+  if (sortBookings(page.bookings, now)[period].length === 0) {
+    return (
+      <EmptyView
+        icon={CalendarCheck}
+        title={EMPTY_TITLES[period]}
+        detail="Classes that you book show here."
+      >
+        <Button label="Find a class" onPress={() => router.dismissTo('/classes')} />
+      </EmptyView>
+    );
   }
   return (
-    <QueryBoundary query={read} skeleton={<Skeleton rows={2} />}>
-      {(page) => <Cards page={page} {...list} />}
-    </QueryBoundary>
-  );
-}
-
-export function BookingList(props: ListProps & { page: OwnBookings }): ReactNode {
-  const { page, period, now } = props;
-  if (sortBookings(page.bookings, now)[period].length > 0) return <Cards {...props} />;
-  return (
-    <EmptyView
-      icon={CalendarCheck}
-      title={NOTHING[period]}
-      detail="Classes that you book show here."
-    >
-      <Button label="Find a class" onPress={() => router.dismissTo('/classes')} />
-    </EmptyView>
+    <>
+      <Cards {...props} />
+      {period === 'upcoming' && <DirectionsRow />}
+      {period === 'past' && page.next && <EarlierPages from={page.next} {...props} />}
+    </>
   );
 }

@@ -4,21 +4,20 @@ import { Card, EmptyView, Pill, Section, Text } from '@fitness/ui';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';
 import { ClassRow } from '@/components/classes/ClassRow';
-import type { Write } from '@/hooks/useWrite';
-import type { BookingIntent } from '@/lib/booking-intent';
-import { bookingBadge, classBadges, classNameOf, whenLabel } from '@/lib/class-words';
-import { MoveQuestion } from './MoveQuestion';
+import { bookingBadge, classBadges, classNameOf, whenLabel } from '@/components/classes/labels';
+import type { BookingMutation } from '@/hooks/bookings';
+import { ConfirmMove } from './ConfirmMove';
 
 interface ChangeOptionsProps {
   booking: OwnBooking;
   timetable: Timetable;
   member: Member;
   now: number;
-  write: Write<BookingIntent>;
+  mutation: BookingMutation;
 }
 
 export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
-  const { booking, timetable, member, now, write } = props;
+  const { booking, timetable, member, now, mutation } = props;
   const [chosen, setChosen] = useState<ClassSession>();
   const { targets, obstacle } = changeChoices(booking, timetable.sessions, member, now);
   const name = classNameOf(booking.session, timetable.classTypes);
@@ -55,11 +54,11 @@ export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
         </Section>
       )}
       {chosen && (
-        <MoveQuestion
+        <ConfirmMove
           booking={booking}
           to={chosen}
           now={now}
-          write={write}
+          mutation={mutation}
           onClose={() => setChosen(undefined)}
         />
       )}

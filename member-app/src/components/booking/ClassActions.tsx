@@ -3,16 +3,15 @@ import { Button, type ButtonKind, ConfirmSheet, Notice, space, Text } from '@fit
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBookingWrite } from '@/hooks/useBookingWrite';
-import { useOwnBookings } from '@/hooks/useMember';
-import { useWaitlistPushes } from '@/hooks/usePushes';
-import type { ClassDetails } from '@/hooks/useTimetable';
-import { clashLabel } from '@/lib/class-words';
+import { clashLabel } from '@/components/classes/labels';
+import { useBookingMutation, useBookingsQuery } from '@/hooks/bookings';
+import type { ClassDetails } from '@/hooks/classes';
+import { useWaitlistPushPrompt } from '@/hooks/push';
 import { openSignIn } from '@/lib/navigation';
-import { useSignedIn } from '@/stores/session';
+import { useSignedIn } from '@/stores/token';
 import { BookingFailure } from './BookingFailure';
+import { ConfirmCancel } from './ConfirmCancel';
 import { classAdvice } from './class-advice';
-import { GiveUpQuestion } from './GiveUpQuestion';
 
 type Question = Exclude<ClassAction, 'change' | 'join'>;
 
@@ -25,7 +24,7 @@ const KINDS: Partial<Record<ClassAction, ButtonKind>> = {
 interface ClassActionsProps extends ClassDetails {
   member: Member;
   now: number;
-  /** The class is being shown from the cache, for want of an answer. */
+  /** The class is being shown from the cache, because the server did not respond. */
   stale: boolean;
 }
 
@@ -33,22 +32,22 @@ interface ClassActionsProps extends ClassDetails {
 export function ClassActions(props: ClassActionsProps): ReactNode {
   const { session, classType, member, now } = props;
   const signedIn = useSignedIn();
-  const write = useBookingWrite();
+  const mutation = useBookingMutation();
   const [question, setQuestion] = useState<Question>();
-  const classTypes = useOwnBookings().data?.classTypes ?? [];
+  const classTypes = useBookingsQuery().data?.classTypes ?? [];
 
   const held = heldOn(member.bookings, session.id);
-  useWaitlistPushes(held?.status === 'waitlisted');
+  useWaitlistPushPrompt(held?.status === 'waitlisted');
   const choices = classChoices(session, member, now);
   const clash = clashLabel(clashesWith(session, member.bookings), classTypes);
-  const justMissed = write.variables?.action === 'book' || write.variables?.action === 'take';
+  const justMissed = mutation.variables?.action === 'book' || mutation.variables?.action === 'take';
   const advice = classAdvice({ ...choices, session, held, clash, justMissed, now });
-  const offline = write.offline || props.stale;
+  const offline = mutation.offline || props.stale;
 
   const closeQuestion = (): void => setQuestion(undefined);
   const ask = (action: 'book' | 'wait' | 'take'): void => {
     closeQuestion();
-    write.mutate({ action, sessionId: session.id });
+    mutation.mutate({ action, sessionId: session.id });
   };
   const press = (action: ClassAction): void => {
     if (!signedIn) openSignIn();
@@ -62,40 +61,40 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
 
   return (
     <>
-      {write.error && write.variables ? (
-        <BookingFailure error={write.error} intent={write.variables} />
+      {mutation.error && mutation.variables ? (
+        <BookingFailure error={mutation.error} request={mutation.variables} />
       ) : (
         advice && <Notice {...advice} />
       )}
       <View style={styles.buttons}>
         {choices.buttons.map(({ action, label }) => {
-          const busy = write.isPending && write.variables?.action === action;
+          const busy = mutation.isPending && mutation.variables?.action === action;
           return (
             <Button
               key={label}
               label={label}
               kind={action && KINDS[action]}
               busy={busy}
-              disabled={!busy && (!action || offline || write.isPending)}
+              disabled={!busy && (!action || offline || mutation.isPending)}
               onPress={() => action && press(action)}
               style={styles.button}
             />
           );
         })}
       </View>
-      {offline && !write.error && (
+      {offline && !mutation.error && (
         <Text variant="small" tone="secondary" style={styles.centred}>
           Reconnect to book, change or cancel.
         </Text>
       )}
       {held && (question === 'cancel' || question === 'leave') && (
-        <GiveUpQuestion
+        <ConfirmCancel
           action={question}
           booking={held}
           session={session}
           name={classType.name}
           now={now}
-          write={write}
+          mutation={mutation}
           onClose={closeQuestion}
         />
       )}

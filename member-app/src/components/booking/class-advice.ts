@@ -8,7 +8,7 @@ import {
   windowErrorCode,
 } from '@fitness/rules';
 import type { NoticeProps } from '@fitness/ui';
-import { deadlineLabel } from '@/lib/class-words';
+import { deadlineLabel } from '@/components/classes/labels';
 
 interface Situation extends ClassChoices {
   session: ClassSession;

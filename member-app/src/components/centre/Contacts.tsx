@@ -17,8 +17,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dial, writeTo } from '@/lib/reach-centre';
 import { CopyButton } from './CopyButton';
+import { dial, writeTo } from './contact-actions';
 
 interface LineProps {
   icon: IconComponent;

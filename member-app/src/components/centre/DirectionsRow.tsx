@@ -2,12 +2,12 @@ import { addressLine } from '@fitness/rules';
 import { Row, RowGroup } from '@fitness/ui';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { useCentre } from '@/hooks/useCentre';
-import { openDirections } from '@/lib/reach-centre';
+import { useCentreQuery } from '@/hooks/centre';
+import { openDirections } from './contact-actions';
 
 /** Directions in one tap, for screens other than the Centre tab. */
 export function DirectionsRow(): ReactNode {
-  const centre = useCentre().data?.centre;
+  const centre = useCentreQuery().data?.centre;
   return (
     centre && (
       <RowGroup>

@@ -2,7 +2,7 @@ import { type Centre, gettingHereMode } from '@fitness/contract';
 import { Icon, radius, Section, space, Text, themed, usePalette } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { WAYS } from './ways';
+import { TRAVEL_LABELS } from './travel-modes';
 
 /** The staff's notes, under one heading for each way of arriving. */
 export function GettingHere({ notes }: { notes: Centre['gettingHere'] }): ReactNode {
@@ -17,11 +17,11 @@ export function GettingHere({ notes }: { notes: Centre['gettingHere'] }): ReactN
           texts.length > 0 && (
             <View key={mode} style={styles.note}>
               <View style={styles.badge}>
-                <Icon glyph={WAYS[mode].icon} size={18} color={neutral.text} />
+                <Icon glyph={TRAVEL_LABELS[mode].icon} size={18} color={neutral.text} />
               </View>
-              <View style={styles.words}>
+              <View style={styles.text}>
                 <Text variant="strong" level={3}>
-                  {WAYS[mode].label}
+                  {TRAVEL_LABELS[mode].label}
                 </Text>
                 <Text selectable tone="secondary">
                   {texts.join('\n')}
@@ -38,5 +38,5 @@ export function GettingHere({ notes }: { notes: Centre['gettingHere'] }): ReactN
 const useStyles = themed((palette) => ({
   note: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingBottom: space.xs },
   badge: { padding: 9, borderRadius: radius.pill, backgroundColor: palette.neutral.tint },
-  words: { flex: 1 },
+  text: { flex: 1 },
 }));

@@ -6,12 +6,12 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { linkPlatform } from '@/device/links';
-import { openDirections } from '@/lib/reach-centre';
-import { chooseJourney, useJourney } from '@/stores/journey';
+import { useJourney } from '@/stores/journey';
+import { openDirections } from './contact-actions';
 import { MapsAppSheet } from './MapsAppSheet';
-import { APP_NAMES, WAYS } from './ways';
+import { APP_NAMES, TRAVEL_LABELS } from './travel-modes';
 
-/** How to travel and in which app, and the button that sets off. */
+/** How to travel and in which app, and the button that opens it. */
 export function JourneyPicker({ centre }: { centre: Centre }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
@@ -29,12 +29,12 @@ export function JourneyPicker({ centre }: { centre: Centre }): ReactNode {
               key={mode}
               role="radio"
               aria-checked={checked}
-              onPress={() => chooseJourney({ mode })}
+              onPress={() => useJourney.setState({ mode })}
               style={[styles.mode, checked && styles.checked]}
             >
-              <Icon glyph={WAYS[mode].icon} color={palette[tone].text} />
+              <Icon glyph={TRAVEL_LABELS[mode].icon} color={palette[tone].text} />
               <Text variant="caption" tone={tone} style={styles.label}>
-                {WAYS[mode].label}
+                {TRAVEL_LABELS[mode].label}
               </Text>
             </Touchable>
           );

@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { linkPlatform } from '@/device/links';
-import { chooseJourney } from '@/stores/journey';
-import { APP_NAMES } from './ways';
+import { useJourney } from '@/stores/journey';
+import { APP_NAMES } from './travel-modes';
 
 export function MapsAppSheet({
   current,
@@ -15,7 +15,7 @@ export function MapsAppSheet({
   onClose: () => void;
 }): ReactNode {
   const choose = (app: MapsApp): void => {
-    chooseJourney(app === 'waze' ? { app, mode: 'drive' } : { app });
+    useJourney.setState(app === 'waze' ? { app, mode: 'drive' } : { app });
     onClose();
   };
   return (

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { MapCredit } from '@/components/map/MapCredit';
 import { MapPreview } from '@/components/map/MapPreview';
 import { copy } from '@/device/clipboard';
-import { useEntrancePin } from '@/hooks/useCentre';
+import { useEntrancePin } from '@/hooks/centre';
 import { CopyButton } from './CopyButton';
 
 function CopyTile({ what, value }: { what: string; value: string }): ReactNode {

@@ -16,8 +16,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShare } from '@/hooks/useShare';
-import { dial, openDirections, writeTo } from '@/lib/reach-centre';
+import { useShare } from '@/components/share/useShare';
+import { dial, openDirections, writeTo } from './contact-actions';
 
 interface ActionProps {
   icon: IconComponent;

@@ -30,7 +30,7 @@ export function StatusLine({
         style={styles.line}
       >
         <Icon glyph={Clock} color={text} />
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant="strong" tone={tone}>
             {status.label}
           </Text>
@@ -44,7 +44,7 @@ export function StatusLine({
       </Touchable>
       {showing && (
         <Sheet title={status.label} onClose={() => setShowing(false)}>
-          {/* Lets the keyboard scroll a sheet that holds only words. */}
+          {/* Lets the keyboard scroll a sheet that holds only text. */}
           <View tabIndex={0} style={styles.hours}>
             {hours}
           </View>
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   hours: { gap: space.md },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
-import type { ClassDetails } from '@/hooks/useTimetable';
+import type { ClassDetails } from '@/hooks/classes';
 import { BookingTimes } from './BookingTimes';
 import { SpacesMeter } from './SpacesMeter';
 

@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORIES } from '@/lib/categories';
-import { classBadges, classNameOf } from '@/lib/class-words';
 import { ClassRow } from './ClassRow';
+import { CATEGORIES } from './categories';
+import { classBadges, classNameOf } from './labels';
 
 interface DayClassesProps {
   timetable: Timetable;

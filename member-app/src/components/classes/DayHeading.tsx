@@ -3,7 +3,7 @@ import { fullDayLabel } from '@fitness/rules';
 import { Select, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORIES } from '@/lib/categories';
+import { CATEGORIES } from './categories';
 
 const OPTIONS = [
   { value: 'all' as const, label: 'All classes' },

@@ -3,8 +3,8 @@ import { WAITLIST_PLACES } from '@fitness/rules';
 import { Card, radius, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { classBadges } from '@/lib/class-words';
 import { Badges } from './Badges';
+import { classBadges } from './labels';
 
 interface SpacesMeterProps {
   session: ClassSession;

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { ShareButton } from '@/components/share/ShareButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
-import { artworkOf } from '@/lib/artwork';
+import { artworkOf } from './artwork';
 
 interface ArticleProps<Item> {
-  read: UseQueryResult<Item>;
+  query: UseQueryResult<Item>;
   /** "News", "Event" or "Offer". */
   kind: string;
   path: string;
@@ -19,8 +19,8 @@ interface ArticleProps<Item> {
 
 /** The screen of a news item or an offer. */
 export function Article<Item extends NewsItem | Offer>(props: ArticleProps<Item>): ReactNode {
-  const { read, kind, path, missing, facts } = props;
-  const item = read.data;
+  const { query, kind, path, missing, facts } = props;
+  const item = query.data;
   return (
     <DetailScreen
       parent="/"
@@ -28,9 +28,9 @@ export function Article<Item extends NewsItem | Offer>(props: ArticleProps<Item>
       title={item?.title ?? kind}
       hero={item && <Hero {...artworkOf(item)} />}
       share={item && <ShareButton title={item.title} summary={item.body} path={path} />}
-      reads={[read]}
+      queries={[query]}
     >
-      <QueryBoundary query={read} missing={missing}>
+      <QueryBoundary query={query} missing={missing}>
         {(data) => (
           <>
             <Facts facts={facts(data)} />

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Hero } from '@/components/shell/Hero';
-import { artworkOf } from '@/lib/artwork';
+import { artworkOf } from './artwork';
 
 const SHOWN = 5;
 
@@ -34,7 +34,7 @@ function LeadStory({ item, now }: StoryProps): ReactNode {
       <View style={styles.picture}>
         <Hero {...artworkOf(item)} />
       </View>
-      <View style={styles.leadWords}>
+      <View style={styles.leadText}>
         <Dateline item={item} now={now} />
         <Text variant="headline" numberOfLines={3}>
           {item.title}
@@ -52,7 +52,7 @@ function LeadStory({ item, now }: StoryProps): ReactNode {
 function Story({ item, now }: StoryProps): ReactNode {
   return (
     <Touchable role="link" onPress={opens(item)} style={styles.story}>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Dateline item={item} now={now} />
         <Text variant="strong" numberOfLines={3}>
           {item.title}
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },
-  leadWords: { gap: space.xs, padding: space.lg },
+  leadText: { gap: space.xs, padding: space.lg },
   story: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.card,
   },
-  words: { flex: 1, gap: space.xs },
+  text: { flex: 1, gap: space.xs },
   thumbnail: { width: 76, height: 60, overflow: 'hidden', borderRadius: radius.field },
 });

@@ -3,17 +3,23 @@ import { Row, RowGroup, Section } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
+import { sortBookings } from '@/components/booking/periods';
 import { ClassRow } from '@/components/classes/ClassRow';
-import type { OwnBookings } from '@/hooks/useMember';
-import { sortBookings } from '@/lib/booking-periods';
-import { bookingBadge, classNameOf } from '@/lib/class-words';
+import { bookingBadge, classNameOf } from '@/components/classes/labels';
+import type { BookingsPage } from '@/hooks/bookings';
 
 /** The member's next space, or failing that their next waitlist, or else the way to book one. */
-export function NextClass({ own, now }: { own: OwnBookings | undefined; now: number }): ReactNode {
-  const { upcoming } = sortBookings(own?.bookings ?? [], now);
+export function NextClass({
+  ownBookings,
+  now,
+}: {
+  ownBookings: BookingsPage | undefined;
+  now: number;
+}): ReactNode {
+  const { upcoming } = sortBookings(ownBookings?.bookings ?? [], now);
   // A class that the centre cancelled comes up in its turn, so that nobody sets out for it.
   const next = upcoming.find(({ status }) => status !== 'waitlisted') ?? upcoming[0];
-  if (!own || !next) {
+  if (!ownBookings || !next) {
     return (
       <RowGroup>
         <Row
@@ -30,7 +36,7 @@ export function NextClass({ own, now }: { own: OwnBookings | undefined; now: num
     <Section title={`Next class: ${nearDayLabel(inDublin(session.startsAt).date, now)}`}>
       <ClassRow
         session={session}
-        title={classNameOf(session, own.classTypes)}
+        title={classNameOf(session, ownBookings.classTypes)}
         badges={[bookingBadge(next, session, now)]}
         mine={next.status === 'booked'}
         onPress={() => router.push(`/class/${session.id}`)}

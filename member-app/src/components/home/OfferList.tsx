@@ -21,7 +21,7 @@ export function OfferList({ offers, now }: { offers: Offer[]; now: number }): Re
           style={styles.offer}
         >
           <Icon glyph={Ticket} size={26} color={ink} />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Text variant="strong" numberOfLines={3}>
               {title}
             </Text>
@@ -45,5 +45,5 @@ const useStyles = themed((palette) => ({
     borderRadius: radius.card,
     backgroundColor: palette.accent.tint,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
 }));

@@ -8,9 +8,9 @@ import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { attachDeskControls } from '@/device/desk-controls';
-import { type MapCamera, useMapCamera } from '@/hooks/useMapCamera';
 import { bundledMap } from '@/lib/bundled-map';
 import { Bearings, Pin } from './marks';
+import { type MapCamera, useMapCamera } from './useMapCamera';
 
 function gesturesFor(camera: MapCamera): ComposedGesture {
   return Gesture.Simultaneous(

@@ -9,21 +9,21 @@ const LICENCE = 'https://www.openstreetmap.org/copyright';
 /** OpenStreetMap asks that its credit link to its licence. The sample map holds none of its data. */
 export function MapCredit(): ReactNode {
   const { attribution, sample } = bundledMap;
-  const words = (
-    <Text variant="caption" tone="secondary" style={[styles.words, !sample && styles.underlined]}>
+  const text = (
+    <Text variant="caption" tone="secondary" style={[styles.text, !sample && styles.underlined]}>
       {attribution}
     </Text>
   );
-  if (sample) return words;
+  if (sample) return text;
   return (
     <Touchable role="link" onPress={() => openFirst([LICENCE])} style={styles.link}>
-      {words}
+      {text}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-end', justifyContent: 'center' },
-  words: { paddingHorizontal: space.lg, paddingVertical: space.sm, textAlign: 'right' },
+  text: { paddingHorizontal: space.lg, paddingVertical: space.sm, textAlign: 'right' },
   underlined: { textDecorationLine: 'underline' },
 });

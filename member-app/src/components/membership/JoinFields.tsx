@@ -4,8 +4,8 @@ import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
-import type { JoinControl } from '@/hooks/useJoin';
 import { TestCards } from './TestCards';
+import type { JoinControl } from './useJoinForm';
 
 /** React Native's name for it is passed on unchanged to a browser, which has its own. */
 const BIRTHDAY = (Platform.OS === 'web' ? 'bday' : 'birthdate-full') as 'birthdate-full';

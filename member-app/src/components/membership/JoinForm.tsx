@@ -3,16 +3,16 @@ import { priceLabel } from '@fitness/rules';
 import { Button, Notice, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import type { Reads } from '@/components/shell/OfflineBanner';
-import type { Account } from '@/hooks/useAccount';
-import { useJoin } from '@/hooks/useJoin';
+import type { Queries } from '@/components/shell/OfflineBanner';
+import type { Account } from '@/hooks/account';
 import { JoinFields } from './JoinFields';
 import { PaymentNotice } from './PaymentNotice';
 import { Price } from './Price';
+import { useJoinForm } from './useJoinForm';
 
 type PayingBy = ServerConfig['payment'] | 'nothing';
 
-function wordingOf(by: PayingBy, price: string): { action: string; terms: string } {
+function textFor(by: PayingBy, price: string): { action: string; terms: string } {
   return {
     nothing: { action: 'Join', terms: 'It starts today' },
     reception: {
@@ -40,26 +40,31 @@ interface JoinFormProps {
   type: MembershipType;
   account: Account;
   payment: ServerConfig['payment'];
-  reads: Reads;
+  queries: Queries;
 }
 
-export function JoinForm({ type, account, payment, reads }: JoinFormProps): ReactNode {
+export function JoinForm({ type, account, payment, queries }: JoinFormProps): ReactNode {
   const payingBy = type.priceCents === 0 ? 'nothing' : payment;
-  const { control, submit, write } = useJoin(type, account.user);
-  const { action, terms } = wordingOf(payingBy, priceLabel(type.priceCents));
+  const { control, submit, mutation } = useJoinForm(type, account.user);
+  const { action, terms } = textFor(payingBy, priceLabel(type.priceCents));
 
   const problem = (): ReactNode => {
-    if (write.error) return <Failure error={write.error} />;
+    if (mutation.error) return <Failure error={mutation.error} />;
     const { membership } = account;
     return (
-      !write.isPending &&
+      !mutation.isPending &&
       membership?.status === 'failed' && <PaymentNotice membership={membership} />
     );
   };
   const footer = (
     <>
       {problem()}
-      <Button label={action} busy={write.isPending} disabled={write.offline} onPress={submit} />
+      <Button
+        label={action}
+        busy={mutation.isPending}
+        disabled={mutation.offline}
+        onPress={submit}
+      />
     </>
   );
   return (
@@ -67,7 +72,7 @@ export function JoinForm({ type, account, payment, reads }: JoinFormProps): Reac
       parent="/memberships"
       label="Join"
       title={type.name}
-      reads={reads}
+      queries={queries}
       footer={footer}
     >
       <Price type={type} />

@@ -2,11 +2,11 @@ import type { Membership } from '@fitness/contract';
 import { Button, Notice, toast } from '@fitness/ui';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
-import { usePayment } from '@/hooks/usePayment';
+import { usePaymentStatusQuery } from '@/hooks/memberships';
 
 /** Why a membership has not started, and what the member can do about it. */
 export function PaymentNotice({ membership }: { membership: Membership }): ReactNode {
-  const { data, error } = usePayment(membership);
+  const { data, error } = usePaymentStatusQuery(membership);
   const { status, message, url } = data?.payment ?? {};
 
   if (membership.status === 'failed') {

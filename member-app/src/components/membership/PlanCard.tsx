@@ -3,7 +3,7 @@ import { Button, Card, space, Text } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Points } from '@/components/shell/Points';
+import { BulletList } from '@/components/shell/BulletList';
 import { Price } from './Price';
 
 interface PlanCardProps {
@@ -21,7 +21,7 @@ export function PlanCard({ type, onJoin }: PlanCardProps): ReactNode {
         </Text>
         <Price type={type} />
       </View>
-      {type.benefits.length > 0 && <Points points={type.benefits} icon={Check} tone="good" />}
+      {type.benefits.length > 0 && <BulletList items={type.benefits} icon={Check} tone="good" />}
       {onJoin && <Button label="Join" aria-label={`Join ${type.name}`} onPress={onJoin} />}
     </Card>
   );

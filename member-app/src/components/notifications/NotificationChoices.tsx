@@ -2,7 +2,7 @@ import type { ServerConfig } from '@fitness/contract';
 import { EmptyView, Notice } from '@fitness/ui';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { usePushService } from '@/hooks/usePushes';
+import { usePushService } from '@/hooks/push';
 import { TopicSwitches } from './TopicSwitches';
 
 export function NotificationChoices({ config }: { config: ServerConfig }): ReactNode {

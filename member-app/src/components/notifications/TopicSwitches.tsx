@@ -5,11 +5,11 @@ import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import type { PushService } from '@/device/push-service';
-import { useTopics } from '@/hooks/useTopics';
+import { TOPIC_LABELS } from '@/device/push-service';
+import { usePushTopics } from '@/hooks/push';
 import { appName } from '@/lib/settings';
-import { TOPIC_LABELS } from '@/lib/topics';
 import { useOffline } from '@/stores/connection';
-import { useSignedIn } from '@/stores/session';
+import { useSignedIn } from '@/stores/token';
 
 const DETAILS: Record<Topic, string> = {
   news: 'Centre news and new classes',
@@ -19,7 +19,7 @@ const DETAILS: Record<Topic, string> = {
 };
 
 export function TopicSwitches({ service }: { service: PushService }): ReactNode {
-  const { isOn, toggle, blocked, error } = useTopics(service);
+  const { isOn, toggle, blocked, error } = usePushTopics(service);
   const offline = useOffline();
   const signedIn = useSignedIn();
   return (

@@ -1,7 +1,7 @@
 import { RoundButton } from '@fitness/ui';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { type Shareable, useShare } from '@/hooks/useShare';
+import { type Shareable, useShare } from './useShare';
 
 /** In a list, give each a `label` that says what it shares. */
 export function ShareButton({

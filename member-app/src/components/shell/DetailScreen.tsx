@@ -5,10 +5,10 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
-import { OfflineBanner, type Reads } from './OfflineBanner';
+import { DemoBadge } from './DemoBadge';
+import { OfflineBanner, type Queries } from './OfflineBanner';
 import { Page } from './Page';
-import { useRefresh } from './refresh';
-import { SampleMark } from './SampleMark';
+import { useRefresh } from './useRefresh';
 
 interface DetailScreenProps extends TitleProps {
   /** Where Back goes when the screen was opened from a link. */
@@ -20,7 +20,7 @@ interface DetailScreenProps extends TitleProps {
   /** The screen's action, in a bar fixed to the bottom. */
   footer?: ReactNode;
   /** They drive pull to refresh and the offline banner. */
-  reads?: Reads;
+  queries?: Queries;
   /** Anything else to do on a refresh. */
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
@@ -31,10 +31,10 @@ const HERO_HEIGHT = 190;
 
 /** The frame of every screen above the tabs. */
 export function DetailScreen(props: DetailScreenProps): ReactNode {
-  const { label, title, accent, parent, hero, share, footer, reads = [], children } = props;
+  const { label, title, accent, parent, hero, share, footer, queries = [], children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const refresh = useRefresh(reads, props.onRefresh);
+  const refresh = useRefresh(queries, props.onRefresh);
   const [scrolled, setScrolled] = useState(false);
   const barTurnsAt = hero ? HERO_HEIGHT - BAR_HEIGHT - radius.sheet : 0;
   return (
@@ -42,13 +42,13 @@ export function DetailScreen(props: DetailScreenProps): ReactNode {
       <View style={[styles.bar, scrolled && styles.solid, { paddingTop: insets.top + space.md }]}>
         <RoundButton icon={ArrowLeft} label="Back" onPress={() => goBack(parent)} />
         <View style={styles.tools}>
-          <SampleMark />
+          <DemoBadge />
           {refresh.button}
           {share}
         </View>
       </View>
       <ScrollView
-        // Lets the keyboard scroll a page that holds only words.
+        // Lets the keyboard scroll a page that holds only text.
         tabIndex={0}
         refreshControl={refresh.control}
         keyboardShouldPersistTaps="handled"
@@ -59,7 +59,7 @@ export function DetailScreen(props: DetailScreenProps): ReactNode {
         <View style={{ height: insets.top + (hero ? HERO_HEIGHT : BAR_HEIGHT) }}>{hero}</View>
         <View style={[styles.body, !!hero && styles.overHero]}>
           <Title label={label} title={title} accent={accent} />
-          <OfflineBanner reads={reads} />
+          <OfflineBanner queries={queries} />
           {children}
         </View>
       </ScrollView>

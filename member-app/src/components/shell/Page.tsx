@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { setWindowTitle } from '@/device/window-title';
 
-/** The ground of every screen. It makes room for the keyboard and names the browser's window. */
+/** The base of every screen. It makes room for the keyboard and names the browser's window. */
 export function Page({ name, children }: { name: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const focused = useIsFocused();

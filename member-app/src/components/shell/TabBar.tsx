@@ -18,7 +18,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** What a list leaves free at its end, for the bar that floats over it. */
-export const TAB_BAR_ROOM = 108;
+export const TAB_BAR_CLEARANCE = 108;
 
 const TABS: { name: string; label: string; icon: IconComponent }[] = [
   { name: 'index', label: 'Home', icon: House },

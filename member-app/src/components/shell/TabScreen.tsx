@@ -3,15 +3,15 @@ import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner, type Reads } from './OfflineBanner';
+import { DemoBadge } from './DemoBadge';
+import { OfflineBanner, type Queries } from './OfflineBanner';
 import { Page } from './Page';
-import { useRefresh } from './refresh';
-import { SampleMark } from './SampleMark';
-import { TAB_BAR_ROOM } from './TabBar';
+import { TAB_BAR_CLEARANCE } from './TabBar';
+import { useRefresh } from './useRefresh';
 
 interface TabScreenProps extends TitleProps {
   /** They drive pull to refresh and the offline banner. */
-  reads?: Reads;
+  queries?: Queries;
   /** Anything else to do on a refresh. */
   onRefresh?: () => Promise<unknown>;
   /** Round buttons, at the top right. */
@@ -23,10 +23,10 @@ interface TabScreenProps extends TitleProps {
 
 /** The frame of a tab: its title, then its children in a column that scrolls clear of the bar. */
 export function TabScreen(props: TabScreenProps): ReactNode {
-  const { label, title, accent, reads = [], onRefresh, tools, pinned, children } = props;
+  const { label, title, accent, queries = [], onRefresh, tools, pinned, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const refresh = useRefresh(reads, onRefresh);
+  const refresh = useRefresh(queries, onRefresh);
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
   return (
@@ -34,7 +34,7 @@ export function TabScreen(props: TabScreenProps): ReactNode {
       <ScrollView
         ref={scroller}
         style={{ marginTop: insets.top }}
-        contentContainerStyle={{ paddingBottom: insets.bottom + TAB_BAR_ROOM }}
+        contentContainerStyle={{ paddingBottom: insets.bottom + TAB_BAR_CLEARANCE }}
         stickyHeaderIndices={[1]}
         refreshControl={refresh.control}
         keyboardShouldPersistTaps="handled"
@@ -44,7 +44,7 @@ export function TabScreen(props: TabScreenProps): ReactNode {
             <Text variant="label" tone="secondary" style={styles.label}>
               {label}
             </Text>
-            <SampleMark />
+            <DemoBadge />
             {tools}
             {refresh.button}
           </View>
@@ -53,7 +53,7 @@ export function TabScreen(props: TabScreenProps): ReactNode {
         <View>
           <View style={styles.pinned}>
             {pinned}
-            <OfflineBanner reads={reads} />
+            <OfflineBanner queries={queries} />
           </View>
         </View>
         <View style={styles.body}>{children}</View>

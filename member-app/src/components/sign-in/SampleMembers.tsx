@@ -1,16 +1,12 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { getSampleMembers } from '@fitness/contract';
 import { Pill, Row, RowGroup, Section, Skeleton, Text } from '@fitness/ui';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useRead } from '@/hooks/useRead';
-import type { SignInWay } from '@/hooks/useSignIn';
-import type { Write } from '@/hooks/useWrite';
-import { signInAsSample } from '@/lib/sign-in';
+import { type SignInMutation, signInAsSample, useSampleMembersQuery } from '@/hooks/sign-in';
 
-export function SampleMembers({ write }: { write: Write<SignInWay> }): ReactNode {
-  const read = useRead(getSampleMembers);
+export function SampleMembers({ mutation }: { mutation: SignInMutation }): ReactNode {
+  const query = useSampleMembersQuery();
   const working = (
     <View>
       <Pill label="Signing in…" />
@@ -18,7 +14,7 @@ export function SampleMembers({ write }: { write: Write<SignInWay> }): ReactNode
   );
   return (
     <Section title="Try a sample member">
-      <QueryBoundary query={read} skeleton={<Skeleton rows={3} height={60} />}>
+      <QueryBoundary query={query} skeleton={<Skeleton rows={3} height={60} />}>
         {({ members }) => (
           <RowGroup>
             {members.map(({ id, name, about }) => (
@@ -28,8 +24,8 @@ export function SampleMembers({ write }: { write: Write<SignInWay> }): ReactNode
                 icon={UserRound}
                 title={name}
                 detail={about}
-                end={write.isPending && write.variables?.id === id ? working : undefined}
-                onPress={() => write.mutate({ id, signIn: () => signInAsSample(id) })}
+                end={mutation.isPending && mutation.variables?.id === id ? working : undefined}
+                onPress={() => mutation.mutate({ id, signIn: () => signInAsSample(id) })}
               />
             ))}
           </RowGroup>

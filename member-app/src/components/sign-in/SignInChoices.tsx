@@ -3,8 +3,7 @@ import { HttpError, type ServerConfig } from '@fitness/contract';
 import { Button, Notice } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { appleSignIn } from '@/device/apple-sign-in';
-import { useAppleSignIn } from '@/hooks/useAppleSignIn';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useAppleSignIn, useSignInMutation } from '@/hooks/sign-in';
 import { SignInCancelled } from '@/lib/sign-in';
 import { SampleMembers } from './SampleMembers';
 
@@ -23,14 +22,14 @@ function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): Rea
 }
 
 export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
-  const write = useSignIn();
-  const { error, variables: input } = write;
-  const startApple = useAppleSignIn(write);
+  const mutation = useSignInMutation();
+  const { error, variables: input } = mutation;
+  const startApple = useAppleSignIn(mutation);
 
   const choices = (): ReactNode => {
-    if (config.demo) return <SampleMembers write={write} />;
+    if (config.demo) return <SampleMembers mutation={mutation} />;
     if (config.signIn[appleSignIn.needs]) {
-      return <appleSignIn.Button busy={write.isPending} onPress={startApple} />;
+      return <appleSignIn.Button busy={mutation.isPending} onPress={startApple} />;
     }
     return (
       <Notice
@@ -42,7 +41,7 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
   return (
     <>
       {error && input && (
-        <Failure error={error} onRetry={config.demo ? () => write.mutate(input) : startApple} />
+        <Failure error={error} onRetry={config.demo ? () => mutation.mutate(input) : startApple} />
       )}
       {choices()}
     </>

@@ -5,7 +5,7 @@ import Waves from 'lucide-react-native/icons/waves-ladder';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ShareButton } from '@/components/share/ShareButton';
-import { sharedSwim, swimBadge } from './swim-words';
+import { sharedSwim, swimBadge } from './labels';
 
 function SwimRow({ session, now }: { session: SwimSession; now: number }): ReactNode {
   const styles = useStyles();
@@ -13,7 +13,7 @@ function SwimRow({ session, now }: { session: SwimSession; now: number }): React
   const struck = session.status === 'cancelled' && styles.struck;
   return (
     <Card style={styles.row}>
-      <View accessible style={styles.words}>
+      <View accessible style={styles.text}>
         <View style={styles.when}>
           <Text variant="heading" style={struck}>
             {spanLabel(session)}
@@ -61,7 +61,7 @@ export function DaySwims({ sessions, date, now }: DaySwimsProps): ReactNode {
 const useStyles = themed((palette) => ({
   list: { gap: space.sm + 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
   when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   struck: { textDecorationLine: 'line-through', color: palette.secondary },
 }));

@@ -4,7 +4,7 @@ import { Facts, Pill, Text } from '@fitness/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { swimBadge } from './swim-words';
+import { swimBadge } from './labels';
 
 export function SwimAbout({ session, now }: { session: SwimSession; now: number }): ReactNode {
   const badge = swimBadge(session, now);

@@ -1,0 +1,33 @@
+import type { Centre } from '@fitness/contract';
+import { addressLine, dialLink, directionsLinks, mailLink, mapsAppFor } from '@fitness/rules';
+import { toast } from '@fitness/ui';
+import { linkPlatform, openFirst } from '@/device/links';
+import { type CopyFallback, useCopyFallback } from '@/stores/copy-fallback';
+import { useJourney } from '@/stores/journey';
+
+async function openOrCopy(links: string[], fallback: CopyFallback): Promise<boolean> {
+  const opened = await openFirst(links);
+  if (!opened) useCopyFallback.setState({ fallback });
+  return opened;
+}
+
+export async function dial(phone: string, phoneDisplay: string): Promise<void> {
+  const fallback = { title: 'The call didn’t start', what: 'Number', value: phoneDisplay };
+  const [, extension] = phone.split(';ext=');
+  const opened = await openOrCopy([dialLink(phone)], fallback);
+  if (opened && extension) toast.info(`Ask for extension ${extension}`);
+}
+
+export async function writeTo(email: string, about: string): Promise<void> {
+  const fallback = { title: 'No mail app opened', what: 'E-mail address', value: email };
+  await openOrCopy([mailLink(email, `Enquiry: ${about}`)], fallback);
+}
+
+/** To the main entrance, by the remembered mode and in the remembered app. */
+export async function openDirections(centre: Centre): Promise<void> {
+  const platform = linkPlatform();
+  const { mode, app: preferred } = useJourney.getState();
+  const app = mapsAppFor(platform.os, preferred, mode);
+  const fallback = { title: 'No maps app opened', what: 'Address', value: addressLine(centre) };
+  await openOrCopy(directionsLinks(centre, { platform, app, mode }), fallback);
+}

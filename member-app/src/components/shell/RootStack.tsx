@@ -1,0 +1,31 @@
+import { COLUMN, themed, usePalette } from '@fitness/ui';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { CopyFallbackSheet } from '@/components/centre/CopyFallbackSheet';
+import { usePrefetch } from '@/hooks/prefetch';
+import { usePushRegistration } from '@/hooks/push';
+
+/** The stack of screens, in a centred column. What runs for the app's whole life is hooked in here. */
+export function RootStack(): ReactNode {
+  const styles = useStyles();
+  const contentStyle = { backgroundColor: usePalette().page };
+  usePrefetch();
+  usePushRegistration();
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.window}>
+      <StatusBar style="auto" />
+      <View style={styles.column}>
+        <Stack screenOptions={{ headerShown: false, contentStyle }} />
+      </View>
+      <CopyFallbackSheet />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN },
+}));

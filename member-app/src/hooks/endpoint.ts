@@ -1,0 +1,98 @@
+import { NoResponseError, type RequestOptions } from '@fitness/client';
+import {
+  type IdempotentMutation,
+  type IdempotentMutationOptions,
+  useIdempotentMutation,
+} from '@fitness/client/react';
+import { type Endpoint, HttpError, type ResponseOf } from '@fitness/contract';
+import { queryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { call } from '@/lib/api';
+import { queryKeyOf } from '@/lib/query-keys';
+import { useOffline } from '@/stores/connection';
+import { useSignedIn } from '@/stores/token';
+
+const RETRY_MS = 5000;
+
+/** For spaces and bookings, which change while they are on screen. */
+export const POLLED = { pollMs: 4000 };
+
+/** A query's `params` and `query`, which can be left out where the endpoint needs none. */
+type RequestOf<E extends Endpoint> = Omit<
+  RequestOptions<E>,
+  'idempotencyKey' | 'ifMatch' | 'signal'
+>;
+
+export type EndpointQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
+
+/** The key and fetch of a GET endpoint. The offline cache saves the response under the same key. */
+export function endpointOptions<E extends Endpoint>(endpoint: E, request?: RequestOf<E>) {
+  return queryOptions({
+    queryKey: queryKeyOf(endpoint, request),
+    queryFn: () => call<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
+  });
+}
+
+interface EndpointQueryOptions {
+  enabled?: boolean;
+  /** Refetch this often while the screen is in view. */
+  pollMs?: number;
+  staleTime?: number;
+}
+
+/**
+ * Queries a GET endpoint for a screen. It shows the cache first, refetches whenever the screen
+ * comes into view, and retries while there is no response. A member's query is idle for a visitor.
+ */
+export function useEndpointQuery<E extends Endpoint>(
+  endpoint: E,
+  request?: RequestOf<E>,
+  { enabled = true, pollMs, ...rest }: EndpointQueryOptions = {},
+): EndpointQuery<E> {
+  const signedIn = useSignedIn();
+  return useQuery({
+    ...endpointOptions(endpoint, request),
+    ...rest,
+    enabled: enabled && (signedIn || endpoint.access !== 'member'),
+    subscribed: useIsFocused(),
+    refetchInterval: ({ state }) => (state.error instanceof NoResponseError ? RETRY_MS : pollMs),
+  });
+}
+
+/** The query is showing cached data, because its last fetch got no response. */
+export function isOutdated(query: UseQueryResult): boolean {
+  const { data, error, errorUpdatedAt, dataUpdatedAt } = query;
+  return data !== undefined && errorUpdatedAt > dataUpdatedAt && !(error instanceof HttpError);
+}
+
+/** A query, and the item as its data has it. */
+type ItemSource<Item> = [query: UseQueryResult, item: Item | undefined];
+
+/**
+ * One item's query, using the copy in a cached list while that is newer, so that the item opens at
+ * once and offline. An item that has gone has no data, whatever is cached.
+ */
+export function withListCopy<Item>(
+  single: ItemSource<Item>,
+  list: ItemSource<Item>,
+  hasGone: (item: Item) => boolean = () => false,
+): UseQueryResult<Item> {
+  const [query] = single;
+  const listIsNewer = list[1] && list[0].dataUpdatedAt > query.dataUpdatedAt;
+  const [{ dataUpdatedAt }, item] = listIsNewer ? list : single;
+  const error = item && hasGone(item) ? new HttpError('not_found') : query.error;
+  const data = error instanceof HttpError && error.code === 'not_found' ? undefined : item;
+  return { ...query, data, dataUpdatedAt, error } as UseQueryResult<Item>;
+}
+
+export interface OnlineMutation<Input> extends IdempotentMutation<Input> {
+  /** Disable the button: a mutation is never queued. */
+  offline: boolean;
+}
+
+/** An idempotent mutation, and whether the server can be reached for it. */
+export function useOnlineMutation<Input = void, Result = unknown>(
+  options: IdempotentMutationOptions<Input, Result>,
+): OnlineMutation<Input> {
+  return { ...useIdempotentMutation(options), offline: useOffline() };
+}

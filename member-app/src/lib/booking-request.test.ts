@@ -1,0 +1,28 @@
+import type { Booking } from '@fitness/contract';
+import { expect, test } from '@jest/globals';
+import { type BookingRequest, tookEffect } from './booking-request';
+
+const on = (sessionId: string, status: Booking['status']) =>
+  ({ id: `${sessionId}-booking`, sessionId, status }) as Booking;
+
+const book: BookingRequest = { action: 'book', sessionId: 'new' };
+const take: BookingRequest = { action: 'take', sessionId: 'new' };
+const leave: BookingRequest = { action: 'leave', bookingId: 'old-booking' };
+const change: BookingRequest = { action: 'change', bookingId: 'old-booking', sessionId: 'new' };
+
+test.each<[string, BookingRequest, Booking[], boolean]>([
+  ['Book, and booked', book, [on('new', 'booked')], true],
+  ['Book, and waitlisted', book, [on('new', 'waitlisted')], true],
+  ['Book, with only an earlier cancellation', book, [on('new', 'cancelled')], false],
+  ['Book, with only another class', book, [on('old', 'booked')], false],
+  ['Take, and still waiting', take, [on('new', 'waitlisted')], false],
+  ['Take, and booked', take, [on('new', 'booked')], true],
+  ['Leave, and cancelled', leave, [on('old', 'cancelled')], true],
+  ['Leave, and beyond the first page', leave, [], true],
+  ['Leave, and promoted instead', leave, [on('old', 'booked')], false],
+  ['Change, and moved', change, [on('old', 'cancelled'), on('new', 'booked')], true],
+  ['Change, and holding both', change, [on('old', 'booked'), on('new', 'booked')], false],
+  ['Change, and only cancelled', change, [on('old', 'cancelled'), on('new', 'waitlisted')], false],
+])('%s', (_, request, bookings, expected) => {
+  expect(tookEffect(request, bookings)).toBe(expected);
+});

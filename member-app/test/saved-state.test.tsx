@@ -1,0 +1,62 @@
+import { useClock } from '@fitness/client/react';
+import { expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { tokenStore } from '@/device/token-store';
+import { useHealthLink } from '@/stores/health-link';
+import { useJourney } from '@/stores/journey';
+import { usePushChoices } from '@/stores/push-choices';
+import { centre, closeApp, openApp } from './support/app';
+
+const stores = () => ({
+  ...useClock.getState(),
+  ...useHealthLink.getState(),
+  ...useJourney.getState(),
+  ...usePushChoices.getState(),
+});
+
+async function launchOffline(saved: Record<string, string>) {
+  await AsyncStorage.multiSet(Object.entries(saved));
+  await tokenStore.write('token');
+  await centre.fail({ path: '/api', fault: 'offline' });
+  await openApp('/account');
+}
+
+test('the settings that 0.1.0 saved open, and open again once they are migrated', async () => {
+  const expected = {
+    offset: -90_000,
+    link: 'sharing',
+    mode: 'cycle',
+    app: 'google',
+    topics: ['news', 'reminders'],
+    askedForWaitlist: true,
+  };
+  await launchOffline({
+    'clock-offset': '-90000',
+    'health-link': 'sharing',
+    journey: '{"mode":"cycle","app":"google"}',
+    'push-choices': '{"topics":["news","reminders"],"askedForWaitlist":true}',
+  });
+  expect(stores()).toEqual(expected);
+  expect(await AsyncStorage.getItem('health-link')).toContain('"version":1');
+
+  await closeApp();
+  await openApp('/account');
+  expect(stores()).toEqual(expected);
+});
+
+test('damaged settings give way to the defaults', async () => {
+  await launchOffline({
+    'clock-offset': '9e99',
+    'health-link': 'everything',
+    journey: '{"mode":"hovercraft"}',
+    'push-choices': '{"state":{"topics":7},"version":1}',
+  });
+  expect(stores()).toEqual({
+    offset: 0,
+    link: 'off',
+    mode: 'walk',
+    app: null,
+    topics: null,
+    askedForWaitlist: false,
+  });
+});

@@ -12,7 +12,7 @@ import { useIsFocused } from 'expo-router';
 import { create } from 'zustand';
 import { phoneHealth } from '@/device/health';
 import { fakeHealth } from '@/device/health-fake';
-import type { HealthRefusal, HealthSource } from '@/device/health-source';
+import type { HealthAccessError, HealthSource } from '@/device/health-source';
 import { call } from '@/lib/api';
 import { invalidate } from '@/lib/query-client';
 import { HEALTH_READING } from '@/lib/query-keys';
@@ -29,7 +29,7 @@ import {
 export const WEEKS_READ = 12;
 
 /** The weeks that hold a workout, or why they could not be read. */
-export type HealthReading = WeekTotals[] | HealthRefusal;
+export type HealthReading = WeekTotals[] | HealthAccessError;
 
 export const useUploadFailed = create<boolean>(() => false);
 

@@ -12,7 +12,7 @@ import {
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { keepOffline } from '@/device/keep-offline';
+import { cacheForOffline } from '@/device/offline-cache';
 import { call } from '@/lib/api';
 import { bundledMap } from '@/lib/bundled-map';
 import { queryClient } from '@/lib/query-client';
@@ -54,7 +54,7 @@ export function usePrefetch(): void {
       }
     };
     prefetch();
-    keepOffline(bundledMap.image);
+    cacheForOffline(bundledMap.image);
     return focusManager.subscribe((focused) => focused && prefetch());
   }, [offline, signedIn]);
 

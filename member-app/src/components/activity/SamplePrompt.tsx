@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useSamplePrompt } from '@/device/health-fake';
 
 export function SamplePrompt(): ReactNode {
-  const { answer } = useSamplePrompt();
+  const { resolve } = useSamplePrompt();
   return (
-    answer && (
+    resolve && (
       <ConfirmSheet
         title="Allow access to workouts?"
         confirmLabel="Allow"
         keepLabel="Don’t allow"
-        onConfirm={() => answer(true)}
-        onClose={() => answer(false)}
+        onConfirm={() => resolve(true)}
+        onClose={() => resolve(false)}
       >
         <Text tone="secondary">
           At a real centre, your phone asks this. The sample centre reads made-up workouts.

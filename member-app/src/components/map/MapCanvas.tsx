@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { attachDeskControls } from '@/device/desk-controls';
+import { addWheelAndKeyListeners } from '@/device/wheel-and-keys';
 import { bundledMap } from '@/lib/bundled-map';
 import { Bearings, Pin } from './marks';
 import { type MapCamera, useMapCamera } from './useMapCamera';
@@ -55,7 +55,7 @@ export function MapCanvas({ frame, pin, description }: MapCanvasProps): ReactNod
   const gestures = useMemo(() => gesturesFor(camera), [camera]);
   const surface = useRef<View>(null);
   useEffect(() => {
-    if (surface.current) return attachDeskControls(surface.current, camera);
+    if (surface.current) return addWheelAndKeyListeners(surface.current, camera);
   }, [camera]);
   const { whole, max } = zoomRange(bundledMap, frame);
   const scale = Animated.divide(camera.drawn.width, bundledMap.width);

@@ -10,7 +10,7 @@ import {
 } from '@fitness/rules';
 import { useState } from 'react';
 import { Animated, Platform } from 'react-native';
-import type { MapControls } from '@/device/desk-controls';
+import type { MapControls } from '@/device/wheel-and-keys';
 import { bundledMap } from '@/lib/bundled-map';
 
 const GLIDE = { duration: 220, useNativeDriver: Platform.OS !== 'web' };

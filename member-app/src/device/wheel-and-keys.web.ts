@@ -1,9 +1,12 @@
-import type * as native from './desk-controls';
+import type * as native from './wheel-and-keys';
 
 const STEP = 80;
 const LINE_HEIGHT = 16;
 
-export const attachDeskControls: typeof native.attachDeskControls = (view, { panBy, zoomBy }) => {
+export const addWheelAndKeyListeners: typeof native.addWheelAndKeyListeners = (
+  view,
+  { panBy, zoomBy },
+) => {
   const frame = view as unknown as HTMLElement;
   const keys: Record<string, () => void> = {
     ArrowLeft: () => panBy({ x: STEP, y: 0 }),

@@ -8,6 +8,6 @@ export interface MapControls {
 }
 
 /** Only a browser has a wheel and arrow keys to listen to. Returns a function that removes the listeners. */
-export function attachDeskControls(_frame: View, _controls: MapControls): () => void {
+export function addWheelAndKeyListeners(_frame: View, _controls: MapControls): () => void {
   return () => {};
 }

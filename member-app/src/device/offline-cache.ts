@@ -1,2 +1,2 @@
 /** A phone has the app, and its bundled pictures, installed. */
-export function keepOffline(_picture: number): void {}
+export function cacheForOffline(_picture: number): void {}

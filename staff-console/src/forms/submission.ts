@@ -1,5 +1,5 @@
 import type { Endpoint, ParsedInput, ResponseOf } from '@fitness/contract';
-import type { MutationFn } from '@/lib/query';
+import type { MutationFn } from '@/hooks/endpoint';
 
 export type SeriesScope = 'one' | 'following';
 

@@ -3,7 +3,7 @@ import { HttpError } from '@fitness/contract';
 import { toast } from '@fitness/ui';
 import { type Href, router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { type MutationFn, useApiMutation } from '@/lib/query';
+import { type MutationFn, useEndpointMutation } from '@/hooks/endpoint';
 import { changesBetween } from './changes';
 import { parseDraft } from './draft';
 import { errorsByInput } from './errors';
@@ -68,7 +68,7 @@ export function useEditor<Body extends Values, Data>(
     setFailure(explained ? 'Not saved yet' : errorMessage(error));
   }
 
-  const mutation = useApiMutation({
+  const mutation = useEndpointMutation({
     mutationFn,
     onError: showError,
     onSuccess: (data, submitted) => {

@@ -4,7 +4,12 @@ import type { z } from 'zod';
 import type { Values } from '@/forms/fields';
 import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
-import { type ApiQuery, type MutationCallbacks, useApiMutation, useApiQuery } from '@/lib/query';
+import {
+  type EndpointQuery,
+  type MutationCallbacks,
+  useEndpointMutation,
+  useEndpointQuery,
+} from './endpoint';
 
 // Class types, news, offers and membership types are listed, added and edited in the same way.
 
@@ -16,12 +21,12 @@ export interface CatalogueEndpoints<List extends Endpoint = Endpoint> {
   edit: WriteEndpoint;
 }
 
-export function useCatalogueQuery({ list }: CatalogueEndpoints): ApiQuery<Endpoint> {
-  return useApiQuery(list);
+export function useCatalogueQuery({ list }: CatalogueEndpoints): EndpointQuery<Endpoint> {
+  return useEndpointQuery(list);
 }
 
-export function useClassTypesQuery(): ApiQuery<typeof listClassTypes> {
-  return useApiQuery(listClassTypes);
+export function useClassTypesQuery(): EndpointQuery<typeof listClassTypes> {
+  return useEndpointQuery(listClassTypes);
 }
 
 export function submitNewEntry({ add }: CatalogueEndpoints): SubmitFn<WriteEndpoint> {
@@ -39,7 +44,7 @@ export function useSetActiveMutation(
   { id, version }: { id: string; version: number },
   callbacks: MutationCallbacks<boolean>,
 ): IdempotentMutation<boolean> {
-  return useApiMutation({
+  return useEndpointMutation({
     ...callbacks,
     mutationFn: (active, idempotencyKey) =>
       api(edit, { params: { id }, body: { active }, ifMatch: version, idempotencyKey }),

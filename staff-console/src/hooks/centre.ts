@@ -1,10 +1,10 @@
 import { getCentre, saveCentre } from '@fitness/contract';
 import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
-import { type ApiQuery, useApiQuery } from '@/lib/query';
+import { type EndpointQuery, useEndpointQuery } from './endpoint';
 
-export function useCentreQuery(): ApiQuery<typeof getCentre> {
-  return useApiQuery(getCentre);
+export function useCentreQuery(): EndpointQuery<typeof getCentre> {
+  return useEndpointQuery(getCentre);
 }
 
 export const submitCentre: SubmitFn<typeof saveCentre> = ({ body, ifMatch }, idempotencyKey) =>

@@ -13,38 +13,44 @@ import {
 import type { SeriesScope, SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
 import {
-  type ApiQuery,
-  type ApiQueryOptions,
+  type EndpointQuery,
+  type EndpointQueryOptions,
   type MutationCallbacks,
-  useApiMutation,
-  useApiQuery,
-} from '@/lib/query';
+  useEndpointMutation,
+  useEndpointQuery,
+} from './endpoint';
 
 export function useTimetableQuery(
   query: RequestInput<typeof getTimetable, 'query'>,
-): ApiQuery<typeof getTimetable> {
-  return useApiQuery(getTimetable, { query }, { poll: true });
+): EndpointQuery<typeof getTimetable> {
+  return useEndpointQuery(getTimetable, { query }, { poll: true });
 }
 
-export function useClassQuery(id: string, options?: ApiQueryOptions): ApiQuery<typeof getClass> {
-  return useApiQuery(getClass, { params: { id } }, options);
+export function useClassQuery(
+  id: string,
+  options?: EndpointQueryOptions,
+): EndpointQuery<typeof getClass> {
+  return useEndpointQuery(getClass, { params: { id } }, options);
 }
 
-export function useClassReachQuery(id: string, scope: SeriesScope): ApiQuery<typeof getClassReach> {
-  return useApiQuery(getClassReach, { params: { id }, query: { scope } });
+export function useClassReachQuery(
+  id: string,
+  scope: SeriesScope,
+): EndpointQuery<typeof getClassReach> {
+  return useEndpointQuery(getClassReach, { params: { id }, query: { scope } });
 }
 
 export function useNewClassOverlapsQuery(
   query: RequestInput<typeof getNewClassOverlaps, 'query'>,
-): ApiQuery<typeof getNewClassOverlaps> {
-  return useApiQuery(getNewClassOverlaps, { query });
+): EndpointQuery<typeof getNewClassOverlaps> {
+  return useEndpointQuery(getNewClassOverlaps, { query });
 }
 
 export function useClassEditOverlapsQuery(
   id: string,
   query: RequestInput<typeof getClassEditOverlaps, 'query'>,
-): ApiQuery<typeof getClassEditOverlaps> {
-  return useApiQuery(getClassEditOverlaps, { params: { id }, query });
+): EndpointQuery<typeof getClassEditOverlaps> {
+  return useEndpointQuery(getClassEditOverlaps, { params: { id }, query });
 }
 
 export const submitNewClasses: SubmitFn<typeof scheduleClasses> = ({ body }, idempotencyKey) =>
@@ -59,7 +65,7 @@ export function useCancelClassMutation(
   { id, version }: ClassSession,
   callbacks: MutationCallbacks<SeriesScope>,
 ): IdempotentMutation<SeriesScope> {
-  return useApiMutation({
+  return useEndpointMutation({
     ...callbacks,
     mutationFn: (scope, idempotencyKey) =>
       api(editClass, {

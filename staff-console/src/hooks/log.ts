@@ -1,6 +1,6 @@
 import { listStaffWrites } from '@fitness/contract';
-import { type ApiQuery, useApiQuery } from '@/lib/query';
+import { type EndpointQuery, useEndpointQuery } from './endpoint';
 
-export function useLogQuery(before: string | undefined): ApiQuery<typeof listStaffWrites> {
-  return useApiQuery(listStaffWrites, { query: { before } }, { keepPrevious: true });
+export function useLogQuery(before: string | undefined): EndpointQuery<typeof listStaffWrites> {
+  return useEndpointQuery(listStaffWrites, { query: { before } }, { keepPrevious: true });
 }

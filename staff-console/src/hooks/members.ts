@@ -1,14 +1,14 @@
 import { findMembers, getMember, recordPayment } from '@fitness/contract';
 import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
-import { type ApiQuery, useApiQuery } from '@/lib/query';
+import { type EndpointQuery, useEndpointQuery } from './endpoint';
 
-export function useMemberSearchQuery(q: string): ApiQuery<typeof findMembers> {
-  return useApiQuery(findMembers, { query: { q } }, { poll: true, keepPrevious: true });
+export function useMemberSearchQuery(q: string): EndpointQuery<typeof findMembers> {
+  return useEndpointQuery(findMembers, { query: { q } }, { poll: true, keepPrevious: true });
 }
 
-export function useMemberQuery(id: string): ApiQuery<typeof getMember> {
-  return useApiQuery(getMember, { params: { id } });
+export function useMemberQuery(id: string): EndpointQuery<typeof getMember> {
+  return useEndpointQuery(getMember, { params: { id } });
 }
 
 export function submitPayment(membershipId: string): SubmitFn<typeof recordPayment> {

@@ -7,16 +7,16 @@ import {
 } from '@fitness/contract';
 import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
-import { type ApiQuery, useApiQuery } from '@/lib/query';
+import { type EndpointQuery, useEndpointQuery } from './endpoint';
 
 export function useSwimTimesQuery(
   query: RequestInput<typeof getSwimTimes, 'query'>,
-): ApiQuery<typeof getSwimTimes> {
-  return useApiQuery(getSwimTimes, { query }, { poll: true });
+): EndpointQuery<typeof getSwimTimes> {
+  return useEndpointQuery(getSwimTimes, { query }, { poll: true });
 }
 
-export function useSwimSessionQuery(id: string): ApiQuery<typeof getSwimSession> {
-  return useApiQuery(getSwimSession, { params: { id } });
+export function useSwimSessionQuery(id: string): EndpointQuery<typeof getSwimSession> {
+  return useEndpointQuery(getSwimSession, { params: { id } });
 }
 
 export const submitNewSwims: SubmitFn<typeof scheduleSwims> = ({ body }, idempotencyKey) =>

@@ -5,48 +5,31 @@ import {
   useIdempotentMutation,
 } from '@fitness/client/react';
 import type { Endpoint, ResponseOf } from '@fitness/contract';
-import {
-  keepPreviousData,
-  QueryClient,
-  type QueryKey,
-  type UseQueryResult,
-  useQuery,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import { queryClient } from '@/lib/query-client';
+import { queryKeyOf } from '@/lib/query-keys';
 import { useSignedIn } from '@/stores/session';
-import { api } from './api';
 
 const POLL_MS = 15_000;
 
-// Other desks change the same records, so a page never opens on cached data.
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: { networkMode: 'always', retry: false, gcTime: 0 },
-    mutations: { networkMode: 'always' },
-  },
-});
-
-/** Every query key: the endpoint's path, then its parameters. */
-function queryKey<E extends Endpoint>(endpoint: E, request?: RequestOptions<E>): QueryKey {
-  return [endpoint.path, request];
-}
-
-export interface ApiQueryOptions {
+export interface EndpointQueryOptions {
   /** Refetch while the page is open, as members book and join. */
   poll?: boolean;
   /** Show the previous request's data until this one's arrives. */
   keepPrevious?: boolean;
 }
 
-export type ApiQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
+export type EndpointQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
 
 /** Queries a GET endpoint. It refetches when the tab regains focus or a key is signed in. */
-export function useApiQuery<E extends Endpoint>(
+export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   request?: RequestOptions<E>,
-  { poll, keepPrevious }: ApiQueryOptions = {},
-): ApiQuery<E> {
+  { poll, keepPrevious }: EndpointQueryOptions = {},
+): EndpointQuery<E> {
   return useQuery<ResponseOf<E>>({
-    queryKey: queryKey(endpoint, request),
+    queryKey: queryKeyOf(endpoint, request),
     queryFn: () => api<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
     enabled: useSignedIn(),
     refetchInterval: poll && POLL_MS,
@@ -64,7 +47,7 @@ export type MutationCallbacks<Input, Data = unknown> = Omit<
 >;
 
 /** An idempotent mutation. The page's queries are refetched whether it succeeds or fails. */
-export function useApiMutation<Input = void, Data = unknown>({
+export function useEndpointMutation<Input = void, Data = unknown>({
   mutationFn,
   onSuccess,
   onError,

@@ -1,11 +1,15 @@
 import { useClock } from '@fitness/client/react';
 import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 import { tokenStore } from '@/device/token-store';
+import { CACHE_KEY } from '@/lib/offline-cache';
+import { queryClient } from '@/lib/query-client';
 import { useHealthLink } from '@/stores/health-link';
 import { useJourney } from '@/stores/journey';
 import { usePushChoices } from '@/stores/push-choices';
 import { centre, closeApp, openApp } from './support/app';
+import savedCache from './support/cache-0.1.0.json';
 
 const stores = () => ({
   ...useClock.getState(),
@@ -59,4 +63,18 @@ test('damaged settings give way to the defaults', async () => {
     topics: null,
     askedForWaitlist: false,
   });
+});
+
+test('every query that 0.1.0 cached opens offline', async () => {
+  const dataUpdatedAt = Date.now();
+  await launchOffline({
+    [CACHE_KEY]: JSON.stringify(savedCache.map((query) => ({ ...query, dataUpdatedAt }))),
+  });
+  await screen.findByText('Aoife Byrne');
+  for (const { queryKey, data } of savedCache) {
+    expect({ queryKey, data: queryClient.getQueryData(queryKey) }).toMatchObject({
+      queryKey,
+      data,
+    });
+  }
 });

@@ -1,4 +1,4 @@
-// What the APNs and FCM fakes share: a loopback listener that can be stopped, and scripted answers.
+// What the APNs and FCM fakes share: a loopback listener that can be stopped, and scripted responses.
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -31,13 +31,13 @@ export async function fakePushService(server) {
     /** Those of them that were answered 200. */
     accepted: [],
     /**
-     * Replace it to script the answers: return `{ status, reason }` to refuse a push, or nothing to
-     * accept it. The answer waits for a promise.
+     * Replace it to script the responses: return `{ status, reason }` to refuse a push, or nothing to
+     * accept it. The response waits for a promise.
      */
-    answer: (_push) => undefined,
+    respond: (_push) => undefined,
     async receive(push) {
       service.attempts.push(push);
-      const failure = await service.answer(push);
+      const failure = await service.respond(push);
       if (!failure) service.accepted.push(push);
       return failure;
     },

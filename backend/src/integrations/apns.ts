@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { connect, type TLSSocket } from 'node:tls';
 import apn from '@parse/node-apn';
-import type { PushSender, Receipt } from './push';
+import type { PushSender, SendResult } from './push';
 import { apnsPayload } from './push-payload';
 
 interface ApnsOptions {
@@ -13,12 +13,12 @@ interface ApnsOptions {
   timeoutMs: number;
 }
 
-function receiptFor({ status, response, error }: apn.ResponseFailure): Receipt {
+function toSendResult({ status, response, error }: apn.ResponseFailure): SendResult {
   const reason = response?.reason ?? error?.message ?? `HTTP ${status}`;
-  if (status === 410) return { outcome: 'dead' };
-  // `BadDeviceToken` is also the answer to a good token sent to the wrong environment.
+  if (status === 410) return { outcome: 'unregistered' };
+  // `BadDeviceToken` is also the response to a good token sent to the wrong environment.
   const isFinal = (status === 400 && reason !== 'IdleTimeout') || status === 413;
-  return { outcome: isFinal ? 'refused' : 'retry', reason };
+  return { outcome: isFinal ? 'rejected' : 'retry', reason };
 }
 
 export function apnsSender(options: ApnsOptions): PushSender {
@@ -42,19 +42,19 @@ export function apnsSender(options: ApnsOptions): PushSender {
   });
 
   return {
-    async send(parcel) {
+    async send(push) {
       const notification = new apn.Notification({
         topic: bundleId,
         pushType: 'alert',
-        collapseId: parcel.id,
-        expiry: Math.floor(parcel.expiresAt / 1000),
-        rawPayload: apnsPayload(parcel),
+        collapseId: push.id,
+        expiry: Math.floor(push.expiresAt / 1000),
+        rawPayload: apnsPayload(push),
       });
-      const [used, heard] = [socket, socket?.bytesRead];
-      const { failed } = await provider.send(notification, encodeURIComponent(parcel.token));
+      const [used, bytesBefore] = [socket, socket?.bytesRead];
+      const { failed } = await provider.send(notification, encodeURIComponent(push.token));
       if (!failed[0]) return { outcome: 'sent' };
-      if (used?.bytesRead === heard) used?.destroy();
-      return receiptFor(failed[0]);
+      if (used?.bytesRead === bytesBefore) used?.destroy();
+      return toSendResult(failed[0]);
     },
     close() {
       void provider.shutdown();

@@ -1,4 +1,4 @@
-import type { Parcel } from './push';
+import type { DevicePush } from './push';
 
 /** APNs and FCM both refuse more than 4,096 bytes. These leave 500 for the rest of the payload. */
 const TITLE_BYTES = 600;
@@ -8,7 +8,7 @@ const ELLIPSIS = '…';
 const graphemes = new Intl.Segmenter();
 const bytesInJson = (text: string): number => Buffer.byteLength(JSON.stringify(text)) - 2;
 
-function clip(text: string, limit: number): string {
+function truncate(text: string, limit: number): string {
   if (bytesInJson(text) <= limit) return text;
   let used = bytesInJson(ELLIPSIS);
   for (const { segment, index } of graphemes.segment(text)) {
@@ -20,15 +20,15 @@ function clip(text: string, limit: number): string {
 
 // Both shapes are the ones that expo-notifications reads.
 
-export function apnsPayload({ title, body, path }: Parcel): object {
-  const alert = { title: clip(title, TITLE_BYTES), body: clip(body, BODY_BYTES) };
+export function apnsPayload({ title, body, path }: DevicePush): object {
+  const alert = { title: truncate(title, TITLE_BYTES), body: truncate(body, BODY_BYTES) };
   return { aps: { alert, sound: 'default' }, body: { path } };
 }
 
-export function fcmData({ id, title, body, path, topic }: Parcel): Record<string, string> {
+export function fcmData({ id, title, body, path, topic }: DevicePush): Record<string, string> {
   return {
-    title: clip(title, TITLE_BYTES),
-    message: clip(body, BODY_BYTES),
+    title: truncate(title, TITLE_BYTES),
+    message: truncate(body, BODY_BYTES),
     body: JSON.stringify({ path }),
     channelId: topic ?? 'bookings',
     // A repeat replaces the first. `collapse_key` would not do: FCM keeps only four for a phone.

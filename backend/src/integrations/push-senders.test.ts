@@ -12,15 +12,15 @@ import { apnsPayload, fcmData } from './push-payload';
 import { connectPush } from './push-senders';
 
 const words = { id: 'P1', title: 'You’re in: "Spin"', body: 'Siúl <b>\n👟', path: '/class/C1' };
-const parcel = { ...words, token: 'ab12', topic: null, expiresAt: MONDAY + HOUR };
+const push = { ...words, token: 'ab12', topic: null, expiresAt: MONDAY + HOUR };
 const never = () => new Promise(() => {});
 
-/** `send` answers with the outcome as the worker would see it. */
+/** `send` resolves to the outcome as the worker would see it. */
 function connected(env, timeoutMs) {
   const [sender] = Object.values(connectPush(readSettings(env), [], timeoutMs));
   onTestFinished(() => sender.close?.());
   const send = (changes) =>
-    sender.send({ ...parcel, ...changes }, MONDAY).then(
+    sender.send({ ...push, ...changes }, MONDAY).then(
       ({ outcome }) => outcome,
       () => 'retry',
     );
@@ -34,12 +34,12 @@ describe.each([
     name: 'APNs',
     open: fakeApns,
     extras: { expiresAt: MONDAY + HOUR },
-    answers: [
-      [410, 'Unregistered', 'dead'],
-      [410, 'ExpiredToken', 'dead'],
-      [400, 'BadDeviceToken', 'refused'],
-      [400, 'DeviceTokenNotForTopic', 'refused'],
-      [413, 'PayloadTooLarge', 'refused'],
+    responses: [
+      [410, 'Unregistered', 'unregistered'],
+      [410, 'ExpiredToken', 'unregistered'],
+      [400, 'BadDeviceToken', 'rejected'],
+      [400, 'DeviceTokenNotForTopic', 'rejected'],
+      [413, 'PayloadTooLarge', 'rejected'],
       [400, 'IdleTimeout', 'retry'],
       [403, 'ExpiredProviderToken', 'retry'],
       [403, 'InvalidProviderToken', 'retry'],
@@ -52,10 +52,10 @@ describe.each([
     name: 'FCM',
     open: fakeFcm,
     extras: { ttl: 3600, channelId: 'bookings' },
-    answers: [
-      [404, 'UNREGISTERED', 'dead'],
-      [400, 'INVALID_ARGUMENT', 'refused'],
-      [403, 'SENDER_ID_MISMATCH', 'refused'],
+    responses: [
+      [404, 'UNREGISTERED', 'unregistered'],
+      [400, 'INVALID_ARGUMENT', 'rejected'],
+      [403, 'SENDER_ID_MISMATCH', 'rejected'],
       [404, undefined, 'retry'],
       [403, undefined, 'retry'],
       [429, 'QUOTA_EXCEEDED', 'retry'],
@@ -63,23 +63,23 @@ describe.each([
       [503, 'UNAVAILABLE', 'retry'],
     ],
   },
-])('$name', ({ open, extras, answers }) => {
+])('$name', ({ open, extras, responses }) => {
   test('a push arrives with its words, screen, id and expiry', async () => {
     const service = await open();
     expect(await connected(service.env).send()).toBe('sent');
     expect(service.accepted).toEqual([{ ...words, token: 'ab12', ...extras }]);
   });
 
-  test('only an answer that means dead drops a token, and each push is one request', async () => {
+  test('only a response that means unregistered drops a token, and each push is one request', async () => {
     const service = await open();
     const { send } = connected(service.env);
     const seen = [];
-    for (const [status, reason] of answers) {
-      service.answer = () => ({ status, reason });
+    for (const [status, reason] of responses) {
+      service.respond = () => ({ status, reason });
       seen.push([status, reason, await send()]);
     }
-    expect(seen).toEqual(answers);
-    expect(service.attempts).toHaveLength(answers.length);
+    expect(seen).toEqual(responses);
+    expect(service.attempts).toHaveLength(responses.length);
   });
 
   test('long text is cut between characters, and a distant expiry is accepted', async () => {
@@ -103,7 +103,7 @@ describe.each([
 
   test('a push that is never answered is given up, to be retried', async () => {
     const service = await open();
-    service.answer = never;
+    service.respond = never;
     expect(await connected(service.env, 300).send()).toBe('retry');
   });
 });
@@ -127,7 +127,7 @@ test('APNs: a connection that has gone silent is replaced', async () => {
 test('APNs: closing ends the connection, even with a push in flight', async () => {
   const apns = await fakeApns();
   const { sender, send } = connected(apns.env, HOUR);
-  apns.answer = never;
+  apns.respond = never;
   const outcome = send();
   await eventually(() => expect(apns.attempts).toHaveLength(1));
   sender.close();
@@ -153,8 +153,8 @@ test('FCM: one access token serves many pushes, and a revoked one is replaced', 
 
 test('FCM: Retry-After is passed on', async () => {
   const fcm = await fakeFcm();
-  fcm.answer = () => ({ status: 429, reason: 'QUOTA_EXCEEDED', headers: { 'retry-after': '90' } });
-  expect(await connected(fcm.env).sender.send(parcel, MONDAY)).toEqual({
+  fcm.respond = () => ({ status: 429, reason: 'QUOTA_EXCEEDED', headers: { 'retry-after': '90' } });
+  expect(await connected(fcm.env).sender.send(push, MONDAY)).toEqual({
     outcome: 'retry',
     reason: 'QUOTA_EXCEEDED',
     afterMs: 90_000,
@@ -169,7 +169,7 @@ test('no text takes a payload past 4,096 bytes', () => {
   fc.assert(
     fc.property(text, text, (title, body) => {
       for (const payload of [apnsPayload, fcmData]) {
-        const json = JSON.stringify(payload({ ...parcel, ...longest, title, body }));
+        const json = JSON.stringify(payload({ ...push, ...longest, title, body }));
         expect(Buffer.byteLength(json)).toBeLessThanOrEqual(4096);
       }
     }),

@@ -15,7 +15,7 @@ export function withActive<Row extends { active: Flag }>(
 }
 
 /** A query's inclusive Dublin dates, as the instants `from <= x < until`. */
-export function spanOf(
+export function instantRange(
   dates: { from?: string; to?: string },
   now: number,
 ): { from: string; until: string } {
@@ -25,6 +25,6 @@ export function spanOf(
 }
 
 /** For an upsert of many rows: each takes these columns from its new values. */
-export function replacing(...columns: string[]): Record<string, unknown> {
+export function excludedColumns(...columns: string[]): Record<string, unknown> {
   return Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
 }

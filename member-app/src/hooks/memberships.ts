@@ -6,9 +6,9 @@ import {
   getMembershipTypes,
   getOwnBookings,
   HttpError,
-  type Joining,
   joinMembership,
   type Membership,
+  type MembershipWithPayment,
 } from '@fitness/contract';
 import { blocksJoining, inDublin } from '@fitness/rules';
 import { useEffect } from 'react';
@@ -47,10 +47,10 @@ export function usePaymentStatusQuery(membership: Membership): EndpointQuery<typ
   return query;
 }
 
-function patchCache(joining: Joining): void {
-  const { membership } = joining;
+function patchCache(response: MembershipWithPayment): void {
+  const { membership } = response;
   const params = { id: membership.id };
-  queryClient.setQueryData(endpointOptions(checkPayment, { params }).queryKey, joining);
+  queryClient.setQueryData(endpointOptions(checkPayment, { params }).queryKey, response);
   queryClient.setQueryData(
     endpointOptions(getAccount).queryKey,
     (account) => account && { ...account, membership },

@@ -52,13 +52,13 @@ export const payment = z.object({
 export type Payment = z.infer<typeof payment>;
 
 const joinResponse = z.object({ membership, payment });
-export type Joining = z.infer<typeof joinResponse>;
+export type MembershipWithPayment = z.infer<typeof joinResponse>;
 
 export const testCard = oneOf(['approves', 'declines']);
 export type TestCard = z.infer<typeof testCard>;
 
 /** Only the server validates the phone, since libphonenumber's data is too large for the app. */
-export const joinerDetails = z.object({
+export const personalDetails = z.object({
   name: line(200),
   dateOfBirth: dayFirstDate,
   phone: line(40),
@@ -66,14 +66,14 @@ export const joinerDetails = z.object({
 
 const priceCents = integer(0, 10_000_000);
 
-const joinInput = joinerDetails.extend({
+const joinInput = personalDetails.extend({
   membershipTypeId: id,
   /** The price that the member was shown. If it has changed since, nothing is charged. */
   priceCents: priceCents.optional(),
   /** Only the demo has test cards. With none named, it approves. */
   testCard: testCard.optional(),
 });
-export type Application = z.infer<typeof joinInput>;
+export type JoinRequest = z.infer<typeof joinInput>;
 
 export const joinMembership = endpoint({
   method: 'POST',

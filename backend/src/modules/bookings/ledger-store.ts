@@ -1,12 +1,12 @@
 import type { Ledger } from '@fitness/rules';
 import { flag, type Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
-import { replacing } from '../../lib/records';
+import { excludedColumns } from '../../lib/records';
 import { queuePushes, recallPushes } from '../push/outbox';
 import { type LedgerScope, loadLedger } from './ledger-load';
 import { pushesFor } from './notices';
 
-const SESSION_CHANGES = replacing(
+const SESSION_CHANGES = excludedColumns(
   'instructorName',
   'room',
   'startsAt',
@@ -17,7 +17,7 @@ const SESSION_CHANGES = replacing(
   'status',
   'version',
 );
-const BOOKING_CHANGES = replacing(
+const BOOKING_CHANGES = excludedColumns(
   'startsAt',
   'status',
   'late',

@@ -19,7 +19,7 @@ import {
   weeklyStarts,
 } from '@fitness/rules';
 import { newId } from '../../lib/ids';
-import { found, spanOf } from '../../lib/records';
+import { found, instantRange } from '../../lib/records';
 import type { Module } from '../../server/context';
 import { withLedger } from '../bookings/ledger-store';
 import { classTypesOf } from '../class-types/queries';
@@ -43,7 +43,7 @@ function announcement(name: string, first: ClassSession): Push {
 export const classes: Module = {
   routes(routes) {
     routes.cached(getTimetable, async ({ db, now, query }) => {
-      const sessions = await sessionsBetween(db, spanOf(query, now));
+      const sessions = await sessionsBetween(db, instantRange(query, now));
       return { sessions, classTypes: await classTypesOf(db, sessions) };
     });
 

@@ -1,4 +1,9 @@
-import { type Application, HttpError, invalid, type Joining } from '@fitness/contract';
+import {
+  HttpError,
+  invalid,
+  type JoinRequest,
+  type MembershipWithPayment,
+} from '@fitness/contract';
 import {
   birthDateProblem,
   blocksJoining,
@@ -23,9 +28,9 @@ import {
 } from './queries';
 import { settle } from './settle';
 
-type Details = Pick<Application, 'name' | 'dateOfBirth' | 'phone'>;
+type Details = Pick<JoinRequest, 'name' | 'dateOfBirth' | 'phone'>;
 
-function validateDetails({ name, dateOfBirth, phone }: Application, today: string): Details {
+function validateDetails({ name, dateOfBirth, phone }: JoinRequest, today: string): Details {
   const parsed = readPhone(phone.normalize('NFKC'));
   const dateProblem = birthDateProblem(dateOfBirth, today);
   if ('phone' in parsed && !dateProblem) return { name, dateOfBirth, phone: parsed.phone };
@@ -55,7 +60,7 @@ async function createMembership(
   trx: Transaction,
   now: number,
   userId: string,
-  request: Application,
+  request: JoinRequest,
   hasGateway: boolean,
 ): Promise<MembershipRow> {
   const today = inDublin(now).date;
@@ -100,9 +105,9 @@ async function createMembership(
 export async function join(
   context: Context,
   userId: string,
-  request: Application,
+  request: JoinRequest,
   idempotent: IdempotentRequest | undefined,
-): Promise<Joining> {
+): Promise<MembershipWithPayment> {
   const { row, isRepeat } = await context.writer.run(async (trx, now) => {
     const store = await IdempotencyStore.load<string>(trx, [idempotent]);
     const earlier = store.earlier(idempotent);

@@ -1,4 +1,4 @@
-import type { Joining, Membership, MembershipType, Payment } from '@fitness/contract';
+import type { Membership, MembershipType, MembershipWithPayment, Payment } from '@fitness/contract';
 import { inDublin, membershipStatus, priceLabel } from '@fitness/rules';
 import type { Selectable } from 'kysely';
 import type { Reader, Tables, Transaction } from '../../db/tables';
@@ -42,7 +42,7 @@ function toPayment(row: MembershipRow): Payment {
     : { status: 'declined', message: row.declineReason ?? 'The payment was declined', url: null };
 }
 
-export function toMembershipWithPayment(row: MembershipRow, now: number): Joining {
+export function toMembershipWithPayment(row: MembershipRow, now: number): MembershipWithPayment {
   return { membership: toMembership(row, now), payment: toPayment(row) };
 }
 

@@ -1,7 +1,7 @@
 import type { DevicePlatform } from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/rules';
 import type { Lane, Reader, Transaction } from '../../db/tables';
-import { type Parcel, PUSH_TIMEOUT_MS, type Receipt } from '../../integrations/push';
+import { type DevicePush, PUSH_TIMEOUT_MS, type SendResult } from '../../integrations/push';
 import { acceptsPush } from './devices';
 import { deleteDelivered } from './outbox';
 
@@ -20,7 +20,7 @@ export interface SendQueue {
 export interface Claim {
   id: string;
   attempts: number;
-  push: Parcel;
+  push: DevicePush;
   /** False once it has expired, or the device has signed out or left the topic. */
   wanted: boolean;
 }
@@ -97,7 +97,7 @@ export async function claimDeliveries(
   return claims.filter(({ wanted }) => wanted);
 }
 
-export type Attempt = Claim & Receipt;
+export type Attempt = Claim & SendResult;
 
 export async function recordAttempts(
   trx: Transaction,
@@ -105,7 +105,7 @@ export async function recordAttempts(
   now: number,
 ): Promise<void> {
   for (const attempt of attempts) {
-    if (attempt.outcome === 'dead') {
+    if (attempt.outcome === 'unregistered') {
       await trx.deleteFrom('devices').where('token', '=', attempt.push.token).execute();
     } else if (attempt.outcome === 'retry') {
       const backOff = Math.min(FIRST_RETRY_MS * 2 ** (attempt.attempts - 1), LONGEST_RETRY_MS);

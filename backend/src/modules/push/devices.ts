@@ -10,7 +10,7 @@ import type { Selectable } from 'kysely';
 import { flag, type Reader, type Tables } from '../../db/tables';
 import type { Batch } from '../../db/writer';
 import type { Integrations } from '../../integrations';
-import { replacing } from '../../lib/records';
+import { excludedColumns } from '../../lib/records';
 import type { Member } from '../../server/callers';
 
 type Device = Selectable<Tables['devices']>;
@@ -22,7 +22,7 @@ interface Registration {
   member: Member | undefined;
 }
 
-const CHANGES = replacing('platform', 'userId', 'tokenHash', 'updatedAt', ...topic.options);
+const CHANGES = excludedColumns('platform', 'userId', 'tokenHash', 'updatedAt', ...topic.options);
 const APNS_TOKEN = /^[\da-f]{64,}$/i;
 
 /** Every app registers as it opens, so registrations share transactions. */

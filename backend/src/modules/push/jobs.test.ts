@@ -140,13 +140,13 @@ test('a service’s Retry-After is obeyed', async () => {
   expect(counts).toEqual([1, 1, 2]);
 });
 
-test('a dead token is dropped, a refused one is kept, and neither is retried', async () => {
+test('an unregistered token is dropped, a rejected one is kept, and neither is retried', async () => {
   const { register, queue, deliver, ios, db, queued } = await openPushing();
-  await Promise.all([register('dead'), register('refused')]);
+  await Promise.all([register('unregistered'), register('rejected')]);
   ios.respond = ({ token }) => ({ outcome: token, reason: 'no' });
   await queue();
   await deliver();
-  expect(await db.selectFrom('devices').select('token').execute()).toEqual([{ token: 'refused' }]);
+  expect(await db.selectFrom('devices').select('token').execute()).toEqual([{ token: 'rejected' }]);
   expect(await queued()).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import { devicePlatform } from '@fitness/contract';
 import { toInstant } from '@fitness/rules';
-import type { PushSender, Receipt } from '../../integrations/push';
+import type { PushSender, SendResult } from '../../integrations/push';
 import type { Context, Job } from '../../server/context';
 import { addressPage } from './addressing';
 import {
@@ -38,7 +38,7 @@ async function sendBatch(
       ...claim,
       ...(await sender
         .send(claim.push, clock())
-        .catch((error: Error): Receipt => ({ outcome: 'retry', reason: error.message }))),
+        .catch((error: Error): SendResult => ({ outcome: 'retry', reason: error.message }))),
     })),
   );
   logFailures(context, queue, attempts);

@@ -8,7 +8,7 @@ import {
 import { movedStart, toInstant, weeklyStarts } from '@fitness/rules';
 import type { Reader } from '../../db/tables';
 import { newId } from '../../lib/ids';
-import { found, spanOf } from '../../lib/records';
+import { found, instantRange } from '../../lib/records';
 import type { Module } from '../../server/context';
 
 async function swimById(db: Reader, id: string): Promise<SwimSession> {
@@ -34,7 +34,7 @@ async function following(db: Reader, first: SwimSession, now: number): Promise<S
 export const swim: Module = {
   routes(routes) {
     routes.cached(getSwimTimes, async ({ db, now, query }) => {
-      const { from, until } = spanOf(query, now);
+      const { from, until } = instantRange(query, now);
       const sessions = await db
         .selectFrom('swimSessions')
         .selectAll()

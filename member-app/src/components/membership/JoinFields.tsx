@@ -1,4 +1,4 @@
-import { joinerDetails } from '@fitness/contract';
+import { personalDetails } from '@fitness/contract';
 import { dateLabel } from '@fitness/rules';
 import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ interface JoinFieldsProps {
 }
 
 export function JoinFields({ control, hasTestCards, onSubmit }: JoinFieldsProps): ReactNode {
-  const born = joinerDetails.shape.dateOfBirth.safeParse(
+  const born = personalDetails.shape.dateOfBirth.safeParse(
     useWatch({ control, name: 'dateOfBirth' }),
   );
   return (

@@ -1,11 +1,11 @@
-import { joinerDetails, type MembershipType, testCard, type User } from '@fitness/contract';
+import { type MembershipType, personalDetails, testCard, type User } from '@fitness/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { type JoinMutation, useJoinMutation } from '@/hooks/memberships';
 
-const schema = joinerDetails.extend({ testCard: testCard.optional() });
+const schema = personalDetails.extend({ testCard: testCard.optional() });
 type Typed = z.input<typeof schema>;
 type Checked = z.output<typeof schema>;
 
@@ -46,7 +46,7 @@ export function useJoinForm({ id, priceCents }: MembershipType, user: User): Joi
   );
 
   const mutation = useJoinMutation((problems) => {
-    for (const field of joinerDetails.keyof().options) {
+    for (const field of personalDetails.keyof().options) {
       const message = problems[field];
       if (message) setError(field, { message }, { shouldFocus: true });
     }

@@ -1,18 +1,28 @@
 import { defineConfig } from 'vitest/config';
 
-const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
+// A worker loads the server once for all of its files, so what a test replaces is put back after it.
+const common = {
+  isolate: false,
+  restoreMocks: true,
+  unstubEnvs: true,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
 
-const sqlite = { test: { name: 'sqlite', ...timeouts } };
+const sqlite = { test: { name: 'sqlite', ...common } };
 const postgres = {
   test: {
     name: 'postgres',
     env: { TEST_ENGINE: 'postgres' },
     // These touch no database.
     exclude: ['**/node_modules/**', 'src/{lib,map,integrations}/**'],
-    ...timeouts,
+    ...common,
   },
 };
 
 export default defineConfig({
-  test: { projects: process.env.TEST_POSTGRES_URL ? [sqlite, postgres] : [sqlite] },
+  test: {
+    globalSetup: 'test/bundle-program.ts',
+    projects: process.env.TEST_POSTGRES_URL ? [sqlite, postgres] : [sqlite],
+  },
 });

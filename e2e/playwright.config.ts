@@ -1,13 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,
-  // Long enough for the app's own 10-second timeout, on a busy machine.
+  // Other suites run at the same time.
   expect: { timeout: 30_000 },
   use: {
     viewport: { width: 390, height: 844 },

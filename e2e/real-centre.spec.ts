@@ -1,5 +1,4 @@
-import path from 'node:path';
-import { launchFakeServer } from '@fitness/fake-centre';
+import { launchServer } from '@fitness/fake-centre';
 import type { Page } from '@playwright/test';
 import { test as base, expect, expectAccessible } from './support/fixtures';
 import { giveDetails } from './support/joining';
@@ -8,8 +7,7 @@ import { giveDetails } from './support/joining';
 const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
   baseURL: async ({}, use) => {
-    const root = path.resolve(import.meta.dirname, '..');
-    const server = await launchFakeServer(root, 'backend/test/real-server.ts');
+    const server = await launchServer('real-server');
     await use(server.url);
     await server.stop();
   },

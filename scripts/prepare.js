@@ -2,7 +2,10 @@
 // install, and the build begins with one, so there it must do nothing.
 import { execSync } from 'node:child_process';
 
-if (!process.env.npm_config_user_agent?.startsWith('pnpm/')) {
+const { npm_config_user_agent: agent, npm_config_ignore_scripts: ignoreScripts } = process.env;
+
+// npm 10 runs this even under `--ignore-scripts`.
+if (!agent?.startsWith('pnpm/') && ignoreScripts !== 'true') {
   // The build reports on stderr, since `npm pack` answers on stdout.
   execSync('npm run build', { stdio: ['ignore', 2, 2] });
 }

@@ -1,68 +1,71 @@
-// Runs every suite, or those named: `npm test -- server browser`.
-import { postgresPrograms, startPostgres } from '../backend/test/postgres-cluster';
-import { findChromium } from '../e2e/support/chromium';
-import { succeeds, WITH_PNPM } from './shell';
+// Runs every suite, or those named: `npm test -- server browser`. Suites run side by side, and each
+// one's output is printed when it ends.
+import { mkdir, open, readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { succeeds } from './shell';
+import { SUITES, type Suite } from './suites';
 
-interface Suite {
-  run(): Promise<boolean>;
-  /** Set where the suite cannot run here: how to get what it needs. */
-  wants?: string | false;
+type Outcome = 'passed' | 'failed' | 'skipped';
+
+const LOGS = 'node_modules/.cache/suites';
+/** A suite keeps one or two cores busy, and spends some of its time waiting. */
+const AT_ONCE = Math.max(2, availableParallelism() - 1);
+
+const named = process.argv.slice(2);
+for (const name of named) {
+  if (!SUITES[name])
+    throw new Error(`No suite is named ${name}. There are: ${Object.keys(SUITES).join(', ')}`);
 }
-
-const pnpm = (args: string, env?: NodeJS.ProcessEnv): Promise<boolean> =>
-  succeeds(`${WITH_PNPM} pnpm ${args}`, env);
-
-async function serverOnPostgres(): Promise<boolean> {
-  const cluster = process.env.TEST_POSTGRES_URL ? undefined : await startPostgres();
-  const env = cluster && { TEST_POSTGRES_URL: cluster.url };
-  return pnpm('--dir backend test --project postgres', env).finally(cluster?.remove);
-}
-
-const SUITES: Record<string, Suite> = {
-  lint: { run: () => succeeds('biome check --error-on-warnings .') },
-  types: {
-    run: async () =>
-      (await succeeds('tsc -p scripts')) &&
-      succeeds(`${WITH_PNPM} turbo run types --concurrency 2`),
-  },
-  packages: {
-    run: () =>
-      pnpm('--filter "./packages/*" --filter staff-console --no-bail run --if-present test'),
-  },
-  server: { run: () => pnpm('--dir backend test --project sqlite') },
-  postgres: {
-    run: serverOnPostgres,
-    wants:
-      !postgresPrograms &&
-      !process.env.TEST_POSTGRES_URL &&
-      'install PostgreSQL (apt install postgresql), or set TEST_POSTGRES_URL',
-  },
-  screens: { run: () => pnpm('--dir member-app test') },
-  native: { run: () => pnpm('--dir member-app test:native') },
-  build: { run: () => succeeds('tsx scripts/build.ts') },
-  install: { run: () => succeeds('tsx scripts/check-install.ts') },
-  browser: {
-    run: () => pnpm('--dir e2e test'),
-    wants:
-      !findChromium() && 'install Chromium (apt install chromium), or set CHROMIUM to its path',
-  },
-};
-
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
-const count = { passed: 0, failed: 0, skipped: 0 };
+const chosen = Object.entries(SUITES).filter(([name]) => !named.length || named.includes(name));
+const outcomes = new Map<string, Outcome>();
 const report: string[] = [];
 
-for (const name of chosen) {
-  const suite = SUITES[name];
-  if (!suite)
-    throw new Error(`No suite is named ${name}. There are: ${Object.keys(SUITES).join(', ')}`);
-  console.log(`\n=== ${name}`);
-  const withoutRunning = process.env.CI === 'true' ? 'failed' : 'skipped';
-  const outcome = suite.wants ? withoutRunning : (await suite.run()) ? 'passed' : 'failed';
-  count[outcome] += 1;
-  report.push(`${name.padEnd(10)}${outcome}${suite.wants ? `: ${suite.wants}` : ''}`);
+const secondsSince = (start: number): string =>
+  `${Math.round((performance.now() - start) / 1000)} s`;
+
+async function runLogged(name: string, suite: Suite): Promise<boolean> {
+  const path = `${LOGS}/${name}.log`;
+  console.log(`Started ${name}; its output is in ${path}`);
+  const log = await open(path, 'w');
+  const passed = await suite
+    .run((command, options) => succeeds(command, { ...options, output: log.fd }))
+    .catch((error) => log.write(String(error)).then(() => false));
+  await log.close();
+  console.log(`\n=== ${name}\n${await readFile(path, 'utf8')}`);
+  return passed;
 }
 
-console.log(`\n${report.join('\n')}`);
-console.log(`suites: ${count.passed} passed, ${count.failed} failed, ${count.skipped} skipped`);
-process.exitCode = count.failed > 0 ? 1 : 0;
+async function run(name: string, suite: Suite): Promise<void> {
+  const start = performance.now();
+  const hasNoInput = suite.after && outcomes.get(suite.after) === 'failed';
+  const reason = suite.wants || (hasNoInput && `${suite.after} failed`);
+  const withoutRunning = process.env.CI === 'true' ? 'failed' : 'skipped';
+  const outcome = reason ? withoutRunning : (await runLogged(name, suite)) ? 'passed' : 'failed';
+  outcomes.set(name, outcome);
+  report.push(`${name.padEnd(10)}${outcome.padEnd(8)}${reason || secondsSince(start).padStart(6)}`);
+}
+
+await mkdir(LOGS, { recursive: true });
+const start = performance.now();
+const waiting = new Map(chosen);
+const running = new Map<string, Promise<unknown>>();
+while (waiting.size + running.size > 0) {
+  for (const [name, suite] of waiting) {
+    const { after = '' } = suite;
+    if (running.size >= AT_ONCE || waiting.has(after) || running.has(after)) continue;
+    waiting.delete(name);
+    running.set(
+      name,
+      run(name, suite).then(() => running.delete(name)),
+    );
+  }
+  await Promise.race(running.values());
+}
+
+const count = (outcome: Outcome): number =>
+  [...outcomes.values()].filter((each) => each === outcome).length;
+console.log(`\n${report.join('\n')}\n${'in all'.padEnd(18)}${secondsSince(start).padStart(6)}`);
+console.log(
+  `suites: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`,
+);
+process.exitCode = count('failed') > 0 ? 1 : 0;

@@ -1,7 +1,7 @@
 // The in-memory fake for screen and browser tests: the real server in demo mode, with a clock that
 // can be moved and faults that can be forced. It prints its address, and exits when stdin closes.
 import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { buffer, json } from 'node:stream/consumers';
 import { errors } from '@fitness/contract';
 import { Database, engineFor } from '../src/db/database';
 import { sampleCentre, topUpSample } from '../src/demo';
@@ -17,10 +17,23 @@ let jobs;
 let stopJobs;
 let skew = 0;
 let faults = [];
+/** Each lets one held request or answer go on. */
+const held = new Set();
 const clock = () => Date.now() + skew;
 
 function setClock(instant) {
   skew = instant ? Date.parse(instant) - Date.now() : 0;
+}
+
+/** Waits for `ms`, or without it until the faults end. */
+function hold(ms) {
+  return new Promise((resolve) => (ms === undefined ? held.add(resolve) : setTimeout(resolve, ms)));
+}
+
+function endFaults() {
+  faults = [];
+  for (const release of held) release();
+  held.clear();
 }
 
 const controls = {
@@ -28,7 +41,7 @@ const controls = {
     const [previous, stopPrevious] = [server, stopJobs];
     await stopPrevious?.();
     setClock(instant);
-    faults = [];
+    endFaults();
     const fresh = await buildServer({
       database: await Database.open(engineFor('file::memory:')),
       settings: readSettings({ PUBLIC_URL: address(), LOG_LEVEL: 'error' }),
@@ -51,7 +64,11 @@ const controls = {
   },
   members: (options) => server.context.writer.run((trx, at) => addMember(trx, at, options)),
   async faults(fault) {
-    faults = fault.fault === 'none' ? [] : [...faults, { times: Infinity, ...fault }];
+    faults.push({ times: Infinity, ...fault });
+    return {};
+  },
+  async mend() {
+    endFaults();
     return {};
   },
 };
@@ -64,15 +81,42 @@ function refuse(response, code) {
   answer(response, errors[code][0], { code, message: errors[code][1] });
 }
 
+/** Never answers. It says so in two ways, so that Node and a browser can each time out at once. */
+function stall(response) {
+  response.writeProcessing();
+  response.writeHead(200, { 'content-type': 'application/json', 'x-stalled': 'true' }).write(' ');
+}
+
+async function receive(request) {
+  const { method, url, headers } = request;
+  return { method, url, headers, payload: await buffer(request) };
+}
+
+/** Has the real server handle a request, and keeps its answer back. */
+const handle = async (request) => server.app.inject(await receive(request));
+
+function relay(response, { statusCode, headers: { date: _, ...headers }, rawPayload }) {
+  response.writeHead(statusCode, headers).end(rawPayload);
+}
+
 const effects = {
   401: (_request, response) => refuse(response, 'unauthorized'),
   409: (_request, response, { code = 'session_full' }) => refuse(response, code),
   500: (_request, response) => refuse(response, 'internal'),
-  timeout: () => {},
+  timeout: (_request, response) => stall(response),
   offline: (request) => request.socket.destroy(),
-  'lost-answer': (request, response) => {
-    response.write = response.end = () => response;
-    server.app.routing(request, response);
+  'lost-answer': async (request, response) => {
+    await handle(request);
+    stall(response);
+  },
+  // The body is read first, so that the request still arrives if its sender has gone by then.
+  delay: async (request, response, { ms }) => {
+    const [received] = await Promise.all([receive(request), hold(ms)]);
+    relay(response, await server.app.inject(received));
+  },
+  'late-answer': async (request, response, { ms }) => {
+    const [answered] = await Promise.all([handle(request), hold(ms)]);
+    relay(response, answered);
   },
 };
 
@@ -91,14 +135,19 @@ const listener = createServer(async (request, response) => {
   );
   if (!fault) return server.app.routing(request, response);
   fault.times -= 1;
-  effects[fault.fault](request, response, fault);
+  try {
+    await effects[fault.fault](request, response, fault);
+  } catch {
+    // The sender went before its body came, or the test ended.
+    response.destroy();
+  }
 });
 listener.keepAliveTimeout = 120_000;
 
 const address = () => `http://127.0.0.1:${listener.address().port}`;
 
 listener.listen(Number(process.env.PORT ?? 0), '127.0.0.1', async () => {
-  await controls.reset({ sample: true });
+  await controls.reset({ sample: !process.argv.includes('--empty') });
   console.log(address());
 });
 process.stdin.on('close', () => process.exit()).resume();

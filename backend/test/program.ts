@@ -1,13 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { onTestFinished } from 'vitest';
+import { join } from 'node:path';
+import { inject, onTestFinished } from 'vitest';
 
-const MAIN = fileURLToPath(new URL('../src/cli/main.ts', import.meta.url));
-const TSX = import.meta.resolve('tsx');
-
-function launch(args, { env, cwd, entry = MAIN } = {}) {
-  const child = spawn(process.execPath, ['--import', TSX, entry, ...args], {
+/** `entry` names one of the bundles that bundle-program.ts makes. */
+function launch(args, { env, cwd, entry = 'fitness-booking' } = {}) {
+  const child = spawn(process.execPath, [join(inject('programFolder'), `${entry}.js`), ...args], {
     cwd,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });

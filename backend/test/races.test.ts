@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { tally } from './bookings';
 import { openCentre } from './centre';
@@ -6,7 +5,7 @@ import { scratchDatabase } from './databases';
 import { brokenInvariants } from './invariants';
 import { startProgram } from './program';
 
-const entry = fileURLToPath(new URL('slow-server.ts', import.meta.url));
+const entry = 'slow-server';
 
 async function twoServers(...args) {
   const centre = await openCentre({ now: Date.now() });

@@ -1,9 +1,19 @@
-import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { FakeCentre, launchFakeServer, type TestMember } from '@fitness/fake-centre';
+import { FakeCentre, launchServer, type TestMember } from '@fitness/fake-centre';
 import { test as base, expect, type Page } from '@playwright/test';
 
 export { expect };
+
+/** Runs in the page. A request's time-out comes at once where the fake server will never answer. */
+function timeOutWhenStalled(): void {
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (body) {
+    this.addEventListener('readystatechange', () => {
+      if (this.timeout > 1 && this.getResponseHeader('x-stalled')) this.timeout = 1;
+    });
+    send.call(this, body);
+  };
+}
 
 /**
  * Each worker has a fake server of its own, and `page.goto('/classes')` goes to it. Each test starts
@@ -13,7 +23,7 @@ export const test = base.extend<{ centre: FakeCentre }, { serverUrl: string }>({
   serverUrl: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
-      const server = await launchFakeServer(path.resolve(import.meta.dirname, '../..'));
+      const server = await launchServer();
       await use(server.url);
       await server.stop();
     },
@@ -29,6 +39,10 @@ export const test = base.extend<{ centre: FakeCentre }, { serverUrl: string }>({
     },
     { auto: true },
   ],
+  context: async ({ context }, use) => {
+    await context.addInitScript(timeOutWhenStalled);
+    await use(context);
+  },
   page: async ({ page }, use) => {
     const crashes: Error[] = [];
     page.on('pageerror', (error) => crashes.push(error));

@@ -1,5 +1,4 @@
-import path from 'node:path';
-import { launchFakeServer, type RunningServer } from '@fitness/fake-centre';
+import { launchServer, type RunningServer } from '@fitness/fake-centre';
 import FakeServerEnvironment from './environment';
 
 /** Adds a server with no demo part, whose Apple is a local stand-in, at `REAL_SERVER_URL`. */
@@ -8,10 +7,7 @@ export default class RealCentreEnvironment extends FakeServerEnvironment {
 
   override async setup(): Promise<void> {
     await super.setup();
-    this.real = await launchFakeServer(
-      path.resolve(__dirname, '../../..'),
-      'backend/test/real-server.ts',
-    );
+    this.real = await launchServer('real-server');
     this.global.process.env.REAL_SERVER_URL = this.real.url;
   }
 

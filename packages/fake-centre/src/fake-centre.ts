@@ -16,14 +16,20 @@ import {
 import axios from 'axios';
 
 /** Where the clock starts unless a test says otherwise: Monday 09:00 in Dublin. */
-export const MONDAY_MORNING = '2027-03-01T09:00:00Z';
+const MONDAY_MORNING = '2027-03-01T09:00:00Z';
 
 export interface Fault {
   method?: string;
   /** A prefix, such as `/api/bookings`. */
   path: string;
-  /** `timeout` does nothing and never answers; `lost-answer` commits and never answers. */
-  fault: '409' | '401' | '500' | 'timeout' | 'lost-answer' | 'offline';
+  /**
+   * `timeout` does nothing and never answers; `lost-answer` commits and never answers. In tests the
+   * app times out on both at once. `delay` handles the request late; `late-answer` handles it at
+   * once and answers late.
+   */
+  fault: '409' | '401' | '500' | 'offline' | 'timeout' | 'lost-answer' | 'delay' | 'late-answer';
+  /** How late. Without it, until `mend`. */
+  ms?: number;
   code?: ErrorCode;
   times?: number;
 }
@@ -71,9 +77,9 @@ export class FakeCentre {
     return this.control('faults', fault);
   }
 
-  /** Ends every fault. */
+  /** Ends every fault, and lets what is held go on. */
   mend(): Promise<void> {
-    return this.control('faults', { path: '/', fault: 'none' });
+    return this.control('mend', {});
   }
 
   async addMember(name = 'Aoife Byrne', { paidUp = true } = {}): Promise<TestMember> {

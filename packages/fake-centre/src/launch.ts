@@ -1,19 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { nodeArguments, type ServerName } from './servers.cjs';
 
 export interface RunningServer {
   url: string;
   stop: () => Promise<void>;
 }
 
-/** Starts the real server on an in-memory database and a free port. `root` is the checkout. */
-export async function launchFakeServer(
-  root: string,
-  script = 'backend/test/fake-server.ts',
-): Promise<RunningServer> {
-  const child = spawn(process.execPath, ['--import', 'tsx', script], {
-    cwd: root,
+/**
+ * Starts the server on an in-memory database and a free port. `fake-server` is the demo with faults
+ * that can be forced; `real-server` has no demo part, and local stand-ins for Apple and payment.
+ */
+export async function launchServer(name: ServerName = 'fake-server'): Promise<RunningServer> {
+  const child = spawn(process.execPath, [...nodeArguments(name), '--empty'], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -3,7 +3,7 @@ import {
   finishWebSignIn,
   HttpError,
   type SignedIn,
-  WEB_SIGN_IN_LAPSED,
+  WEB_SIGN_IN_EXPIRED,
   type WebSignInReturn,
 } from '@fitness/contract';
 import { Button } from '@fitness/ui';
@@ -16,7 +16,7 @@ async function finish({ code, error }: WebSignInReturn): Promise<SignedIn> {
   if (error === 'cancelled') throw new SignInCancelled();
   if (error === 'refused') throw new HttpError('unauthorized', 'Apple could not sign you in');
   const nonce = await signInBrowser.readNonce();
-  if (!code || !nonce) throw new HttpError('unauthorized', WEB_SIGN_IN_LAPSED);
+  if (!code || !nonce) throw new HttpError('unauthorized', WEB_SIGN_IN_EXPIRED);
   return call(finishWebSignIn, { body: { code, nonce } });
 }
 

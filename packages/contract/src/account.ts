@@ -71,7 +71,7 @@ export type WebSignInReturn = {
   from?: string;
 };
 
-export const WEB_SIGN_IN_LAPSED = 'This sign-in has expired, or was begun somewhere else';
+export const WEB_SIGN_IN_EXPIRED = 'This sign-in has expired, or was begun somewhere else';
 
 export const finishWebSignIn = endpoint({
   method: 'POST',

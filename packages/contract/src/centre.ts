@@ -7,7 +7,7 @@ import { exceptionsInput, hoursException, openingHoursInput, openingPeriod } fro
 export const gettingHereMode = oneOf(['entrance', 'walk', 'cycle', 'transit', 'drive', 'access']);
 export type GettingHereMode = z.infer<typeof gettingHereMode>;
 
-export const WAY_NAMES: Record<GettingHereMode, string> = {
+export const GETTING_HERE_LABELS: Record<GettingHereMode, string> = {
   entrance: 'Entrance',
   walk: 'Walk',
   cycle: 'Cycle',

@@ -25,7 +25,7 @@ export const classType = z.object({
 });
 export type ClassType = z.infer<typeof classType>;
 
-export const classTypeInput = z.object({
+const classTypeInput = z.object({
   name: line(120),
   category,
   description: multiline(5000),

@@ -36,7 +36,6 @@ export const errorBody = z.object({
   /** For a 400: what is wrong with each field, by dotted path such as `contacts.0.phone`. */
   fields: z.record(z.string(), z.string()).optional(),
 });
-export type ErrorBody = z.infer<typeof errorBody>;
 
 /** A rejected request, with a message fit to show. Nothing was changed. */
 export class HttpError extends Error {

@@ -77,7 +77,7 @@ export const imageUrl = z
 /** Counts a record's staff edits. Send it as `If-Match` to refuse an edit to a stale copy. */
 export const version = z.int();
 
-export const MAX_RANGE_DAYS = 92;
+const MAX_RANGE_DAYS = 92;
 const DAY_MS = 86_400_000;
 
 /** Inclusive dates. `from` defaults to today, and `to` to 13 days after `from`. */

@@ -1,6 +1,5 @@
 export * from './account';
 export * from './activity';
-export * from './audit-log';
 export * from './bookings';
 export * from './centre';
 export * from './class-types';
@@ -20,5 +19,6 @@ export * from './overlaps';
 export * from './push';
 export * from './service';
 export * from './staff-keys';
+export * from './staff-log';
 export * from './swim';
 export { timeOfDay } from './time-of-day';

@@ -4,8 +4,8 @@ import { endpoint } from './endpoint';
 import { blankable, line } from './fields';
 import { membership } from './memberships';
 
-export const MEMBERS_FOUND = 20;
-export const SEARCH_LENGTH = 254;
+export const MAX_SEARCH_RESULTS = 20;
+export const MAX_SEARCH_LENGTH = 254;
 
 const memberDetails = user
   .omit({ appleSub: true })
@@ -15,9 +15,9 @@ export type MemberDetails = z.infer<typeof memberDetails>;
 export const findMembers = endpoint({
   method: 'GET',
   path: '/admin/members',
-  summary: `Up to ${MEMBERS_FOUND} members, by how a name, e-mail or phone begins; with no q, those with a payment pending`,
+  summary: `Up to ${MAX_SEARCH_RESULTS} members, by how a name, e-mail or phone begins; with no q, those with a payment pending`,
   access: 'staff',
-  query: z.object({ q: blankable(line(SEARCH_LENGTH)) }),
+  query: z.object({ q: blankable(line(MAX_SEARCH_LENGTH)) }),
   response: z.object({
     members: z.array(memberDetails),
     /** Others may match too. */

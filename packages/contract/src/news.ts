@@ -13,7 +13,7 @@ import {
   version,
 } from './fields';
 
-export const newsKind = oneOf(['news', 'event']);
+const newsKind = oneOf(['news', 'event']);
 
 export const newsItem = z.object({
   id: z.string(),
@@ -31,12 +31,12 @@ export const newsItem = z.object({
 export type NewsItem = z.infer<typeof newsItem>;
 
 /** The most items in each list. */
-export const NEWS_LISTED = { public: 30, staff: 500 };
+export const MAX_NEWS_ITEMS = { public: 30, staff: 500 };
 
 export const getNews = endpoint({
   method: 'GET',
   path: '/news',
-  summary: `The latest ${NEWS_LISTED.public} published news items and events, newest first`,
+  summary: `The latest ${MAX_NEWS_ITEMS.public} published news items and events, newest first`,
   access: 'public',
   response: z.object({ news: z.array(newsItem) }),
 });
@@ -49,7 +49,7 @@ export const getNewsItem = endpoint({
   response: z.object({ newsItem }),
 });
 
-export const newsInput = z.object({
+const newsInput = z.object({
   kind: newsKind,
   title: line(200),
   body: multiline(20_000),
@@ -62,7 +62,7 @@ export const newsInput = z.object({
 export const listNews = endpoint({
   method: 'GET',
   path: '/admin/news',
-  summary: `The latest ${NEWS_LISTED.staff} news items and events, held and withdrawn ones included`,
+  summary: `The latest ${MAX_NEWS_ITEMS.staff} news items and events, held and withdrawn ones included`,
   access: 'staff',
   response: z.object({ news: z.array(newsItem) }),
 });

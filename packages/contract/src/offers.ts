@@ -17,12 +17,12 @@ export const offer = z.object({
 export type Offer = z.infer<typeof offer>;
 
 /** The most offers in each list. */
-export const OFFERS_LISTED = { public: 50, staff: 500 };
+export const MAX_OFFERS = { public: 50, staff: 500 };
 
 export const getOffers = endpoint({
   method: 'GET',
   path: '/offers',
-  summary: `The offers that are valid today, newest first, ${OFFERS_LISTED.public} at most`,
+  summary: `The offers that are valid today, newest first, ${MAX_OFFERS.public} at most`,
   access: 'public',
   response: z.object({ offers: z.array(offer) }),
 });
@@ -35,7 +35,7 @@ export const getOffer = endpoint({
   response: z.object({ offer }),
 });
 
-export const offerInput = z.object({
+const offerInput = z.object({
   title: line(200),
   body: multiline(20_000),
   imageUrl: blankable(imageUrl),
@@ -47,7 +47,7 @@ export const offerInput = z.object({
 export const listOffers = endpoint({
   method: 'GET',
   path: '/admin/offers',
-  summary: `The latest ${OFFERS_LISTED.staff} offers, coming, ended and withdrawn ones included`,
+  summary: `The latest ${MAX_OFFERS.staff} offers, coming, ended and withdrawn ones included`,
   access: 'staff',
   response: z.object({ offers: z.array(offer) }),
 });

@@ -3,7 +3,7 @@ import { scheduleClasses } from './classes';
 import { endpoint } from './endpoint';
 import { instant, seriesScope } from './fields';
 
-export const OVERLAPS_LISTED = 5;
+export const MAX_OVERLAPS = 5;
 
 const planned = scheduleClasses.body.shape;
 const placement = z.object({

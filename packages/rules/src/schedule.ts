@@ -11,9 +11,9 @@ import {
 
 // Weekly series, for classes and swim sessions alike.
 
-export const YEARS_AHEAD = 3;
+const YEARS_AHEAD = 3;
 /** A series may begin a little in the past; further back is a mistyped year. */
-export const DAYS_BACK = 31;
+const DAYS_BACK = 31;
 
 function checkHorizon(field: string, date: string, now: number): void {
   const today = inDublin(now).date;

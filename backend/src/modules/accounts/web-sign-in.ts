@@ -3,7 +3,7 @@ import {
   beginWebSignIn,
   finishWebSignIn,
   HttpError,
-  WEB_SIGN_IN_LAPSED,
+  WEB_SIGN_IN_EXPIRED,
   type WebSignInReturn,
 } from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/rules';
@@ -131,7 +131,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
         .executeTakeFirst(),
     );
     if (!stored?.sealed) {
-      throw new HttpError('unauthorized', WEB_SIGN_IN_LAPSED);
+      throw new HttpError('unauthorized', WEB_SIGN_IN_EXPIRED);
     }
     return signIn(
       context,

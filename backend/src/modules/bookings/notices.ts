@@ -1,7 +1,7 @@
 import type { ClassSession } from '@fitness/contract';
 import { endOf, inDublin, type LedgerEvent, momentLabel, toInstant } from '@fitness/rules';
 import type { Reader } from '../../db/tables';
-import { classNamer } from '../class-types/queries';
+import { classNameLookup } from '../class-types/queries';
 import type { Push } from '../push/outbox';
 
 type Wording = Pick<Push, 'title' | 'body' | 'expiresAt'>;
@@ -41,7 +41,7 @@ function wordingOf(event: LedgerEvent, nameOf: (session: ClassSession) => string
 
 /** These concern the member's own booking, so they ignore topics. */
 export async function pushesFor(db: Reader, events: LedgerEvent[]): Promise<Push[]> {
-  const nameOf = await classNamer(
+  const nameOf = await classNameLookup(
     db,
     events.flatMap((event) =>
       event.kind === 'promoted' && event.clash ? [event.session, event.clash] : event.session,

@@ -17,8 +17,8 @@ export async function classTypesOf(
   return rows.map(withActive);
 }
 
-/** Returns a way to name any of these sessions. */
-export async function classNamer(
+/** Returns a function that gives the class name of any of these sessions. */
+export async function classNameLookup(
   db: Reader,
   sessions: { classTypeId: string }[],
 ): Promise<(session: { classTypeId: string }) => string> {

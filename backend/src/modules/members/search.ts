@@ -1,6 +1,6 @@
 import {
   type findMembers,
-  MEMBERS_FOUND,
+  MAX_SEARCH_RESULTS,
   type MemberDetails,
   type ResponseOf,
 } from '@fitness/contract';
@@ -11,7 +11,7 @@ import { prefixOf } from '../member-index/terms';
 import { toMembership } from '../memberships/queries';
 
 /** One member can match by several terms, so more are read than members are shown. */
-const TERMS_READ = MEMBERS_FOUND * 6;
+const TERMS_READ = MAX_SEARCH_RESULTS * 6;
 
 async function matching(db: Reader, prefix: Buffer): Promise<string[]> {
   if (prefix.length === 0) return [];
@@ -35,7 +35,7 @@ async function withPaymentPending(db: Reader): Promise<string[]> {
     .where('status', '=', sql.lit('pending'))
     .where('userId', 'is not', null)
     .orderBy('id', 'desc')
-    .limit(MEMBERS_FOUND + 1)
+    .limit(MAX_SEARCH_RESULTS + 1)
     .execute();
   return rows.flatMap(({ userId }) => userId ?? []);
 }
@@ -71,7 +71,7 @@ export async function searchMembers(
   const matches = await (typed ? matching(db, prefixOf(typed)) : withPaymentPending(db));
   const ids = [...new Set(matches)];
   return {
-    members: await membersById(db, ids.slice(0, MEMBERS_FOUND), now),
-    more: ids.length > MEMBERS_FOUND || matches.length === TERMS_READ,
+    members: await membersById(db, ids.slice(0, MAX_SEARCH_RESULTS), now),
+    more: ids.length > MAX_SEARCH_RESULTS || matches.length === TERMS_READ,
   };
 }

@@ -4,7 +4,7 @@ import {
   getNews,
   getNewsItem,
   listNews,
-  NEWS_LISTED,
+  MAX_NEWS_ITEMS,
   type NewsItem,
 } from '@fitness/contract';
 import { DAY, summaryOf, toInstant } from '@fitness/rules';
@@ -37,7 +37,7 @@ export const news: Module = {
       newestFirst(db).where('active', '=', 1).where('publishedAt', '<=', toInstant(now));
 
     routes.cached(getNews, async ({ db, now }) => ({
-      news: (await published(db, now).limit(NEWS_LISTED.public).execute()).map(withActive),
+      news: (await published(db, now).limit(MAX_NEWS_ITEMS.public).execute()).map(withActive),
     }));
 
     routes.add(getNewsItem, async ({ db, now, params }) => {
@@ -46,7 +46,7 @@ export const news: Module = {
     });
 
     routes.add(listNews, async ({ db }) => ({
-      news: (await newestFirst(db).limit(NEWS_LISTED.staff).execute()).map(withActive),
+      news: (await newestFirst(db).limit(MAX_NEWS_ITEMS.staff).execute()).map(withActive),
     }));
 
     routes.staffWrite(addNewsItem, async (write) => {

@@ -5,7 +5,7 @@ import {
   getOffers,
   invalid,
   listOffers,
-  OFFERS_LISTED,
+  MAX_OFFERS,
   type Offer,
 } from '@fitness/contract';
 import { addDays, inDublin, startOfDay, summaryOf } from '@fitness/rules';
@@ -43,7 +43,7 @@ export const offers: Module = {
     };
 
     routes.cached(getOffers, async ({ db, now }) => ({
-      offers: (await current(db, now).limit(OFFERS_LISTED.public).execute()).map(withActive),
+      offers: (await current(db, now).limit(MAX_OFFERS.public).execute()).map(withActive),
     }));
 
     routes.add(getOffer, async ({ db, now, params }) => {
@@ -52,7 +52,7 @@ export const offers: Module = {
     });
 
     routes.add(listOffers, async ({ db }) => ({
-      offers: (await newestFirst(db).limit(OFFERS_LISTED.staff).execute()).map(withActive),
+      offers: (await newestFirst(db).limit(MAX_OFFERS.staff).execute()).map(withActive),
     }));
 
     routes.staffWrite(addOffer, async (write) => {

@@ -1,8 +1,8 @@
-import { type ClassSession, OVERLAPS_LISTED, type Overlaps } from '@fitness/contract';
+import { type ClassSession, MAX_OVERLAPS, type Overlaps } from '@fitness/contract';
 import { DAY, endOf, overlaps, toInstant } from '@fitness/rules';
 import type { Reader } from '../../db/tables';
 import { fold } from '../../lib/fold';
-import { classNamer } from '../class-types/queries';
+import { classNameLookup } from '../class-types/queries';
 import { sessionsBetween } from '../classes/queries';
 
 /** Where and when a class would run. One that exists already has its `id`. */
@@ -23,8 +23,8 @@ export async function overlapsWith(db: Reader, placements: Placement[]): Promise
     return placed.some((placement) => placement.room === room && overlaps(placement, other));
   });
 
-  const listed = sharing.slice(0, OVERLAPS_LISTED);
-  const nameOf = await classNamer(db, listed);
+  const listed = sharing.slice(0, MAX_OVERLAPS);
+  const nameOf = await classNameLookup(db, listed);
   return {
     total: sharing.length,
     classes: listed.map((other) => ({

@@ -1,4 +1,4 @@
-import { listStaffWrites, STAFF_WRITES_A_PAGE } from '@fitness/contract';
+import { listStaffWrites, STAFF_LOG_PAGE_SIZE } from '@fitness/contract';
 import type { Module } from '../../server/context';
 
 export const staffLog: Module = {
@@ -6,9 +6,9 @@ export const staffLog: Module = {
     routes.add(listStaffWrites, async ({ db, query: { before } }) => {
       const newestFirst = db.selectFrom('staffWrites').selectAll().orderBy('id', 'desc');
       const rows = await (before ? newestFirst.where('id', '<', before) : newestFirst)
-        .limit(STAFF_WRITES_A_PAGE + 1)
+        .limit(STAFF_LOG_PAGE_SIZE + 1)
         .execute();
-      const writes = rows.slice(0, STAFF_WRITES_A_PAGE);
+      const writes = rows.slice(0, STAFF_LOG_PAGE_SIZE);
       return { writes, next: (rows.length > writes.length && writes.at(-1)?.id) || null };
     });
   },

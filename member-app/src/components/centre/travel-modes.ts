@@ -1,4 +1,4 @@
-import { type GettingHereMode, WAY_NAMES } from '@fitness/contract';
+import { GETTING_HERE_LABELS, type GettingHereMode } from '@fitness/contract';
 import type { MapsApp } from '@fitness/rules';
 import type { IconComponent } from '@fitness/ui';
 import Accessibility from 'lucide-react-native/icons/accessibility';
@@ -9,12 +9,12 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Footprints from 'lucide-react-native/icons/footprints';
 
 export const TRAVEL_LABELS: Record<GettingHereMode, { label: string; icon: IconComponent }> = {
-  entrance: { label: WAY_NAMES.entrance, icon: DoorOpen },
-  walk: { label: WAY_NAMES.walk, icon: Footprints },
-  cycle: { label: WAY_NAMES.cycle, icon: Bike },
-  transit: { label: WAY_NAMES.transit, icon: Bus },
-  drive: { label: WAY_NAMES.drive, icon: Car },
-  access: { label: WAY_NAMES.access, icon: Accessibility },
+  entrance: { label: GETTING_HERE_LABELS.entrance, icon: DoorOpen },
+  walk: { label: GETTING_HERE_LABELS.walk, icon: Footprints },
+  cycle: { label: GETTING_HERE_LABELS.cycle, icon: Bike },
+  transit: { label: GETTING_HERE_LABELS.transit, icon: Bus },
+  drive: { label: GETTING_HERE_LABELS.drive, icon: Car },
+  access: { label: GETTING_HERE_LABELS.access, icon: Accessibility },
 };
 
 export const APP_NAMES: Record<MapsApp, string> = {

@@ -1,4 +1,4 @@
-import { WAY_NAMES } from '@fitness/contract';
+import { GETTING_HERE_LABELS } from '@fitness/contract';
 import { WEEKDAYS } from '@fitness/rules';
 import { type Draft, type Field, toOptions } from '@/forms/fields';
 
@@ -69,7 +69,7 @@ export const CENTRE_FIELDS: Field[] = [
     noun: 'note',
     hint: 'What a map does not say: the right door, the bus stop, the bike racks.',
     fields: [
-      { name: 'mode', kind: 'select', label: 'About', options: toOptions(WAY_NAMES) },
+      { name: 'mode', kind: 'select', label: 'About', options: toOptions(GETTING_HERE_LABELS) },
       { name: 'text', kind: 'multiline', label: 'Directions' },
     ],
     next: () => ({ mode: 'entrance' }),

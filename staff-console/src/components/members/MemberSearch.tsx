@@ -1,5 +1,5 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { SEARCH_LENGTH } from '@fitness/contract';
+import { MAX_SEARCH_LENGTH } from '@fitness/contract';
 import { EmptyView, Row, RowGroup, Section, Text, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -31,7 +31,7 @@ export function MemberSearch(): ReactNode {
         hint="A name, an e-mail address or a phone number. Fadas and capitals do not matter"
         inputMode="search"
         autoComplete="off"
-        maxLength={SEARCH_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
         value={typed}
         onChangeText={setTyped}
       />

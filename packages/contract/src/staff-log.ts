@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { id, instant } from './fields';
 
-export const STAFF_WRITES_A_PAGE = 50;
+export const STAFF_LOG_PAGE_SIZE = 50;
 
 export const listStaffWrites = endpoint({
   method: 'GET',
   path: '/admin/writes',
-  summary: `Who made each staff write and when, newest first, ${STAFF_WRITES_A_PAGE} at a time`,
+  summary: `Who made each staff write and when, newest first, ${STAFF_LOG_PAGE_SIZE} at a time`,
   access: 'staff',
   query: z.object({ before: id.optional() }),
   response: z.object({

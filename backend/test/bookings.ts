@@ -33,7 +33,7 @@ export async function told(centre, members) {
   );
 }
 
-export const refusal = ({ status, body }) => `${status} ${body.code}`;
+export const errorOf = ({ status, body }) => `${status} ${body.code}`;
 
 export function tally(values) {
   const counts = {};

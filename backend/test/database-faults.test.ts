@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Database, engineFor } from '../src/db/database';
-import { places, refusal, tally, told } from './bookings';
+import { errorOf, places, tally, told } from './bookings';
 import { openCentre } from './centre';
 import { onPostgres } from './databases';
 import { brokenInvariants } from './invariants';
@@ -39,7 +39,7 @@ test('while the database is locked, writes get a 503 and reads go on; then it re
     centre.staff.patch(`/admin/classes/${session.id}`, { capacity: 5 }).then(note('write')),
     member.get('/me/bookings').then(note('read')),
   ]);
-  expect([booking, edit].map(refusal)).toEqual(['503 unavailable', '503 unavailable']);
+  expect([booking, edit].map(errorOf)).toEqual(['503 unavailable', '503 unavailable']);
   expect(booking.headers['retry-after']).toBe('2');
   expect([read.status, order[0]]).toEqual([200, 'read']);
 
@@ -76,7 +76,7 @@ test('a disk that fills up in mid-write leaves nothing half-written, and needs n
   await members[1].book(session);
   const makeRoom = await fillDisk(centre.db);
 
-  expect(refusal(await members[0].delete(`/bookings/${booking.id}`))).toBe('503 unavailable');
+  expect(errorOf(await members[0].delete(`/bookings/${booking.id}`))).toBe('503 unavailable');
   expect(await places(centre, session, members)).toEqual(['booked', '#1']);
 
   await makeRoom();
@@ -162,7 +162,7 @@ test.runIf(onPostgres && postgresPrograms)(
     });
     await crashed;
     const after = await rush(server, requests.slice(-10));
-    expect(tally(after.map(refusal))).toEqual({ '503 unavailable': 10 });
+    expect(tally(after.map(errorOf))).toEqual({ '503 unavailable': 10 });
     expect(during.filter(({ status }) => status !== 200 && status !== 503)).toEqual([]);
     expect((await server.send(null, 'GET', '/health')).status).toBe(200);
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleCentre, topUpSample } from '../src/demo';
-import { refusal } from './bookings';
+import { errorOf } from './bookings';
 import { openCentre } from './centre';
 import { brokenInvariants } from './invariants';
 
@@ -143,12 +143,12 @@ test('a body that is too large, or not JSON, is refused with the reason', async 
   const { staff } = await openCentre();
   const post = (body, type) => staff.post('/admin/class-types', body, { 'content-type': type });
   expect(
-    refusal(await post(JSON.stringify({ name: 'x'.repeat(300_000) }), 'application/json')),
+    errorOf(await post(JSON.stringify({ name: 'x'.repeat(300_000) }), 'application/json')),
   ).toBe('413 too_large');
   expect((await post('name=Spin', 'text/plain')).body.message).toBe(
     'Content-Type: Must be application/json',
   );
-  expect(refusal(await post('{"name":', 'application/json'))).toBe('400 invalid');
+  expect(errorOf(await post('{"name":', 'application/json'))).toBe('400 invalid');
   expect(
     (
       await post(
@@ -165,7 +165,7 @@ test('a member’s writes are limited, by member and not by address', async () =
   const session = await centre.addClass();
   const answers = await Promise.all(Array.from({ length: 601 }, () => busy.book(session)));
 
-  expect(answers.filter(({ status }) => status !== 200).map(refusal)).toEqual(['429 rate_limited']);
+  expect(answers.filter(({ status }) => status !== 200).map(errorOf)).toEqual(['429 rate_limited']);
   expect((await neighbour.book(session)).status).toBe(200);
   expect((await busy.get('/me/bookings')).status).toBe(200);
 });

@@ -1,7 +1,6 @@
-import { chmodSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
-import { dirname } from 'node:path';
-import Sqlite from 'better-sqlite3';
+import { existsSync } from 'node:fs';
 import { Command } from 'commander';
+import { copyDatabase } from '../db/backup';
 import { sqlitePath } from '../db/database';
 import { databaseUrl, readSettings } from '../settings';
 
@@ -14,17 +13,6 @@ export const backup = new Command('backup')
     if (!existsSync(source)) throw new Error(`There is no database at ${source}. Set DATABASE_URL`);
     if (existsSync(file)) throw new Error(`${file} already exists. Choose another name`);
 
-    // The copy takes its name only once it is whole.
-    const partial = `${file}.${process.pid}.partial`;
-    mkdirSync(dirname(file), { recursive: true });
-    const database = new Sqlite(source, { fileMustExist: true });
-    try {
-      database.prepare('vacuum into ?').run(partial);
-      chmodSync(partial, 0o600);
-      renameSync(partial, file);
-    } finally {
-      database.close();
-      rmSync(partial, { force: true });
-    }
+    copyDatabase(source, file);
     console.log(`Copied ${source} to ${file}`);
   });

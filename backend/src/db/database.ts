@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery, Kysely } from 'kysely';
 import { codeOf, type Engine } from './engine';
-import { type DatabaseKind, migrate } from './migrate';
+import { type DatabaseKind, MIGRATIONS, type Migration, migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
 import type { Tables, Transaction } from './tables';
@@ -29,10 +29,19 @@ export class Database {
     this.db = new Kysely<Tables>({ dialect: engine.dialect });
   }
 
-  static async open(engine: Engine, kind?: DatabaseKind): Promise<Database> {
+  static async open(
+    engine: Engine,
+    kind?: DatabaseKind,
+    migrations: Migration[] = MIGRATIONS,
+  ): Promise<Database> {
     const database = new Database(engine);
     try {
-      await database.transaction((trx) => migrate(trx, kind), START_UP_LOCK_WAIT_MS);
+      await engine.aroundMigration(database.db as Kysely<unknown>, () =>
+        database.transaction(
+          (trx) => migrate(trx, engine, kind, migrations),
+          START_UP_LOCK_WAIT_MS,
+        ),
+      );
     } catch (error) {
       await database.close();
       // A refused connection to a name with several addresses has a code and no message.
@@ -43,7 +52,7 @@ export class Database {
   }
 
   /**
-   * The one lock helper: runs `work` in a transaction under the centre-wide lock. `work` must query
+   * Runs `work` in a transaction under the centre-wide lock. `work` must query
    * through `trx` alone, since on SQLite that is the only connection.
    */
   async transaction<T>(

@@ -1,7 +1,10 @@
-import type { Dialect } from 'kysely';
+import type { Dialect, Kysely } from 'kysely';
+
+export type EngineName = 'sqlite' | 'postgres';
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
+  name: EngineName;
   dialect: Dialect;
   /** Opens a transaction under the centre-wide lock. */
   begin: string;
@@ -9,6 +12,12 @@ export interface Engine {
   isBusy(error: unknown): boolean;
   /** The database is down, locked or full, whatever was asked of it. */
   isOutage(error: unknown): boolean;
+  /** Surrounds the start-up transaction, for what cannot be set inside one. */
+  aroundMigration<T>(db: Kysely<unknown>, migrate: () => Promise<T>): Promise<T>;
+  /** Ends the start-up transaction, whether or not a migration ran in it. */
+  finishMigration(trx: Kysely<unknown>, migrated: boolean): Promise<void>;
+  /** Removes what is left of deleted rows from the database's files. It blocks for a large one. */
+  vacuum?(): void;
 }
 
 export function codeOf(error: unknown): string {

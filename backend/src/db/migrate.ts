@@ -1,12 +1,17 @@
 import type { Kysely } from 'kysely';
+import type { Engine, EngineName } from './engine';
 import { createClasses } from './migrations/classes';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
 import type { Transaction } from './tables';
+import { requestVacuum } from './vacuum';
+
+/** On SQLite, foreign keys are off while it runs, so a table can be rebuilt but nothing cascades. */
+export type Migration = (db: Kysely<unknown>, engine: EngineName) => Promise<void>;
 
 /** A database's `schema` is how many of these it has had. Add to the end; never edit a released one. */
-const MIGRATIONS = [createPeople, createClasses, createPublishing, createPush];
+export const MIGRATIONS: Migration[] = [createPeople, createClasses, createPublishing, createPush];
 
 export type DatabaseKind = 'centre' | 'demo';
 
@@ -16,7 +21,12 @@ const WRONG_KIND: Record<DatabaseKind, string> = {
 };
 
 /** Brings the schema up to date. With no `kind`, either is accepted and a new one is a centre's. */
-export async function migrate(trx: Transaction, kind: DatabaseKind | undefined): Promise<void> {
+export async function migrate(
+  trx: Transaction,
+  engine: Engine,
+  kind: DatabaseKind | undefined,
+  migrations: Migration[],
+): Promise<void> {
   await trx.schema
     .createTable('meta')
     .ifNotExists()
@@ -27,19 +37,25 @@ export async function migrate(trx: Transaction, kind: DatabaseKind | undefined):
   const meta = Object.fromEntries(rows.map(({ key, value }) => [key, value]));
   const applied = Number(meta.schema ?? 0);
 
-  if (applied > MIGRATIONS.length) {
+  if (applied > migrations.length) {
     throw new Error(
-      `This database is from a newer release (schema ${applied}; this release knows ${MIGRATIONS.length}). Upgrade fitness-booking`,
+      `This database is from a newer release (schema ${applied}; this release knows ${migrations.length}). Upgrade fitness-booking`,
     );
   }
   if (kind && meta.kind && meta.kind !== kind) throw new Error(WRONG_KIND[kind]);
-  if (applied === MIGRATIONS.length) return;
 
-  for (const migration of MIGRATIONS.slice(applied)) await migration(trx as Kysely<unknown>);
+  const untyped = trx as Kysely<unknown>;
+  for (const migration of migrations.slice(applied)) await migration(untyped, engine.name);
+  const migrated = applied < migrations.length;
+  await engine.finishMigration(untyped, migrated);
+  if (!migrated) return;
+
+  // An earlier release may have left deleted rows readable.
+  if (applied > 0) await requestVacuum(trx);
   await trx
     .insertInto('meta')
     .values([
-      { key: 'schema', value: String(MIGRATIONS.length) },
+      { key: 'schema', value: String(migrations.length) },
       { key: 'kind', value: meta.kind ?? kind ?? 'centre' },
     ])
     .onConflict((conflict) =>

@@ -1,6 +1,6 @@
 import { DAY, inDublin } from '@fitness/rules';
 import { expect, test } from 'vitest';
-import { refusal, tally } from '../../test/bookings';
+import { errorOf, tally } from '../../test/bookings';
 import { openCentre } from '../../test/centre';
 import { brokenInvariants } from '../../test/invariants';
 import { sha256 } from '../lib/secrets';
@@ -33,9 +33,9 @@ test('the sample always has 14 full days, each state of a class and its sample m
       );
     const book = async (id, session) =>
       (await signIn(centre, id)).post('/bookings', { sessionId: session.id });
-    expect(refusal(await book('at-limit', having(1, 0)))).toBe('409 booking_limit');
-    expect(refusal(await book('no-membership', having(0, 0)))).toBe('409 membership_required');
-    expect(refusal(await book('paid-up', having(0, 10)))).toBe('409 waitlist_full');
+    expect(errorOf(await book('at-limit', having(1, 0)))).toBe('409 booking_limit');
+    expect(errorOf(await book('no-membership', having(0, 0)))).toBe('409 membership_required');
+    expect(errorOf(await book('paid-up', having(0, 10)))).toBe('409 waitlist_full');
     expect(await brokenInvariants(centre.db, centre.clock.now)).toEqual([]);
   }
 });

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { HttpError } from '@fitness/contract';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
+import { vacuumIfRequested } from '../db/vacuum';
 import { Writer } from '../db/writer';
 import type { Integrations } from '../integrations';
 import { centreModules } from '../modules';
@@ -69,6 +70,12 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     integrations: integrations,
     log: app.log,
   };
+  // A busy or full database must not keep the server from starting or stopping. The request stays.
+  const vacuum = (): Promise<void> =>
+    vacuumIfRequested(database.db, database.engine).catch((error: Error) =>
+      app.log.warn({ cause: error.message }, 'could not vacuum the database'),
+    );
+  await vacuum();
   const modules = demo ? [...centreModules, demo] : centreModules;
 
   await app.register((api) => mountApi(api, context, modules), { prefix: '/api' });
@@ -88,6 +95,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
       await app.close().finally(() => clearInterval(sweep));
       for (const sender of Object.values(integrations.push ?? {})) sender.close?.();
       await context.writer.idle();
+      await vacuum();
       await database.close();
     },
   };

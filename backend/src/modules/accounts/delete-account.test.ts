@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@fitness/rules';
 import { expect, test, vi } from 'vitest';
-import { bookAll, places, refusal, told } from '../../../test/bookings';
+import { bookAll, errorOf, places, told } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
 import { PERSON } from '../../../test/fake-apple';
 import { brokenInvariants } from '../../../test/invariants';
@@ -133,7 +133,7 @@ test.each([
     return writer.submit(...overtaken);
   });
 
-  expect(refusal(await write(leaver, { session, booking, join }))).toBe('401 unauthorized');
+  expect(errorOf(await write(leaver, { session, booking, join }))).toBe('401 unauthorized');
   expect(await tablesMentioning(db, [leaver.id])).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 import { HttpError } from '@fitness/contract';
 import { withdrawMember } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
+import { requestVacuum } from '../../db/vacuum';
 import { withLedger } from '../bookings/ledger-store';
 
 /** Frees future spaces and promotes. Past classes lose the member's rows too, so their counts fall. */
@@ -48,4 +49,5 @@ export async function deleteMember(trx: Transaction, userId: string, now: number
   // The schema's foreign keys take everything else.
   const deleted = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
   if (deleted.numDeletedRows === 0n) throw new HttpError('unauthorized');
+  await requestVacuum(trx);
 }

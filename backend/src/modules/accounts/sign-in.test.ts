@@ -1,7 +1,7 @@
 import { DAY } from '@fitness/rules';
 import { generateKeyPair, UnsecuredJWT } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
-import { refusal } from '../../../test/bookings';
+import { errorOf } from '../../../test/bookings';
 import { MONDAY, openCentre } from '../../../test/centre';
 import { scratchDatabase } from '../../../test/databases';
 import { BUNDLE_ID, fakeApple, PERSON, SERVICES_ID } from '../../../test/fake-apple';
@@ -54,14 +54,14 @@ test.each([
   ['no structure', { identityToken: 'not.a.token' }],
 ])('an identity token with %s is refused', async (_, flaw) => {
   const { signIn, db } = await openWithApple();
-  expect(refusal(await signIn(flaw))).toBe('401 unauthorized');
+  expect(errorOf(await signIn(flaw))).toBe('401 unauthorized');
   expect(await tablesMentioning(db, [PERSON.sub, PERSON.email])).toEqual([]);
 });
 
 test('sign-in is unavailable while Apple’s keys are, and comes back with no restart', async () => {
   const { signIn, apple } = await openWithApple();
   apple.service.fault = 'down';
-  expect(refusal(await signIn())).toBe('503 unavailable');
+  expect(errorOf(await signIn())).toBe('503 unavailable');
   apple.service.fault = undefined;
   expect((await signIn()).status).toBe(200);
 });

@@ -1,6 +1,6 @@
 import { MINUTE } from '@fitness/rules';
 import { expect, test } from 'vitest';
-import { refusal } from '../../../test/bookings';
+import { errorOf } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
 import { PERSON, SERVICES_ID } from '../../../test/fake-apple';
 import { NONCE, openWithApple, tablesMentioning } from '../../../test/signing-in';
@@ -53,7 +53,7 @@ test('the code works once, and only for the app that began', async () => {
   const centre = await openWithApple();
   const { code } = await callBack(centre, await agreed(centre));
 
-  expect(refusal(await finish(centre, code, 'another app’s nonce'))).toBe('401 unauthorized');
+  expect(errorOf(await finish(centre, code, 'another app’s nonce'))).toBe('401 unauthorized');
   const tries = await Promise.all([finish(centre, code), finish(centre, code)]);
   expect(tries.map(({ status }) => status).sort()).toEqual([200, 401]);
 });
@@ -66,7 +66,7 @@ test('the state works once, and neither it nor the code can stand in for the oth
 
   const { code } = posts.find(({ error }) => !error);
   expect((await callBack(centre, { ...form, state: code })).error).toBe('expired');
-  expect(refusal(await finish(centre, (await agreed(centre)).state))).toBe('401 unauthorized');
+  expect(errorOf(await finish(centre, (await agreed(centre)).state))).toBe('401 unauthorized');
 });
 
 test('the state lasts 30 minutes and the code 2, and a late phone is still sent home', async () => {
@@ -75,7 +75,7 @@ test('the state lasts 30 minutes and the code 2, and a late phone is still sent 
   const { code } = await callBack(centre, await agreed(centre));
 
   centre.clock.now += 2 * MINUTE;
-  expect(refusal(await finish(centre, code))).toBe('401 unauthorized');
+  expect(errorOf(await finish(centre, code))).toBe('401 unauthorized');
   centre.clock.now += 28 * MINUTE;
   expect(await callBack(centre, slow)).toEqual({ to: 'ucsport://sign-in', error: 'expired' });
 });
@@ -110,7 +110,7 @@ test('it leads back only to the app’s own screens', async () => {
   for (const from of ['https://example.com', '//example.com', '/\\example.com', '/a\n']) {
     expect(Object.keys((await begin(centre, { from })).body.fields)).toEqual(['from']);
   }
-  expect(refusal(await begin(centre, { app: 'https://example.com' }))).toBe('400 invalid');
+  expect(errorOf(await begin(centre, { app: 'https://example.com' }))).toBe('400 invalid');
   expect(await callBack(centre, { state: 'https://example.com' })).toEqual({
     to: 'https://sport.example.ie/sign-in',
     error: 'expired',
@@ -127,7 +127,7 @@ test('a sign-in that is abandoned leaves nothing readable', async () => {
 
 test('with no Services ID it is off, and says so', async () => {
   const centre = await openWithApple({ APPLE_SERVICES_ID: '' });
-  expect(refusal(await begin(centre))).toBe('503 unavailable');
+  expect(errorOf(await begin(centre))).toBe('503 unavailable');
   expect((await centre.visitor.get('/config')).body.signIn).toEqual({ native: true, web: false });
   expect(centre.featuresOff.join()).toContain('set APPLE_SERVICES_ID');
 });

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@fitness/rules';
 import { expect, test } from 'vitest';
-import { bookAll, places, reachLimit, refusal, tally } from '../../../test/bookings';
+import { bookAll, errorOf, places, reachLimit, tally } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
 
 test('the last space is booked, and the next member waits at position 1', async () => {
@@ -54,7 +54,7 @@ test('a booking stops counting to the limit when its class starts', async () => 
   const fourth = await centre.addClass({ inHours: 150 });
 
   centre.clock.now += 72 * HOUR - 1;
-  expect(refusal(await member.book(fourth))).toBe('409 booking_limit');
+  expect(errorOf(await member.book(fourth))).toBe('409 booking_limit');
   centre.clock.now += 1;
   expect((await member.book(fourth)).body.booking.status).toBe('booked');
 });
@@ -98,13 +98,13 @@ test('booking opens at the same wall-clock time a week before, and closes 30 min
   });
 
   centre.clock.now = Date.parse(session.opensAt) - 1;
-  expect(refusal(await early.book(session))).toBe('409 booking_not_open');
+  expect(errorOf(await early.book(session))).toBe('409 booking_not_open');
   centre.clock.now += 1;
   expect((await early.book(session)).status).toBe(200);
   centre.clock.now = Date.parse(session.closesAt) - 1;
   expect((await late.book(session)).status).toBe(200);
   centre.clock.now += 1;
-  expect(refusal(await tooLate.book(session))).toBe('409 booking_closed');
+  expect(errorOf(await tooLate.book(session))).toBe('409 booking_closed');
 });
 
 test('a membership must be active today, through its last day', async () => {
@@ -120,8 +120,8 @@ test('a membership must be active today, through its last day', async () => {
   centre.clock.now = Date.parse('2027-01-11T23:59:00Z');
   expect((await lastDay.book(session)).status).toBe(200);
   centre.clock.now += MINUTE;
-  expect(refusal(await dayAfter.book(session))).toBe('409 membership_required');
-  expect(refusal(await centre.visitor.post('/bookings', { sessionId: session.id }))).toBe(
+  expect(errorOf(await dayAfter.book(session))).toBe('409 membership_required');
+  expect(errorOf(await centre.visitor.post('/bookings', { sessionId: session.id }))).toBe(
     '401 unauthorized',
   );
 });
@@ -141,10 +141,10 @@ test('the checks come in order: cancelled, window, membership', async () => {
   const centre = await openCentre();
   const visitor = await centre.member({ paidUp: false });
   const session = await centre.addClass({ inHours: 200 });
-  expect(refusal(await visitor.book(session))).toBe('409 booking_not_open');
+  expect(errorOf(await visitor.book(session))).toBe('409 booking_not_open');
   await centre.staff.patch(`/admin/classes/${session.id}`, { status: 'cancelled' });
-  expect(refusal(await visitor.book(session))).toBe('409 session_cancelled');
-  expect(refusal(await visitor.book({ id: 'missing' }))).toBe('404 not_found');
+  expect(errorOf(await visitor.book(session))).toBe('409 session_cancelled');
+  expect(errorOf(await visitor.book({ id: 'missing' }))).toBe('404 not_found');
 });
 
 test('a repeated Idempotency-Key has no second effect, even after a cancellation', async () => {
@@ -159,7 +159,7 @@ test('a repeated Idempotency-Key has no second effect, even after a cancellation
     booking: { id: booking.id, status: 'cancelled' },
     sessions: [{ bookedCount: 0 }],
   });
-  expect(refusal(await member.book(other, key))).toBe('409 idempotency_mismatch');
+  expect(errorOf(await member.book(other, key))).toBe('409 idempotency_mismatch');
   expect((await neighbour.book(other, key)).body.booking.status).toBe('booked');
 });
 
@@ -168,7 +168,7 @@ test('a key is kept for more than a day, and a rejected request does not use it 
   const session = await centre.addClass({ inHours: 170 });
   const member = await centre.member();
   const key = { 'idempotency-key': 'tap' };
-  expect(refusal(await member.book(session, key))).toBe('409 booking_not_open');
+  expect(errorOf(await member.book(session, key))).toBe('409 booking_not_open');
   centre.clock.now += 2 * HOUR;
   const { booking } = (await member.book(session, key)).body;
   await member.delete(`/bookings/${booking.id}`);

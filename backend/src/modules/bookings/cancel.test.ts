@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@fitness/rules';
 import { expect, test } from 'vitest';
-import { bookAll, places, reachLimit, refusal, told } from '../../../test/bookings';
+import { bookAll, errorOf, places, reachLimit, told } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
 import { promoteWaiters } from './jobs';
 
@@ -63,7 +63,7 @@ test('once booking has closed, nobody is told of a space that they cannot take',
 test('a class that started 5 minutes ago: no cancellation, promotion or push', async () => {
   const { centre, session, members, cancel, statuses } = await fullClass();
   centre.clock.now = Date.parse(session.startsAt) + 5 * MINUTE;
-  expect(refusal(await cancel(0))).toBe('409 booking_closed');
+  expect(errorOf(await cancel(0))).toBe('409 booking_closed');
   expect(await statuses()).toEqual(['booked', '#1', '#2']);
   expect(await told(centre, members)).toEqual([[], [], []]);
 });
@@ -89,7 +89,7 @@ test('Leave after a promotion is refused, and the space is kept', async () => {
 
 test('someone else’s booking is not found', async () => {
   const { members, bookings, statuses } = await fullClass();
-  expect(refusal(await members[1].delete(`/bookings/${bookings[0].id}`))).toBe('404 not_found');
+  expect(errorOf(await members[1].delete(`/bookings/${bookings[0].id}`))).toBe('404 not_found');
   expect(await statuses()).toEqual(['booked', '#1', '#2']);
 });
 
@@ -122,7 +122,7 @@ async function passedOver() {
 
 test('dropping below the limit promotes in the same transaction', async () => {
   const { session, members, held, statuses } = await passedOver();
-  expect(refusal(await members[1].book(session))).toBe('409 booking_limit');
+  expect(errorOf(await members[1].book(session))).toBe('409 booking_limit');
   const { body } = await members[1].delete(`/bookings/${held[0].id}`);
   expect(body.sessions[1]).toMatchObject({ id: session.id, bookedCount: 1, waitlistCount: 0 });
   expect((await statuses())[1]).toBe('booked');

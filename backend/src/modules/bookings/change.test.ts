@@ -1,6 +1,6 @@
 import { HOUR } from '@fitness/rules';
 import { expect, test } from 'vitest';
-import { bookAll, places, reachLimit, refusal } from '../../../test/bookings';
+import { bookAll, errorOf, places, reachLimit } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
 
 async function booked() {
@@ -64,17 +64,17 @@ test('every rejected change leaves the member’s bookings as they were', async 
     [await centre.addClass({ inHours: 0.5 }), '409 booking_closed'],
     [{ id: 'missing' }, '404 not_found'],
   ];
-  for (const [target, expected] of targets) expect(refusal(await change(target))).toBe(expected);
+  for (const [target, expected] of targets) expect(errorOf(await change(target))).toBe(expected);
   expect((await member.get('/me/bookings')).body).toEqual(before);
 });
 
 test('a booking cannot be changed once it has started, or been cancelled', async () => {
   const { centre, to, member, booking, change } = await booked();
   centre.clock.now += 24 * HOUR;
-  expect(refusal(await change(to))).toBe('409 booking_closed');
+  expect(errorOf(await change(to))).toBe('409 booking_closed');
   centre.clock.now -= 24 * HOUR;
   await member.delete(`/bookings/${booking.id}`);
-  expect(refusal(await change(to))).toBe('409 booking_changed');
+  expect(errorOf(await change(to))).toBe('409 booking_changed');
 });
 
 test('a member waiting on the target has that entry become the booking', async () => {
@@ -94,7 +94,7 @@ test('a waitlist entry can be changed, subject to the limit', async () => {
   const [first] = await reachLimit(centre, other);
   const change = () => other.patch(`/bookings/${entry.id}`, { sessionId: to.id });
 
-  expect(refusal(await change())).toBe('409 booking_limit');
+  expect(errorOf(await change())).toBe('409 booking_limit');
   await other.delete(`/bookings/${first.id}`);
   expect((await change()).body.sessions).toMatchObject([
     { bookedCount: 1 },

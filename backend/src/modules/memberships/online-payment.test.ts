@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@fitness/rules';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { refusal } from '../../../test/bookings';
+import { errorOf } from '../../../test/bookings';
 import { fakeCheckout } from '../../../test/fake-checkout';
 import { DETAILS, openForJoining } from '../../../test/joining';
 import { startProgram } from '../../../test/program';
@@ -44,7 +44,7 @@ test('a payment page can be opened again, and paying on it starts the membership
   });
   expect(payment).toMatchObject({ status: 'pending', url: order.pageUrl });
   expect((await check(membership)).body.payment).toEqual(payment);
-  expect(refusal(await check(membership, await member()))).toBe('404 not_found');
+  expect(errorOf(await check(membership, await member()))).toBe('404 not_found');
 
   order.state = 'complete';
   expect((await check(membership)).body).toMatchObject({
@@ -85,9 +85,9 @@ test('repeats of one Join charge once, also while the first is still with the ga
 
   expect(first.membership.status).toBe('active');
   expect(during[0].body.membership).toMatchObject({ id: first.membership.id, status: 'pending' });
-  expect(refusal(during[1])).toBe('409 membership_exists');
+  expect(errorOf(during[1])).toBe('409 membership_exists');
   expect((await join({}, KEY)).body).toEqual(first);
-  expect(refusal(await join({ name: 'Other' }, KEY))).toBe('409 idempotency_mismatch');
+  expect(errorOf(await join({ name: 'Other' }, KEY))).toBe('409 idempotency_mismatch');
   expect(checkout.charges).toBe(1);
 });
 

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, toInstant } from '@fitness/rules';
 import { expect, test } from 'vitest';
-import { bookAll, places, refusal, told } from '../../../test/bookings';
+import { bookAll, errorOf, places, told } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
 
 async function classWith(capacity, takers) {
@@ -38,7 +38,7 @@ test('capacity 2 to 4 with three waiting books the first two, with one push each
 test('capacity 8 with 10 booked is refused, naming the 10', async () => {
   const { centre, session, edit } = await classWith(10, 10);
   const response = await edit({ capacity: 8, room: 'Hall' });
-  expect(refusal(response)).toBe('409 capacity_below_booked');
+  expect(errorOf(response)).toBe('409 capacity_below_booked');
   expect(response.body.message).toContain('10 members');
   expect((await centre.visitor.get(`/classes/${session.id}`)).body.session).toMatchObject({
     capacity: 10,
@@ -54,7 +54,7 @@ test('cancelling a class cancels booked and waiting alike, none late, and cannot
   expect(await standing()).toEqual(['cancelled', 'cancelled', 'cancelled']);
 
   expect((await edit({ status: 'cancelled' })).body.session).toEqual(session);
-  expect(refusal(await edit({ status: 'scheduled' }))).toBe('409 session_cancelled');
+  expect(errorOf(await edit({ status: 'scheduled' }))).toBe('409 session_cancelled');
   expect(await told(centre, members)).toEqual(members.map(() => ['Cancelled: Spin']));
 });
 
@@ -88,7 +88,7 @@ test('no class moves into the past, nor once it has started; other edits tell no
     startsAt: 'Cannot be moved into the past',
   });
   centre.clock.now += 24 * HOUR;
-  expect(refusal(await edit({ startsAt: toInstant(centre.clock.now + HOUR) }))).toBe(
+  expect(errorOf(await edit({ startsAt: toInstant(centre.clock.now + HOUR) }))).toBe(
     '409 session_started',
   );
   expect(
@@ -102,18 +102,18 @@ test('bookings do not make an edit stale; another edit does', async () => {
   const { session, edit } = await classWith(5, 2);
   const ifMatch = { 'if-match': `"${session.version}"` };
   expect((await edit({ room: 'Hall' }, ifMatch)).status).toBe(200);
-  expect(refusal(await edit({ room: 'Pool' }, ifMatch))).toBe('409 edit_conflict');
+  expect(errorOf(await edit({ room: 'Pool' }, ifMatch))).toBe('409 edit_conflict');
 });
 
 test('attendance is marked after the start, for those with a space, and keeps the count', async () => {
   const { centre, session, bookings, standing } = await classWith(2, 3);
   const mark = (index, status) =>
     centre.staff.patch(`/admin/bookings/${bookings[index].id}`, { status });
-  expect(refusal(await mark(0, 'attended'))).toBe('409 session_not_started');
+  expect(errorOf(await mark(0, 'attended'))).toBe('409 session_not_started');
   centre.clock.now += 24 * HOUR;
   await mark(0, 'attended');
   await mark(1, 'noShow');
-  expect(refusal(await mark(2, 'attended'))).toBe('409 booking_changed');
+  expect(errorOf(await mark(2, 'attended'))).toBe('409 booking_changed');
   expect(await standing()).toEqual(['attended', 'noShow', '#1']);
   expect((await centre.visitor.get(`/classes/${session.id}`)).body.session.bookedCount).toBe(2);
 });
@@ -162,7 +162,7 @@ test('"this and the following" edits those alone, all or none', async () => {
   await bookAll(await centre.members(2), sessions[1]);
   const reach = await centre.staff.get(`/admin/classes/${sessions[0].id}/reach?scope=following`);
   expect(reach.body).toEqual({ classes: 3, members: 2 });
-  expect(refusal(await edit(0, { capacity: 1 }))).toBe('409 capacity_below_booked');
+  expect(errorOf(await edit(0, { capacity: 1 }))).toBe('409 capacity_below_booked');
   expect((await list()).map(({ capacity }) => capacity)).toEqual([10, 10, 10, 10]);
 });
 

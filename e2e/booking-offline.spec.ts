@@ -63,7 +63,7 @@ test('the cached timetable outlives midnight', async ({ page, centre }) => {
   await expect(words(page, 'This day isn’t saved')).toBeVisible();
 });
 
-test('a booking whose answer is lost is found, and made once', async ({ page, centre }) => {
+test('a booking whose response is lost is found, and made once', async ({ page, centre }) => {
   const spin = await centre.addClass({ startsAt: TONIGHT });
   const member = await centre.addMember();
   await openAs(page, member, `/class/${spin.id}`);
@@ -80,7 +80,7 @@ test('a booking whose answer is lost is found, and made once', async ({ page, ce
 test('it says "Couldn’t confirm" only until it can tell', async ({ page, centre }) => {
   const spin = await centre.addClass({ startsAt: TONIGHT });
   await openAs(page, await centre.addMember(), `/class/${spin.id}`);
-  // The booking commits, and the connection goes before its answer or any poll can tell of it.
+  // The booking commits, and the connection goes before its response or any poll can tell of it.
   await page.route('**/api/bookings', async (route) => {
     await centre.fail({ method: 'GET', path: '/api', fault: 'offline' });
     await route.fetch();
@@ -97,7 +97,7 @@ test('it says "Couldn’t confirm" only until it can tell', async ({ page, centr
   await expect(words(page, 'Couldn’t confirm')).toBeHidden();
 });
 
-test('a retry reuses its Idempotency-Key, and a new intent does not', async ({ page, centre }) => {
+test('a retry reuses its Idempotency-Key, and a new request does not', async ({ page, centre }) => {
   const spin = await centre.addClass({ startsAt: TONIGHT });
   await openAs(page, await centre.addMember(), `/class/${spin.id}`);
   const keys: (string | undefined)[] = [];

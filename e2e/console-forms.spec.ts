@@ -92,7 +92,7 @@ test('a refused form names each field and keeps what was typed', async ({ page, 
     });
 });
 
-test('a double click publishes once, and so does a second try after a lost answer', async ({
+test('a double click publishes once, and so does a second try after a lost response', async ({
   page,
   centre,
 }) => {

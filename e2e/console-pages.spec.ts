@@ -5,7 +5,7 @@ import { expect, expectAccessible, test } from './support/fixtures';
 
 test.use(DESKTOP);
 
-async function expectSound(page: Page): Promise<void> {
+async function expectLoadedAndAccessible(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar')).toBeHidden();
   await expectAccessible(page);
   const beyond = await page.evaluate(() =>
@@ -31,7 +31,7 @@ for (const [screen, options] of Object.entries(SCREENS)) {
       const desk = await StaffConsole.open(page, centre.staffKey);
       const check = async (title: string | RegExp): Promise<void> => {
         await desk.shows(title);
-        await expectSound(page);
+        await expectLoadedAndAccessible(page);
       };
       const section = async (title: string): Promise<void> => {
         await desk.menu(title);

@@ -1,5 +1,5 @@
 import type { Timetable } from '@fitness/contract';
-import { addDays, fullDayLabel, inDublin, weekdayOf } from '@fitness/rules';
+import { addDays, fullDayLabel, inDublin, weekdayOf } from '@fitness/time';
 import { fakeApple } from '../backend/test/fake-apple';
 import { runProgram, startProgram } from '../bench/src/program';
 import { button, words } from './support/booking';

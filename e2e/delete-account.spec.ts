@@ -34,7 +34,7 @@ test('deleting warns of the membership, asks first, and hands the space on', asy
   expect(await waiter.bookings()).toMatchObject([{ status: 'booked' }]);
 });
 
-test('a failed deletion says so, and one whose answer is lost still ends as deleted', async ({
+test('a failed deletion says so, and one whose response is lost still ends as deleted', async ({
   page,
   centre,
 }) => {

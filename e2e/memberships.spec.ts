@@ -88,7 +88,7 @@ test('each problem is shown at its field, and what was typed outlasts a look bac
   await expect(born).toHaveValue('25 Mar 2005');
 });
 
-test('a failure offers a retry, and a lost answer is found to have succeeded', async ({
+test('a failure offers a retry, and a lost response is found to have succeeded', async ({
   page,
   centre,
 }) => {

@@ -1,4 +1,4 @@
-import { HOUR, toInstant } from '@fitness/rules';
+import { HOUR, toInstant } from '@fitness/time';
 import { onTestFinished } from 'vitest';
 import { Database, engineFor } from '../src/db/database';
 import { addStaffKey } from '../src/modules/staff-keys/keys';

@@ -1,4 +1,4 @@
-import { inDublin } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { Reader } from '../src/db/tables';
 
 const TWO_HOURS = 2 * 60 * 60 * 1000;

@@ -1,4 +1,4 @@
-import { addDays, inDublin } from '@fitness/rules';
+import { addDays, inDublin } from '@fitness/time';
 import { newId } from '../src/lib/ids';
 import { signInAppleUser } from '../src/modules/accounts/sign-in';
 

@@ -1,5 +1,5 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { Notice, Skeleton } from '@fitness/ui';
+import { Callout, Skeleton } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CurrentMembership } from '@/components/membership/CurrentMembership';
@@ -30,7 +30,7 @@ export default function Memberships(): ReactNode {
       footer={current && classPath && <DoneButton membership={current} classPath={classPath} />}
     >
       {paidFromPhone && (
-        <Notice title="You can close this page" detail="The app shows how your payment went." />
+        <Callout title="You can close this page" detail="The app shows how your payment went." />
       )}
       {current && <CurrentMembership membership={current} />}
       {latest?.status === 'failed' && <PaymentNotice membership={latest} />}

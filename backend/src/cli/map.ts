@@ -1,5 +1,5 @@
 import { type Coordinates, coordinatePair, fields } from '@fitness/contract';
-import { mapWidthMetres } from '@fitness/rules';
+import { mapWidthMetres } from '@fitness/map';
 import { Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
 

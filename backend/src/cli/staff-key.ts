@@ -1,5 +1,5 @@
 import { fields } from '@fitness/contract';
-import { inDublin } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import { Command, InvalidArgumentError } from 'commander';
 import { Database, engineFor } from '../db/database';
 import type { Transaction } from '../db/tables';

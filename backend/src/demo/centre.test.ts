@@ -1,4 +1,4 @@
-import { DAY } from '@fitness/rules';
+import { DAY } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { MONDAY, openCentre } from '../../test/centre';
 import { seedCentre } from './centre';

@@ -1,4 +1,4 @@
-import { DAY, inDublin } from '@fitness/rules';
+import { DAY, inDublin } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { errorOf, tally } from '../../test/bookings';
 import { openCentre } from '../../test/centre';

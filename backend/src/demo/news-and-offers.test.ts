@@ -1,4 +1,4 @@
-import { DAY } from '@fitness/rules';
+import { DAY } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { openCentre } from '../../test/centre';
 import { seedNewsAndOffers } from './news-and-offers';

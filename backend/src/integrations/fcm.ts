@@ -1,4 +1,4 @@
-import { DAY } from '@fitness/rules';
+import { DAY } from '@fitness/time';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { secureAddress } from '../settings';

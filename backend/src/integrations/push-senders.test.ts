@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { DAY, HOUR } from '@fitness/rules';
+import { DAY, HOUR } from '@fitness/time';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MONDAY } from '../../test/centre';

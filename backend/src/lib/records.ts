@@ -1,5 +1,6 @@
 import { HttpError } from '@fitness/contract';
-import { addDays, inDublin, startOfDay, TIMETABLE_DAYS } from '@fitness/rules';
+import { TIMETABLE_DAYS } from '@fitness/rules';
+import { addDays, inDublin, startOfDay } from '@fitness/time';
 import { sql } from 'kysely';
 import type { Flag } from '../db/tables';
 

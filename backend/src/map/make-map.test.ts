@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { Coordinates } from '@fitness/contract';
-import { mapWidthMetres, positionOnMap } from '@fitness/rules';
-import { mapColours } from '@fitness/ui/map-colours';
+import { mapColours, mapWidthMetres, positionOnMap } from '@fitness/map';
 import UPNG from 'upng-js';
 import { describe, expect, test } from 'vitest';
 import { at, block, ENTRANCE, line, Sketch } from '../../test/osm-sketch';

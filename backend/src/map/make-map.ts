@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fitness/contract';
-import type { MapBounds } from '@fitness/rules';
+import type { MapBounds } from '@fitness/map';
 import { findCentre } from './centre-building';
 import { drawCanvas } from './draw/canvas';
 import { rasterise } from './draw/png';

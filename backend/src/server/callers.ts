@@ -1,5 +1,5 @@
 import { type Access, HttpError } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import DataLoader from 'dataloader';
 import { MEMBER_PREFIX, STAFF_PREFIX, sha256 } from '../lib/secrets';
 import type { Context } from './context';

@@ -1,5 +1,5 @@
 import { HttpError, invalid } from '@fitness/contract';
-import { DAY, toInstant } from '@fitness/rules';
+import { DAY, toInstant } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
 import type { Transaction } from '../db/tables';
 import { sha256 } from '../lib/secrets';

@@ -1,5 +1,5 @@
 import { HttpError, invalid } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
 import type { Transaction } from '../db/tables';
 import type { Writer } from '../db/writer';

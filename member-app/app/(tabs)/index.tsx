@@ -1,5 +1,5 @@
 import { useNow } from '@fitness/client/react';
-import { dayLabel, inDublin } from '@fitness/rules';
+import { dayLabel, inDublin } from '@fitness/time';
 import type { ReactNode } from 'react';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';

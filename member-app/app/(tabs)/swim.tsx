@@ -1,5 +1,5 @@
 import { useNow } from '@fitness/client/react';
-import { fullDayLabel } from '@fitness/rules';
+import { fullDayLabel } from '@fitness/time';
 import { DateStrip, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { DayBoundary } from '@/components/shell/DayBoundary';

@@ -1,6 +1,6 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
 import { decideCancel } from '@fitness/rules';
-import { Button, EmptyView, Notice, Skeleton } from '@fitness/ui';
+import { Button, Callout, EmptyView, Skeleton } from '@fitness/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
@@ -59,7 +59,7 @@ export default function ChangeBooking(): ReactNode {
       queries={[ownBookings, timetable]}
       footer={
         mutation.isPending ? (
-          <Notice announce title="Moving your booking…" />
+          <Callout announce title="Moving your booking…" />
         ) : (
           mutation.error &&
           mutation.variables && (

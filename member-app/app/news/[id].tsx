@@ -1,5 +1,5 @@
 import type { NewsItem } from '@fitness/contract';
-import { dateLabel, fullDayLabel, inDublin } from '@fitness/rules';
+import { dateLabel, fullDayLabel, inDublin } from '@fitness/time';
 import type { Fact } from '@fitness/ui';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';

@@ -1,5 +1,5 @@
 import { useNow } from '@fitness/client/react';
-import { dateLabel } from '@fitness/rules';
+import { dateLabel } from '@fitness/time';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hourglass from 'lucide-react-native/icons/hourglass';

@@ -1,4 +1,4 @@
-import type { LinkPlatform } from '@fitness/rules';
+import type { LinkPlatform } from '@fitness/map';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 

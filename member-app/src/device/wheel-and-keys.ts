@@ -1,5 +1,5 @@
-import type { Point } from '@fitness/rules';
 import type { View } from 'react-native';
+import type { Point } from '@/components/map/viewport';
 
 export interface MapControls {
   panBy: (shift: Point) => void;

@@ -5,7 +5,8 @@ import {
   uploadActivityWeeks,
   type WeekTotals,
 } from '@fitness/contract';
-import { startOfDay, toInstant, weeklyTotals, weekStartOf } from '@fitness/rules';
+import { weeklyTotals, weekStartOf } from '@fitness/rules';
+import { startOfDay, toInstant } from '@fitness/time';
 import { toast } from '@fitness/ui';
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';

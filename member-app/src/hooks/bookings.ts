@@ -10,7 +10,8 @@ import {
   getTimetable,
   type ResponseOf,
 } from '@fitness/contract';
-import { inDublin, isPaidUp, type Member, VISITOR } from '@fitness/rules';
+import { isPaidUp, type Member, VISITOR } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import { toast } from '@fitness/ui';
 import { type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';

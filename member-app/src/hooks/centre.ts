@@ -1,5 +1,6 @@
 import { type Centre, getCentre } from '@fitness/contract';
-import { type MapPosition, pinOnMap } from '@fitness/rules';
+import type { MapPosition } from '@fitness/map';
+import { pinOnMap } from '@/components/map/viewport';
 import { bundledMap } from '@/lib/bundled-map';
 import { useConfigQuery } from './config';
 import { type EndpointQuery, useEndpointQuery } from './endpoint';

@@ -1,5 +1,5 @@
 import { getConfig } from '@fitness/contract';
-import { MINUTE } from '@fitness/rules';
+import { MINUTE } from '@fitness/time';
 import { useQuery } from '@tanstack/react-query';
 import { type EndpointQuery, endpointOptions, useEndpointQuery } from './endpoint';
 

@@ -10,7 +10,8 @@ import {
   type Membership,
   type MembershipWithPayment,
 } from '@fitness/contract';
-import { blocksJoining, inDublin } from '@fitness/rules';
+import { blocksJoining } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import { useEffect } from 'react';
 import { call } from '@/lib/api';
 import { invalidate, queryClient } from '@/lib/query-client';

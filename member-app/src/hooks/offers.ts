@@ -1,5 +1,5 @@
 import { getOffer, getOffers, type Offer } from '@fitness/contract';
-import { inDublin } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type EndpointQuery, useEndpointQuery, withListCopy } from './endpoint';
 

@@ -1,5 +1,5 @@
 import { getSwimSession, getSwimTimes, type SwimSession } from '@fitness/contract';
-import { MINUTE } from '@fitness/rules';
+import { MINUTE } from '@fitness/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type EndpointQuery, useEndpointQuery, withListCopy } from './endpoint';
 

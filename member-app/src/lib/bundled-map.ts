@@ -1,4 +1,5 @@
-import type { MapBounds, Size } from '@fitness/rules';
+import type { MapBounds } from '@fitness/map';
+import type { Size } from '@/components/map/viewport';
 import facts from '../../assets/map/map.json';
 
 interface BundledMap extends Size {

@@ -1,5 +1,5 @@
 import * as contract from '@fitness/contract';
-import { DAY, MINUTE } from '@fitness/rules';
+import { DAY, MINUTE } from '@fitness/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey, type Query } from '@tanstack/react-query';

@@ -1,4 +1,4 @@
-import { MAPS_APPS, TRAVEL_MODES } from '@fitness/rules';
+import { MAPS_APPS, TRAVEL_MODES } from '@fitness/map';
 import { z } from 'zod';
 import { createPersistedStore } from './persisted';
 

@@ -9,7 +9,7 @@ import {
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { NoResponseError } from './errors';
 
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 export interface HttpClientOptions {
   /** The API's base, ending in `/api`. */

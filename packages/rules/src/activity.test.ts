@@ -1,6 +1,6 @@
+import { addDays, MINUTE } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { weeklyTotals, withBadges } from './activity';
-import { addDays, MINUTE } from './dublin-time';
 
 function workout(startsAt, minutes, movingMinutes) {
   const start = Date.parse(startsAt);

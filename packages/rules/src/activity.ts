@@ -6,7 +6,7 @@ import {
   MINUTES_IN_A_WEEK,
   type WeekTotals,
 } from '@fitness/contract';
-import { addDays, inDublin, MINUTE, mondayOf } from './dublin-time';
+import { addDays, inDublin, MINUTE, mondayOf } from '@fitness/time';
 
 export const STREAK_WEEKS = 4;
 export const BUSY_WEEK_WORKOUTS = 10;

@@ -1,5 +1,5 @@
 import type { Membership, MembershipType, Period } from '@fitness/contract';
-import { addMonths } from './dublin-time';
+import { addMonths } from '@fitness/time';
 
 const MONTHS_IN: Record<Period, number> = { month: 1, term: 4, year: 12 };
 

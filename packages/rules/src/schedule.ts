@@ -7,7 +7,7 @@ import {
   inDublin,
   shiftDays,
   toInstant,
-} from './dublin-time';
+} from '@fitness/time';
 
 // Weekly series, for classes and swim sessions alike.
 
@@ -58,4 +58,12 @@ export function movedStart(startsAt: string, from: string, to: string, now: numb
   if (startsAt === from) return to;
   const date = addDays(inDublin(startsAt).date, daysBetween(inDublin(from).date, target.date));
   return toInstant(fromDublin({ date, time: target.time }));
+}
+
+export const TIMETABLE_DAYS = 14;
+
+/** Today and the next 13 days. */
+export function timetableDates(now: number): string[] {
+  const today = inDublin(now).date;
+  return Array.from({ length: TIMETABLE_DAYS }, (_, day) => addDays(today, day));
 }

@@ -1,5 +1,5 @@
 export * from './components/Button';
-export { Callout as Notice, type CalloutProps as NoticeProps } from './components/Callout';
+export { Callout, type CalloutProps } from './components/Callout';
 export * from './components/Card';
 export * from './components/ConfirmSheet';
 export * from './components/DateStrip';

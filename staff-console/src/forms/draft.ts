@@ -1,5 +1,5 @@
 import { type Coordinates, coordinatePair } from '@fitness/contract';
-import { inDublin } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import { z } from 'zod';
 import { type Draft, type Field, type Values, visibleFields } from './fields';
 import { dateInput, dateTimeInput, euroInput, formatDayFirst } from './parsers';

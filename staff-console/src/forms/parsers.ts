@@ -1,5 +1,6 @@
 import { dayFirstDate, membershipTypeInput, timeOfDay } from '@fitness/contract';
-import { fromDublin, priceLabel, toInstant } from '@fitness/rules';
+import { priceLabel } from '@fitness/rules';
+import { fromDublin, toInstant } from '@fitness/time';
 import { z } from 'zod';
 
 const MAX_CENTS = membershipTypeInput.shape.priceCents.maxValue ?? Infinity;

@@ -1,4 +1,5 @@
-import { dayLabel, inDublin, type Slot, spanLabel } from '@fitness/rules';
+import type { Slot } from '@fitness/rules';
+import { dayLabel, inDublin, spanLabel } from '@fitness/time';
 
 export const NO_NAME = 'No name given';
 

@@ -1,4 +1,4 @@
-import { mapColours as colours } from '@fitness/ui/map-colours';
+import { mapColours as colours } from '@fitness/map';
 import { CANVAS, type Frame } from '../frame';
 import type { Box, Line } from '../geometry';
 import type { Scene, Shape } from '../scene';

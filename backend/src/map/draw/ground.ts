@@ -1,4 +1,4 @@
-import { mapColours as colours } from '@fitness/ui/map-colours';
+import { mapColours as colours } from '@fitness/map';
 import { between, distance, distanceToLines, type Line, type Point } from '../geometry';
 import type { AreaKind } from '../osm/kinds';
 import { middleOf, ofKind, type Scene, type Shape, sizeOf } from '../scene';

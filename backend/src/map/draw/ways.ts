@@ -1,4 +1,4 @@
-import { mapColours as colours } from '@fitness/ui/map-colours';
+import { mapColours as colours } from '@fitness/map';
 import type { Line } from '../geometry';
 import type { LineKind } from '../osm/kinds';
 import { type Feature, ofKind, type Scene } from '../scene';

@@ -1,4 +1,4 @@
-import { mapColours as colours } from '@fitness/ui/map-colours';
+import { mapColours as colours } from '@fitness/map';
 import { element, stroke } from '../draw/svg';
 import { type Box, boxAround, overlap, type Point } from '../geometry';
 import type { PoiKind } from '../osm/kinds';

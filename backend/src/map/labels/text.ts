@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { mapColours as colours } from '@fitness/ui/map-colours';
+import { mapColours as colours } from '@fitness/map';
 import { create, type Font } from 'fontkit';
 import { element, stroke } from '../draw/svg';
 import type { Tags } from '../osm/parse';

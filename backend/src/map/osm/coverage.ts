@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fitness/contract';
-import { type MapBounds, positionOnMap } from '@fitness/rules';
+import { type MapBounds, positionOnMap } from '@fitness/map';
 import { boxOf } from '../geometry';
 import type { OsmExport } from './parse';
 

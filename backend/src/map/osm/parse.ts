@@ -1,4 +1,4 @@
-import type { MapBounds } from '@fitness/rules';
+import type { MapBounds } from '@fitness/map';
 import { SaxesParser } from 'saxes';
 import type { Point } from '../geometry';
 

@@ -1,4 +1,4 @@
-import { MINUTE, toInstant } from '@fitness/rules';
+import { MINUTE, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import type { Authorization, Grant } from '../../integrations/apple-grants';
 import { newId } from '../../lib/ids';

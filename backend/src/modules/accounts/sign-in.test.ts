@@ -1,4 +1,4 @@
-import { DAY } from '@fitness/rules';
+import { DAY } from '@fitness/time';
 import { generateKeyPair, UnsecuredJWT } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
 import { errorOf } from '../../../test/bookings';

@@ -1,5 +1,5 @@
 import { type AppleCredential, HttpError, type SignedIn } from '@fitness/contract';
-import { DAY, toInstant } from '@fitness/rules';
+import { DAY, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';

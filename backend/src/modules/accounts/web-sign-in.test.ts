@@ -1,4 +1,4 @@
-import { MINUTE } from '@fitness/rules';
+import { MINUTE } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { errorOf } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';

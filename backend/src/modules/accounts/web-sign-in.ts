@@ -6,7 +6,7 @@ import {
   WEB_SIGN_IN_EXPIRED,
   type WebSignInReturn,
 } from '@fitness/contract';
-import { MINUTE, toInstant } from '@fitness/rules';
+import { MINUTE, toInstant } from '@fitness/time';
 import { newSecret, sha256 } from '../../lib/secrets';
 import type { Context } from '../../server/context';
 import type { Routes } from '../../server/routes';

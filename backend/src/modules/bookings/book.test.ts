@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@fitness/rules';
+import { DAY, HOUR, MINUTE } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { bookAll, errorOf, places, reachLimit, tally } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';

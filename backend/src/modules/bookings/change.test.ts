@@ -1,4 +1,4 @@
-import { HOUR } from '@fitness/rules';
+import { HOUR } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { bookAll, errorOf, places, reachLimit } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';

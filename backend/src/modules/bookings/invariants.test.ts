@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import { HOUR, MINUTE, toInstant } from '@fitness/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openCentre } from '../../../test/centre';

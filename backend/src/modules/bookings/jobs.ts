@@ -1,4 +1,5 @@
-import { inDublin, LATE_WITHIN, promote, REMINDER_BEFORE, toInstant } from '@fitness/rules';
+import { LATE_WITHIN, promote, REMINDER_BEFORE } from '@fitness/rules';
+import { inDublin, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import type { Job } from '../../server/context';

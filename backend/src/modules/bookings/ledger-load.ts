@@ -1,5 +1,6 @@
 import type { Booking, ClassSession } from '@fitness/contract';
-import { hasStarted, inDublin, isPaidUp, Ledger, spacesLeft, toInstant } from '@fitness/rules';
+import { hasStarted, isPaidUp, Ledger, spacesLeft } from '@fitness/rules';
+import { inDublin, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';

@@ -1,5 +1,6 @@
 import type { ClassSession } from '@fitness/contract';
-import { endOf, inDublin, type LedgerEvent, momentLabel, toInstant } from '@fitness/rules';
+import { endOf, type LedgerEvent } from '@fitness/rules';
+import { inDublin, momentLabel, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { classNameLookup } from '../class-types/queries';
 import type { Push } from '../push/outbox';

@@ -1,5 +1,5 @@
 import type { getOwnBookings, ResponseOf } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found } from '../../lib/records';
 import { classTypesOf } from '../class-types/queries';

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import { HOUR, MINUTE, toInstant } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { bookAll } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';

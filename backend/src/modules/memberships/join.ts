@@ -4,14 +4,8 @@ import {
   type JoinRequest,
   type MembershipWithPayment,
 } from '@fitness/contract';
-import {
-  birthDateProblem,
-  blocksJoining,
-  inDublin,
-  isOnSale,
-  priceLabel,
-  toInstant,
-} from '@fitness/rules';
+import { birthDateProblem, blocksJoining, isOnSale, priceLabel } from '@fitness/rules';
+import { inDublin, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { readPhone } from '../../lib/phone';

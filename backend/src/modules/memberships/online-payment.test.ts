@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@fitness/rules';
+import { DAY, MINUTE } from '@fitness/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { errorOf } from '../../../test/bookings';
 import { fakeCheckout } from '../../../test/fake-checkout';

@@ -1,5 +1,5 @@
 import type { TestCard } from '@fitness/contract';
-import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import { HOUR, MINUTE, toInstant } from '@fitness/time';
 import type { Order, Outcome, PaymentGateway } from '../../integrations/payment';
 import { found } from '../../lib/records';
 import type { Context, Job } from '../../server/context';

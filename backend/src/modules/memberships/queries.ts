@@ -1,5 +1,6 @@
 import type { Membership, MembershipType, MembershipWithPayment, Payment } from '@fitness/contract';
-import { inDublin, membershipStatus, priceLabel } from '@fitness/rules';
+import { membershipStatus, priceLabel } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { Selectable } from 'kysely';
 import type { Reader, Tables, Transaction } from '../../db/tables';
 import { found, withActive } from '../../lib/records';

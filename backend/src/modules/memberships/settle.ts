@@ -1,5 +1,6 @@
 import { HttpError } from '@fitness/contract';
-import { inDublin, membershipEnd, promoteMember } from '@fitness/rules';
+import { membershipEnd, promoteMember } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 import { type MembershipRow, updateMembership } from './queries';

@@ -7,7 +7,8 @@ import {
   type MembershipType,
   type Period,
 } from '@fitness/contract';
-import { inDublin, isOnSale } from '@fitness/rules';
+import { isOnSale } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import type { Routes } from '../../server/routes';
 import { addVersioned, editVersioned } from '../../server/versioned';

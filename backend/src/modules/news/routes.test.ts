@@ -1,4 +1,4 @@
-import { HOUR, toInstant } from '@fitness/rules';
+import { HOUR, toInstant } from '@fitness/time';
 import { expect, test } from 'vitest';
 import { MONDAY, openCentre } from '../../../test/centre';
 

@@ -7,7 +7,8 @@ import {
   MAX_NEWS_ITEMS,
   type NewsItem,
 } from '@fitness/contract';
-import { DAY, summaryOf, toInstant } from '@fitness/rules';
+import { summaryOf } from '@fitness/text';
+import { DAY, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';

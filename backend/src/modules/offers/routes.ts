@@ -8,7 +8,8 @@ import {
   MAX_OFFERS,
   type Offer,
 } from '@fitness/contract';
-import { addDays, inDublin, startOfDay, summaryOf } from '@fitness/rules';
+import { summaryOf } from '@fitness/text';
+import { addDays, inDublin, startOfDay } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';

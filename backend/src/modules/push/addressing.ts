@@ -1,5 +1,5 @@
 import type { DevicePlatform } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Insertable, Selectable } from 'kysely';
 import { flag, type Lane, type Reader, type Tables, type Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';

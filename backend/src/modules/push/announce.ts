@@ -1,4 +1,4 @@
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { type Push, queuePushes, recallPushes } from './outbox';
 

@@ -1,5 +1,5 @@
 import type { DevicePlatform } from '@fitness/contract';
-import { MINUTE, toInstant } from '@fitness/rules';
+import { MINUTE, toInstant } from '@fitness/time';
 import type { Lane, Reader, Transaction } from '../../db/tables';
 import { type DevicePush, PUSH_TIMEOUT_MS, type SendResult } from '../../integrations/push';
 import { acceptsPush } from './devices';

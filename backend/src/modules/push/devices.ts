@@ -5,7 +5,7 @@ import {
   type Topic,
   topic,
 } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Selectable } from 'kysely';
 import { flag, type Reader, type Tables } from '../../db/tables';
 import type { Batch } from '../../db/writer';

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, toInstant } from '@fitness/rules';
+import { HOUR, MINUTE, toInstant } from '@fitness/time';
 import { expect, test, vi } from 'vitest';
 import { MONDAY, openCentre } from '../../../test/centre';
 import { fakeApns } from '../../../test/fake-apns';

@@ -1,5 +1,5 @@
 import { devicePlatform } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { PushSender, SendResult } from '../../integrations/push';
 import type { Context, Job } from '../../server/context';
 import { addressPage } from './addressing';

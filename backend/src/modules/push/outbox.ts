@@ -1,5 +1,5 @@
 import type { Topic } from '@fitness/contract';
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';

@@ -1,5 +1,5 @@
 import { getPushReach, registerDevice, sendPush } from '@fitness/contract';
-import { DAY, toInstant } from '@fitness/rules';
+import { DAY, toInstant } from '@fitness/time';
 import type { Module } from '../../server/context';
 import { countFollowers, registerDevices, servedPlatforms } from './devices';
 import { pushJobs } from './jobs';

@@ -7,15 +7,8 @@ import {
   invalid,
   scheduleClasses,
 } from '@fitness/contract';
-import {
-  dayLabel,
-  editSessions,
-  hasStarted,
-  inDublin,
-  momentLabel,
-  WEEKDAYS,
-  weekdayOf,
-} from '@fitness/rules';
+import { editSessions, hasStarted } from '@fitness/rules';
+import { dayLabel, inDublin, momentLabel, WEEKDAYS, weekdayOf } from '@fitness/time';
 import type { Routes } from '../../server/routes';
 import { withLedger } from '../bookings/ledger-store';
 import { classTypesOf } from '../class-types/queries';

@@ -1,5 +1,6 @@
 import { type ClassSession, MAX_OVERLAPS, type Overlaps } from '@fitness/contract';
-import { DAY, endOf, overlaps, toInstant } from '@fitness/rules';
+import { endOf, overlaps } from '@fitness/rules';
+import { DAY, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { fold } from '../../lib/fold';
 import { classNameLookup } from '../class-types/queries';

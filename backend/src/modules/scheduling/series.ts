@@ -1,5 +1,6 @@
 import type { ParsedInput, scheduleSwims } from '@fitness/contract';
-import { movedStart, toInstant, weeklyStarts } from '@fitness/rules';
+import { movedStart, weeklyStarts } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Selectable } from 'kysely';
 import type { Reader, Tables } from '../../db/tables';
 import { newId } from '../../lib/ids';

@@ -1,4 +1,4 @@
-import { toInstant } from '@fitness/rules';
+import { toInstant } from '@fitness/time';
 import type { Reader, Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { newSecret, STAFF_PREFIX, sha256 } from '../../lib/secrets';

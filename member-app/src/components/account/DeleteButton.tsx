@@ -1,6 +1,6 @@
 import { errorMessage } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
-import { Button, ConfirmSheet, Notice, Text } from '@fitness/ui';
+import { Button, Callout, ConfirmSheet, Text } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { useDeleteAccountMutation } from '@/hooks/account';
 import { DeletionWarning } from './DeletionWarning';
@@ -29,7 +29,11 @@ export function DeleteButton({ membership }: { membership: Membership | null }):
           <Text tone="secondary">This cannot be undone.</Text>
           <DeletionWarning membership={membership} />
           {error && (
-            <Notice tone="bad" title="Couldn’t confirm the deletion" detail={errorMessage(error)} />
+            <Callout
+              tone="bad"
+              title="Couldn’t confirm the deletion"
+              detail={errorMessage(error)}
+            />
           )}
         </ConfirmSheet>
       )}

@@ -1,7 +1,8 @@
 import { useNow } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
-import { blocksJoining, dateLabel, inDublin } from '@fitness/rules';
-import { Notice } from '@fitness/ui';
+import { blocksJoining } from '@fitness/rules';
+import { dateLabel, inDublin } from '@fitness/time';
+import { Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
 
 /** What deleting the account would cost a member who has paid, or may be paying. */
@@ -10,7 +11,7 @@ export function DeletionWarning({ membership }: { membership: Membership | null 
   if (!membership || !blocksJoining(membership, today)) return null;
   const { name, endDate } = membership;
   return (
-    <Notice
+    <Callout
       tone="caution"
       title="You will lose your membership"
       detail={

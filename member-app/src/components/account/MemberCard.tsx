@@ -1,6 +1,7 @@
 import { useNow } from '@fitness/client/react';
 import type { Membership } from '@fitness/contract';
-import { dateLabel, inDublin, membershipStatus } from '@fitness/rules';
+import { membershipStatus } from '@fitness/rules';
+import { dateLabel, inDublin } from '@fitness/time';
 import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

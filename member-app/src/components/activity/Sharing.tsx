@@ -1,5 +1,5 @@
-import { pluralise } from '@fitness/rules';
-import { Button, Notice, Row, RowGroup, SwitchRow } from '@fitness/ui';
+import { pluralise } from '@fitness/text';
+import { Button, Callout, Row, RowGroup, SwitchRow } from '@fitness/ui';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import {
@@ -45,7 +45,7 @@ export function Sharing({ reading }: { reading: HealthReading | undefined }): Re
         </RowGroup>
       )}
       {sharing && uploadFailed && (
-        <Notice announce tone="caution" title="Your latest totals aren’t uploaded yet">
+        <Callout announce tone="caution" title="Your latest totals aren’t uploaded yet">
           <Button
             compact
             kind="secondary"
@@ -53,10 +53,10 @@ export function Sharing({ reading }: { reading: HealthReading | undefined }): Re
             disabled={erase.offline}
             onPress={upload}
           />
-        </Notice>
+        </Callout>
       )}
       {!sharing && held > 0 && (
-        <Notice title={`The centre still holds ${pluralise(held, 'week')} of your totals`}>
+        <Callout title={`The centre still holds ${pluralise(held, 'week')} of your totals`}>
           <Button
             compact
             kind="danger"
@@ -65,7 +65,7 @@ export function Sharing({ reading }: { reading: HealthReading | undefined }): Re
             disabled={erase.offline}
             onPress={erase.mutate}
           />
-        </Notice>
+        </Callout>
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import { type Badge, badge, GOAL_MINUTES, type WeekTotals } from '@fitness/contract';
 import {
   BUSY_WEEK_WORKOUTS,
-  dayLabel,
   STREAK_WEEKS,
   totalsOfWeek,
   weekStartOf,
   withBadges,
 } from '@fitness/rules';
+import { dayLabel } from '@fitness/time';
 import { Card, type IconComponent, Pill, Row, RowGroup, Section, space, Text } from '@fitness/ui';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flame from 'lucide-react-native/icons/flame';

@@ -1,5 +1,5 @@
 import type { WeekTotals } from '@fitness/contract';
-import { pluralise } from '@fitness/rules';
+import { pluralise } from '@fitness/text';
 
 /** "3 workouts · 20 minutes to go" */
 export function progressLabel({ activeMinutes, goalMinutes, workouts }: WeekTotals): string {

@@ -1,5 +1,6 @@
 import type { OwnBooking } from '@fitness/contract';
-import { cancelsLate, decideCancel, inDublin, isLive, monthLabel } from '@fitness/rules';
+import { cancelsLate, decideCancel, isLive } from '@fitness/rules';
+import { inDublin, monthLabel } from '@fitness/time';
 import { Button, Card, Pill, radius, space, Text, Touchable, themed } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';

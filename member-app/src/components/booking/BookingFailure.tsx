@@ -1,6 +1,6 @@
 import { errorMessage } from '@fitness/client/react';
 import { HttpError } from '@fitness/contract';
-import { Button, Notice } from '@fitness/ui';
+import { Button, Callout } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useBookingsQuery } from '@/hooks/bookings';
@@ -22,7 +22,7 @@ export function BookingFailure(props: { error: Error; request: BookingRequest })
   const cannotTell = isOutdated(useBookingsQuery());
   if (!(error instanceof HttpError) && cannotTell) {
     return (
-      <Notice
+      <Callout
         announce
         tone="caution"
         title="Couldn’t confirm"
@@ -32,14 +32,14 @@ export function BookingFailure(props: { error: Error; request: BookingRequest })
   }
   if (!(error instanceof HttpError)) {
     return (
-      <Notice tone="bad" title={UNCHANGED[request.action]} detail={`${errorMessage(error)}.`} />
+      <Callout tone="bad" title={UNCHANGED[request.action]} detail={`${errorMessage(error)}.`} />
     );
   }
   if (error.code === 'booking_changed')
-    return <Notice announce tone="accent" title={error.message} />;
+    return <Callout announce tone="accent" title={error.message} />;
   const detail = request.action === 'change' ? `${UNCHANGED.change}.` : undefined;
   return (
-    <Notice tone="bad" title={error.message} detail={detail}>
+    <Callout tone="bad" title={error.message} detail={detail}>
       {error.code === 'booking_limit' && (
         <Button
           compact
@@ -48,6 +48,6 @@ export function BookingFailure(props: { error: Error; request: BookingRequest })
           onPress={() => router.push('/bookings')}
         />
       )}
-    </Notice>
+    </Callout>
   );
 }

@@ -1,5 +1,5 @@
 import { errorMessage } from '@fitness/client/react';
-import { Button, EmptyView, Notice } from '@fitness/ui';
+import { Button, Callout, EmptyView } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
@@ -41,7 +41,7 @@ function EarlierPages({ from, ...list }: BookingListProps & { from: string }): R
         <Cards key={page.next} {...list} page={page} />
       ))}
       {error && (
-        <Notice tone="bad" title="Couldn’t load earlier bookings" detail={errorMessage(error)} />
+        <Callout tone="bad" title="Couldn’t load earlier bookings" detail={errorMessage(error)} />
       )}
       {(!data || hasNextPage) && (
         <Button

@@ -1,5 +1,6 @@
 import type { ClassSession, OwnBooking, Timetable } from '@fitness/contract';
-import { changeChoices, heldOn, inDublin, type Member, nearDayLabel } from '@fitness/rules';
+import { changeChoices, heldOn, type Member } from '@fitness/rules';
+import { inDublin, nearDayLabel } from '@fitness/time';
 import { Card, EmptyView, Pill, Section, Text } from '@fitness/ui';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';

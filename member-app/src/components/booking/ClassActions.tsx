@@ -1,5 +1,5 @@
 import { type ClassAction, clashesWith, classChoices, heldOn, type Member } from '@fitness/rules';
-import { Button, type ButtonKind, ConfirmSheet, Notice, space, Text } from '@fitness/ui';
+import { Button, type ButtonKind, Callout, ConfirmSheet, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +64,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
       {mutation.error && mutation.variables ? (
         <BookingFailure error={mutation.error} request={mutation.variables} />
       ) : (
-        advice && <Notice {...advice} />
+        advice && <Callout {...advice} />
       )}
       <View style={styles.buttons}>
         {choices.buttons.map(({ action, label }) => {

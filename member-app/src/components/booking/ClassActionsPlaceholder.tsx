@@ -1,4 +1,4 @@
-import { Button, Notice } from '@fitness/ui';
+import { Button, Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useBookingsQuery } from '@/hooks/bookings';
 
@@ -10,7 +10,7 @@ export function ClassActionsPlaceholder(): ReactNode {
   }
   return (
     <>
-      <Notice tone="bad" title="Couldn’t check your bookings" />
+      <Callout tone="bad" title="Couldn’t check your bookings" />
       <Button kind="secondary" label="Try again" busy={isFetching} onPress={refetch} />
     </>
   );

@@ -1,6 +1,6 @@
 import type { Booking, ClassSession } from '@fitness/contract';
 import { cancelsLate } from '@fitness/rules';
-import { ConfirmSheet, Notice, Text } from '@fitness/ui';
+import { Callout, ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { whenLabel } from '@/components/classes/labels';
 import type { BookingMutation } from '@/hooks/bookings';
@@ -49,7 +49,7 @@ export function ConfirmCancel(props: ConfirmCancelProps): ReactNode {
       <Text variant="strong">{`${name}\n${whenLabel(session, now)}`}</Text>
       <Text tone="secondary">{consequence}</Text>
       {action === 'cancel' && cancelsLate(booking, session, now) && (
-        <Notice
+        <Callout
           announce
           tone="caution"
           title="This will be marked as a late cancellation"

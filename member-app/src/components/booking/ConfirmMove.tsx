@@ -1,6 +1,6 @@
 import type { ClassSession, OwnBooking } from '@fitness/contract';
 import { cancelsLate, clashesWith } from '@fitness/rules';
-import { ConfirmSheet, Notice, Row, RowGroup } from '@fitness/ui';
+import { Callout, ConfirmSheet, Row, RowGroup } from '@fitness/ui';
 import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
@@ -46,10 +46,10 @@ export function ConfirmMove({ booking, to, now, mutation, onClose }: ConfirmMove
         />
       </RowGroup>
       {cancelsLate(booking, booking.session, now) && (
-        <Notice tone="caution" title="Your old booking will be marked as a late cancellation" />
+        <Callout tone="caution" title="Your old booking will be marked as a late cancellation" />
       )}
-      {!!clash && <Notice tone="caution" title={`Clashes with ${clash}`} />}
-      {mutation.offline && <Notice title="Reconnect to move this booking" />}
+      {!!clash && <Callout tone="caution" title={`Clashes with ${clash}`} />}
+      {mutation.offline && <Callout title="Reconnect to move this booking" />}
     </ConfirmSheet>
   );
 }

@@ -7,7 +7,7 @@ import {
   isShortNotice,
   windowErrorCode,
 } from '@fitness/rules';
-import type { NoticeProps } from '@fitness/ui';
+import type { CalloutProps } from '@fitness/ui';
 import { deadlineLabel } from '@/components/classes/labels';
 
 interface Situation extends ClassChoices {
@@ -36,7 +36,7 @@ function waitlistOutlook({ session, obstacle, now }: Situation): string {
     : `If your turn comes by ${deadlineLabel(session.lateFrom, now)}, you’re booked in automatically.`;
 }
 
-function bookedAdvice(held: Booking, { session, clash, now }: Situation): NoticeProps {
+function bookedAdvice(held: Booking, { session, clash, now }: Situation): CalloutProps {
   let detail = `Cancel by ${deadlineLabel(session.lateFrom, now)}, or it is marked late.`;
   if (cancelsLate(held, session, now)) detail = 'Cancelling now is marked late.';
   if (held.lateWaived) detail = 'This class was moved, so cancelling is never marked late.';
@@ -44,7 +44,7 @@ function bookedAdvice(held: Booking, { session, clash, now }: Situation): Notice
   return { tone: 'good', title: 'You have a space', detail };
 }
 
-function waitingAdvice(held: Booking, situation: Situation): NoticeProps {
+function waitingAdvice(held: Booking, situation: Situation): CalloutProps {
   if (situation.buttons.some(({ action }) => action === 'take')) {
     return {
       tone: 'accent',
@@ -58,7 +58,7 @@ function waitingAdvice(held: Booking, situation: Situation): NoticeProps {
 }
 
 /** The one thing that the member most needs to know before pressing the class's button. */
-export function classAdvice(situation: Situation): NoticeProps | undefined {
+export function classAdvice(situation: Situation): CalloutProps | undefined {
   const { session, held, buttons, obstacle, clash, now } = situation;
   if (session.status === 'cancelled' || hasStarted(session, now)) return undefined;
   if (held) {

@@ -1,5 +1,6 @@
 import type { OwnBooking } from '@fitness/contract';
-import { hasStarted, inDublin, isLive } from '@fitness/rules';
+import { hasStarted, isLive } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 
 export type Period = 'upcoming' | 'past';
 

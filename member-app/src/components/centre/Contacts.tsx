@@ -1,10 +1,10 @@
 import type { Centre, Contact } from '@fitness/contract';
 import type { OpeningStatus } from '@fitness/rules';
 import {
+  Callout,
   Card,
   Icon,
   type IconComponent,
-  Notice,
   radius,
   Section,
   space,
@@ -77,7 +77,7 @@ export function Contacts({ centre, status }: { centre: Centre; status: OpeningSt
   return (
     <Section title="Contact">
       {!!status.opens && (
-        <Notice
+        <Callout
           icon={Clock}
           title={`The centre opens ${status.opens}`}
           detail="A call may not be answered until then."

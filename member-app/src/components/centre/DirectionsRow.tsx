@@ -1,4 +1,4 @@
-import { addressLine } from '@fitness/rules';
+import { addressLine } from '@fitness/text';
 import { Row, RowGroup } from '@fitness/ui';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { Centre } from '@fitness/contract';
-import { mapsAppFor, TRAVEL_MODES } from '@fitness/rules';
+import { mapsAppFor, TRAVEL_MODES } from '@fitness/map';
 import { Button, Icon, radius, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Navigation from 'lucide-react-native/icons/navigation';

@@ -1,4 +1,4 @@
-import { MAPS_APPS, type MapsApp } from '@fitness/rules';
+import { MAPS_APPS, type MapsApp } from '@fitness/map';
 import { Pill, Row, RowGroup, Sheet } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';

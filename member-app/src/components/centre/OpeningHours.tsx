@@ -1,14 +1,5 @@
-import {
-  comingHours,
-  type DayHours,
-  dayLabel,
-  daysBetween,
-  type Hours,
-  inDublin,
-  openSpanLabel,
-  WEEKDAYS,
-  weekdayOf,
-} from '@fitness/rules';
+import { comingHours, type DayHours, type Hours, openSpanLabel } from '@fitness/rules';
+import { dayLabel, daysBetween, inDublin, WEEKDAYS, weekdayOf } from '@fitness/time';
 import { Card, Pill, radius, Section, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

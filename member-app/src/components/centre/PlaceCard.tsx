@@ -1,5 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { addressLine, coordinatesText, eircodeLabel } from '@fitness/rules';
+import { coordinatesText } from '@fitness/map';
+import { addressLine, eircodeLabel } from '@fitness/text';
 import { Card, Icon, radius, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';

@@ -1,5 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { addressLine, type OpeningStatus } from '@fitness/rules';
+import type { OpeningStatus } from '@fitness/rules';
+import { addressLine } from '@fitness/text';
 import {
   Icon,
   type IconComponent,

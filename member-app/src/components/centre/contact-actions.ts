@@ -1,5 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { addressLine, dialLink, directionsLinks, mailLink, mapsAppFor } from '@fitness/rules';
+import { directionsLinks, mapsAppFor } from '@fitness/map';
+import { addressLine, dialLink, mailLink } from '@fitness/text';
 import { toast } from '@fitness/ui';
 import { linkPlatform, openFirst } from '@/device/links';
 import { type CopyFallback, useCopyFallback } from '@/stores/copy-fallback';

@@ -1,5 +1,5 @@
 import { GETTING_HERE_LABELS, type GettingHereMode } from '@fitness/contract';
-import type { MapsApp } from '@fitness/rules';
+import type { MapsApp } from '@fitness/map';
 import type { IconComponent } from '@fitness/ui';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Bike from 'lucide-react-native/icons/bike';

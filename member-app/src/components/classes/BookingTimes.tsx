@@ -1,5 +1,5 @@
 import type { ClassSession } from '@fitness/contract';
-import { momentLabel } from '@fitness/rules';
+import { momentLabel } from '@fitness/time';
 import { Section, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,7 @@
 import type { Booking } from '@fitness/contract';
-import { fullDayLabel, hasStarted, inDublin, spanLabel } from '@fitness/rules';
-import { Facts, Notice, Section, Text } from '@fitness/ui';
+import { hasStarted } from '@fitness/rules';
+import { fullDayLabel, inDublin, spanLabel } from '@fitness/time';
+import { Callout, Facts, Section, Text } from '@fitness/ui';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -23,7 +24,7 @@ export function ClassAbout({ session, classType, held, now }: ClassAboutProps): 
         {`${fullDayLabel(inDublin(session.startsAt).date)}, ${spanLabel(session)}`}
       </Text>
       {cancelled ? (
-        <Notice
+        <Callout
           tone="bad"
           title="The centre cancelled this class"
           detail="Its bookings were cancelled too, and none is marked late."

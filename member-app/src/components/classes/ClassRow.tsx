@@ -1,5 +1,5 @@
 import type { ClassSession } from '@fitness/contract';
-import { inDublin } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import { Card, type PillProps, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';

@@ -1,5 +1,6 @@
 import type { Category, ClassSession, OwnBooking, Timetable } from '@fitness/contract';
-import { endOf, heldOn, inDublin, nearDayLabel } from '@fitness/rules';
+import { endOf, heldOn } from '@fitness/rules';
+import { inDublin, nearDayLabel } from '@fitness/time';
 import { Button, EmptyView, space } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';

@@ -1,5 +1,5 @@
 import { type Category, category } from '@fitness/contract';
-import { fullDayLabel } from '@fitness/rules';
+import { fullDayLabel } from '@fitness/time';
 import { Select, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

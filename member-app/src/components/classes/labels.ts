@@ -1,14 +1,6 @@
 import type { Booking, ClassSession, ClassType, OwnBooking } from '@fitness/contract';
-import {
-  endOf,
-  hasStarted,
-  inDublin,
-  nearDayLabel,
-  opensLabel,
-  spacesLeft,
-  spanLabel,
-  windowErrorCode,
-} from '@fitness/rules';
+import { endOf, hasStarted, opensLabel, spacesLeft, windowErrorCode } from '@fitness/rules';
+import { inDublin, nearDayLabel, spanLabel } from '@fitness/time';
 import type { PillProps } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import { sessionSummary } from '@/components/share/session-summary';

@@ -1,5 +1,6 @@
 import type { NewsItem } from '@fitness/contract';
-import { dayLabel, inDublin, nearDayLabel, summaryOf } from '@fitness/rules';
+import { summaryOf } from '@fitness/text';
+import { dayLabel, inDublin, nearDayLabel } from '@fitness/time';
 import { Card, RowGroup, radius, Section, space, Text, Touchable } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { inDublin, nearDayLabel } from '@fitness/rules';
+import { inDublin, nearDayLabel } from '@fitness/time';
 import { Row, RowGroup, Section } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';

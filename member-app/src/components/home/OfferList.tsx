@@ -1,5 +1,5 @@
 import type { Offer } from '@fitness/contract';
-import { dayLabel, inDublin } from '@fitness/rules';
+import { dayLabel, inDublin } from '@fitness/time';
 import { Icon, radius, Section, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

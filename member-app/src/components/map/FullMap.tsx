@@ -1,5 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { addressLine, type MapPosition, type Size } from '@fitness/rules';
+import type { MapPosition } from '@fitness/map';
+import { addressLine } from '@fitness/text';
 import { Button, RoundButton, space, Text, themed } from '@fitness/ui';
 import { Stack } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -14,6 +15,7 @@ import { goBack } from '@/lib/navigation';
 import { describeMap } from './describe-map';
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
+import type { Size } from './viewport';
 
 export function FullMap({ centre, pin }: { centre: Centre; pin: MapPosition }): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import { type MapPosition, type Size, zoomRange } from '@fitness/rules';
+import type { MapPosition } from '@fitness/map';
 import { RoundButton, space } from '@fitness/ui';
 import { Image } from 'expo-image';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -11,6 +11,7 @@ import { addWheelAndKeyListeners } from '@/device/wheel-and-keys';
 import { bundledMap } from '@/lib/bundled-map';
 import { Bearings, Pin } from './marks';
 import { type MapCamera, useMapCamera } from './useMapCamera';
+import { type Size, zoomRange } from './viewport';
 
 function gesturesFor(camera: MapCamera): ComposedGesture {
   return Gesture.Simultaneous(

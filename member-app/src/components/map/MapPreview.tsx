@@ -1,7 +1,6 @@
 import type { Centre } from '@fitness/contract';
-import { type MapPosition, middleOf, placeMap, pointInFrame, zoomRange } from '@fitness/rules';
+import { type MapPosition, mapColours } from '@fitness/map';
 import { Icon, radius, space, Touchable } from '@fitness/ui';
-import { mapColours } from '@fitness/ui/map-colours';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize-2';
@@ -10,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { bundledMap } from '@/lib/bundled-map';
 import { describeMap } from './describe-map';
 import { Bearings, Pin } from './marks';
+import { middleOf, placeMap, pointInFrame, zoomRange } from './viewport';
 
 /** Any narrower, and the picture's labels are too small to read. */
 const LEGIBLE_WIDTH = 420;

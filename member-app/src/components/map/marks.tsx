@@ -1,10 +1,10 @@
-import { mapWidthMetres, scaleBar } from '@fitness/rules';
+import { mapColours, mapWidthMetres } from '@fitness/map';
 import { radius, space, Text } from '@fitness/ui';
-import { mapColours } from '@fitness/ui/map-colours';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { bundledMap } from '@/lib/bundled-map';
+import { scaleBar } from './viewport';
 
 // The picture is the same in dark mode, so what lies on it keeps the picture's colours.
 

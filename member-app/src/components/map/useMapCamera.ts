@@ -1,5 +1,9 @@
+import type { MapPosition } from '@fitness/map';
+import { useState } from 'react';
+import { Animated, Platform } from 'react-native';
+import type { MapControls } from '@/device/wheel-and-keys';
+import { bundledMap } from '@/lib/bundled-map';
 import {
-  type MapPosition,
   type MapView,
   middleOf,
   type Point,
@@ -7,11 +11,7 @@ import {
   positionUnder,
   type Size,
   zoomRange,
-} from '@fitness/rules';
-import { useState } from 'react';
-import { Animated, Platform } from 'react-native';
-import type { MapControls } from '@/device/wheel-and-keys';
-import { bundledMap } from '@/lib/bundled-map';
+} from './viewport';
 
 const GLIDE = { duration: 220, useNativeDriver: Platform.OS !== 'web' };
 const STEP = 1.6;

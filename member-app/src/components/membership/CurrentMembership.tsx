@@ -1,6 +1,6 @@
 import type { Membership } from '@fitness/contract';
-import { dateLabel } from '@fitness/rules';
-import { Card, Notice, space, Text } from '@fitness/ui';
+import { dateLabel } from '@fitness/time';
+import { Callout, Card, space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaymentNotice } from './PaymentNotice';
@@ -19,7 +19,7 @@ export function CurrentMembership({ membership }: { membership: Membership }): R
         </Text>
       </View>
       {endDate ? (
-        <Notice announce tone="good" title="Active" detail={`Valid until ${dateLabel(endDate)}`} />
+        <Callout announce tone="good" title="Active" detail={`Valid until ${dateLabel(endDate)}`} />
       ) : (
         <PaymentNotice membership={membership} />
       )}

@@ -1,5 +1,5 @@
 import { personalDetails } from '@fitness/contract';
-import { dateLabel } from '@fitness/rules';
+import { dateLabel } from '@fitness/time';
 import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

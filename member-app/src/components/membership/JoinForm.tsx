@@ -1,6 +1,6 @@
 import { HttpError, type MembershipType, type ServerConfig } from '@fitness/contract';
 import { priceLabel } from '@fitness/rules';
-import { Button, Notice, Text } from '@fitness/ui';
+import { Button, Callout, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import type { Queries } from '@/components/shell/OfflineBanner';
@@ -26,9 +26,9 @@ function textFor(by: PayingBy, price: string): { action: string; terms: string }
 
 function Failure({ error }: { error: Error }): ReactNode {
   if (error instanceof HttpError)
-    return !error.fields && <Notice tone="bad" title={error.message} />;
+    return !error.fields && <Callout tone="bad" title={error.message} />;
   return (
-    <Notice
+    <Callout
       tone="bad"
       title="Couldn’t confirm your membership"
       detail="Try again. You will not be charged twice."

@@ -1,5 +1,5 @@
 import type { Membership } from '@fitness/contract';
-import { Button, Notice, toast } from '@fitness/ui';
+import { Button, Callout, toast } from '@fitness/ui';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { usePaymentStatusQuery } from '@/hooks/memberships';
@@ -11,15 +11,15 @@ export function PaymentNotice({ membership }: { membership: Membership }): React
 
   if (membership.status === 'failed') {
     const reason = status === 'declined' ? message : undefined;
-    return <Notice tone="bad" title="Payment failed. You can try again" detail={reason} />;
+    return <Callout tone="bad" title="Payment failed. You can try again" detail={reason} />;
   }
   const open = (page: string): void => {
     openBrowserAsync(page).catch(() => toast.error('Couldn’t open the payment page'));
   };
   const unknown = error ? 'Couldn’t check on the payment. Trying again…' : 'Checking the payment…';
   return (
-    <Notice announce tone="caution" title="Awaiting payment" detail={message ?? unknown}>
+    <Callout announce tone="caution" title="Awaiting payment" detail={message ?? unknown}>
       {url ? <Button label="Open payment page" onPress={() => open(url)} /> : undefined}
-    </Notice>
+    </Callout>
   );
 }

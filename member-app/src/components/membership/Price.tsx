@@ -1,5 +1,6 @@
 import type { MembershipType } from '@fitness/contract';
-import { dateLabel, priceLabel } from '@fitness/rules';
+import { priceLabel } from '@fitness/rules';
+import { dateLabel } from '@fitness/time';
 import { space, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { ServerConfig } from '@fitness/contract';
-import { EmptyView, Notice } from '@fitness/ui';
+import { Callout, EmptyView } from '@fitness/ui';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { usePushService } from '@/hooks/push';
@@ -19,7 +19,9 @@ export function NotificationChoices({ config }: { config: ServerConfig }): React
   return (
     <>
       <TopicSwitches service={service} />
-      {config.demo && <Notice title="In this sample centre, notifications appear inside the app" />}
+      {config.demo && (
+        <Callout title="In this sample centre, notifications appear inside the app" />
+      )}
     </>
   );
 }

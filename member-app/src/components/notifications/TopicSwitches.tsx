@@ -1,6 +1,6 @@
 import { errorMessage } from '@fitness/client/react';
 import { type Topic, topic as topics } from '@fitness/contract';
-import { Button, Notice, RowGroup, SwitchRow, Text } from '@fitness/ui';
+import { Button, Callout, RowGroup, SwitchRow, Text } from '@fitness/ui';
 import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function TopicSwitches({ service }: { service: PushService }): ReactNode 
         ))}
       </RowGroup>
       {blocked && (
-        <Notice
+        <Callout
           announce
           tone="caution"
           icon={BellOff}
@@ -45,9 +45,9 @@ export function TopicSwitches({ service }: { service: PushService }): ReactNode 
           detail={`In Settings, open ${appName}, then Notifications, and allow them. Then come back here.`}
         >
           <Button compact kind="secondary" label="Open Settings" onPress={openSettings} />
-        </Notice>
+        </Callout>
       )}
-      {error && <Notice tone="bad" title="That wasn’t saved" detail={`${errorMessage(error)}.`} />}
+      {error && <Callout tone="bad" title="That wasn’t saved" detail={`${errorMessage(error)}.`} />}
       <Text variant="small" tone="secondary">
         {offline && 'Reconnect to change these. '}
         {signedIn

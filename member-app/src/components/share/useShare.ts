@@ -1,4 +1,4 @@
-import { summaryOf } from '@fitness/rules';
+import { summaryOf } from '@fitness/text';
 import { toast } from '@fitness/ui';
 import { share } from '@/device/share';
 import { useConfigQuery } from '@/hooks/config';

@@ -1,6 +1,6 @@
 import { serverNow, useClock } from '@fitness/client/react';
-import { dayLabel, inDublin } from '@fitness/rules';
-import { Notice } from '@fitness/ui';
+import { dayLabel, inDublin } from '@fitness/time';
+import { Callout } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -17,11 +17,16 @@ export function OfflineBanner({ queries }: { queries: Queries }): ReactNode {
   const shown = queries.filter(({ data }) => data !== undefined);
   const stale = offline ? shown : shown.filter(isOutdated);
   if (stale.length === 0) {
-    return offline && <Notice announce tone="caution" icon={WifiOff} title="Offline" />;
+    return offline && <Callout announce tone="caution" icon={WifiOff} title="Offline" />;
   }
   const { date, time } = inDublin(Math.min(...stale.map((query) => query.dataUpdatedAt)) + offset);
   const day = date === inDublin(serverNow()).date ? '' : ` on ${dayLabel(date)}`;
   return (
-    <Notice announce tone="caution" icon={WifiOff} title={`Offline – last updated ${time}${day}`} />
+    <Callout
+      announce
+      tone="caution"
+      icon={WifiOff}
+      title={`Offline – last updated ${time}${day}`}
+    />
   );
 }

@@ -1,4 +1,5 @@
-import { inDublin, timetableDates } from '@fitness/rules';
+import { timetableDates } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import { useState } from 'react';
 
 interface DateStripState {

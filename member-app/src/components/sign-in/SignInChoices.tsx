@@ -1,6 +1,6 @@
 import { errorMessage } from '@fitness/client/react';
 import { HttpError, type ServerConfig } from '@fitness/contract';
-import { Button, Notice } from '@fitness/ui';
+import { Button, Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { appleSignIn } from '@/device/apple-sign-in';
 import { useAppleSignIn, useSignInMutation } from '@/hooks/sign-in';
@@ -10,14 +10,14 @@ import { SampleMembers } from './SampleMembers';
 function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   if (error instanceof SignInCancelled) {
     return (
-      <Notice announce title="Sign-in cancelled" detail="You can keep browsing as a visitor." />
+      <Callout announce title="Sign-in cancelled" detail="You can keep browsing as a visitor." />
     );
   }
   const title = error instanceof HttpError ? 'Sign-in was refused' : 'Couldn’t sign you in';
   return (
-    <Notice tone="bad" title={title} detail={errorMessage(error)}>
+    <Callout tone="bad" title={title} detail={errorMessage(error)}>
       <Button compact kind="secondary" label="Try again" onPress={onRetry} />
-    </Notice>
+    </Callout>
   );
 }
 
@@ -32,7 +32,7 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
       return <appleSignIn.Button busy={mutation.isPending} onPress={startApple} />;
     }
     return (
-      <Notice
+      <Callout
         title="Sign-in isn’t set up for this device"
         detail="You can still browse the timetables. Ask at reception about booking."
       />

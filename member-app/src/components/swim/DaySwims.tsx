@@ -1,5 +1,5 @@
 import type { SwimSession } from '@fitness/contract';
-import { inDublin, spanLabel } from '@fitness/rules';
+import { inDublin, spanLabel } from '@fitness/time';
 import { Card, EmptyView, Pill, space, Text, themed } from '@fitness/ui';
 import Waves from 'lucide-react-native/icons/waves-ladder';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { SwimSession } from '@fitness/contract';
-import { inDublin, nearDayLabel, spanLabel } from '@fitness/rules';
+import { inDublin, nearDayLabel, spanLabel } from '@fitness/time';
 import { Facts, Pill, Text } from '@fitness/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,4 +1,4 @@
-import { MINUTE } from '@fitness/rules';
+import { MINUTE } from '@fitness/time';
 import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 import { serverNow, useClock } from './clock';

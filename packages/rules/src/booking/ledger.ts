@@ -1,5 +1,5 @@
 import { type Booking, type BookingStatus, type ClassSession, HttpError } from '@fitness/contract';
-import { toInstant } from '../dublin-time';
+import { toInstant } from '@fitness/time';
 import type { Eligibility } from './decisions';
 import { countsToLimit, isLive } from './policy';
 

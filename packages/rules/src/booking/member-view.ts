@@ -1,6 +1,5 @@
 import type { Booking, ClassSession, ErrorCode, OwnBooking } from '@fitness/contract';
-import { daysBetween, inDublin } from '../dublin-time';
-import { momentLabel, weekdayLabel } from '../time-labels';
+import { daysBetween, inDublin, momentLabel, weekdayLabel } from '@fitness/time';
 import {
   canTakeSpace,
   decideBook,

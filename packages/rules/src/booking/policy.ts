@@ -1,9 +1,9 @@
 import type { Booking, ClassSession, ErrorCode } from '@fitness/contract';
-import { HOUR, MINUTE, shiftDays, toInstant } from '../dublin-time';
+import { HOUR, MINUTE, shiftDays, toInstant } from '@fitness/time';
 
 export const BOOKING_LIMIT = 3;
 export const WAITLIST_PLACES = 10;
-export const OPENS_DAYS_BEFORE = 7;
+const OPENS_DAYS_BEFORE = 7;
 export const CLOSES_BEFORE = 30 * MINUTE;
 export const LATE_WITHIN = 2 * HOUR;
 export const REMINDER_BEFORE = HOUR;

@@ -5,7 +5,7 @@ import {
   type ClassSession,
   HttpError,
 } from '@fitness/contract';
-import { momentLabel } from '../time-labels';
+import { momentLabel } from '@fitness/time';
 import type { Ledger } from './ledger';
 import { endOf, hasStarted, isLive, windowOf } from './policy';
 import { offerSpace, promote, promoteMember } from './promotion';

@@ -1,5 +1,5 @@
 import type { Centre, HoursException, OpeningPeriod } from '@fitness/contract';
-import { addDays, inDublin, weekdayOf } from '../dublin-time';
+import { addDays, inDublin, weekdayOf } from '@fitness/time';
 
 export type Hours = Pick<Centre, 'openingHours' | 'exceptions'>;
 export type OpenSpan = Pick<OpeningPeriod, 'open' | 'close'>;

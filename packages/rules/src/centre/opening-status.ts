@@ -1,13 +1,14 @@
 import {
   addDays,
   DAY,
+  dayLabel,
   daysBetween,
   fromDublin,
   inDublin,
   MINUTE,
   type WallClock,
-} from '../dublin-time';
-import { dayLabel, weekdayLabel } from '../time-labels';
+  weekdayLabel,
+} from '@fitness/time';
 import { closingLabel, endsNextDay, type Hours, hoursOn } from './hours';
 
 export interface OpeningStatus {

@@ -1,4 +1,4 @@
-import { monthLabel, weekdayLabel } from '@fitness/rules';
+import { monthLabel, weekdayLabel } from '@fitness/time';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themed, usePalette } from '../theme/themed';

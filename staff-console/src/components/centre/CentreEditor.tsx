@@ -1,5 +1,5 @@
 import { type Centre, type Coordinates, centreInput } from '@fitness/contract';
-import { eircodeLabel } from '@fitness/rules';
+import { eircodeLabel } from '@fitness/text';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Editor } from '@/components/editor/Editor';

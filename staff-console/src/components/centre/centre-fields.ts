@@ -1,5 +1,5 @@
 import { GETTING_HERE_LABELS } from '@fitness/contract';
-import { WEEKDAYS } from '@fitness/rules';
+import { WEEKDAYS } from '@fitness/time';
 import { type Draft, type Field, toOptions } from '@/forms/fields';
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];

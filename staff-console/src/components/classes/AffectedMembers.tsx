@@ -1,7 +1,7 @@
 import { QueryBoundary } from '@fitness/client/react';
 import type { getClassReach, ResponseOf } from '@fitness/contract';
-import { pluralise } from '@fitness/rules';
-import { Notice, Skeleton } from '@fitness/ui';
+import { pluralise } from '@fitness/text';
+import { Callout, Skeleton } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -19,7 +19,7 @@ export function AffectedMembers({ query, verb, notifies }: AffectedMembersProps)
       {({ classes, members }) => {
         const told = notifies && members > 0;
         return (
-          <Notice
+          <Callout
             announce
             tone={told ? 'caution' : 'neutral'}
             title={`${told ? pluralise(members, 'member') : 'No member'} will be told`}

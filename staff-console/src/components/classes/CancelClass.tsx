@@ -1,6 +1,6 @@
 import { errorMessage } from '@fitness/client/react';
 import type { ClassSession } from '@fitness/contract';
-import { ConfirmSheet, Notice, Text, toast } from '@fitness/ui';
+import { Callout, ConfirmSheet, Text, toast } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
 import type { SeriesScope } from '@/forms/submission';
@@ -42,7 +42,7 @@ export function CancelClass({ session, name, onClose }: CancelClassProps): React
       <Text>Every booking and waitlist place is cancelled too. This cannot be undone.</Text>
       <ScopeChoice session={session} value={scope} onChange={setScope} />
       <AffectedMembers query={reach} verb="cancels" notifies />
-      {failure && <Notice tone="bad" title={failure} />}
+      {failure && <Callout tone="bad" title={failure} />}
     </ConfirmSheet>
   );
 }

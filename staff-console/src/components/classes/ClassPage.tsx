@@ -1,7 +1,7 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
 import type { ClassSession, ClassType } from '@fitness/contract';
 import { endOf, hasStarted } from '@fitness/rules';
-import { Button, Notice, Text } from '@fitness/ui';
+import { Button, Callout, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Register } from '@/components/register/Register';
@@ -53,7 +53,7 @@ export function ClassPage({
           {(register) => <Register {...register} started={hasStarted(session, now)} />}
         </QueryBoundary>
       ) : (
-        <Notice
+        <Callout
           tone="bad"
           title="This class was cancelled"
           detail="Its bookings were cancelled with it."

@@ -1,5 +1,5 @@
 import { type ClassType, type ParsedInput, scheduleClasses } from '@fitness/contract';
-import { pluralise } from '@fitness/rules';
+import { pluralise } from '@fitness/text';
 import { Button, EmptyView, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';

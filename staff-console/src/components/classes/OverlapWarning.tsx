@@ -1,7 +1,7 @@
 import { QueryBoundary } from '@fitness/client/react';
 import type { Overlaps } from '@fitness/contract';
-import { pluralise } from '@fitness/rules';
-import { Notice, Skeleton } from '@fitness/ui';
+import { pluralise } from '@fitness/text';
+import { Callout, Skeleton } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { formatSlot } from '@/lib/format';
@@ -10,11 +10,11 @@ export function OverlapWarning({ query }: { query: UseQueryResult<Overlaps> }): 
   return (
     <QueryBoundary query={query} skeleton={<Skeleton rows={1} height={62} />}>
       {({ total, classes }) => {
-        if (total === 0) return <Notice tone="good" title="No other class is in the room then" />;
+        if (total === 0) return <Callout tone="good" title="No other class is in the room then" />;
         const lines = classes.map((other) => `${other.name}, ${formatSlot(other)}`);
         if (total > classes.length) lines.push(`and ${total - classes.length} more`);
         return (
-          <Notice
+          <Callout
             announce
             tone="caution"
             title={`This overlaps ${pluralise(total, 'class')} in the same room`}

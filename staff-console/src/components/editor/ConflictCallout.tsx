@@ -1,5 +1,5 @@
-import { summaryOf } from '@fitness/rules';
-import { Notice } from '@fitness/ui';
+import { summaryOf } from '@fitness/text';
+import { Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { Draft, Field } from '@/forms/fields';
 
@@ -24,7 +24,7 @@ export function ConflictCallout({ fields, conflicts, theirs }: ConflictCalloutPr
   const conflicting = fields.filter(({ name }) => conflicts.includes(name));
   const lines = conflicting.map((field) => describeConflict(field, theirs));
   return (
-    <Notice
+    <Callout
       announce
       tone="caution"
       title="Someone else changed this while you were editing it"

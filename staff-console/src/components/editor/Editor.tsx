@@ -1,4 +1,4 @@
-import { Button, Notice, Text } from '@fitness/ui';
+import { Button, Callout, Text } from '@fitness/ui';
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Actions } from '@/components/shell/Actions';
@@ -68,7 +68,7 @@ export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>
   return (
     <Page narrow label={label} title={title} footer={footer}>
       {!!note && <Text tone="secondary">{note}</Text>}
-      {editor.resumed && <Notice title="This is what you typed earlier. It is not saved yet" />}
+      {editor.resumed && <Callout title="This is what you typed earlier. It is not saved yet" />}
       {children}
       {/* Enter only opens the review, so that a stray key cannot publish or push. */}
       <Fields control={form.control} fields={fields} onEnter={review && editor.submit} />

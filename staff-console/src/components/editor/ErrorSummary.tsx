@@ -1,4 +1,4 @@
-import { Notice } from '@fitness/ui';
+import { Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import type { Draft, Field } from '@/forms/fields';
@@ -21,6 +21,6 @@ export function ErrorSummary({ control, fields, failure }: ErrorSummaryProps): R
       ...('time' in error ? [field.timeLabel] : []),
     ];
   });
-  if (invalid.length > 0) return <Notice tone="bad" title={`Check: ${invalid.join(', ')}`} />;
-  return failure && <Notice tone="bad" title={failure} detail="What you typed is still here." />;
+  if (invalid.length > 0) return <Callout tone="bad" title={`Check: ${invalid.join(', ')}`} />;
+  return failure && <Callout tone="bad" title={failure} detail="What you typed is still here." />;
 }

@@ -1,4 +1,4 @@
-import { Button, Card, Notice, RoundButton, Section, space, Text } from '@fitness/ui';
+import { Button, Callout, Card, RoundButton, Section, space, Text } from '@fitness/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -44,7 +44,7 @@ export function Rows({ control, field, style, children }: RowsProps): ReactNode 
             </View>
           </Card>
         ))}
-        {typeof error === 'string' && <Notice tone="bad" title={error} />}
+        {typeof error === 'string' && <Callout tone="bad" title={error} />}
         <Actions>
           <Button
             label={`Add ${noun}`}

@@ -1,4 +1,4 @@
-import { fullDayLabel } from '@fitness/rules';
+import { fullDayLabel } from '@fitness/time';
 import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';

@@ -1,5 +1,6 @@
 import type { MemberDetails } from '@fitness/contract';
-import { dateLabel, priceLabel } from '@fitness/rules';
+import { priceLabel } from '@fitness/rules';
+import { dateLabel } from '@fitness/time';
 import { Facts, Row, RowGroup } from '@fitness/ui';
 import Cake from 'lucide-react-native/icons/cake';
 import Mail from 'lucide-react-native/icons/mail';

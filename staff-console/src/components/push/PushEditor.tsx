@@ -1,7 +1,7 @@
 import { QueryBoundary } from '@fitness/client/react';
 import { type BroadcastTopic, type ParsedInput, sendPush } from '@fitness/contract';
-import { pluralise } from '@fitness/rules';
-import { Card, ConfirmSheet, Notice, Skeleton, Text } from '@fitness/ui';
+import { pluralise } from '@fitness/text';
+import { Callout, Card, ConfirmSheet, Skeleton, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { type Field, toOptions } from '@/forms/fields';
@@ -41,7 +41,7 @@ function PushReview({ submission, onConfirm, ...dialog }: ReviewProps<Message>):
       </Card>
       <QueryBoundary query={reach} skeleton={<Skeleton rows={1} height={62} />}>
         {({ devices }) => (
-          <Notice
+          <Callout
             announce
             tone="caution"
             title={`It will reach ${pluralise(devices, 'device')}`}

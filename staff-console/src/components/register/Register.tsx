@@ -1,5 +1,6 @@
 import type { BookingStatus, ClassSession, RosterEntry } from '@fitness/contract';
-import { isLive, momentLabel } from '@fitness/rules';
+import { isLive } from '@fitness/rules';
+import { momentLabel } from '@fitness/time';
 import { type IconComponent, Row, RowGroup, Section, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';

@@ -1,6 +1,6 @@
 import { errorMessage } from '@fitness/client/react';
 import { HttpError } from '@fitness/contract';
-import { Button, Notice, space, TextField, Title } from '@fitness/ui';
+import { Button, Callout, space, TextField, Title } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSignInMutation } from '@/hooks/staff-key';
@@ -22,7 +22,7 @@ export function SignIn(): ReactNode {
       <View style={styles.form}>
         <Title label="Sports centre" title="Staff" accent="console" />
         {revoked !== null && (
-          <Notice
+          <Callout
             announce
             tone="caution"
             title={`The key “${revoked}” no longer works`}

@@ -1,5 +1,5 @@
 import { fields, type SwimSession, scheduleSwims } from '@fitness/contract';
-import { ConfirmSheet, Notice } from '@fitness/ui';
+import { Callout, ConfirmSheet } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
@@ -42,7 +42,7 @@ function SwimReview({ session, submission, onConfirm, ...dialog }: SwimReviewPro
     >
       <EditSummary session={session} fields={FIELDS} submission={submission} />
       <ScopeChoice session={session} value={scope} onChange={setScope} />
-      <Notice
+      <Callout
         title="No member will be told"
         detail="Swim sessions are not booked. To tell members, send a push message."
       />

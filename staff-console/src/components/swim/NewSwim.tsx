@@ -1,5 +1,5 @@
 import { scheduleSwims } from '@fitness/contract';
-import { pluralise } from '@fitness/rules';
+import { pluralise } from '@fitness/text';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';

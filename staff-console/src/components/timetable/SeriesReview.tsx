@@ -1,4 +1,5 @@
-import { inDublin, pluralise, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/rules';
+import { pluralise } from '@fitness/text';
+import { inDublin, spanLabel, WEEKDAYS, weekdayOf } from '@fitness/time';
 import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import type { ReviewProps } from '@/components/editor/Editor';

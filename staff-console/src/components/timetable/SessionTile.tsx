@@ -1,5 +1,5 @@
 import type { SwimSession } from '@fitness/contract';
-import { spanLabel } from '@fitness/rules';
+import { spanLabel } from '@fitness/time';
 import { Card, Pill, type PillProps, radius, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { addDays, dayLabel, fullDayLabel, inDublin } from '@fitness/rules';
+import { addDays, dayLabel, fullDayLabel, inDublin } from '@fitness/time';
 import { RoundButton, space, Text, themed } from '@fitness/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';

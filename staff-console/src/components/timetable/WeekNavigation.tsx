@@ -1,4 +1,4 @@
-import { addDays } from '@fitness/rules';
+import { addDays } from '@fitness/time';
 import { Button, RoundButton, Sheet, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';

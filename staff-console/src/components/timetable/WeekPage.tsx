@@ -1,5 +1,5 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
-import { addDays, dayLabel, inDublin, mondayOf } from '@fitness/rules';
+import { addDays, dayLabel, inDublin, mondayOf } from '@fitness/time';
 import { Button, EmptyView } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';

@@ -1,5 +1,6 @@
 import { serverNow } from '@fitness/client/react';
-import { inDublin, movedStart, weeklyStarts } from '@fitness/rules';
+import { movedStart, weeklyStarts } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { Field } from '@/forms/fields';
 
 // What the forms for classes and for swim sessions share.

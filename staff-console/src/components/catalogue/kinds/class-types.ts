@@ -1,5 +1,5 @@
 import { addClassType, CATEGORY_NAMES, editClassType, listClassTypes } from '@fitness/contract';
-import { summaryOf } from '@fitness/rules';
+import { summaryOf } from '@fitness/text';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { toOptions } from '@/forms/fields';
 import { joinDetails } from '@/lib/format';

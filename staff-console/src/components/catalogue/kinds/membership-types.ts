@@ -4,7 +4,8 @@ import {
   listMembershipTypes,
   type Period,
 } from '@fitness/contract';
-import { inDublin, isOnSale, priceLabel } from '@fitness/rules';
+import { isOnSale, priceLabel } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { toOptions } from '@/forms/fields';
 import { formatDay, joinDetails } from '@/lib/format';

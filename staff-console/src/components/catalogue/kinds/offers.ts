@@ -1,5 +1,5 @@
 import { addOffer, editOffer, listOffers, type Offer } from '@fitness/contract';
-import { inDublin } from '@fitness/rules';
+import { inDublin } from '@fitness/time';
 import type { PillProps } from '@fitness/ui';
 import Tag from 'lucide-react-native/icons/tag';
 import { formatDay } from '@/lib/format';

@@ -1,4 +1,4 @@
-export const CENTRE_ZONE = 'Europe/Dublin';
+const CENTRE_ZONE = 'Europe/Dublin';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -89,12 +89,4 @@ export function shiftDays(instant: string, days: number): string {
 
 export function startOfDay(date: string): string {
   return toInstant(fromDublin({ date, time: '00:00' }));
-}
-
-export const TIMETABLE_DAYS = 14;
-
-/** Today and the next 13 days. */
-export function timetableDates(now: number): string[] {
-  const today = inDublin(now).date;
-  return Array.from({ length: TIMETABLE_DAYS }, (_, day) => addDays(today, day));
 }

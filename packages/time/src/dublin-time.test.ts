@@ -11,8 +11,7 @@ import {
   shiftDays,
   toInstant,
 } from './dublin-time';
-import { movedStart, weeklyStarts } from './schedule';
-import { momentLabel, nearDayLabel, spanLabel } from './time-labels';
+import { momentLabel, nearDayLabel, spanLabel } from './labels';
 
 const CHANGES = ['2027-03-28', '2027-10-31', '2028-03-26', '2028-10-29'];
 const nearAChange = fc
@@ -63,20 +62,4 @@ test('labels use Dublin’s day, which in summer begins at 23:00 UTC', () => {
   expect(momentLabel('2027-06-01T23:30:00Z')).toBe('Wed 2 Jun 00:30');
   expect(nearDayLabel('2027-06-02', Date.parse('2027-06-01T23:30:00Z'))).toBe('Today');
   expect(spanLabel({ startsAt: '2027-06-01T17:00:00Z', durationMin: 45 })).toBe('18:00–18:45');
-});
-
-const now = Date.parse('2027-03-01T09:00:00Z');
-
-test('a weekly series keeps its wall-clock time, through an inclusive last date', () => {
-  expect(weeklyStarts('2027-03-16T18:00:00.000Z', '2027-03-30', now)).toEqual([
-    '2027-03-16T18:00:00.000Z',
-    '2027-03-23T18:00:00.000Z',
-    '2027-03-30T17:00:00.000Z',
-  ]);
-  expect(weeklyStarts('2027-03-16T18:00:00.000Z', '2027-03-29', now)).toHaveLength(2);
-});
-
-test('a later class of a moved series takes the new day and wall-clock time', () => {
-  const [from, to] = ['2027-03-23T18:00:00.000Z', '2027-03-24T19:30:00.000Z'];
-  expect(movedStart('2027-03-30T17:00:00.000Z', from, to, now)).toBe('2027-03-31T18:30:00.000Z');
 });

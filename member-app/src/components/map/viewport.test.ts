@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { middleOf, pinOnMap, placeMap, pointInFrame, positionUnder, scaleBar } from './map-view';
+import { expect, test } from '@jest/globals';
+import { middleOf, pinOnMap, placeMap, pointInFrame, positionUnder, scaleBar } from './viewport';
 
 const image = { width: 1400, height: 1050 };
 const frame = { width: 400, height: 600 };

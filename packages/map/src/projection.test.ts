@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mapWidthMetres, positionOnMap } from './map-projection';
+import { mapWidthMetres, positionOnMap } from './projection';
 
 const WORLD = { south: -85.0511288, west: -180, north: 85.0511288, east: 180 };
 const CAMPUS = { south: 53.38, west: -6.27, north: 53.39, east: -6.25 };

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fitness/contract';
-import { type MapBounds, type MapPosition, positionOnMap } from '../map-projection';
+import { type MapBounds, type MapPosition, positionOnMap } from '@fitness/map';
 
 export interface Size {
   width: number;

@@ -1,7 +1,7 @@
 import { daysBetween, inDublin, MINUTE, type Moment, weekdayOf } from './dublin-time';
 
 export const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-export const MONTHS =
+const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );

@@ -1,0 +1,2 @@
+export * from './dublin-time';
+export * from './labels';

@@ -20,8 +20,7 @@ export interface Context {
 
 export interface Job {
   name: string;
-  /** A cron pattern, with seconds. */
-  schedule: string;
+  everyMs: number;
   /** Must be safe to run at once in several processes. A long run ends early on `stopping`. */
   run(context: Context, stopping?: AbortSignal): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { HttpError, invalid } from '@fitness/contract';
-import { DAY, toInstant } from '@fitness/time';
+import { DAY, HOUR, toInstant } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
 import type { Transaction } from '../db/tables';
 import { sha256 } from '../lib/secrets';
@@ -78,7 +78,7 @@ export class IdempotencyStore<Answer> {
 
 export const purgeIdempotencyKeys: Job = {
   name: 'forget old idempotency keys',
-  schedule: '0 7 * * * *',
+  everyMs: HOUR,
   run: ({ writer }) =>
     writer.run(async (trx, now) => {
       await trx

@@ -1,7 +1,9 @@
-import { createTask } from 'node-cron';
 import type { Context, Job } from './context';
 
-/** Runs each job now and then on its schedule, never overlapping itself. Returns how to stop. */
+/**
+ * Runs each job now and then at its interval, never overlapping itself. Timers are monotonic, so a
+ * step of the wall clock neither pauses nor floods them. Returns how to stop.
+ */
 export function startJobs(jobs: Job[], context: Context): () => Promise<void> {
   const running = new Map<Job, Promise<void>>();
   const stopping = new AbortController();
@@ -14,13 +16,12 @@ export function startJobs(jobs: Job[], context: Context): () => Promise<void> {
     running.set(job, run);
   };
 
-  const tasks = jobs.map((job) => createTask(job.schedule, () => start(job)));
-  for (const task of tasks) task.start();
+  const timers = jobs.map((job) => setInterval(start, job.everyMs, job));
   jobs.forEach(start);
 
   return async () => {
     stopping.abort();
-    for (const task of tasks) await task.destroy();
+    timers.forEach(clearInterval);
     await Promise.all(running.values());
   };
 }

@@ -32,7 +32,7 @@ export async function saveGrant(trx: Transaction, userId: string, grant: Grant):
 /** A deletion leaves its grants behind with no owner, and so never waits for Apple. */
 export const revokeGrants: Job = {
   name: 'revoke deleted accounts’ Apple grants',
-  schedule: '*/5 * * * * *',
+  everyMs: 5000,
   async run({ read, writer, integrations: { appleGrants }, clock, log }) {
     if (!appleGrants) return;
     const due = await read((db, now) =>

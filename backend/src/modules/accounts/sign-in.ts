@@ -1,5 +1,5 @@
 import { type AppleCredential, HttpError, type SignedIn } from '@fitness/contract';
-import { DAY, toInstant } from '@fitness/time';
+import { DAY, HOUR, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
@@ -67,7 +67,7 @@ export async function signIn(
 
 export const purgeExpiredSignIns: Job = {
   name: 'purge expired sign-ins',
-  schedule: '0 17 * * * *',
+  everyMs: HOUR,
   run: ({ writer }) =>
     writer.run(async (trx, now) => {
       for (const table of ['signIns', 'webSignIns'] as const) {

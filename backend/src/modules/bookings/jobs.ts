@@ -23,7 +23,7 @@ async function sessionsToPromoteIn(db: Reader, now: number): Promise<string[]> {
 /** A member drops below the limit when one of their classes starts, with no request to notice it. */
 export const promoteWaiters: Job = {
   name: 'promote waiting members',
-  schedule: '*/15 * * * * *',
+  everyMs: 15_000,
   async run({ read, writer }) {
     const sessions = await read(sessionsToPromoteIn);
     if (sessions.length === 0) return;
@@ -59,7 +59,7 @@ function dueReminders(db: Reader, now: number): Promise<DueReminder[]> {
 
 export const sendReminders: Job = {
   name: 'queue class reminders',
-  schedule: '*/15 * * * * *',
+  everyMs: 15_000,
   async run({ read, writer }) {
     if ((await read(dueReminders)).length === 0) return;
     await writer.run(async (trx, at) => {

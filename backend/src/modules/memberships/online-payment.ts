@@ -98,7 +98,7 @@ export function lookUp(context: Context, row: MembershipRow): Promise<Membership
 /** Settles what a closed browser tab, a gateway's outage or a crash left pending. */
 export const pollPendingPayments: Job = {
   name: 'poll pending payments',
-  schedule: '*/5 * * * * *',
+  everyMs: 5000,
   async run(context) {
     const due = await context.read((db, now) =>
       db

@@ -1,5 +1,5 @@
 import { devicePlatform } from '@fitness/contract';
-import { toInstant } from '@fitness/time';
+import { MINUTE, toInstant } from '@fitness/time';
 import type { PushSender, SendResult } from '../../integrations/push';
 import type { Context, Job } from '../../server/context';
 import { addressPage } from './addressing';
@@ -49,7 +49,7 @@ async function sendBatch(
 function sendJob(queue: SendQueue): Job {
   return {
     name: `send ${queue.lane} pushes to ${queue.platform} devices`,
-    schedule: '* * * * * *',
+    everyMs: 1000,
     async run(context, stopping) {
       const sender = context.integrations.push?.[queue.platform];
       if (!sender) return;
@@ -65,7 +65,7 @@ function sendJob(queue: SendQueue): Job {
 
 const dropExpired: Job = {
   name: 'drop expired pushes',
-  schedule: '30 * * * * *',
+  everyMs: MINUTE,
   async run({ read, writer, clock }) {
     const instant = toInstant(clock());
     const expired = await read((db) =>

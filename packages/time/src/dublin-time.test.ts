@@ -63,3 +63,19 @@ test('labels use Dublin’s day, which in summer begins at 23:00 UTC', () => {
   expect(nearDayLabel('2027-06-02', Date.parse('2027-06-01T23:30:00Z'))).toBe('Today');
   expect(spanLabel({ startsAt: '2027-06-01T17:00:00Z', durationMin: 45 })).toBe('18:00–18:45');
 });
+
+test('Dublin’s clock agrees with Node’s Intl around 01:00 UTC of every day from 1996 to 2099', () => {
+  const intl = new Intl.DateTimeFormat('sv', {
+    timeZone: 'Europe/Dublin',
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+  const wrong = [];
+  for (let day = Date.UTC(1996, 0, 1, 1); day < Date.UTC(2100, 0); day += 24 * HOUR) {
+    for (const ms of [day - 1, day]) {
+      const { date, time } = inDublin(ms);
+      if (`${date} ${time}` !== intl.format(ms)) wrong.push(new Date(ms));
+    }
+  }
+  expect(wrong).toEqual([]);
+});

@@ -1,5 +1,3 @@
-const CENTRE_ZONE = 'Europe/Dublin';
-
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -14,25 +12,19 @@ export interface WallClock {
   time: string;
 }
 
-const hourInDublin = new Intl.DateTimeFormat('en-GB', {
-  timeZone: CENTRE_ZONE,
-  hour: 'numeric',
-  hourCycle: 'h23',
-});
+/** 01:00 UTC on the last Sunday of a month that has 31 days. */
+function clockChange(year: number, month: number): number {
+  const lastDay = Date.UTC(year, month - 1, 31, 1);
+  return lastDay - new Date(lastDay).getUTCDay() * DAY;
+}
 
-// Intl is slow, above all on phones. Dublin's offset is a whole hour and changes on the hour.
-const offsetByHour = new Map<number, number>();
-
+/**
+ * Ireland's rule since 1996, written out because Hermes's `Intl` cannot be relied on for time zones.
+ * A test compares it with Node's, and so fails if the law changes.
+ */
 function offsetAt(ms: number): number {
-  const hour = Math.floor(ms / HOUR);
-  let offset = offsetByHour.get(hour);
-  if (offset === undefined) {
-    const local = Number.parseInt(hourInDublin.format(ms), 10);
-    offset = ((local - new Date(ms).getUTCHours() + 24) % 24) * HOUR;
-    if (offsetByHour.size > 50_000) offsetByHour.clear();
-    offsetByHour.set(hour, offset);
-  }
-  return offset;
+  const year = new Date(ms).getUTCFullYear();
+  return ms >= clockChange(year, 3) && ms < clockChange(year, 10) ? HOUR : 0;
 }
 
 /** The date and time that a clock in Dublin shows, whatever this device's zone. */

@@ -1,7 +1,7 @@
 import { space, TARGET, Text, Title, type TitleProps, themed } from '@fitness/ui';
 import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoBadge } from './DemoBadge';
 import { OfflineBanner, type Queries } from './OfflineBanner';
@@ -21,6 +21,9 @@ interface TabScreenProps extends TitleProps {
   children?: ReactNode;
 }
 
+/** On a shorter screen, or with larger text, the title scrolls away to leave the list its room. */
+const FIXED_TITLE_MIN_HEIGHT = 720;
+
 /** The frame of a tab: its title, then its children in a column that scrolls clear of the bar. */
 export function TabScreen(props: TabScreenProps): ReactNode {
   const { label, title, accent, queries = [], onRefresh, tools, pinned, children } = props;
@@ -29,33 +32,52 @@ export function TabScreen(props: TabScreenProps): ReactNode {
   const refresh = useRefresh(queries, onRefresh);
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
+  const { height, fontScale } = useWindowDimensions();
+  const titleIsFixed = !!pinned && height / fontScale >= FIXED_TITLE_MIN_HEIGHT;
+
+  const topLine = (
+    <View style={styles.topLine}>
+      <Text variant="label" tone="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <DemoBadge />
+      {tools}
+      {refresh.button}
+    </View>
+  );
+  const heading = (
+    <View style={styles.heading}>
+      <Title title={title} accent={accent} />
+    </View>
+  );
+  const bar = (
+    <View style={styles.pinned}>
+      {pinned}
+      <OfflineBanner queries={queries} />
+    </View>
+  );
   return (
     <Page name={[title, accent].join(' ').trim()}>
+      {/* Android drops taps on a sticky header after a scroll, so controls stay outside it. */}
+      <View style={{ paddingTop: insets.top }}>
+        {!!pinned && topLine}
+        {titleIsFixed && heading}
+        {!!pinned && bar}
+      </View>
       <ScrollView
         ref={scroller}
-        style={{ marginTop: insets.top }}
+        // Lets the keyboard scroll a day that holds only text.
+        tabIndex={0}
         contentContainerStyle={{ paddingBottom: insets.bottom + TAB_BAR_CLEARANCE }}
-        stickyHeaderIndices={[1]}
+        stickyHeaderIndices={pinned ? undefined : [1]}
         refreshControl={refresh.control}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={styles.head}>
-          <View style={styles.topLine}>
-            <Text variant="label" tone="secondary" style={styles.label}>
-              {label}
-            </Text>
-            <DemoBadge />
-            {tools}
-            {refresh.button}
-          </View>
-          <Title title={title} accent={accent} />
-        </View>
         <View>
-          <View style={styles.pinned}>
-            {pinned}
-            <OfflineBanner queries={queries} />
-          </View>
+          {!pinned && topLine}
+          {!titleIsFixed && heading}
         </View>
+        <View>{!pinned && bar}</View>
         <View style={styles.body}>{children}</View>
       </ScrollView>
     </Page>
@@ -63,8 +85,15 @@ export function TabScreen(props: TabScreenProps): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  head: { paddingHorizontal: space.gutter, paddingTop: space.md },
-  topLine: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  heading: { paddingHorizontal: space.gutter },
+  topLine: {
+    minHeight: TARGET,
+    marginTop: space.md,
+    paddingHorizontal: space.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   label: { flex: 1 },
   pinned: {
     gap: space.sm,

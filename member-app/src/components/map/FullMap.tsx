@@ -1,17 +1,16 @@
 import type { Centre } from '@fitness/contract';
 import type { MapPosition } from '@fitness/map';
 import { addressLine } from '@fitness/text';
-import { Button, RoundButton, space, Text, themed } from '@fitness/ui';
+import { Button, space, Text, themed } from '@fitness/ui';
 import { Stack } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openDirections } from '@/components/centre/contact-actions';
+import { BackButton } from '@/components/shell/BackButton';
 import { Page } from '@/components/shell/Page';
-import { goBack } from '@/lib/navigation';
 import { describeMap } from './describe-map';
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
@@ -26,7 +25,7 @@ export function FullMap({ centre, pin }: { centre: Centre; pin: MapPosition }): 
       {/* On an iPhone, dragging the map to the right would otherwise go back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View style={[styles.back, { top: insets.top + space.md }]}>
-        <RoundButton icon={ArrowLeft} label="Back" onPress={() => goBack('/centre')} />
+        <BackButton parent="/centre" />
       </View>
       <GestureHandlerRootView
         testID="map-frame"

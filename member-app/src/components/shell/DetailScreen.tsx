@@ -1,10 +1,9 @@
-import { RoundButton, radius, space, TARGET, Title, type TitleProps, themed } from '@fitness/ui';
+import { radius, space, TARGET, Title, type TitleProps, themed } from '@fitness/ui';
 import type { Href } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '@/lib/navigation';
+import { BackButton } from './BackButton';
 import { DemoBadge } from './DemoBadge';
 import { OfflineBanner, type Queries } from './OfflineBanner';
 import { Page } from './Page';
@@ -40,7 +39,7 @@ export function DetailScreen(props: DetailScreenProps): ReactNode {
   return (
     <Page name={[title, accent].join(' ').trim()}>
       <View style={[styles.bar, scrolled && styles.solid, { paddingTop: insets.top + space.md }]}>
-        <RoundButton icon={ArrowLeft} label="Back" onPress={() => goBack(parent)} />
+        <BackButton parent={parent} />
         <View style={styles.tools}>
           <DemoBadge />
           {refresh.button}

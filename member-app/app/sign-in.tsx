@@ -2,6 +2,7 @@ import { QueryBoundary } from '@fitness/client/react';
 import { Skeleton, Text } from '@fitness/ui';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
+import { PrivacyLink } from '@/components/centre/PrivacyLink';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
 import { SignInChoices } from '@/components/sign-in/SignInChoices';
@@ -33,6 +34,7 @@ export default function SignIn(): ReactNode {
       <QueryBoundary query={config} skeleton={<Skeleton rows={1} height={52} />}>
         {(data) => <SignInChoices config={data} />}
       </QueryBoundary>
+      <PrivacyLink />
     </DetailScreen>
   );
 }

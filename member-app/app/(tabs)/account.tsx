@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AccountLinks } from '@/components/account/AccountLinks';
 import { MemberCard } from '@/components/account/MemberCard';
 import { VisitorCard } from '@/components/account/VisitorCard';
+import { PrivacyLink } from '@/components/centre/PrivacyLink';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useAccountQuery } from '@/hooks/account';
 import { useSignedIn } from '@/stores/token';
@@ -21,6 +22,7 @@ export default function Account(): ReactNode {
         <VisitorCard />
       )}
       <AccountLinks />
+      <PrivacyLink />
     </TabScreen>
   );
 }

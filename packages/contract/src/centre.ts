@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkCoordinates, degrees, eircode, email, listOf } from './centre-fields';
 import { endpoint } from './endpoint';
-import { blankable, errorText, line, multiline, oneOf, version } from './fields';
+import { blankable, errorText, httpsUrl, line, multiline, oneOf, version } from './fields';
 import { exceptionsInput, hoursException, openingHoursInput, openingPeriod } from './opening-hours';
 
 export const gettingHereMode = oneOf(['entrance', 'walk', 'cycle', 'transit', 'drive', 'access']);
@@ -41,6 +41,8 @@ export const centre = z.object({
   openingHours: z.array(openingPeriod),
   exceptions: z.array(hoursException),
   facilities: z.array(z.string()),
+  /** The address of the centre's privacy policy. */
+  privacyUrl: z.string().nullable().default(null),
   version,
 });
 export type Centre = z.infer<typeof centre>;
@@ -77,6 +79,7 @@ export const centreInput = z
     openingHours: openingHoursInput,
     exceptions: exceptionsInput,
     facilities: listOf(line(200), 100),
+    privacyUrl: blankable(httpsUrl),
   })
   .superRefine(checkCoordinates);
 

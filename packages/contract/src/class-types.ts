@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { blankable, errorText, imageUrl, line, multiline, oneOf, version } from './fields';
+import { blankable, errorText, httpsUrl, line, multiline, oneOf, version } from './fields';
 
 export const category = oneOf(['cardio', 'strength', 'mind-body', 'aquatic', 'other']);
 export type Category = z.infer<typeof category>;
@@ -29,7 +29,7 @@ const classTypeInput = z.object({
   name: line(120),
   category,
   description: multiline(5000),
-  imageUrl: blankable(imageUrl),
+  imageUrl: blankable(httpsUrl),
   active: z.boolean(errorText('Must be true or false')).optional(),
 });
 

@@ -70,7 +70,7 @@ export const instant = z
   .refine((value) => !Number.isNaN(Date.parse(value)))
   .meta({ format: 'date-time' });
 
-export const imageUrl = z
+export const httpsUrl = z
   .url({ ...errorText('Must be an https:// address'), protocol: /^https$/, normalize: true })
   .max(2000, 'At most 2000 characters');
 

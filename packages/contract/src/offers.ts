@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { blankable, date, errorText, imageUrl, line, multiline, version } from './fields';
+import { blankable, date, errorText, httpsUrl, line, multiline, version } from './fields';
 
 export const offer = z.object({
   id: z.string(),
@@ -38,7 +38,7 @@ export const getOffer = endpoint({
 const offerInput = z.object({
   title: line(200),
   body: multiline(20_000),
-  imageUrl: blankable(imageUrl),
+  imageUrl: blankable(httpsUrl),
   validFrom: date,
   validTo: date,
   active: z.boolean(errorText('Must be true or false')).optional(),

@@ -27,6 +27,7 @@ export function toDocument(input: ParsedInput<typeof saveCentre, 'body'>): strin
   const document: CentreDocument = {
     ...input,
     eircode: input.eircode ?? null,
+    privacyUrl: input.privacyUrl ?? null,
     phone: normalise('phone', input.phone),
     contacts: input.contacts.map(({ label, phone, email }, index) => ({
       label,
@@ -42,6 +43,7 @@ export function toCentre({ document, version }: { document: string; version: num
   const stored: CentreDocument = JSON.parse(document);
   return {
     ...stored,
+    privacyUrl: stored.privacyUrl ?? null,
     phoneDisplay: displayPhone(stored.phone),
     contacts: stored.contacts.map((contact) => ({
       ...contact,

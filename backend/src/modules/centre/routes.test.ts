@@ -39,6 +39,7 @@ test('what staff type is stored in one form', async () => {
   const saved = await staff.put('/admin/centre', typed);
   expect(saved.body.centre).toEqual({
     ...typed,
+    privacyUrl: null,
     name: 'Spórt & Snámh',
     address: 'College Road\nDublin 9',
     eircode: 'D09V209',

@@ -1,5 +1,6 @@
 import { Section, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
+import { PrivacyLink } from '@/components/centre/PrivacyLink';
 
 /** Health Connect requires an app to say this, to visitors too. */
 export function HealthPrivacy(): ReactNode {
@@ -11,6 +12,7 @@ export function HealthPrivacy(): ReactNode {
         while you choose to share them. Signing out disconnects. Deleting your account deletes the
         totals.
       </Text>
+      <PrivacyLink />
     </Section>
   );
 }

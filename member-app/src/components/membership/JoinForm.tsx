@@ -2,6 +2,7 @@ import { HttpError, type MembershipType, type ServerConfig } from '@fitness/cont
 import { priceLabel } from '@fitness/rules';
 import { Button, Callout, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
+import { PrivacyLink } from '@/components/centre/PrivacyLink';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import type { Queries } from '@/components/shell/OfflineBanner';
 import type { Account } from '@/hooks/account';
@@ -80,6 +81,11 @@ export function JoinForm({ type, account, payment, queries }: JoinFormProps): Re
       <Text variant="small" tone="secondary">
         {terms}, and does not renew by itself.
       </Text>
+      <Text variant="small" tone="secondary">
+        The centre asks for your date of birth to check who you are at reception, and for your phone
+        number to reach you about your bookings and membership.
+      </Text>
+      <PrivacyLink />
     </DetailScreen>
   );
 }

@@ -24,6 +24,12 @@ export const CENTRE_FIELDS: Field[] = [
     width: 'half',
     errorPaths: ['lat', 'lng'],
   },
+  {
+    name: 'privacyUrl',
+    kind: 'text',
+    label: 'Privacy policy',
+    hint: 'Its https:// address. The app links to it, and both app stores require one',
+  },
   { name: 'facilities', kind: 'lines', label: 'Facilities', hint: 'One on each line' },
   {
     name: 'openingHours',

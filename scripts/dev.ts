@@ -11,7 +11,9 @@ const expo = (name: string, cwd: string, port: string) => ({
   env: { DEV_SERVER_URL: `http://127.0.0.1:${PORT}`, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
-console.log(`Member app     ${memberApp}/\nStaff console  http://localhost:${STAFF_PORT}/`);
+console.log(`Member app     ${memberApp}/
+Staff console  http://localhost:${STAFF_PORT}/
+Open these two. From source, the server below has only the API.`);
 const { result } = concurrently(
   [
     {

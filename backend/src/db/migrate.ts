@@ -1,9 +1,11 @@
 import type { Kysely } from 'kysely';
 import type { Engine, EngineName } from './engine';
 import { createClasses } from './migrations/classes';
+import { extendMemberships } from './migrations/membership-periods';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
+import { createSignInCodes } from './migrations/sign-in-codes';
 import type { Transaction } from './tables';
 import { requestVacuum } from './vacuum';
 
@@ -11,7 +13,14 @@ import { requestVacuum } from './vacuum';
 export type Migration = (db: Kysely<unknown>, engine: EngineName) => Promise<void>;
 
 /** A database's `schema` is how many of these it has had. Add to the end; never edit a released one. */
-export const MIGRATIONS: Migration[] = [createPeople, createClasses, createPublishing, createPush];
+export const MIGRATIONS: Migration[] = [
+  createPeople,
+  createClasses,
+  createPublishing,
+  createPush,
+  createSignInCodes,
+  extendMemberships,
+];
 
 export type DatabaseKind = 'centre' | 'demo';
 

@@ -13,6 +13,8 @@ export function flag(value: boolean | undefined): Flag | undefined {
   return value === undefined ? undefined : value ? 1 : 0;
 }
 
+type StoredMembershipStatus = 'pending' | 'active' | 'failed' | 'withdrawn' | 'ended' | 'refunded';
+
 type SessionStatus = 'scheduled' | 'cancelled';
 
 /** Pushes for one member travel apart from broadcasts, so that they never wait behind one. */
@@ -27,16 +29,29 @@ export interface Tables {
   meta: { key: string; value: string };
   users: {
     id: string;
-    appleSub: string;
+    appleSub: string | null;
+    studentNumber: string | null;
     name: string | null;
     email: string | null;
     phone: string | null;
     dateOfBirth: string | null;
     createdAt: string;
+    /** Null for a member whom staff added, until they sign in. */
+    firstSignInAt: string | null;
   };
   /** What staff can find a member by, folded. */
   memberTerms: { term: Buffer; userId: string };
   signIns: { tokenHash: string; userId: string; expiresAt: string };
+  signInCodes: {
+    codeHash: string;
+    userId: string;
+    /** Issued by staff, by a member for another device, or to the store reviewers' account. */
+    kind: 'staff' | 'device' | 'reviewer';
+    /** Null for a reviewer's, which also works any number of times. */
+    expiresAt: string | null;
+    /** Once used: the hash of the nonce with which that device alone can retry. */
+    usedBy: string | null;
+  };
   /** A sign-in on its way through Apple's web page. */
   webSignIns: {
     /** Of the `state` until Apple answers, and then of the one-time code. */
@@ -82,9 +97,15 @@ export interface Tables {
     membershipTypeId: string;
     name: string;
     priceCents: number;
-    status: 'pending' | 'active' | 'failed';
+    status: StoredMembershipStatus;
+    /** Who set its dates. An import changes only its own. */
+    source: Generated<'member' | 'desk' | 'import'>;
     startDate: string | null;
     endDate: string | null;
+    /** The day on which staff ended or refunded it. `endDate` stays as it was. */
+    endedOn: string | null;
+    /** The end date that the member has been told is near. */
+    notifiedFor: Generated<string>;
     paymentRef: string | null;
     /** The type's period and fixed last day on the day of joining. */
     period: Generated<Period>;

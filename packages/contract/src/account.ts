@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { blankable, errorText, instant, line, oneOf } from './fields';
-import { membership } from './memberships';
+import { currentMemberships } from './memberships';
 
 export const user = z.object({
   id: z.string(),
-  appleSub: z.string(),
+  /** Null for a member who signs in only with codes. */
+  appleSub: z.string().nullable(),
+  studentNumber: z.string().nullable().default(null),
   name: z.string().nullable(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
@@ -92,9 +94,9 @@ export const signOut = endpoint({
 export const getAccount = endpoint({
   method: 'GET',
   path: '/me',
-  summary: 'The member and their latest membership',
+  summary: 'The member, the membership that covers today or else the latest, and any renewal',
   access: 'member',
-  response: z.object({ user, membership: membership.nullable() }),
+  response: currentMemberships.extend({ user }),
 });
 
 export const deleteAccount = endpoint({

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { user } from './account';
 import { endpoint } from './endpoint';
 import { blankable, line } from './fields';
-import { membership } from './memberships';
+import { currentMemberships } from './memberships';
 
 export const MAX_SEARCH_RESULTS = 20;
 export const MAX_SEARCH_LENGTH = 254;
 
 const memberDetails = user
   .omit({ appleSub: true })
-  .extend({ phoneDisplay: z.string().nullable(), membership: membership.nullable() });
+  .extend({ phoneDisplay: z.string().nullable(), ...currentMemberships.shape });
 export type MemberDetails = z.infer<typeof memberDetails>;
 
 export const findMembers = endpoint({
@@ -28,7 +28,7 @@ export const findMembers = endpoint({
 export const getMember = endpoint({
   method: 'GET',
   path: '/admin/members/:id',
-  summary: 'One member and their latest membership',
+  summary: 'One member, their membership and any renewal',
   access: 'staff',
   response: z.object({ member: memberDetails }),
 });

@@ -32,8 +32,20 @@ export const membership = z.object({
   startDate: z.string().nullable(),
   endDate: z.string().nullable(),
   paymentRef: z.string().nullable(),
+  /** While it is pending: the type's period and fixed last day, as they were when it was chosen. */
+  terms: membershipType.pick({ period: true, endDate: true }).nullable().default(null),
+  /** Set where staff stopped it. Its status is then `expired`. */
+  endedAs: z.enum(['ended', 'refunded']).nullable().default(null),
 });
 export type Membership = z.infer<typeof membership>;
+
+export const currentMemberships = z.object({
+  /** The one that covers today, or else the latest. */
+  membership: membership.nullable(),
+  /** One that follows it: paid for, pending, or the latest attempt, which failed. */
+  renewal: membership.nullable().default(null),
+});
+export type CurrentMemberships = z.infer<typeof currentMemberships>;
 
 export const getMembershipTypes = endpoint({
   method: 'GET',

@@ -1,6 +1,6 @@
 import { deleteAccount, getAccount, HttpError, signInWithApple, signOut } from '@fitness/contract';
 import type { Module } from '../../server/context';
-import { latestMembership, toMembership } from '../memberships/queries';
+import { currentMembershipsOf } from '../memberships/queries';
 import { revokeGrants } from './apple-grants';
 import { deleteMember } from './delete-account';
 import { purgeExpiredSignIns, signIn } from './sign-in';
@@ -33,8 +33,7 @@ export const accounts: Module = {
         .where('id', '=', caller.id)
         .executeTakeFirst();
       if (!user) throw new HttpError('unauthorized');
-      const latest = await latestMembership(db, user.id);
-      return { user, membership: latest ? toMembership(latest, now) : null };
+      return { user, ...(await currentMembershipsOf(db, user.id, now)) };
     });
 
     routes.add(deleteAccount, ({ caller }) =>

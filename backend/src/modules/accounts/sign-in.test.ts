@@ -22,7 +22,11 @@ test('the first sign-in makes the member, and later ones find them and keep thei
   const second = (await signIn({ claims: { aud: SERVICES_ID, email: undefined } })).body;
   expect(second.user).toEqual(first.user);
   expect(second.token).not.toBe(first.token);
-  expect((await as(first.token).get('/me')).body).toEqual({ user: first.user, membership: null });
+  expect((await as(first.token).get('/me')).body).toEqual({
+    user: first.user,
+    membership: null,
+    renewal: null,
+  });
 });
 
 const stranger = await generateKeyPair('RS256');

@@ -23,12 +23,12 @@ export async function signInAppleUser(
 ): Promise<SignedIn> {
   const user = await trx
     .insertInto('users')
-    .values({ id: newId(), ...appleUser, createdAt: toInstant(now) })
+    .values({ id: newId(), ...appleUser, createdAt: toInstant(now), firstSignInAt: toInstant(now) })
     .onConflict((conflict) =>
-      // Apple sends the name only once, and the one from the join form outranks it.
+      // What the member or the centre has given outranks what Apple sends.
       conflict.column('appleSub').doUpdateSet(({ fn }) => ({
         name: fn.coalesce('users.name', 'excluded.name'),
-        email: fn.coalesce('excluded.email', 'users.email'),
+        email: fn.coalesce('users.email', 'excluded.email'),
       })),
     )
     .returningAll()

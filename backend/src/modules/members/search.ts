@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Reader } from '../../db/tables';
 import { displayPhone } from '../../lib/phone';
 import { prefixOf } from '../member-index/terms';
-import { toMembership } from '../memberships/queries';
+import { loadCurrentMemberships } from '../memberships/queries';
 
 /** One member can match by several terms, so more are read than members are shown. */
 const TERMS_READ = MAX_SEARCH_RESULTS * 6;
@@ -47,20 +47,17 @@ export async function membersById(
   now: number,
 ): Promise<MemberDetails[]> {
   if (ids.length === 0) return [];
-  const [users, held] = await Promise.all([
+  const [users, membershipsOf] = await Promise.all([
     db.selectFrom('users').selectAll().where('id', 'in', ids).execute(),
-    db.selectFrom('memberships').selectAll().where('userId', 'in', ids).orderBy('id').execute(),
+    loadCurrentMemberships(db, ids, now),
   ]);
   return users
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ appleSub: _, ...user }) => {
-      const latest = held.findLast(({ userId }) => userId === user.id);
-      return {
-        ...user,
-        phoneDisplay: user.phone && displayPhone(user.phone),
-        membership: latest ? toMembership(latest, now) : null,
-      };
-    });
+    .map(({ appleSub: _, ...user }) => ({
+      ...user,
+      phoneDisplay: user.phone && displayPhone(user.phone),
+      ...membershipsOf(user.id),
+    }));
 }
 
 export async function searchMembers(

@@ -4,7 +4,7 @@ import {
   type JoinRequest,
   type MembershipWithPayment,
 } from '@fitness/contract';
-import { birthDateProblem, blocksJoining, isOnSale, priceLabel } from '@fitness/rules';
+import { birthDateProblem, isOnSale, priceLabel } from '@fitness/rules';
 import { inDublin, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
@@ -15,6 +15,7 @@ import { IdempotencyStore, type IdempotentRequest } from '../../server/idempoten
 import { indexMembers } from '../member-index/terms';
 import { charge, lookUp, nextCheckAt } from './online-payment';
 import {
+  currentMembershipsOf,
   type MembershipRow,
   membershipById,
   membershipTypeById,
@@ -34,20 +35,15 @@ function validateDetails({ name, dateOfBirth, phone }: JoinRequest, today: strin
   });
 }
 
-async function assertCanJoin(trx: Transaction, userId: string, today: string): Promise<void> {
-  const held = await trx
-    .selectFrom('memberships')
-    .select(['status', 'endDate'])
-    .where('userId', '=', userId)
-    .execute();
-  const blocker = held.find((membership) => blocksJoining(membership, today));
-  if (blocker?.status === 'pending') {
+async function assertCanJoin(trx: Transaction, userId: string, now: number): Promise<void> {
+  const { membership } = await currentMembershipsOf(trx, userId, now);
+  if (membership?.status === 'pending') {
     throw new HttpError(
       'membership_exists',
       'You already have a membership waiting to be paid for',
     );
   }
-  if (blocker) throw new HttpError('membership_exists');
+  if (membership?.status === 'active') throw new HttpError('membership_exists');
 }
 
 async function createMembership(
@@ -65,7 +61,7 @@ async function createMembership(
     .returningAll()
     .execute();
   await indexMembers(trx, updated);
-  await assertCanJoin(trx, userId, today);
+  await assertCanJoin(trx, userId, now);
 
   const type = await membershipTypeById(trx, request.membershipTypeId);
   if (!type || !isOnSale(type, today)) {

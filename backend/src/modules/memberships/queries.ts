@@ -1,8 +1,15 @@
-import type { Membership, MembershipType, MembershipWithPayment, Payment } from '@fitness/contract';
-import { membershipStatus, priceLabel } from '@fitness/rules';
+import type {
+  CurrentMemberships,
+  Membership,
+  MembershipType,
+  MembershipWithPayment,
+  Payment,
+} from '@fitness/contract';
+import { currentOf, membershipStatus, priceLabel } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
 import type { Selectable } from 'kysely';
 import type { Reader, Tables, Transaction } from '../../db/tables';
+import { chunks } from '../../lib/chunks';
 import { found, withActive } from '../../lib/records';
 
 export type MembershipRow = Selectable<Tables['memberships']>;
@@ -11,19 +18,34 @@ export function toMembershipType(row: Selectable<Tables['membershipTypes']>): Me
   return { ...withActive(row), currency: 'EUR', benefits: JSON.parse(row.benefits) };
 }
 
+const API_STATUS: Record<MembershipRow['status'], Membership['status']> = {
+  pending: 'pending',
+  active: 'active',
+  failed: 'failed',
+  withdrawn: 'failed',
+  ended: 'expired',
+  refunded: 'expired',
+};
+
 /** What is left of a deleted account's membership is not found. */
 export function toMembership(row: MembershipRow, now: number): Membership {
-  const { id, membershipTypeId, name, priceCents, startDate, endDate, paymentRef } = row;
+  const { id, membershipTypeId, name, priceCents, paymentRef, period, status } = row;
+  const endedAs = status === 'ended' || status === 'refunded' ? status : null;
+  const earlier = (date: string | null): string | null =>
+    date && row.endedOn && row.endedOn < date ? row.endedOn : date;
+  const [startDate, endDate] = [earlier(row.startDate), earlier(row.endDate)];
   return {
     id,
     userId: found(row.userId ?? undefined),
     membershipTypeId,
     name,
     priceCents,
-    status: membershipStatus(row, inDublin(now).date),
+    status: membershipStatus({ status: API_STATUS[status], endDate }, inDublin(now).date),
     startDate,
     endDate,
     paymentRef,
+    terms: status === 'pending' ? { period, endDate: row.termEnd } : null,
+    endedAs,
   };
 }
 
@@ -51,14 +73,33 @@ export function membershipById(db: Reader, id: string): Promise<MembershipRow | 
   return db.selectFrom('memberships').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function latestMembership(db: Reader, userId: string): Promise<MembershipRow | undefined> {
-  return db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+/** Loads these members' memberships, and returns a function that gives what one of them holds. */
+export async function loadCurrentMemberships(
+  db: Reader,
+  userIds: string[],
+  now: number,
+): Promise<(userId: string) => CurrentMemberships> {
+  const byUser = new Map<string, Membership[]>(userIds.map((id) => [id, []]));
+  for (const some of chunks([...byUser.keys()])) {
+    const rows = await db
+      .selectFrom('memberships')
+      .selectAll()
+      .where('userId', 'in', some)
+      .where('status', '<>', 'withdrawn')
+      .orderBy('id')
+      .execute();
+    for (const row of rows) byUser.get(row.userId ?? '')?.push(toMembership(row, now));
+  }
+  const today = inDublin(now).date;
+  return (userId) => currentOf(byUser.get(userId) ?? [], today);
+}
+
+export async function currentMembershipsOf(
+  db: Reader,
+  userId: string,
+  now: number,
+): Promise<CurrentMemberships> {
+  return (await loadCurrentMemberships(db, [userId], now))(userId);
 }
 
 export function updateMembership(

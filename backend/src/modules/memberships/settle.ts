@@ -11,7 +11,18 @@ export function hasTermEnded({ termEnd }: MembershipRow, now: number): boolean {
   return termEnd !== null && termEnd < inDublin(now).date;
 }
 
-/** Ends a pending payment. A membership that starts promotes its member where they were passed over. */
+/** Call when memberships start or are extended: it promotes the members where they were passed over. */
+export async function promoteMembers(
+  trx: Transaction,
+  now: number,
+  members: string[],
+): Promise<void> {
+  await withLedger(trx, now, { members }, (ledger) => {
+    for (const userId of members) promoteMember(ledger, userId);
+  });
+}
+
+/** Ends a pending payment. */
 export async function settle(
   trx: Transaction,
   now: number,
@@ -25,9 +36,7 @@ export async function settle(
   const startDate = inDublin(now).date;
   const endDate = membershipEnd({ period, endDate: termEnd }, startDate);
   const row = await updateMembership(trx, id, { ...closed, status: 'active', startDate, endDate });
-  if (userId) {
-    await withLedger(trx, now, { members: [userId] }, (ledger) => promoteMember(ledger, userId));
-  }
+  if (userId) await promoteMembers(trx, now, [userId]);
   return row;
 }
 

@@ -1,6 +1,20 @@
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** Each `*.worker.ts` is an entry point, since a thread starts from a file of its own. */
+async function workerEntries(): Promise<Record<string, string>> {
+  const files = await readdir(join(ROOT, 'backend/src'), { recursive: true });
+  return Object.fromEntries(
+    files
+      .filter((file) => file.endsWith('.worker.ts'))
+      .map((file) => [basename(file, '.ts'), join('backend/src', file)]),
+  );
+}
 
 /** Bundles the server as `fitness-booking.js` in a folder, with any further entry points beside it. */
 export async function bundleProgram(
@@ -8,8 +22,12 @@ export async function bundleProgram(
   others: Record<string, string> = {},
 ): Promise<void> {
   await build({
-    absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-    entryPoints: { 'fitness-booking': 'backend/src/cli/main.ts', ...others },
+    absWorkingDir: ROOT,
+    entryPoints: {
+      'fitness-booking': 'backend/src/cli/main.ts',
+      ...(await workerEntries()),
+      ...others,
+    },
     outdir,
     bundle: true,
     splitting: true,

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { Engine, EngineName } from './engine';
 import { createClasses } from './migrations/classes';
+import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
@@ -20,6 +21,7 @@ export const MIGRATIONS: Migration[] = [
   createPush,
   createSignInCodes,
   extendMemberships,
+  createMap,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

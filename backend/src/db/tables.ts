@@ -191,6 +191,24 @@ export interface Tables {
   };
   /** One row. `document` is JSON. */
   centre: { id: number; document: string; version: Generated<number> };
+  /** One row, from the first upload on. */
+  map: {
+    id: number;
+    /** The export, in `mapFiles`. */
+    exportId: string;
+    uploadedAt: string;
+    /** JSON: the centre's name and entrance when the export was last drawn, or failed to be. */
+    drawnFor: string | null;
+    /** Why that attempt failed. */
+    problem: string | null;
+    /** JSON: the ids of the walks that staff have hidden. */
+    hiddenWalks: Generated<string>;
+    version: Generated<number>;
+    /** JSON: the levels, walks and notes. */
+    drawing: string | null;
+  };
+  /** The map's gzipped export and its pictures, each under a hash of its content. */
+  mapFiles: { id: string; content: Buffer };
   devices: Record<Topic, Flag> & {
     token: string;
     platform: DevicePlatform;

@@ -1,5 +1,5 @@
-import type { Coordinates } from '@fitness/contract';
-import { type MapBounds, mapWidthMetres } from '@fitness/map';
+import type { Coordinates, MapBounds } from '@fitness/contract';
+import { mapWidthMetres } from '@fitness/map';
 import { geoMercator } from 'd3-geo';
 import { type Box, boxOf, type Point } from './geometry';
 

@@ -1,5 +1,4 @@
-import type { Coordinates } from '@fitness/contract';
-import type { MapBounds } from '@fitness/map';
+import type { Coordinates, MapBounds } from '@fitness/contract';
 import { findCentre } from './centre-building';
 import { drawCanvas } from './draw/canvas';
 import { rasterise } from './draw/png';

@@ -1,4 +1,4 @@
-import type { MapBounds } from '@fitness/map';
+import type { MapBounds } from '@fitness/contract';
 import type { Size } from '@/components/map/viewport';
 import facts from '../../assets/map/map.json';
 

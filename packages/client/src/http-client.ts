@@ -1,7 +1,9 @@
 import {
   type Endpoint,
   errorBody,
+  fileTooLarge,
   HttpError,
+  MEGABYTE,
   type ParamsOf,
   type RequestInput,
   type ResponseOf,
@@ -10,6 +12,8 @@ import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { NoResponseError } from './errors';
 
 const TIMEOUT_MS = 10_000;
+/** Long enough to send a file and for the server to process it. */
+const UPLOAD_TIMEOUT_MS = 300_000;
 
 export interface HttpClientOptions {
   /** The API's base, ending in `/api`. */
@@ -29,9 +33,16 @@ type RequestPart<Name extends string, Value> = [Value] extends [undefined]
     ? { [Key in Name]?: Value }
     : { [Key in Name]: Value };
 
+interface Upload {
+  file: Blob;
+  /** The fraction of the file that has been sent, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 export type RequestOptions<E extends Endpoint> = RequestPart<'params', ParamsOf<E>> &
   RequestPart<'query', RequestInput<E, 'query'>> &
-  RequestPart<'body', RequestInput<E, 'body'>> & {
+  RequestPart<'body', RequestInput<E, 'body'>> &
+  (E['upload'] extends object ? Upload : unknown) & {
     idempotencyKey?: string;
     /** The `version` of the record being edited. */
     ifMatch?: number;
@@ -46,7 +57,7 @@ export type HttpClient = <E extends Endpoint>(
     : [RequestOptions<E>]
 ) => Promise<ResponseOf<E>>;
 
-interface UntypedOptions {
+interface UntypedOptions extends Partial<Upload> {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
@@ -87,6 +98,12 @@ export function createHttpClient(settings: HttpClientOptions): HttpClient {
   );
 
   return (async (endpoint: Endpoint, options: UntypedOptions = {}) => {
+    const { file, onProgress } = options;
+    if (file && endpoint.upload && file.size > endpoint.upload.maxMegabytes * MEGABYTE) {
+      throw fileTooLarge(endpoint.upload.maxMegabytes);
+    }
+    const contentType = file ? 'application/octet-stream' : 'application/json';
+    const data = file ?? options.body;
     const token = settings.token();
     const response = await client.request({
       method: endpoint.method,
@@ -94,11 +111,15 @@ export function createHttpClient(settings: HttpClientOptions): HttpClient {
         encodeURIComponent(options.params?.[name] ?? ''),
       ),
       params: options.query,
-      data: options.body,
+      data,
+      ...(file && {
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+      }),
       signal: options.signal,
       headers: {
         Authorization: token ? `Bearer ${token}` : false,
-        'Content-Type': options.body === undefined ? false : 'application/json',
+        'Content-Type': data === undefined ? false : contentType,
         'Idempotency-Key': options.idempotencyKey ?? false,
         'If-Match': options.ifMatch === undefined ? false : `"${options.ifMatch}"`,
       },

@@ -11,6 +11,8 @@ export interface Endpoint {
   access: Access;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The request's body is a file, sent as `application/octet-stream`. */
+  upload?: { maxMegabytes: number };
   /** Absent where the status is 204. */
   response?: z.ZodType;
 }

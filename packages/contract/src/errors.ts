@@ -60,3 +60,9 @@ export function invalid(fields: Record<string, string>): HttpError {
     .join('; ');
   return new HttpError('invalid', message, fields);
 }
+
+export const MEGABYTE = 1_000_000;
+
+export function fileTooLarge(maxMegabytes: number): HttpError {
+  return new HttpError('too_large', `The file is over the limit of ${maxMegabytes} MB`);
+}

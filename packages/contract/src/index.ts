@@ -10,6 +10,7 @@ export * from './demo';
 export * from './endpoint';
 export * from './errors';
 export * as fields from './fields';
+export * from './map';
 export * from './members';
 export * from './memberships';
 export * from './news';

@@ -1,12 +1,4 @@
-import type { Coordinates } from '@fitness/contract';
-
-/** The edges of a north-up Web Mercator image, in degrees. */
-export interface MapBounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+import type { Coordinates, MapBounds } from '@fitness/contract';
 
 /** Fractions of a map's width and height, from its top left corner. */
 export interface MapPosition {

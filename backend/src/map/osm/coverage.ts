@@ -1,5 +1,5 @@
-import type { Coordinates } from '@fitness/contract';
-import { type MapBounds, positionOnMap } from '@fitness/map';
+import type { Coordinates, MapBounds } from '@fitness/contract';
+import { positionOnMap } from '@fitness/map';
 import { boxOf } from '../geometry';
 import type { OsmExport } from './parse';
 

@@ -1,4 +1,4 @@
-import type { MapBounds } from '@fitness/map';
+import type { MapBounds } from '@fitness/contract';
 import { SaxesParser } from 'saxes';
 import type { Point } from '../geometry';
 

@@ -1,5 +1,5 @@
-import type { Coordinates } from '@fitness/contract';
-import { type MapBounds, type MapPosition, positionOnMap } from '@fitness/map';
+import type { Coordinates, MapBounds } from '@fitness/contract';
+import { type MapPosition, positionOnMap } from '@fitness/map';
 
 export interface Size {
   width: number;

@@ -12,7 +12,7 @@ onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
 patchedDependencies:
-  # It calls setBridge:, which this React Native no longer has.
+  # Removes a call that this React Native no longer has, and Clinical Records, which App Review rejects.
   react-native-health@1.19.0: patches/react-native-health@1.19.0.patch
 catalog:
   "@expo/metro-runtime": ~57.0.19

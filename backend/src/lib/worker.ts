@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import { parentPort, Worker, workerData } from 'node:worker_threads';
-import { type ErrorBody, HttpError } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 
 const MEMORY_LIMIT_MB = 1024;
 const TIME_LIMIT_MS = 120_000;
@@ -11,7 +11,10 @@ export type WorkerTask<Input, Result, Progress = never> = (
   report: (progress: Progress) => void,
 ) => Result | Promise<Result>;
 
-type Message<Result, Progress> = { result: Result } | { progress: Progress } | { error: ErrorBody };
+type Message<Result, Progress> =
+  | { result: Result }
+  | { progress: Progress }
+  | { error: Pick<HttpError, 'code' | 'message' | 'fields'> };
 
 /** The body of a `*.worker.ts` file, which the build bundles beside the program under its own name. */
 export async function serveTask<Input, Result, Progress>(

@@ -1,11 +1,13 @@
 import type { Kysely } from 'kysely';
 import type { Engine, EngineName } from './engine';
+import { addAnnouncements } from './migrations/announcements';
 import { createClasses } from './migrations/classes';
 import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
+import { addSeriesValues } from './migrations/series';
 import { createSignInCodes } from './migrations/sign-in-codes';
 import type { Transaction } from './tables';
 import { requestVacuum } from './vacuum';
@@ -22,6 +24,8 @@ export const MIGRATIONS: Migration[] = [
   createSignInCodes,
   extendMemberships,
   createMap,
+  addSeriesValues,
+  addAnnouncements,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

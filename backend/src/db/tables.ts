@@ -25,6 +25,17 @@ interface Withdrawable {
   version: Generated<number>;
 }
 
+interface InSeries {
+  seriesId: string | null;
+  /** JSON: the series' own value of each field that was set on this session by itself. */
+  seriesValues: Generated<string>;
+}
+
+interface Announced extends Withdrawable {
+  /** When its one push went, or is due. Null while it has none. */
+  pushAt: string | null;
+}
+
 export interface Tables {
   meta: { key: string; value: string };
   users: {
@@ -133,10 +144,9 @@ export interface Tables {
     description: string;
     imageUrl: string | null;
   };
-  classSessions: {
+  classSessions: InSeries & {
     id: string;
     classTypeId: string;
-    seriesId: string | null;
     instructorName: string;
     room: string;
     startsAt: string;
@@ -162,17 +172,19 @@ export interface Tables {
     createdAt: string;
     updatedAt: string;
   };
-  swimSessions: {
+  /** Classes that the daily push of new classes has yet to name. */
+  newClasses: { sessionId: string; addedAt: string };
+  swimSessions: InSeries & {
     id: string;
-    seriesId: string | null;
     startsAt: string;
     durationMin: number;
     poolArea: string;
     note: string | null;
     status: Generated<SessionStatus>;
+    cancelReason: string | null;
     version: Generated<number>;
   };
-  news: Withdrawable & {
+  news: Announced & {
     id: string;
     kind: 'news' | 'event';
     title: string;
@@ -181,7 +193,7 @@ export interface Tables {
     publishedAt: string;
     eventDate: string | null;
   };
-  offers: Withdrawable & {
+  offers: Announced & {
     id: string;
     title: string;
     body: string;
@@ -227,6 +239,8 @@ export interface Tables {
     title: string;
     body: string;
     path: string;
+    /** A staff message, which goes ahead of other broadcasts. */
+    urgent: Generated<Flag>;
     sendAt: string;
     expiresAt: string;
     /** The last device that a broadcast has a delivery for, in token order. */

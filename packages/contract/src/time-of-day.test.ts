@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { timeOfDay } from './time-of-day';
+import { startTime, timeOfDay } from './time-of-day';
 
 test.each([
   ['7am', '07:00'],
@@ -33,5 +33,16 @@ test.each([
 ])('"%s" is refused: %s', (typed, why) => {
   expect(timeOfDay.safeParse(typed).error?.issues).toMatchObject([
     { message: expect.stringContaining(String(why)) },
+  ]);
+});
+
+test('a start such as 6.30 is asked about, as 6 is', () => {
+  expect(startTime.safeParse('6.30').error?.issues).toMatchObject([
+    { message: 'Say 6.30am or 6.30pm' },
+  ]);
+  expect(['06:30', '6.30pm', '10.30'].map((typed) => startTime.parse(typed))).toEqual([
+    '06:30',
+    '18:30',
+    '10:30',
   ]);
 });

@@ -51,3 +51,12 @@ export const typedTime = z
 export const timeOfDay = typedTime
   .transform(({ time }) => time)
   .refine((time) => time !== '24:00', '24:00 ends a day. Start at 00:00 on the next');
+
+/** A session's start. No closing time stands beside it to settle `6.30`, so that is asked about. */
+export const startTime = typedTime
+  .transform(({ time, assumedMorning }, context) => {
+    const written = time.slice(1).replace(':', '.');
+    if (assumedMorning) context.addIssue(`Say ${written}am or ${written}pm`);
+    return time;
+  })
+  .pipe(timeOfDay);

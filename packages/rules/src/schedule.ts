@@ -7,7 +7,10 @@ import {
   inDublin,
   shiftDays,
   toInstant,
+  weekdayOf,
 } from '@fitness/time';
+import { isClosedAt } from './centre/closures';
+import type { Hours } from './centre/hours';
 
 // Weekly series, for classes and swim sessions alike.
 
@@ -15,7 +18,8 @@ const YEARS_AHEAD = 3;
 /** A series may begin a little in the past; further back is a mistyped year. */
 const DAYS_BACK = 31;
 
-function checkHorizon(field: string, date: string, now: number): void {
+/** Throws a 400 that names `field` if nothing can be scheduled on this date. */
+export function checkHorizon(field: string, date: string, now: number): void {
   const today = inDublin(now).date;
   // A week's grace, so that "three years from next Monday" is accepted.
   if (date > addDays(addMonths(today, 12 * YEARS_AHEAD), 7)) {
@@ -44,6 +48,48 @@ export function weeklyStarts(
     startsAt,
     ...Array.from({ length: repeats }, (_, week) => shiftDays(startsAt, 7 * (week + 1))),
   ];
+}
+
+export interface Repeat {
+  startsAt: string;
+  repeatWeeklyUntil?: string | null;
+  /** Further weekdays, each a series of its own. 0 is Sunday. */
+  alsoOn?: number[];
+}
+
+/**
+ * The starts of each weekday's series, and those that are skipped because the centre is closed.
+ * A single session is never skipped: staff may put one in closed time.
+ */
+export function seriesStarts(
+  { startsAt, repeatWeeklyUntil, alsoOn = [] }: Repeat,
+  hours: Hours | null | undefined,
+  now: number,
+): { series: string[][]; skipped: string[] } {
+  const weekday = weekdayOf(inDublin(startsAt).date);
+  const offsets = [...new Set([0, ...alsoOn.map((day) => (day - weekday + 7) % 7)])].sort();
+  const planned = offsets
+    .map((days) => shiftDays(startsAt, days))
+    .filter(
+      (first, index) => !index || !repeatWeeklyUntil || inDublin(first).date <= repeatWeeklyUntil,
+    )
+    .map((first) => weeklyStarts(first, repeatWeeklyUntil, now));
+  if (!repeatWeeklyUntil && offsets.length === 1) return { series: planned, skipped: [] };
+
+  const skipped = planned
+    .flat()
+    .filter((start) => isClosedAt(hours, start))
+    .sort();
+  const series = planned
+    .map((starts) => starts.filter((start) => !skipped.includes(start)))
+    .filter((starts) => starts.length > 0);
+  if (series.length === 0) {
+    throw invalid({
+      startsAt:
+        'The centre is closed at this time on every date of the series. See its opening hours',
+    });
+  }
+  return { series, skipped };
 }
 
 /**

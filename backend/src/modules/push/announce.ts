@@ -2,6 +2,9 @@ import { toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { type Push, queuePushes, recallPushes } from './outbox';
 
+/** The Dublin time of a push that was scheduled ahead without one. */
+export const MORNING_PUSH = '09:00';
+
 /** The one push about a published record. */
 export type Announcement = Push & { sendAt: string };
 

@@ -8,7 +8,9 @@ import { newId } from '../../lib/ids';
 // Weekly series, for classes and swim sessions alike. A write and its preview share these plans.
 
 type SessionTable = 'classSessions' | 'swimSessions';
-type SessionRow<Table extends SessionTable> = Selectable<Tables[Table]>;
+type SessionRow<Table extends SessionTable> = Table extends unknown
+  ? Omit<Selectable<Tables[Table]>, 'seriesValues' | 'cancelReason'>
+  : never;
 type Repeating = Pick<ParsedInput<typeof scheduleSwims, 'body'>, 'startsAt' | 'repeatWeeklyUntil'>;
 
 /** The rows of a new session or series, soonest first. */
@@ -37,7 +39,7 @@ async function following<Table extends SessionTable>(
     .where('startsAt', '>', toInstant(now))
     .where('status', 'in', ['scheduled', table === 'swimSessions' ? first.status : 'scheduled'])
     .execute();
-  return rows as SessionRow<Table>[];
+  return rows as unknown as SessionRow<Table>[];
 }
 
 /** What an edit does to its session and, with scope `following`, to each later one of the series. */

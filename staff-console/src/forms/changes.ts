@@ -14,6 +14,17 @@ export function changesBetween<Body extends Values>(before: Values, after: Body)
   ) as Partial<Body>;
 }
 
+const rowsNotIn = (others: Draft[], rows: Draft[]): Draft[] =>
+  rows.filter((row) => others.every((other) => changedKeys(row, other).length > 0));
+
+/** Keeps the rows that either side added. It is a conflict if both changed the same row. */
+function mergeRows(base: Draft[], mine: Draft[], theirs: Draft[]): [Draft[], conflict: boolean] {
+  const theyRemoved = rowsNotIn(theirs, base);
+  const rows = rowsNotIn(theyRemoved, mine);
+  for (const row of rowsNotIn([...base, ...mine], theirs)) rows.splice(theirs.indexOf(row), 0, row);
+  return [rows, rowsNotIn(mine, theyRemoved).length > 0];
+}
+
 /**
  * Lays what was typed since `base` over a newer copy of the record. `conflicts` are the fields that
  * both changed, differently.
@@ -24,11 +35,16 @@ export function merge(
   theirs: Draft,
 ): { draft: Draft; conflicts: string[] } {
   const typed = changesBetween(base, mine);
-  const conflicting = changedKeys(mine, theirs);
-  return {
-    draft: { ...theirs, ...typed },
-    conflicts: changedKeys(base, theirs).filter(
-      (name) => name in typed && conflicting.includes(name),
-    ),
-  };
+  const differing = changedKeys(mine, theirs);
+  const draft = { ...theirs, ...typed };
+  const conflicts: string[] = [];
+  for (const name of changedKeys(base, theirs)) {
+    if (!(name in typed) || !differing.includes(name)) continue;
+    const [value, conflict] = Array.isArray(mine[name])
+      ? mergeRows(base[name], mine[name], theirs[name])
+      : [mine[name], true];
+    draft[name] = value;
+    if (conflict) conflicts.push(name);
+  }
+  return { draft, conflicts };
 }

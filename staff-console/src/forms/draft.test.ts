@@ -75,3 +75,15 @@ test('a merge keeps both people’s changes, and names those that disagree', () 
     ),
   ).toEqual({ draft: { mine: 'm', theirs: 't', both: 'm', agreed: 'z' }, conflicts: ['both'] });
 });
+
+test('two desks that each add a row keep both, and a row that both changed is a conflict', () => {
+  const days = (...notes) => ({ days: notes.map((note) => ({ note })) });
+  expect(merge(days('a', 'b'), days('a', 'b', 'mine'), days('b', 'theirs'))).toEqual({
+    draft: days('b', 'theirs', 'mine'),
+    conflicts: [],
+  });
+  expect(merge(days('a'), days('mine'), days('theirs'))).toEqual({
+    draft: days('theirs', 'mine'),
+    conflicts: ['days'],
+  });
+});

@@ -1,4 +1,4 @@
-import { dayFirstDate, membershipTypeInput, timeOfDay } from '@fitness/contract';
+import { dayFirstDate, membershipTypeInput, startTime } from '@fitness/contract';
 import { priceLabel } from '@fitness/rules';
 import { fromDublin, toInstant } from '@fitness/time';
 import { z } from 'zod';
@@ -34,7 +34,7 @@ export const dateInput = z
 
 /** A date and a time on Dublin's clock, whatever this computer's zone. It comes out as an instant. */
 export const dateTimeInput = z
-  .object({ date: dateInput, time: timeOfDay })
+  .object({ date: dateInput, time: startTime })
   .transform((wallClock) => toInstant(fromDublin(wallClock)));
 
 /** "25/03/2027" */

@@ -1,7 +1,5 @@
-import type { Endpoint, ParsedInput, ResponseOf } from '@fitness/contract';
+import type { Endpoint, ParsedInput, ResponseOf, SeriesScope } from '@fitness/contract';
 import type { MutationFn } from '@/hooks/endpoint';
-
-export type SeriesScope = 'one' | 'following';
 
 /** What staff are about to save. */
 export interface Submission<Body> {
@@ -10,6 +8,8 @@ export interface Submission<Body> {
   /** The version that the changes were made to. */
   ifMatch: number;
   scope: SeriesScope;
+  /** For the centre: what becomes of the sessions in newly closed time. */
+  sessions?: 'cancel' | 'keep';
 }
 
 /** The `mutationFn` of an `Editor` that saves through this endpoint. */

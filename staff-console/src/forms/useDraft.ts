@@ -3,7 +3,13 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { type Resolver, type UseFormReturn, useForm } from 'react-hook-form';
 import type { z } from 'zod';
-import { type DraftBase, removeDraft, saveDraft, useDraftStore } from '@/stores/drafts';
+import {
+  type Attempt,
+  type DraftBase,
+  removeDraft,
+  saveDraft,
+  useDraftStore,
+} from '@/stores/drafts';
 import { changedKeys, merge } from './changes';
 import { parseDraft, toDraft } from './draft';
 import { errorsByInput } from './errors';
@@ -28,6 +34,9 @@ export interface DraftForm {
   resumed: boolean;
   /** Set once someone else has changed the record: the fields that both changed. */
   conflicts: string[] | undefined;
+  /** It is kept with the draft, so that saving after a return to the page repeats nothing. */
+  attempt: Attempt | undefined;
+  setAttempt: (attempt: Attempt | undefined) => void;
   /** Resets the form to `record`, keeping whatever was typed since `sent`. */
   resetTo: (record: Editable, sent: Draft) => void;
   discard: () => void;
@@ -55,6 +64,7 @@ export function useDraft<Body>(options: DraftOptions<Body>): DraftForm {
   const [path] = useState(usePathname());
   const [stored, setStored] = useState(() => useDraftStore.getState()[path]);
   const [base, setBase] = useState(() => stored?.base ?? toBase(record));
+  const [attempt, setAttempt] = useState(stored?.attempt);
   const [conflicts, setConflicts] = useState<string[]>();
   const form = useForm<Draft>({
     defaultValues: stored?.draft ?? base.draft,
@@ -64,12 +74,13 @@ export function useDraft<Body>(options: DraftOptions<Body>): DraftForm {
   useEffect(() => {
     const store = (): void => {
       const draft = structuredClone(form.getValues());
-      if (changedKeys(base.draft, draft).length > 0) saveDraft(path, { title, base, draft });
+      if (changedKeys(base.draft, draft).length > 0)
+        saveDraft(path, { title, base, draft, attempt });
       else removeDraft(path);
     };
     store();
     return form.subscribe({ formState: { values: true }, callback: store });
-  }, [form, base, path, title]);
+  }, [form, base, path, title, attempt]);
 
   function rebase(newer: Editable, since: Draft): string[] {
     const next = toBase(newer);
@@ -80,7 +91,8 @@ export function useDraft<Body>(options: DraftOptions<Body>): DraftForm {
   }
 
   useEffect(() => {
-    if ((record.version ?? 0) <= base.version) return;
+    // With an attempt outstanding, the newer record may be this form's own save.
+    if (attempt || (record.version ?? 0) <= base.version) return;
     const conflicting = rebase(record, base.draft);
     setConflicts((earlier = []) => [...new Set([...earlier, ...conflicting])]);
   });
@@ -92,8 +104,11 @@ export function useDraft<Body>(options: DraftOptions<Body>): DraftForm {
     unsaved,
     resumed: unsaved && stored !== undefined,
     conflicts: unsaved ? conflicts : undefined,
+    attempt,
+    setAttempt,
     resetTo: (saved, sent) => {
       rebase(saved, sent);
+      setAttempt(undefined);
       setStored(undefined);
       setConflicts(undefined);
     },

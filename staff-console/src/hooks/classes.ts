@@ -8,9 +8,10 @@ import {
   getNewClassOverlaps,
   getTimetable,
   type RequestInput,
+  type SeriesScope,
   scheduleClasses,
 } from '@fitness/contract';
-import type { SeriesScope, SubmitFn } from '@/forms/submission';
+import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
 import {
   type EndpointQuery,

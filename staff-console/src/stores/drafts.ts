@@ -7,7 +7,15 @@ export interface DraftBase {
   draft: Draft;
 }
 
+/** A save that has had no response, and so may or may not have gone through. */
+export interface Attempt {
+  idempotencyKey: string;
+  submission: unknown;
+  draft: Draft;
+}
+
 export interface StoredDraft {
+  attempt: Attempt | undefined;
   title: string;
   base: DraftBase;
   draft: Draft;

@@ -1,9 +1,8 @@
 import { errorMessage } from '@fitness/client/react';
-import type { ClassSession } from '@fitness/contract';
+import type { ClassSession, SeriesScope } from '@fitness/contract';
 import { Callout, ConfirmSheet, Text, toast } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
-import type { SeriesScope } from '@/forms/submission';
 import { useCancelClassMutation, useClassReachQuery } from '@/hooks/classes';
 import { formatSlot } from '@/lib/format';
 import { AffectedMembers } from './AffectedMembers';

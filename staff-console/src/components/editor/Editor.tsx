@@ -48,7 +48,14 @@ export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>
 
   const footer = (
     <>
-      {conflicts && <ConflictCallout fields={fields} conflicts={conflicts} theirs={base.draft} />}
+      {conflicts && (
+        <ConflictCallout
+          fields={fields}
+          conflicts={conflicts}
+          theirs={base.draft}
+          record={record}
+        />
+      )}
       <ErrorSummary control={form.control} fields={fields} failure={editor.failure} />
       <Actions>
         <Button label={saveLabel} compact busy={busy} onPress={editor.submit} />
@@ -71,7 +78,11 @@ export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>
       {editor.resumed && <Callout title="This is what you typed earlier. It is not saved yet" />}
       {children}
       {/* Enter only opens the review, so that a stray key cannot publish or push. */}
-      <Fields control={form.control} fields={fields} onEnter={review && editor.submit} />
+      <Fields
+        control={form.control}
+        fields={fields}
+        onEnter={review && !props.reviewOn ? editor.submit : undefined}
+      />
       {submission &&
         review?.({ submission, busy, onConfirm: editor.save, onClose: editor.closeReview })}
       {confirming && (

@@ -1,7 +1,7 @@
+import type { SeriesScope } from '@fitness/contract';
 import { Segmented } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { toOptions } from '@/forms/fields';
-import type { SeriesScope } from '@/forms/submission';
 import type { Session } from './SessionTile';
 
 const SCOPES = toOptions<SeriesScope>({

@@ -1,13 +1,22 @@
 import sharedPaths from '@fitness/contract/shared-paths.json';
 import type { ExpoConfig } from 'expo/config';
 
+// Expo loads these from `.env`. Xcode evaluates this file again, without the shell's variables.
 const { env } = process;
-const name = env.APP_NAME ?? 'Sports Centre';
-const appId = env.APP_ID ?? 'com.example.sportscentre';
-const build = Number(env.APP_BUILD ?? 1);
+const name = env.APP_NAME || 'Sports Centre';
+const appId = env.APP_ID || 'com.example.sportscentre';
+const build = Number(env.APP_BUILD || 1);
 // A phone opens only https links in an app.
-const site = env.PUBLIC_URL ?? env.API_URL;
-const linkHost = site?.startsWith('https://') ? new URL(site).hostname : undefined;
+const site = env.PUBLIC_URL || env.API_URL || 'http://127.0.0.1:8080';
+const linkHost = site.startsWith('https://') ? new URL(site).hostname : undefined;
+
+// Xcode names its configuration, and both Xcode and Gradle bundle a release with `export:embed`.
+const isRelease =
+  env.CONFIGURATION === 'Release' ||
+  (process.argv.includes('export:embed') && env.NODE_ENV !== 'development');
+if (isRelease && !env.API_URL?.startsWith('https://')) {
+  throw new Error('A release build needs an https API_URL in member-app/.env');
+}
 
 // The look's accent. Expo cannot load a TypeScript module from here, so `test:native` compares them.
 const accent = '#C9431A';
@@ -45,7 +54,7 @@ const config: ExpoConfig = {
   name,
   slug: 'fitness-booking',
   version: '0.1.0',
-  scheme: env.APP_SCHEME ?? 'sportscentre',
+  scheme: env.APP_SCHEME || 'sportscentre',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -91,15 +100,26 @@ const config: ExpoConfig = {
       'react-native-health',
       {
         healthSharePermission:
-          'Your workouts are read to show your weekly active minutes and badges. They stay on this phone.',
+          'Your workouts are read to show your weekly active minutes and badges. If you choose to share them, each week’s total minutes and number of workouts are uploaded to the centre. The workouts themselves stay on this phone.',
         // Apple asks for this text from any app that links HealthKit's writing calls, as the library does.
         healthUpdatePermission: 'This app never adds to or changes your health data.',
       },
     ],
-    'react-native-health-connect',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['./plugins/health-connect', { privacyUrl: new URL('/privacy', site).href }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: accent },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: { minSdkVersion: 26 },
+        // Built with the iOS 27 SDK, an app with no scene manifest stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
-  extra: { apiUrl: env.API_URL },
+  extra: { apiUrl: env.API_URL || undefined },
 };
 
 export default config;

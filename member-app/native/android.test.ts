@@ -4,17 +4,18 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { AndroidConfig } from 'expo/config-plugins';
 import { palettes } from '../../packages/ui/src/theme/tokens';
-import { expo, GOOGLE_SERVICES, HOST, prebuild } from './expo';
+import { GOOGLE_SERVICES, HOST, prebuild, run } from './expo';
 
 const { root, read } = prebuild('android');
-const { readAndroidManifestAsync, getMainActivityOrThrow } = AndroidConfig.Manifest;
+const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest;
 const manifestIn = (module: string): string => path.join(module, 'src/main/AndroidManifest.xml');
 const appManifest = manifestIn(path.join(root, 'app'));
 
 /** The folders of the libraries that Gradle links. */
 function libraries(): string[] {
   const linked = (command: string) =>
-    JSON.parse(expo('autolinking', [command, '--platform', 'android', '--json']));
+    JSON.parse(run('expo/bin/autolinking', [command, '--platform', 'android', '--json']));
   const modules: { projects: { sourceDir: string }[] }[] = linked('resolve').modules;
   const others: Record<string, { platforms: { android: { sourceDir: string } } }> =
     linked('react-native-config').dependencies;
@@ -41,7 +42,7 @@ test('Android has these permissions and no others, once the libraries’ are mer
   ]);
 });
 
-test('Android opens its scheme, the shared links and Health Connect’s privacy link', async () => {
+test('Android opens its scheme and the shared links', async () => {
   const activity = getMainActivityOrThrow(await readAndroidManifestAsync(appManifest));
   const filters = (activity['intent-filter'] ?? []).map(({ $, action, data = [] }) =>
     [
@@ -57,7 +58,6 @@ test('Android opens its scheme, the shared links and Health Connect’s privacy 
     'android.intent.action.MAIN',
     'android.intent.action.VIEW examplesport',
     `android.intent.action.VIEW verified ${links.map((link) => `https${HOST}${link}`).join(' ')}`,
-    'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
   ]);
 });
 
@@ -68,10 +68,28 @@ test('Android takes its Firebase file and build number from the settings', () =>
   assert.match(read('gradle.properties'), /^android\.minSdkVersion=26$/m);
 });
 
-test('Android’s icons are in the look’s accent', () => {
+test('Android’s icons and launch screen are in the look’s accent', () => {
   const colours = read('app/src/main/res/values/colors.xml');
-  for (const name of ['iconBackground', 'notification_icon_color']) {
+  for (const name of ['iconBackground', 'notification_icon_color', 'splashscreen_background']) {
     assert.ok(colours.includes(`"${name}">${palettes.light.accentFill}<`), name);
   }
   assert.match(read('app/src/main/AndroidManifest.xml'), /@drawable\/notification_icon/);
+  assert.match(read('app/src/main/res/values/styles.xml'), /windowSplashScreenAnimatedIcon/);
+});
+
+test('Health Connect’s privacy link opens the centre’s policy, before and after Android 14', async () => {
+  const application = getMainApplicationOrThrow(await readAndroidManifestAsync(appManifest));
+  const handling = <Entry>(action: string, entries: Entry[] = []) =>
+    entries.filter((entry) => JSON.stringify(entry).includes(action));
+  const activities = handling('ACTION_SHOW_PERMISSIONS_RATIONALE', application.activity);
+  const aliases = handling('action.VIEW_PERMISSION_USAGE', application['activity-alias']);
+  const [name = ''] = activities.map(({ $ }) => $['android:name']);
+
+  assert.equal(activities.length, 1);
+  assert.deepEqual(
+    aliases.map(({ $ }) => $?.['android:targetActivity']),
+    [name],
+  );
+  const source = read(`app/src/main/java/${name.replaceAll('.', '/')}.kt`);
+  assert.ok(source.includes(`Uri.parse("https://${HOST}/privacy")`));
 });

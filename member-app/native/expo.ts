@@ -15,24 +15,45 @@ export function scratchFolder(parent: string = tmpdir()): string {
   return folder;
 }
 
-/** Runs one of Expo's programs offline, with a centre's build settings. */
-export function expo(program: string, args: string[], cwd: string = APP, env = {}): string {
-  return execFileSync(process.execPath, [require.resolve(`expo/bin/${program}`), ...args], {
+const SETTINGS = {
+  APP_NAME: 'Sport',
+  APP_SCHEME: 'examplesport',
+  APP_BUILD: '7',
+  APP_ID,
+  API_URL: `https://${HOST}/api`,
+  GOOGLE_SERVICES_FILE: './firebase.json',
+};
+
+/** Runs a package's script offline. Like Xcode, it passes on no setting from the shell. */
+export function run(script: string, args: string[], cwd: string = APP, env = {}): string {
+  const shell = Object.entries(process.env).filter(
+    ([name]) => !(name in SETTINGS || name === 'PUBLIC_URL'),
+  );
+  return execFileSync(process.execPath, [require.resolve(script), ...args], {
     cwd,
     encoding: 'utf8',
+    stdio: 'pipe',
     env: {
-      ...process.env,
+      ...(Object.fromEntries(shell) as NodeJS.ProcessEnv),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      APP_NAME: 'Sport',
-      APP_SCHEME: 'examplesport',
-      APP_BUILD: '7',
-      APP_ID,
-      API_URL: `https://${HOST}/api`,
-      PUBLIC_URL: `https://${HOST}`,
       ...env,
     },
   });
+}
+
+/** A copy of the app's configuration, with a centre's settings in its `.env`. */
+export function copyOfApp(changes: Partial<typeof SETTINGS> = {}): string {
+  const copy = path.join(scratchFolder(), 'app');
+  for (const part of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
+    cpSync(path.join(APP, part), path.join(copy, part), { recursive: true });
+  }
+  symlinkSync(path.join(APP, '../node_modules'), path.join(copy, '../node_modules'));
+  symlinkSync(path.join(APP, 'node_modules'), path.join(copy, 'node_modules'));
+  writeFileSync(path.join(copy, SETTINGS.GOOGLE_SERVICES_FILE), GOOGLE_SERVICES);
+  const lines = Object.entries({ ...SETTINGS, ...changes }).map((setting) => setting.join('='));
+  writeFileSync(path.join(copy, '.env'), lines.join('\n'));
+  return copy;
 }
 
 /** Generates a platform's project in a copy of the app, since prebuild edits package.json. */
@@ -40,17 +61,12 @@ export function prebuild(platform: 'ios' | 'android'): {
   root: string;
   read(file: string): string;
 } {
-  const copy = scratchFolder();
-  for (const part of ['package.json', 'app.config.ts', 'assets']) {
-    cpSync(path.join(APP, part), path.join(copy, 'app', part), { recursive: true });
-  }
-  symlinkSync(path.join(APP, '../node_modules'), path.join(copy, 'node_modules'));
-  symlinkSync(path.join(APP, 'node_modules'), path.join(copy, 'app/node_modules'));
-  const GOOGLE_SERVICES_FILE = path.join(copy, 'firebase.json');
-  writeFileSync(GOOGLE_SERVICES_FILE, GOOGLE_SERVICES);
-
-  const args = ['prebuild', '--no-install', '--platform', platform];
-  expo('cli', args, path.join(copy, 'app'), { GOOGLE_SERVICES_FILE });
-  const root = path.join(copy, 'app', platform);
+  const copy = copyOfApp();
+  run('expo/bin/cli', ['prebuild', '--no-install', '--platform', platform], copy);
+  const root = path.join(copy, platform);
   return { root, read: (file) => readFileSync(path.join(root, file), 'utf8') };
+}
+
+export function packageFolder(name: string): string {
+  return path.dirname(require.resolve(`${name}/package.json`));
 }

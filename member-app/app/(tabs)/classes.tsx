@@ -3,6 +3,7 @@ import type { Category } from '@fitness/contract';
 import { DateStrip } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { bookedDays } from '@/components/booking/periods';
+import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { DayClasses } from '@/components/classes/DayClasses';
 import { DayHeading } from '@/components/classes/DayHeading';
 import { DayBoundary } from '@/components/shell/DayBoundary';
@@ -28,6 +29,7 @@ export default function Classes(): ReactNode {
       pinned={<DateStrip {...strip} marks={bookedDays(bookings)} />}
     >
       <DayHeading date={strip.value} category={category} onPickCategory={setCategory} />
+      <ClosureCallout from={strip.value} now={now} />
       <DayBoundary query={timetable} date={strip.value}>
         {(data) => (
           <DayClasses

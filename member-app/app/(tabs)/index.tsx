@@ -1,7 +1,8 @@
 import { useNow } from '@fitness/client/react';
-import { dayLabel, inDublin } from '@fitness/time';
+import { addDays, dayLabel, inDublin } from '@fitness/time';
 import type { ReactNode } from 'react';
 import { ActivityCard } from '@/components/activity/ActivityCard';
+import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';
 import { NextClass } from '@/components/home/NextClass';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -10,20 +11,25 @@ import { useBookingsQuery } from '@/hooks/bookings';
 import { useNewsQuery } from '@/hooks/news';
 import { useOffersQuery } from '@/hooks/offers';
 
+/** How many days ahead Home warns of a closure. */
+const CLOSURE_WARNING_DAYS = 7;
+
 export default function Home(): ReactNode {
   const now = useNow();
+  const today = inDublin(now).date;
   const news = useNewsQuery();
   const offers = useOffersQuery();
   const ownBookings = useBookingsQuery();
   const { linked, reading, refresh } = useActivity();
   return (
     <TabScreen
-      label={dayLabel(inDublin(now).date)}
+      label={dayLabel(today)}
       title="What’s"
       accent="on"
       queries={[news, offers, ownBookings]}
       onRefresh={refresh}
     >
+      <ClosureCallout from={today} to={addDays(today, CLOSURE_WARNING_DAYS)} now={now} />
       <NextClass ownBookings={ownBookings.data} now={now} />
       {linked && Array.isArray(reading.data) && <ActivityCard weeks={reading.data} now={now} />}
       <NewsAndOffers news={news} offers={offers} now={now} />

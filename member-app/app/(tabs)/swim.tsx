@@ -2,6 +2,7 @@ import { useNow } from '@fitness/client/react';
 import { fullDayLabel } from '@fitness/time';
 import { DateStrip, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
+import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { DayBoundary } from '@/components/shell/DayBoundary';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useDateStrip } from '@/components/shell/useDateStrip';
@@ -23,6 +24,7 @@ export default function Swim(): ReactNode {
       <Text variant="strong" level={2}>
         {fullDayLabel(strip.value)}
       </Text>
+      <ClosureCallout from={strip.value} now={now} />
       <DayBoundary query={times} date={strip.value}>
         {({ sessions }) => <DaySwims sessions={sessions} date={strip.value} now={now} />}
       </DayBoundary>

@@ -21,6 +21,7 @@ export const swimSession = z.object({
   poolArea: z.string(),
   note: z.string().nullable(),
   status: sessionStatus,
+  cancelReason: z.string().nullable().default(null),
   version,
 });
 export type SwimSession = z.infer<typeof swimSession>;

@@ -77,7 +77,7 @@ test('a merge keeps both people’s changes, and names those that disagree', () 
 });
 
 test('two desks that each add a row keep both, and a row that both changed is a conflict', () => {
-  const days = (...notes) => ({ days: notes.map((note) => ({ note })) });
+  const days = (...notes: string[]) => ({ days: notes.map((note) => ({ note })) });
   expect(merge(days('a', 'b'), days('a', 'b', 'mine'), days('b', 'theirs'))).toEqual({
     draft: days('b', 'theirs', 'mine'),
     conflicts: [],

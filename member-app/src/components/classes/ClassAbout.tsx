@@ -6,6 +6,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { SessionClosure } from '@/components/centre/ClosureCallout';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import type { ClassDetails } from '@/hooks/classes';
 import { BookingTimes } from './BookingTimes';
@@ -23,6 +24,7 @@ export function ClassAbout({ session, classType, held, now }: ClassAboutProps): 
       <Text variant="strong">
         {`${fullDayLabel(inDublin(session.startsAt).date)}, ${spanLabel(session)}`}
       </Text>
+      <SessionClosure session={session} now={now} />
       {cancelled ? (
         <Callout
           tone="bad"

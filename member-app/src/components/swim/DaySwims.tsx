@@ -5,11 +5,13 @@ import Waves from 'lucide-react-native/icons/waves-ladder';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ShareButton } from '@/components/share/ShareButton';
+import { useCentreQuery } from '@/hooks/centre';
 import { sharedSwim, swimBadge } from './labels';
 
 function SwimRow({ session, now }: { session: SwimSession; now: number }): ReactNode {
   const styles = useStyles();
-  const badge = swimBadge(session, now);
+  const badge = swimBadge(session, useCentreQuery().data?.centre, now);
+  const note = session.cancelReason ?? session.note;
   const struck = session.status === 'cancelled' && styles.struck;
   return (
     <Card style={styles.row}>
@@ -23,9 +25,9 @@ function SwimRow({ session, now }: { session: SwimSession; now: number }): React
         <Text variant="smallStrong" style={struck}>
           {session.poolArea}
         </Text>
-        {!!session.note && (
+        {!!note && (
           <Text variant="small" tone="secondary">
-            {session.note}
+            {note}
           </Text>
         )}
       </View>

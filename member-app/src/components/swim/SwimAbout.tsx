@@ -4,14 +4,19 @@ import { Facts, Pill, Text } from '@fitness/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { SessionClosure } from '@/components/centre/ClosureCallout';
+import { useCentreQuery } from '@/hooks/centre';
 import { swimBadge } from './labels';
 
 export function SwimAbout({ session, now }: { session: SwimSession; now: number }): ReactNode {
-  const badge = swimBadge(session, now);
-  const day = nearDayLabel(inDublin(session.startsAt).date, now);
+  const badge = swimBadge(session, useCentreQuery().data?.centre, now);
+  const { date } = inDublin(session.startsAt);
+  const day = nearDayLabel(date, now);
   return (
     <>
       {badge && <Pill {...badge} />}
+      {!!session.cancelReason && <Text variant="strong">{session.cancelReason}</Text>}
+      <SessionClosure session={session} now={now} />
       <Facts
         facts={[
           { icon: CalendarDays, label: 'Day', value: day },

@@ -1,6 +1,6 @@
 import type { HoursException } from '@fitness/contract';
-import { addDays, daysBetween, inDublin, type Moment } from '@fitness/time';
-import { endsNextDay, type Hours, hoursOn, type OpenSpan } from './hours';
+import { addDays, dayLabel, daysBetween, inDublin, type Moment } from '@fitness/time';
+import { endsNextDay, type Hours, hoursOn, type OpenSpan, openSpanLabel } from './hours';
 
 /** Inclusive dates that are closed or, with `open` and `close`, open only between those times. */
 export interface Closure {
@@ -70,4 +70,13 @@ export function closuresBetween(
     else closures.push({ from: date, to: date, reason: note, open, close });
   }
   return closures.filter(({ from, to }) => from <= last && to >= first);
+}
+
+/** "Centre closed today", or "Centre open 10:00–16:00, Mon 1 Feb to Wed 3 Feb" */
+export function closureLabel({ from, to, open, close }: Closure, now: number): string {
+  const today = inDublin(now).date;
+  const day = (date: string): string => (date === today ? 'today' : dayLabel(date));
+  const dates = from === to ? day(from) : `${day(from)} to ${day(to)}`;
+  if (!open || !close) return `Centre closed ${dates}`;
+  return `Centre open ${openSpanLabel({ open, close }).replace('Open ', '')}, ${dates}`;
 }

@@ -1,9 +1,13 @@
 import type { Kysely } from 'kysely';
 import type { Engine, EngineName } from './engine';
 import { addAnnouncements } from './migrations/announcements';
+import { addBookingStates } from './migrations/booking-states';
+import { createCalendarFeeds } from './migrations/calendar-feeds';
 import { createClasses } from './migrations/classes';
 import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
+import { createNotices } from './migrations/notices';
+import { createOpeningReminders } from './migrations/opening-reminders';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
@@ -26,6 +30,10 @@ export const MIGRATIONS: Migration[] = [
   createMap,
   addSeriesValues,
   addAnnouncements,
+  createNotices,
+  addBookingStates,
+  createOpeningReminders,
+  createCalendarFeeds,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

@@ -1,4 +1,11 @@
-import type { BookingStatus, Category, DevicePlatform, Period, Topic } from '@fitness/contract';
+import type {
+  BookingStatus,
+  Category,
+  DevicePlatform,
+  NoticeKind,
+  Period,
+  Topic,
+} from '@fitness/contract';
 import type { Generated, Kysely } from 'kysely';
 
 // Instants are stored as `toISOString()` text and dates as `YYYY-MM-DD`, so both sort as text in
@@ -154,6 +161,7 @@ export interface Tables {
     capacity: number;
     bookedCount: Generated<number>;
     waitlistCount: Generated<number>;
+    cancelReason: string | null;
     status: Generated<SessionStatus>;
     version: Generated<number>;
   };
@@ -167,6 +175,11 @@ export interface Tables {
     late: Flag;
     lateWaived: Flag;
     waitlistPosition: number | null;
+    /** On a waitlist entry: the member's booking that is given up when a space comes. */
+    replacing: string | null;
+    released: Generated<Flag>;
+    /** The status until the class was cancelled. Null if the booking was not cancelled with it. */
+    cancelledFrom: Exclude<BookingStatus, 'cancelled'> | null;
     /** The start that a reminder went out for, so that moving the class re-arms it. */
     remindedFor: string | null;
     createdAt: string;
@@ -174,6 +187,21 @@ export interface Tables {
   };
   /** Classes that the daily push of new classes has yet to name. */
   newClasses: { sessionId: string; addedAt: string };
+  /** A member who wants a push just before a class opens. The row goes when the push is queued. */
+  openingReminders: { userId: string; sessionId: string };
+  calendarFeeds: { userId: string; tokenHash: string; createdAt: string };
+  notices: {
+    id: string;
+    userId: string;
+    kind: NoticeKind;
+    title: string;
+    body: string;
+    path: string;
+    sessionId: string | null;
+    read: Generated<Flag>;
+    outdated: Generated<Flag>;
+    createdAt: string;
+  };
   swimSessions: InSeries & {
     id: string;
     startsAt: string;
@@ -236,6 +264,7 @@ export interface Tables {
     /** Null for a push that ignores topics. */
     topic: Topic | null;
     subject: string | null;
+    collapseKey: string | null;
     title: string;
     body: string;
     path: string;

@@ -46,7 +46,7 @@ export function apnsSender(options: ApnsOptions): PushSender {
       const notification = new apn.Notification({
         topic: bundleId,
         pushType: 'alert',
-        collapseId: push.id,
+        collapseId: push.collapseKey,
         expiry: Math.floor(push.expiresAt / 1000),
         rawPayload: apnsPayload(push),
       });

@@ -25,13 +25,19 @@ export function apnsPayload({ title, body, path }: DevicePush): object {
   return { aps: { alert, sound: 'default' }, body: { path } };
 }
 
-export function fcmData({ id, title, body, path, topic }: DevicePush): Record<string, string> {
+export function fcmData({
+  collapseKey,
+  title,
+  body,
+  path,
+  topic,
+}: DevicePush): Record<string, string> {
   return {
     title: truncate(title, TITLE_BYTES),
     message: truncate(body, BODY_BYTES),
     body: JSON.stringify({ path }),
     channelId: topic ?? 'bookings',
-    // A repeat replaces the first. `collapse_key` would not do: FCM keeps only four for a phone.
-    tag: id,
+    // The tag replaces an earlier push. `collapse_key` would not do: FCM keeps only four for a phone.
+    tag: collapseKey,
   };
 }

@@ -12,7 +12,14 @@ import { apnsPayload, fcmData } from './push-payload';
 import { connectPush } from './push-senders';
 
 const words = { id: 'P1', title: 'You’re in: "Spin"', body: 'Siúl <b>\n👟', path: '/class/C1' };
-const push = { ...words, token: 'ab12', topic: null, expiresAt: MONDAY + HOUR };
+const push = {
+  ...words,
+  id: 'other',
+  collapseKey: words.id,
+  token: 'ab12',
+  topic: null,
+  expiresAt: MONDAY + HOUR,
+};
 const never = () => new Promise(() => {});
 
 /** `send` resolves to the outcome as the worker would see it. */
@@ -64,7 +71,7 @@ describe.each([
     ],
   },
 ])('$name', ({ open, extras, responses }) => {
-  test('a push arrives with its words, screen, id and expiry', async () => {
+  test('a push arrives with its words, screen, collapse key and expiry', async () => {
     const service = await open();
     expect(await connected(service.env).send()).toBe('sent');
     expect(service.accepted).toEqual([{ ...words, token: 'ab12', ...extras }]);

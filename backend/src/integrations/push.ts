@@ -3,11 +3,13 @@ import type { DevicePlatform, PushMessage, Topic } from '@fitness/contract';
 /** The longest that a sender waits for any one response. */
 export const PUSH_TIMEOUT_MS = 10_000;
 
-/** One push for one device. Its `id` is the same in every attempt, so that a repeat collapses. */
+/** One push for one device. */
 export interface DevicePush extends PushMessage {
   token: string;
   topic: Topic | null;
   expiresAt: number;
+  /** It replaces an earlier push with this key: a repeat of itself, or one about the same class. */
+  collapseKey: string;
 }
 
 export type SendResult =

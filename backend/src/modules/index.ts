@@ -9,6 +9,7 @@ import { classes } from './classes/routes';
 import { members } from './members/routes';
 import { memberships } from './memberships/routes';
 import { news } from './news/routes';
+import { notices } from './notices/routes';
 import { offers } from './offers/routes';
 import { push } from './push/routes';
 import { scheduling } from './scheduling/routes';
@@ -25,6 +26,7 @@ export const centreModules: Module[] = [
   classes,
   scheduling,
   bookings,
+  notices,
   news,
   offers,
   swim,

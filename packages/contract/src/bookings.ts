@@ -17,6 +17,12 @@ export const booking = z.object({
   /** Staff moved the class, so cancelling this booking is never late. */
   lateWaived: z.boolean(),
   waitlistPosition: z.int().nullable(),
+  /** On a waitlist entry: the id of the member's booking that is given up when a space comes. */
+  replacing: z.string().nullable().default(null),
+  /** A no-show whose space the desk gave to another member. */
+  released: z.boolean().default(false),
+  /** On a booking that was cancelled with its class: its status until then. */
+  cancelledFrom: bookingStatus.exclude(['cancelled']).nullable().default(null),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -24,6 +30,8 @@ export type Booking = z.infer<typeof booking>;
 
 export const bookingOutcome = z.object({
   booking,
+  /** The member's other bookings that the request changed. */
+  related: z.array(booking),
   /** The classes that the request touched, with their new counts. */
   sessions: z.array(classSession),
 });
@@ -32,9 +40,13 @@ export type BookingOutcome = z.infer<typeof bookingOutcome>;
 export const bookClass = endpoint({
   method: 'POST',
   path: '/bookings',
-  summary: 'Book a space, or join the waitlist of a full class',
+  summary: 'Book a space, or join the waitlist of a full class, perhaps in place of a booking',
   access: 'member',
-  body: z.object({ sessionId: id }),
+  body: z.object({
+    sessionId: id,
+    /** A booking to give up for this class, now or when a space comes. Null ends that link. */
+    replacing: id.nullish(),
+  }),
   response: bookingOutcome,
 });
 

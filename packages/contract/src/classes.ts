@@ -28,6 +28,8 @@ export const classSession = z.object({
   bookedCount: z.int(),
   waitlistCount: z.int(),
   status: sessionStatus,
+  /** Why staff cancelled it, if they said. */
+  cancelReason: z.string().nullable().default(null),
   opensAt: instant,
   /** Booking is closed from this instant on. */
   closesAt: instant,
@@ -77,7 +79,9 @@ export const scheduleClasses = endpoint({
   response: z.object({ sessions: z.array(classSession) }),
 });
 
-export const classEdit = classFields.extend({ status: sessionStatus }).partial();
+export const classEdit = classFields
+  .extend({ status: sessionStatus, cancelReason: blankable(line(200)) })
+  .partial();
 export type ClassEdit = z.infer<typeof classEdit>;
 
 export const editClass = endpoint({

@@ -14,6 +14,7 @@ export * from './map';
 export * from './members';
 export * from './memberships';
 export * from './news';
+export * from './notices';
 export * from './offers';
 export * from './opening-hours';
 export * from './overlaps';

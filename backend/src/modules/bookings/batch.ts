@@ -1,7 +1,8 @@
 import { type BookingOutcome, HttpError } from '@fitness/contract';
-import { applyCommand, type Ledger, type MemberCommand, outcomeOf } from '@fitness/rules';
+import { applyCommand, type Ledger, type MemberCommand } from '@fitness/rules';
 import type { Batch } from '../../db/writer';
 import { IdempotencyStore, type IdempotentRequest } from '../../server/idempotency';
+import { scopeOf } from './ledger-load';
 import { withLedger } from './ledger-store';
 
 export interface BookingRequest {
@@ -9,8 +10,11 @@ export interface BookingRequest {
   idempotent: IdempotentRequest | undefined;
 }
 
-/** Ids only: a repeat gets the booking as it is now, never with a stale "booked". */
-type StoredOutcome = [bookingId: string, ...sessionIds: string[]];
+/**
+ * Ids only: a repeat gets the booking as it is now, never a stale "booked". The booking's id comes
+ * first, then those of the related ones, with spaces between.
+ */
+type StoredOutcome = [bookingIds: string, ...sessionIds: string[]];
 
 function decide(
   ledger: Ledger,
@@ -19,14 +23,17 @@ function decide(
 ): BookingOutcome {
   const earlier = idempotency.earlier(idempotent);
   if (earlier) {
-    const [bookingId, ...sessionIds] = earlier;
-    return outcomeOf(
-      ledger.booking(bookingId),
-      sessionIds.map((id) => ledger.session(id)),
-    );
+    const [bookingIds, ...sessionIds] = earlier;
+    const [bookingId = '', ...relatedIds] = bookingIds.split(' ');
+    return {
+      booking: { ...ledger.booking(bookingId) },
+      related: relatedIds.map((id) => ({ ...ledger.booking(id) })),
+      sessions: sessionIds.map((id) => ({ ...ledger.session(id) })),
+    };
   }
   const outcome = applyCommand(ledger, command);
-  idempotency.record(idempotent, [outcome.booking.id, ...outcome.sessions.map(({ id }) => id)]);
+  const bookingIds = [outcome.booking, ...outcome.related].map(({ id }) => id).join(' ');
+  idempotency.record(idempotent, [bookingIds, ...outcome.sessions.map(({ id }) => id)]);
   return outcome;
 }
 
@@ -36,14 +43,9 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
     trx,
     requests.map(({ idempotent }) => idempotent),
   );
-  const scope = { members: [] as string[], sessions: [] as string[], bookings: [] as string[] };
-  for (const { command } of requests) {
-    scope.members.push(command.userId);
-    if (command.kind !== 'cancel') scope.sessions.push(command.sessionId);
-    if (command.kind !== 'book') scope.bookings.push(command.bookingId);
-  }
-  for (const [bookingId, ...sessionIds] of idempotency.all()) {
-    scope.bookings.push(bookingId);
+  const scope = scopeOf(requests.map(({ command }) => command));
+  for (const [bookingIds, ...sessionIds] of idempotency.all()) {
+    scope.bookings.push(...bookingIds.split(' '));
     scope.sessions.push(...sessionIds);
   }
 

@@ -1,4 +1,4 @@
-import { LATE_WITHIN, promote, REMINDER_BEFORE } from '@fitness/rules';
+import { CLOSES_BEFORE, offerSpace, REMINDER_BEFORE } from '@fitness/rules';
 import { inDublin, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
@@ -8,11 +8,11 @@ import { withLedger } from './ledger-store';
 
 // Each job looks first without the lock, so that an idle centre writes nothing.
 
-async function sessionsToPromoteIn(db: Reader, now: number): Promise<string[]> {
+async function sessionsToOffer(db: Reader, now: number): Promise<string[]> {
   const rows = await db
     .selectFrom('classSessions')
     .select('id')
-    .where('startsAt', '>=', toInstant(now + LATE_WITHIN))
+    .where('startsAt', '>', toInstant(now + CLOSES_BEFORE))
     .where('waitlistCount', '>', 0)
     .whereRef('bookedCount', '<', 'capacity')
     .orderBy('startsAt')
@@ -20,16 +20,16 @@ async function sessionsToPromoteIn(db: Reader, now: number): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** A member drops below the limit when one of their classes starts, with no request to notice it. */
+/** For what time alone changes: a member drops below the limit when one of their classes starts. */
 export const promoteWaiters: Job = {
   name: 'promote waiting members',
   everyMs: 15_000,
   async run({ read, writer }) {
-    const sessions = await read(sessionsToPromoteIn);
+    const sessions = await read(sessionsToOffer);
     if (sessions.length === 0) return;
     await writer.run((trx, at) =>
       withLedger(trx, at, { sessions }, (ledger) => {
-        for (const id of sessions) promote(ledger, ledger.session(id));
+        for (const id of sessions) offerSpace(ledger, ledger.session(id), false);
       }),
     );
   },
@@ -75,6 +75,7 @@ export const sendReminders: Job = {
         userId,
         topic: 'reminders' as const,
         subject: id,
+        collapseKey: sessionId,
         title: `${name} at ${inDublin(startsAt).time}`,
         body: `Your class starts soon, in ${room}.`,
         path: `/class/${sessionId}`,

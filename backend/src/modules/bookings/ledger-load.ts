@@ -1,5 +1,12 @@
 import type { Booking, ClassSession } from '@fitness/contract';
-import { hasStarted, isPaidUp, Ledger, spacesLeft } from '@fitness/rules';
+import {
+  type DeskCommand,
+  hasStarted,
+  isPaidUp,
+  Ledger,
+  type MemberCommand,
+  spacesLeft,
+} from '@fitness/rules';
 import { inDublin, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
@@ -18,6 +25,19 @@ export interface LedgerScope {
   leavers?: string[];
   /** Classes that staff are editing. */
   wholeSessions?: string[];
+}
+
+type CommandScope = Required<Pick<LedgerScope, 'members' | 'sessions' | 'bookings'>>;
+
+export function scopeOf(commands: (MemberCommand | DeskCommand)[]): CommandScope {
+  const scope: CommandScope = { members: [], sessions: [], bookings: [] };
+  for (const command of commands) {
+    if ('userId' in command) scope.members.push(command.userId);
+    if (command.kind !== 'cancel') scope.sessions.push(command.sessionId);
+    if (command.kind !== 'book') scope.bookings.push(command.bookingId);
+    else if (command.replacing) scope.bookings.push(command.replacing);
+  }
+  return scope;
 }
 
 class Loader {
@@ -80,11 +100,30 @@ class Loader {
       this.sessions.set(session.id, session);
     }
   }
+
+  /**
+   * Who waits for these classes, and then for each class that one of them would give up for it,
+   * down every chain. Each waitlist is read once, so a cycle ends too.
+   */
+  async addWaitlists(sessionIds: string[]): Promise<void> {
+    const read = new Set<string>();
+    const isUnread = (id: string): boolean =>
+      !read.has(id) && (this.sessions.get(id)?.waitlistCount ?? 0) > 0;
+    let next = sessionIds.filter(isUnread);
+    while (next.length > 0) {
+      for (const id of next) read.add(id);
+      const waiting = await this.addBookings('sessionId', next, 'waiting');
+      await this.addMembers(waiting.map(({ userId }) => userId));
+      await this.addSessions([]);
+      const named = waiting.flatMap(({ replacing }) => this.bookings.get(replacing ?? '') ?? []);
+      next = [...new Set(named.map(({ sessionId }) => sessionId))].filter(isUnread);
+    }
+  }
 }
 
 /**
- * Loads in two steps. The first is what the commands name, with those members' other bookings.
- * The second is who waits where a space is or may come free. A promotion frees nothing, so it ends there.
+ * Loads what the commands name, with those members' other bookings, and then who waits wherever a
+ * space is or may come free. With nobody waiting, that second step reads nothing.
  */
 export async function loadLedger(
   trx: Transaction,
@@ -103,18 +142,18 @@ export async function loadLedger(
 
   const leaving = [...loader.bookings.values()].filter(({ userId }) => leavers.includes(userId));
   const freeing = new Set([...named, ...leaving].map(({ sessionId }) => sessionId));
-  const contested: string[] = [];
-  const started: string[] = [];
-  for (const session of loader.sessions.values()) {
-    const mayHaveSpace = spacesLeft(session) > 0 || freeing.has(session.id);
-    if (session.waitlistCount > 0 && mayHaveSpace) contested.push(session.id);
-    // Booking such a class again returns the booking held, which is no longer a future one.
-    if (hasStarted(session, now) && sessions.includes(session.id)) started.push(session.id);
-  }
-  await loader.addBookings('sessionId', started, 'all');
-  const waiting = await loader.addBookings('sessionId', contested, 'waiting');
-  await loader.addMembers(waiting.map(({ userId }) => userId));
-  await loader.addSessions([]);
+  const loaded = [...loader.sessions.values()];
+  // The bookings of a class that has started are no future ones, and a no-show's space may go.
+  const started = loaded.filter((each) => hasStarted(each, now) && sessions.includes(each.id));
+  await loader.addBookings(
+    'sessionId',
+    started.map(({ id }) => id),
+    'all',
+  );
+  const mayHaveSpace = loaded.filter(
+    (each) => spacesLeft(each) > 0 || freeing.has(each.id) || started.includes(each),
+  );
+  await loader.addWaitlists(mayHaveSpace.map(({ id }) => id));
 
   const { paidUp } = loader;
   return new Ledger(

@@ -1,28 +1,23 @@
-import type { Ledger } from '@fitness/rules';
+import type { BookingOutcome } from '@fitness/contract';
+import { applyDeskCommand, type DeskCommand, type Ledger } from '@fitness/rules';
 import { flag, type Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { excludedColumns } from '../../lib/records';
-import { queuePushes, recallPushes } from '../push/outbox';
-import { type LedgerScope, loadLedger } from './ledger-load';
-import { pushesFor } from './notices';
+import { notifyMembers } from '../notices/notify';
+import { recallPushes } from '../push/outbox';
+import { type LedgerScope, loadLedger, scopeOf } from './ledger-load';
+import { eventsToTell, recallSpaceNotices } from './notice-limits';
+import { noticesFor } from './notices';
 
-const SESSION_CHANGES = excludedColumns(
-  'instructorName',
-  'room',
-  'startsAt',
-  'durationMin',
-  'capacity',
-  'bookedCount',
-  'waitlistCount',
-  'status',
-  'version',
-);
 const BOOKING_CHANGES = excludedColumns(
   'startsAt',
   'status',
   'late',
   'lateWaived',
   'waitlistPosition',
+  'replacing',
+  'released',
+  'cancelledFrom',
   'updatedAt',
 );
 
@@ -30,11 +25,14 @@ async function save(trx: Transaction, ledger: Ledger): Promise<void> {
   const sessions = [...ledger.changedSessions].map(
     ({ opensAt, closesAt, lateFrom, ...row }) => row,
   );
+  const sessionChanges = excludedColumns(
+    ...Object.keys(sessions[0] ?? {}).filter((column) => column !== 'id'),
+  );
   for (const some of chunks(sessions)) {
     await trx
       .insertInto('classSessions')
       .values(some)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(SESSION_CHANGES))
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(sessionChanges))
       .execute();
   }
 
@@ -43,6 +41,7 @@ async function save(trx: Transaction, ledger: Ledger): Promise<void> {
     startsAt: ledger.session(booking.sessionId).startsAt,
     late: flag(booking.late),
     lateWaived: flag(booking.lateWaived),
+    released: flag(booking.released),
   }));
   for (const some of chunks(bookings)) {
     await trx
@@ -60,10 +59,11 @@ async function save(trx: Transaction, ledger: Ledger): Promise<void> {
     trx,
     outdated.map(({ id }) => id),
   );
-  await queuePushes(trx, await pushesFor(trx, ledger.events), ledger.now);
+  await recallSpaceNotices(trx, ledger);
+  await notifyMembers(trx, await noticesFor(trx, await eventsToTell(trx, ledger)), ledger.now);
 }
 
-/** Inside a write: loads the rows, lets the pure rules decide, and stores the changes and pushes. */
+/** Inside a write: loads the rows, lets the pure rules decide, and stores the changes and notices. */
 export async function withLedger<T>(
   trx: Transaction,
   now: number,
@@ -74,4 +74,29 @@ export async function withLedger<T>(
   const result = decide(ledger);
   await save(trx, ledger);
   return result;
+}
+
+/**
+ * Decides as `withLedger` does, stores nothing, and says which members would get a notice. It needs
+ * the transaction too: without the lock, the rows could change between two of its reads.
+ */
+export async function previewLedger<T>(
+  trx: Transaction,
+  now: number,
+  scope: LedgerScope,
+  decide: (ledger: Ledger) => T,
+): Promise<{ result: T; told: string[] }> {
+  const ledger = await loadLedger(trx, now, scope);
+  const result = decide(ledger);
+  const events = await eventsToTell(trx, ledger);
+  return { result, told: [...new Set(events.map(({ userId }) => userId))] };
+}
+
+/** Books, moves or cancels for a member, and tells them. */
+export function runDeskCommand(
+  trx: Transaction,
+  now: number,
+  command: DeskCommand,
+): Promise<BookingOutcome> {
+  return withLedger(trx, now, scopeOf([command]), (ledger) => applyDeskCommand(ledger, command));
 }

@@ -10,6 +10,9 @@ export const BOOKING_COLUMNS = [
   'late',
   'lateWaived',
   'waitlistPosition',
+  'replacing',
+  'released',
+  'cancelledFrom',
   'bookings.createdAt',
   'updatedAt',
 ] as const;
@@ -18,6 +21,11 @@ type Row = Omit<Selectable<Tables['bookings']>, 'startsAt' | 'remindedFor'>;
 
 export function toBooking<Selected extends Row>(
   row: Selected,
-): Omit<Selected, 'late' | 'lateWaived'> & Booking {
-  return { ...row, late: row.late === 1, lateWaived: row.lateWaived === 1 };
+): Omit<Selected, 'late' | 'lateWaived' | 'released'> & Booking {
+  return {
+    ...row,
+    late: row.late === 1,
+    lateWaived: row.lateWaived === 1,
+    released: row.released === 1,
+  };
 }

@@ -31,7 +31,7 @@ export async function dueDeliveries(db: Reader, queue: SendQueue, now: number): 
     .innerJoin('outbox as push', 'push.id', 'due.pushId')
     .innerJoin('devices', 'devices.token', 'due.token')
     .select(['due.id', 'due.token', 'attempts', 'pushId', 'title', 'body', 'path', 'topic'])
-    .select(['expiresAt', 'push.userId as addressee', 'devices.userId'])
+    .select(['expiresAt', 'collapseKey', 'push.userId as addressee', 'devices.userId'])
     .select(['news', 'events', 'offers', 'reminders'])
     .where('due.platform', '=', queue.platform)
     .where('due.lane', '=', queue.lane)
@@ -57,10 +57,11 @@ export async function dueDeliveries(db: Reader, queue: SendQueue, now: number): 
     .execute();
   return rows.map(({ id, attempts, pushId, token, title, body, path, topic, ...row }) => {
     const expiresAt = Date.parse(row.expiresAt);
+    const collapseKey = row.collapseKey ?? pushId;
     return {
       id,
       attempts: attempts + 1,
-      push: { id: pushId, token, title, body, path, topic, expiresAt },
+      push: { id: pushId, token, title, body, path, topic, expiresAt, collapseKey },
       wanted: expiresAt > now && acceptsPush(row, { userId: row.addressee, topic }),
     };
   });

@@ -14,6 +14,8 @@ export type Push = Audience & {
   path: string;
   /** The id of the record that it is about, if it may need to be recalled. */
   subject?: string;
+  /** On the phone, it replaces an earlier push with the same key. At most 64 characters. */
+  collapseKey?: string;
   /** It is held until then. The default is now. */
   sendAt?: string;
   /** It is dropped if it has not gone by then. */

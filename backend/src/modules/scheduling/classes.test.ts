@@ -82,7 +82,7 @@ test('moving a class out of its last two hours promotes into a free space', asyn
   expect(await standing()).toEqual(['cancelled', 'booked']);
 });
 
-test('no class moves into the past, nor once it has started; other edits tell nobody', async () => {
+test('no class moves into the past, nor once it has started; its instructor can still change', async () => {
   const { centre, session, members, edit } = await classWith(1, 1);
   expect((await edit({ startsAt: toInstant(centre.clock.now - 1) })).body.fields).toEqual({
     startsAt: 'Cannot be moved into the past',
@@ -95,7 +95,7 @@ test('no class moves into the past, nor once it has started; other edits tell no
     (await edit({ startsAt: session.startsAt, instructorName: 'Dami' })).body.session
       .instructorName,
   ).toBe('Dami');
-  expect(await told(centre, members)).toEqual([[]]);
+  expect(await told(centre, members)).toEqual([['New instructor: Spin']]);
 });
 
 test('bookings do not make an edit stale; another edit does', async () => {

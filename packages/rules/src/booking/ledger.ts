@@ -1,14 +1,15 @@
-import { type Booking, type BookingStatus, type ClassSession, HttpError } from '@fitness/contract';
+import {
+  type Booking,
+  type BookingOutcome,
+  type BookingStatus,
+  type ClassSession,
+  HttpError,
+  type OwnBooking,
+} from '@fitness/contract';
 import { toInstant } from '@fitness/time';
-import type { Eligibility } from './decisions';
-import { countsToLimit, isLive } from './policy';
-
-/** Something that a member must be told. */
-export type LedgerEvent = { userId: string; session: ClassSession } & (
-  | { kind: 'promoted'; clash: ClassSession | undefined }
-  | { kind: 'moved'; from: string }
-  | { kind: 'space-free' | 'cancelled' }
-);
+import type { LedgerEvent } from './events';
+import type { Member } from './member';
+import { holdsSpace, isLive, isOpenToFirstComer, spacesLeft } from './policy';
 
 export interface LedgerRows {
   sessions: Iterable<ClassSession>;
@@ -32,8 +33,12 @@ export class Ledger {
   readonly changedSessions = new Set<ClassSession>();
   /** In order of first change, so a cancelled booking comes before one that replaces it. */
   readonly changedBookings = new Set<Booking>();
-  readonly events: LedgerEvent[] = [];
+  /** The classes whose free space went to whoever booked first, as they were loaded. */
+  readonly openToFirstComer: ClassSession[];
 
+  private readonly told: LedgerEvent[] = [];
+  /** Every change to a booking, in order. */
+  private readonly journal: Booking[] = [];
   private readonly timestamp: string;
   private readonly newId: () => string;
   private readonly paidUp: ReadonlySet<string>;
@@ -49,6 +54,9 @@ export class Ledger {
     this.paidUp = rows.paidUp;
     for (const session of rows.sessions) this.sessions.set(session.id, session);
     for (const booking of rows.bookings) this.index(booking);
+    this.openToFirstComer = [...this.sessions.values()].filter((session) =>
+      isOpenToFirstComer(session, now),
+    );
   }
 
   session(id: string): ClassSession {
@@ -86,15 +94,14 @@ export class Ledger {
     return waiting.sort((a, b) => (a.waitlistPosition ?? 0) - (b.waitlistPosition ?? 0));
   }
 
-  /** The classes that count to the member's limit. */
-  bookedAhead(userId: string): ClassSession[] {
-    return this.heldBy(userId)
-      .filter((booking) => countsToLimit(booking, this.session(booking.sessionId), this.now))
-      .map(({ sessionId }) => this.session(sessionId));
+  /** A copy of the booking as it is now, with its class. */
+  withSession(booking: Booking): OwnBooking {
+    return { ...booking, session: this.session(booking.sessionId) };
   }
 
-  eligibility(userId: string): Eligibility {
-    return { paidUp: this.paidUp.has(userId), bookedAhead: this.bookedAhead(userId).length };
+  member(userId: string): Member {
+    const bookings = this.byMember.get(userId)?.map((booking) => this.withSession(booking)) ?? [];
+    return { paidUp: this.paidUp.has(userId), bookings };
   }
 
   add(userId: string, session: ClassSession, status: 'booked' | 'waitlisted'): Booking {
@@ -107,22 +114,24 @@ export class Ledger {
       status,
       late: false,
       lateWaived: false,
+      released: false,
+      replacing: null,
+      cancelledFrom: null,
       waitlistPosition: status === 'booked' ? null : session.waitlistCount,
       createdAt: this.timestamp,
       updatedAt: this.timestamp,
     };
     this.index(booking);
     this.changedSessions.add(session);
-    this.changedBookings.add(booking);
+    this.update(booking, {});
     return booking;
   }
 
   /** Takes a live booking to another status. Nothing goes back to the waitlist. */
   setStatus(booking: Booking, status: Exclude<BookingStatus, 'waitlisted'>): void {
     const session = this.session(booking.sessionId);
-    if (booking.waitlistPosition === null) {
-      session.bookedCount -= 1;
-    } else {
+    if (holdsSpace(booking)) session.bookedCount -= 1;
+    if (booking.waitlistPosition !== null) {
       for (const behind of this.waitlist(session).slice(booking.waitlistPosition)) {
         this.update(behind, { waitlistPosition: (behind.waitlistPosition ?? 0) - 1 });
       }
@@ -130,11 +139,48 @@ export class Ledger {
     }
     if (status !== 'cancelled') session.bookedCount += 1;
     this.changedSessions.add(session);
-    this.update(booking, { status, waitlistPosition: null });
+    this.update(booking, { status, waitlistPosition: null, replacing: null, released: false });
+  }
+
+  /** Frees a no-show's space. The row stays a no-show. */
+  release(booking: Booking): void {
+    const session = this.session(booking.sessionId);
+    session.bookedCount -= 1;
+    this.changedSessions.add(session);
+    this.update(booking, { released: true });
   }
 
   update(booking: Booking, change: Partial<Booking>): void {
     this.changedBookings.add(Object.assign(booking, change, { updatedAt: this.timestamp }));
+    this.journal.push(booking);
+  }
+
+  tell(event: LedgerEvent): void {
+    this.told.push(event);
+  }
+
+  /** What members must be told, less what a later step has made untrue. */
+  events(): LedgerEvent[] {
+    return this.told.filter(({ kind, userId, session }) => {
+      if (kind !== 'passed-over' && kind !== 'space-free') return true;
+      const waiting = this.held(userId, session)?.status === 'waitlisted';
+      return waiting && (kind === 'passed-over' || spacesLeft(session) > 0);
+    });
+  }
+
+  /** Runs one command, and reports what it changed. The rows are copies: later commands change them. */
+  outcomeOf(command: () => Booking): BookingOutcome {
+    const from = this.journal.length;
+    const booking = command();
+    const changed = [...new Set([booking, ...this.journal.slice(from)])];
+    const sessionIds = new Set(changed.map(({ sessionId }) => sessionId));
+    return {
+      booking: { ...booking },
+      related: changed
+        .filter((other) => other !== booking && other.userId === booking.userId)
+        .map((other) => ({ ...other })),
+      sessions: [...sessionIds].map((id) => ({ ...this.session(id) })),
+    };
   }
 
   private index(booking: Booking): void {

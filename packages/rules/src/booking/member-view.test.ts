@@ -1,6 +1,7 @@
 import type { Booking, ClassSession, OwnBooking } from '@fitness/contract';
 import { describe, expect, test } from 'vitest';
-import { changeChoices, clashesWith, classChoices, type Member, VISITOR } from './member-view';
+import type { Member } from './member';
+import { changeChoices, clashesWith, classChoices, VISITOR } from './member-view';
 import { windowOf } from './policy';
 
 const START = '2027-03-09T18:00:00.000Z';
@@ -40,7 +41,7 @@ describe('a class’s buttons, with a disabled one in brackets', () => {
     ['ten waiting', packed, member(), MORNING, '[Waitlist full]'],
     ['cancelled', calledOff, member(), MORNING, '[Cancelled]'],
     ['cancelled, still cached as held', calledOff, member(holding(open)), MORNING, '[Cancelled]'],
-    ['just before opening', open, member(), '2027-03-02T17:59:59Z', '[Opens Tue 18:00]'],
+    ['just before opening', open, member(), '2027-03-02T17:59:59Z', '[Opens in 1 s]'],
     ['a week before opening', open, member(), '2027-02-23T09:00:00Z', '[Opens Tue 2 Mar 18:00]'],
     ['at opening', open, member(), '2027-03-02T18:00:00Z', 'Book'],
     ['at closing', open, member(), '2027-03-09T17:30:00Z', '[Booking closed]'],

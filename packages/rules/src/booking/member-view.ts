@@ -1,36 +1,13 @@
-import type { Booking, ClassSession, ErrorCode, OwnBooking } from '@fitness/contract';
-import { daysBetween, inDublin, momentLabel, weekdayLabel } from '@fitness/time';
-import {
-  canTakeSpace,
-  decideBook,
-  decideCancel,
-  decideChange,
-  type Eligibility,
-  type Rejection,
-} from './decisions';
-import { countsToLimit, isLive, overlaps } from './policy';
+import type { ClassSession, ErrorCode, OwnBooking } from '@fitness/contract';
+import { momentLabel } from '@fitness/time';
+import { decideBook, decideCancel, decideChange, type Rejection } from './decisions';
+import { givenUpFor, heldOn, type Member, type Obstacle, obstacleFor } from './member';
+import { isShortNotice, overlaps, spacesLeft } from './policy';
 
 // The decisions as one member meets them on screen.
 
-export interface Member {
-  paidUp: boolean;
-  bookings: readonly OwnBooking[];
-}
-
 /** A visitor is offered what a new member would be, and signs in on the way. */
 export const VISITOR: Member = { paidUp: true, bookings: [] };
-
-function eligibilityOf({ paidUp, bookings }: Member, now: number): Eligibility {
-  const ahead = bookings.filter((booking) => countsToLimit(booking, booking.session, now));
-  return { paidUp, bookedAhead: ahead.length };
-}
-
-export function heldOn<Held extends Booking>(
-  bookings: readonly Held[],
-  sessionId: string,
-): Held | undefined {
-  return bookings.find((booking) => booking.sessionId === sessionId && isLive(booking));
-}
 
 /** The member's spaces in other classes at the same time. */
 export function clashesWith(session: ClassSession, bookings: readonly OwnBooking[]): OwnBooking[] {
@@ -42,11 +19,12 @@ export function clashesWith(session: ClassSession, bookings: readonly OwnBooking
   );
 }
 
-/** "Opens Tue 18:00", with the date too where the weekday alone would mislead. */
+const COUNTDOWN_SECONDS = 60;
+
+/** "Opens Tue 2 Mar 18:00", and in the last minute "Opens in 42 s". */
 export function opensLabel({ opensAt }: ClassSession, now: number): string {
-  const { date, time } = inDublin(opensAt);
-  const thisWeek = daysBetween(inDublin(now).date, date) < 7;
-  return `Opens ${thisWeek ? `${weekdayLabel(date)} ${time}` : momentLabel(opensAt)}`;
+  const seconds = Math.ceil((Date.parse(opensAt) - now) / 1000);
+  return seconds <= COUNTDOWN_SECONDS ? `Opens in ${seconds} s` : `Opens ${momentLabel(opensAt)}`;
 }
 
 const LABELS = {
@@ -71,7 +49,7 @@ export interface ClassChoices {
   /** The main one comes last. */
   buttons: ClassButton[];
   /** What keeps this member from a space, now or when one comes free. */
-  obstacle?: Extract<ErrorCode, 'booking_limit' | 'membership_required'>;
+  obstacle?: Obstacle;
 }
 
 function offer(...actions: ClassAction[]): ClassButton[] {
@@ -86,13 +64,11 @@ function closedLabel(code: ErrorCode, session: ClassSession, now: number): strin
 
 export function classChoices(session: ClassSession, member: Member, now: number): ClassChoices {
   const held = heldOn(member.bookings, session.id);
-  const eligibility = eligibilityOf(member, now);
-  const decision = decideBook(session, held, eligibility, now);
+  const decision = decideBook(member, { session }, now);
   const closed = (code: ErrorCode): ClassChoices => ({
     buttons: [{ label: closedLabel(code, session, now) }],
   });
-  const lack = eligibility.paidUp ? 'booking_limit' : 'membership_required';
-  const obstacle = canTakeSpace(eligibility) ? undefined : lack;
+  const obstacle = obstacleFor(member, givenUpFor(held, member.bookings, now), now);
 
   if (held && session.status !== 'cancelled') {
     const leaving = decideCancel(held, session, false, now);
@@ -110,9 +86,24 @@ export function classChoices(session: ClassSession, member: Member, now: number)
   return closed(decision.code);
 }
 
+/**
+ * The bookings that the member can give up for this class: at once if it has a space, and otherwise
+ * when one comes. One inside its own two hours is never given up by a promotion, so it cannot wait.
+ */
+export function swapCandidates(session: ClassSession, member: Member, now: number): OwnBooking[] {
+  const waits = spacesLeft(session) <= 0;
+  return member.bookings.filter((booking) => {
+    if (waits && isShortNotice(booking.session, now)) return false;
+    const decision = decideBook(member, { session, replacing: booking.id }, now);
+    return decision.action !== 'refuse' && decision.givesUp.length > 0;
+  });
+}
+
 export interface ChangeChoices {
   /** The classes that the booking can move to now. */
   targets: ClassSession[];
+  /** The full classes that the member can wait for while they keep the booking. */
+  full: ClassSession[];
   /** Set where it is the member, and not the timetable, that rules a class out. */
   obstacle?: Rejection;
 }
@@ -123,18 +114,15 @@ export function changeChoices(
   member: Member,
   now: number,
 ): ChangeChoices {
-  const eligibility = eligibilityOf(member, now);
-  const choices: ChangeChoices = { targets: [] };
+  const choices: ChangeChoices = { targets: [], full: [] };
   for (const to of sessions) {
-    const heldOnTarget = heldOn(member.bookings, to.id);
-    const decision = decideChange(
-      { booking, from: booking.session, to, heldOnTarget },
-      eligibility,
-      now,
-    );
+    const decision = decideChange(member, { booking, to }, now);
     if (decision.action === 'change') choices.targets.push(to);
     else if (decision.code === 'booking_limit' || decision.code === 'membership_required') {
       choices.obstacle = decision;
+    } else if (decision.code === 'session_full') {
+      const canWait = swapCandidates(to, member, now).some(({ id }) => id === booking.id);
+      if (canWait) choices.full.push(to);
     }
   }
   return choices;

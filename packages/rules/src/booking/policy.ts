@@ -7,6 +7,7 @@ const OPENS_DAYS_BEFORE = 7;
 export const CLOSES_BEFORE = 30 * MINUTE;
 export const LATE_WITHIN = 2 * HOUR;
 export const REMINDER_BEFORE = HOUR;
+const ATTENDANCE_BEFORE = 30 * MINUTE;
 
 export type BookingWindow = Pick<ClassSession, 'opensAt' | 'closesAt' | 'lateFrom'>;
 export type Slot = Pick<ClassSession, 'startsAt' | 'durationMin'>;
@@ -26,6 +27,15 @@ export function hasStarted(slot: Pick<Slot, 'startsAt'>, now: number): boolean {
 
 export function endOf(slot: Slot): number {
   return Date.parse(slot.startsAt) + slot.durationMin * MINUTE;
+}
+
+export function hasEnded(slot: Slot, now: number): boolean {
+  return now >= endOf(slot);
+}
+
+/** From when a member can be marked attended. A no-show can be marked from the start. */
+export function attendanceOpensAt(slot: Pick<Slot, 'startsAt'>): number {
+  return Date.parse(slot.startsAt) - ATTENDANCE_BEFORE;
 }
 
 export function overlaps(one: Slot, other: Slot): boolean {
@@ -49,8 +59,23 @@ export function windowErrorCode(
   return now >= Date.parse(session.closesAt) ? 'booking_closed' : undefined;
 }
 
+/** Members wait, and a free space goes to whoever books first because it is too late to promote. */
+export function isOpenToFirstComer(session: ClassSession, now: number): boolean {
+  return (
+    session.waitlistCount > 0 &&
+    spacesLeft(session) > 0 &&
+    isShortNotice(session, now) &&
+    !windowErrorCode(session, now)
+  );
+}
+
 export function isLive(booking: Pick<Booking, 'status'>): boolean {
   return booking.status !== 'cancelled';
+}
+
+/** The booking is one of its class's `bookedCount`. */
+export function holdsSpace(booking: Pick<Booking, 'status' | 'released'>): boolean {
+  return isLive(booking) && booking.status !== 'waitlisted' && !booking.released;
 }
 
 export function countsToLimit(booking: Booking, session: ClassSession, now: number): boolean {

@@ -1,13 +1,7 @@
-import {
-  type Attendance,
-  type Booking,
-  type ClassEdit,
-  type ClassSession,
-  HttpError,
-} from '@fitness/contract';
+import { type ClassEdit, type ClassSession, HttpError } from '@fitness/contract';
 import { momentLabel } from '@fitness/time';
 import type { Ledger } from './ledger';
-import { endOf, hasStarted, isLive, windowOf } from './policy';
+import { hasEnded, hasStarted, isLive, windowOf } from './policy';
 import { offerSpace, promote, promoteMember } from './promotion';
 
 export interface SessionEdit {
@@ -19,7 +13,7 @@ function assertEditable(session: ClassSession, edit: ClassEdit, now: number): vo
   if (session.status === 'cancelled') {
     throw new HttpError('session_cancelled', 'This class was cancelled, which cannot be undone');
   }
-  if (edit.status === 'cancelled' && now >= endOf(session)) {
+  if (edit.status === 'cancelled' && hasEnded(session, now)) {
     throw new HttpError('session_started', 'This class is over, so it cannot be cancelled');
   }
   if (edit.startsAt && edit.startsAt !== session.startsAt && hasStarted(session, now)) {
@@ -33,20 +27,30 @@ function assertEditable(session: ClassSession, edit: ClassEdit, now: number): vo
 
 function cancelSession(ledger: Ledger, session: ClassSession): void {
   for (const booking of ledger.bookingsOf(session)) {
+    const { status, userId } = booking;
     if (booking.late) ledger.update(booking, { late: false });
-    if (!isLive(booking)) continue;
+    if (status === 'cancelled') continue;
+    ledger.update(booking, { cancelledFrom: status });
     ledger.setStatus(booking, 'cancelled');
-    ledger.events.push({ kind: 'cancelled', userId: booking.userId, session });
+    ledger.tell({ kind: 'class-cancelled', userId, session });
   }
 }
 
-function move(ledger: Ledger, session: ClassSession, from: string): void {
-  Object.assign(session, windowOf(session.startsAt));
-  for (const booking of ledger.bookingsOf(session)) {
-    ledger.update(booking, { late: false, lateWaived: true });
-    if (isLive(booking)) {
-      ledger.events.push({ kind: 'moved', userId: booking.userId, session, from });
+/** The fields whose change is told to those booked and waiting. */
+const TOLD = ['startsAt', 'room', 'instructorName', 'durationMin'] as const;
+
+function changeSession(ledger: Ledger, session: ClassSession, before: ClassSession): void {
+  if (session.startsAt !== before.startsAt) {
+    Object.assign(session, windowOf(session.startsAt));
+    for (const booking of ledger.bookingsOf(session)) {
+      ledger.update(booking, { late: false, lateWaived: true });
     }
+  }
+  // Correcting the record of a class that is over is no news.
+  if (hasEnded(before, ledger.now)) return;
+  if (TOLD.every((field) => session[field] === before[field])) return;
+  for (const { userId } of ledger.bookingsOf(session).filter(isLive)) {
+    ledger.tell({ kind: 'class-edited', userId, session, before });
   }
 }
 
@@ -62,31 +66,19 @@ export function editSessions(ledger: Ledger, edits: SessionEdit[]): void {
 
   for (const { session, edit, before } of steps) {
     // Telling members of a new time for a cancelled class would only confuse them.
-    const changes = edit.status === 'cancelled' ? { status: edit.status } : edit;
+    const { cancelReason = null, ...details } = edit;
+    const changes = edit.status === 'cancelled' ? { status: edit.status, cancelReason } : details;
     ledger.changedSessions.add(Object.assign(session, changes, { version: session.version + 1 }));
     if (session.status === 'cancelled') cancelSession(ledger, session);
-    else if (session.startsAt !== before.startsAt) move(ledger, session, before.startsAt);
+    else changeSession(ledger, session, before);
   }
 
   for (const { session, before } of steps) {
-    if (session.status === 'cancelled') {
+    if (session.capacity > before.capacity) offerSpace(ledger, session);
+    else promote(ledger, session);
+    // A cancellation takes a member below the limit, and a later start can revive a swap's link.
+    if (session.status === 'cancelled' || session.startsAt !== before.startsAt) {
       for (const { userId } of ledger.bookingsOf(session)) promoteMember(ledger, userId);
-    } else if (session.capacity > before.capacity) {
-      offerSpace(ledger, session);
-    } else {
-      promote(ledger, session);
     }
   }
-}
-
-export function recordAttendance(ledger: Ledger, bookingId: string, mark: Attendance): Booking {
-  const booking = ledger.booking(bookingId);
-  if (!hasStarted(ledger.session(booking.sessionId), ledger.now)) {
-    throw new HttpError('session_not_started');
-  }
-  if (!isLive(booking) || booking.status === 'waitlisted') {
-    throw new HttpError('booking_changed', 'This member had no space in the class');
-  }
-  ledger.setStatus(booking, mark);
-  return booking;
 }

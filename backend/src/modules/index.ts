@@ -14,6 +14,7 @@ import { offers } from './offers/routes';
 import { push } from './push/routes';
 import { scheduling } from './scheduling/routes';
 import { service } from './service/routes';
+import { site } from './site/routes';
 import { staffKeys } from './staff-keys/routes';
 import { staffLog } from './staff-log/routes';
 import { swim } from './swim/routes';
@@ -37,4 +38,5 @@ export const centreModules: Module[] = [
   centre,
   activity,
   appLinks,
+  site,
 ];

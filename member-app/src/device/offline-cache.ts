@@ -1,2 +1,2 @@
-/** A phone has the app, and its bundled pictures, installed. */
-export function cacheForOffline(_picture: number): void {}
+/** A phone has the app's files installed. */
+export function cacheAppForOffline(): void {}

@@ -1,9 +1,31 @@
 import type * as native from './offline-cache';
 
-/** Has the browser keep the app's page and a bundled picture, so that they are there offline. */
-export const cacheForOffline: typeof native.cacheForOffline = (picture) => {
-  // In a web build, a required picture is its address and size.
-  new Image().src = (picture as unknown as { uri: string }).uri;
-  // Browsers offer this only over HTTPS or on localhost, and some refuse it in private windows.
-  navigator.serviceWorker?.register('/offline-page.js').catch(() => {});
+/** Browsers offer this only over HTTPS or on localhost, and some refuse it in private windows. */
+export const cacheAppForOffline: typeof native.cacheAppForOffline = () => {
+  if (__DEV__) return;
+  // Registering again retries a download that failed, and `update` looks for a new release.
+  navigator.serviceWorker
+    ?.register('/service-worker.js')
+    .then((registration) => registration.update())
+    .catch(() => {});
 };
+
+async function saveImage(cache: Cache, url: string): Promise<void> {
+  if (await cache.match(url)) return;
+  const response = await fetch(url);
+  if (!response.headers.get('content-type')?.startsWith('image/')) {
+    throw new Error(`${url} is not a picture`);
+  }
+  await cache.put(url, response);
+}
+
+/** Saves the map's pictures for the service worker, then drops the last map's. Rejects if one fails. */
+export async function cacheMapForOffline(urls: string[]): Promise<void> {
+  const cache = await globalThis.caches?.open('map');
+  if (!cache) return;
+  const wanted = urls.map((url) => new URL(url, location.href).href);
+  await Promise.all(wanted.map((url) => saveImage(cache, url)));
+  for (const saved of await cache.keys()) {
+    if (!wanted.includes(saved.url)) await cache.delete(saved);
+  }
+}

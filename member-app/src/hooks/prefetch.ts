@@ -12,9 +12,8 @@ import {
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { cacheForOffline } from '@/device/offline-cache';
+import { cacheAppForOffline } from '@/device/offline-cache';
 import { call } from '@/lib/api';
-import { bundledMap } from '@/lib/bundled-map';
 import { queryClient } from '@/lib/query-client';
 import { useOffline } from '@/stores/connection';
 import { useSignedIn } from '@/stores/token';
@@ -47,6 +46,7 @@ export function usePrefetch(): void {
   useEffect(() => {
     if (offline) return;
     const prefetch = (): void => {
+      cacheAppForOffline();
       for (const endpoint of PREFETCHED) {
         if (signedIn || endpoint.access === 'public') {
           void queryClient.prefetchQuery(endpointOptions(endpoint));
@@ -54,7 +54,6 @@ export function usePrefetch(): void {
       }
     };
     prefetch();
-    cacheForOffline(bundledMap.image);
     return focusManager.subscribe((focused) => focused && prefetch());
   }, [offline, signedIn]);
 

@@ -12,8 +12,8 @@ export const getHealth = endpoint({
 export const serverConfig = z.object({
   /** A sample centre, with stand-ins for Apple, payment, push and health. */
   demo: z.boolean(),
-  /** The base of shared links, with no trailing slash. */
-  publicUrl: z.string(),
+  /** The base of shared links, with no trailing slash. If null, an app uses the address that it calls. */
+  publicUrl: z.string().nullable(),
   signIn: z.object({ native: z.boolean(), web: z.boolean() }),
   payment: z.enum(['reception', 'gateway', 'test-cards']),
 });

@@ -3,7 +3,7 @@ import type { Module } from '../../server/context';
 import { purgeIdempotencyKeys } from '../../server/idempotency';
 
 export const service: Module = {
-  routes(routes, { demo, integrations, publicUrl }) {
+  routes(routes, { demo, integrations, settings }) {
     function paymentKind(): ServerConfig['payment'] {
       if (!integrations.gateway) return 'reception';
       return demo ? 'test-cards' : 'gateway';
@@ -13,7 +13,7 @@ export const service: Module = {
 
     routes.add(getConfig, async () => ({
       demo,
-      publicUrl: publicUrl(),
+      publicUrl: settings.PUBLIC_URL ?? null,
       signIn: {
         native: integrations.verifyApple !== undefined,
         web: integrations.appleWeb !== undefined,

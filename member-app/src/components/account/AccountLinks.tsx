@@ -9,6 +9,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { signOutNow } from '@/hooks/account';
 import { useSignedIn } from '@/stores/token';
+import { InstallRow } from './InstallRow';
 
 const opens = (path: string) => (): void => router.push(path);
 
@@ -22,6 +23,7 @@ export function AccountLinks(): ReactNode {
         <Row icon={Bell} title="Notification settings" onPress={opens('/notifications')} />
         <Row icon={Activity} title="Activity" onPress={opens('/activity')} />
       </RowGroup>
+      <InstallRow />
       {signedIn && (
         <RowGroup>
           <Row icon={LogOut} title="Sign out" role="button" onPress={signOutNow} />

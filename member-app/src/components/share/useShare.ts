@@ -1,7 +1,7 @@
 import { summaryOf } from '@fitness/text';
-import { toast } from '@fitness/ui';
 import { share } from '@/device/share';
 import { useConfigQuery } from '@/hooks/config';
+import { apiUrl } from '@/lib/settings';
 
 export interface Shareable {
   title: string;
@@ -13,10 +13,7 @@ export interface Shareable {
 
 /** Shares a link that opens in the app, or in a browser for someone without it. */
 export function useShare(): (item: Shareable) => Promise<void> {
-  const config = useConfigQuery();
-  return async ({ title, summary, path }) => {
-    const publicUrl = (config.data ?? (await config.refetch()).data)?.publicUrl;
-    if (publicUrl) await share({ title, summary: summaryOf(summary), url: publicUrl + path });
-    else toast.error('Couldn’t make a link', 'Try again when you are online.');
-  };
+  const base = useConfigQuery().data?.publicUrl ?? new URL(apiUrl).origin;
+  return ({ title, summary, path }) =>
+    share({ title, summary: summaryOf(summary), url: base + path });
 }

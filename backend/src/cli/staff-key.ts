@@ -1,6 +1,6 @@
-import { fields } from '@fitness/contract';
+import { fields, type StaffRole, staffRole } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import { Database, engineFor } from '../db/database';
 import type { Transaction } from '../db/tables';
 import { addStaffKey, listStaffKeys, revokeStaffKey } from '../modules/staff-keys/keys';
@@ -25,8 +25,13 @@ staffKey
   .command('add')
   .description('make a key, and print it alone on the last line')
   .argument('<NAME>', 'who holds it', keyName)
-  .action(async (name: string) => {
-    const key = await inDatabase((trx) => addStaffKey(trx, name, Date.now()));
+  .addOption(
+    new Option('--role <ROLE>', 'an instructor only reads the timetable and marks registers')
+      .choices(staffRole.options)
+      .default('desk'),
+  )
+  .action(async (name: string, { role }: { role: StaffRole }) => {
+    const key = await inDatabase((trx) => addStaffKey(trx, name, Date.now(), role));
     console.log(`The key for ${name}. It cannot be shown again:\n${key}`);
   });
 
@@ -34,9 +39,10 @@ staffKey
   .command('list')
   .description('list the keys by name')
   .action(async () => {
-    const lines = (await inDatabase(listStaffKeys)).map(({ name, createdAt, revokedAt }) => {
+    const lines = (await inDatabase(listStaffKeys)).map(({ name, role, createdAt, revokedAt }) => {
       const revoked = revokedAt ? `\trevoked ${inDublin(revokedAt).date}` : '';
-      return `${name}\tadded ${inDublin(createdAt).date}${revoked}`;
+      const instructor = role === 'instructor' ? '\tinstructor' : '';
+      return `${name}\tadded ${inDublin(createdAt).date}${instructor}${revoked}`;
     });
     console.log(lines.join('\n') || 'There are no staff keys yet');
   });

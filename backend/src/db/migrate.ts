@@ -13,6 +13,7 @@ import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
 import { addSeriesValues } from './migrations/series';
 import { createSignInCodes } from './migrations/sign-in-codes';
+import { addStaffRolesAndLog } from './migrations/staff';
 import type { Transaction } from './tables';
 import { requestVacuum } from './vacuum';
 
@@ -34,6 +35,7 @@ export const MIGRATIONS: Migration[] = [
   addBookingStates,
   createOpeningReminders,
   createCalendarFeeds,
+  addStaffRolesAndLog,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

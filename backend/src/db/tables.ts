@@ -4,6 +4,7 @@ import type {
   DevicePlatform,
   NoticeKind,
   Period,
+  StaffRole,
   Topic,
 } from '@fitness/contract';
 import type { Generated, Kysely } from 'kysely';
@@ -92,11 +93,24 @@ export interface Tables {
   staffKeys: {
     id: string;
     name: string;
+    role: StaffRole;
     keyHash: string;
     createdAt: string;
     revokedAt: string | null;
   };
-  staffWrites: { id: string; keyName: string; request: string; at: string };
+  staffWrites: {
+    id: string;
+    keyName: string;
+    request: string;
+    at: string;
+    action: string;
+    target: string | null;
+    path: string | null;
+    /** The member that it was about, until their account is deleted. */
+    userId: string | null;
+    /** JSON */
+    changes: string;
+  };
   /** `owner` is a member's or a staff key's id. `answer` is JSON. */
   idempotency: { owner: string; key: string; request: string; answer: string; createdAt: string };
   membershipTypes: Withdrawable & {

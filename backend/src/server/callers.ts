@@ -1,4 +1,4 @@
-import { type Access, HttpError } from '@fitness/contract';
+import { type Access, type Endpoint, HttpError, type StaffRole } from '@fitness/contract';
 import { toInstant } from '@fitness/time';
 import DataLoader from 'dataloader';
 import { MEMBER_PREFIX, STAFF_PREFIX, sha256 } from '../lib/secrets';
@@ -13,6 +13,7 @@ export interface Member {
 export interface Staff {
   id: string;
   name: string;
+  role: StaffRole;
 }
 
 export type CallerFor<A extends Access> = {
@@ -23,7 +24,7 @@ export type CallerFor<A extends Access> = {
 }[A];
 
 export type Identify = (
-  access: Exclude<Access, 'public'>,
+  endpoint: Endpoint,
   authorization: string | undefined,
 ) => Promise<Member | Staff | undefined>;
 
@@ -49,14 +50,14 @@ export function identifier({ read }: Context): Identify {
     return read((db) =>
       db
         .selectFrom('staffKeys')
-        .select(['id', 'name'])
+        .select(['id', 'name', 'role'])
         .where('keyHash', '=', keyHash)
         .where('revokedAt', 'is', null)
         .executeTakeFirst(),
     );
   }
 
-  return async (access, authorization) => {
+  return async ({ access, instructors }, authorization) => {
     if (access === 'optional' && !authorization) return undefined;
     const secret = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
     const isStaff = secret.startsWith(STAFF_PREFIX);
@@ -66,6 +67,12 @@ export function identifier({ read }: Context): Identify {
     if (!caller) throw new HttpError('unauthorized');
     if (isStaff !== (access === 'staff')) {
       throw new HttpError('forbidden', isStaff ? 'This is for members' : 'This is for staff');
+    }
+    if ('role' in caller && caller.role !== 'desk' && !instructors) {
+      throw new HttpError(
+        'forbidden',
+        'An instructor’s key only reads the timetable and marks registers',
+      );
     }
     return caller;
   };

@@ -13,7 +13,7 @@ import { type CallerFor, identifier, type Member, type Staff } from './callers';
 import type { Context } from './context';
 import { PublicCache } from './public-cache';
 import { rateLimiter } from './rate-limits';
-import { type StaffTransaction, writeAsStaff } from './staff-write';
+import { type StaffTransaction, type StaffWriteResult, writeAsStaff } from './staff-write';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -49,8 +49,13 @@ export interface Routes {
     endpoint: E,
     handler: Handler<E, ReadAccess<E>>,
   ): void;
-  /** The handler runs in a transaction, once per `Idempotency-Key`, and the write is recorded. */
-  staffWrite<E extends StaffWrite>(endpoint: E, handler: Handler<E, StaffTransaction>): void;
+  /** The handler runs in a transaction, once per `Idempotency-Key`, and must say what to log. */
+  staffWrite<E extends StaffWrite>(
+    endpoint: E,
+    handler: (
+      input: RouteRequest<E> & StaffTransaction,
+    ) => Promise<StaffWriteResult<ResponseOf<E>>>,
+  ): void;
   /** For the few routes that are not JSON. */
   api: FastifyInstance;
 }
@@ -108,7 +113,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
     const { method, access } = endpoint;
     const admit = async (request: FastifyRequest): Promise<void> => {
       if (access !== 'public')
-        request.caller = await identify(access, request.headers.authorization);
+        request.caller = await identify(endpoint, request.headers.authorization);
       await limit(endpoint, request);
     };
     api.route({
@@ -124,7 +129,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
         } catch (error) {
           // A deleted account makes this a 401.
           if (access === 'member' && mayBeErased(error)) {
-            await identify(access, request.headers.authorization);
+            await identify(endpoint, request.headers.authorization);
           }
           throw error;
         }

@@ -1,12 +1,10 @@
 import { HttpError, invalid } from '@fitness/contract';
-import { toInstant } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
 import type { Transaction } from '../db/tables';
 import type { Writer } from '../db/writer';
-import { newId } from '../lib/ids';
 import { found } from '../lib/records';
-import type { Staff } from './callers';
 import { IdempotencyStore, idempotentRequestOf } from './idempotency';
+import { type LogEntry, logStaffWrite } from './staff-log';
 
 export interface StaffTransaction {
   trx: Transaction;
@@ -22,13 +20,20 @@ function expectedVersion(ifMatch: string | undefined): number | undefined {
   return Number(version);
 }
 
-/** Runs a staff write once per `Idempotency-Key`, and records who made it in the same transaction. */
-export function writeAsStaff<Answer>(
+export interface StaffWriteResult<Response> {
+  response: Response;
+  log: LogEntry;
+  /** The response holds a code, so it is not stored, and a repeated request runs again. */
+  secret?: true;
+}
+
+/** Runs a staff write once per `Idempotency-Key`, and logs it in the same transaction. */
+export function writeAsStaff<Response>(
   writer: Writer,
   request: FastifyRequest,
-  work: (transaction: StaffTransaction) => Promise<Answer>,
-): Promise<Answer> {
-  const intent = idempotentRequestOf(request);
+  work: (transaction: StaffTransaction) => Promise<StaffWriteResult<Response>>,
+): Promise<Response> {
+  const idempotent = idempotentRequestOf(request);
   const expected = expectedVersion(request.headers['if-match']);
   const editable: StaffTransaction['editable'] = (row) => {
     const record = found(row);
@@ -37,22 +42,14 @@ export function writeAsStaff<Answer>(
   };
 
   return writer.run(async (trx, now) => {
-    const answers = await IdempotencyStore.load<Answer>(trx, [intent]);
-    const earlier = answers.earlier(intent);
+    const responses = await IdempotencyStore.load<Response>(trx, [idempotent]);
+    const earlier = responses.earlier(idempotent);
     if (earlier !== undefined) return earlier;
 
-    const answer = await work({ trx, now, editable });
-    answers.record(intent, answer);
-    await answers.save(trx, now);
-    await trx
-      .insertInto('staffWrites')
-      .values({
-        id: newId(),
-        keyName: (request.caller as Staff).name,
-        request: `${request.method} ${request.url}`,
-        at: toInstant(now),
-      })
-      .execute();
-    return answer;
+    const { response, log, secret } = await work({ trx, now, editable });
+    if (!secret) responses.record(idempotent, response);
+    await responses.save(trx, now);
+    await logStaffWrite(trx, request, log, now);
+    return response;
   });
 }

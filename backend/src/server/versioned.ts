@@ -1,6 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 import { flag, type Tables } from '../db/tables';
 import { newId } from '../lib/ids';
+import type { LogEntry } from './staff-log';
 import type { StaffTransaction } from './staff-write';
 
 // Adding and editing the records that staff publish. Each has a `version` and can be withdrawn.
@@ -32,7 +33,7 @@ export async function editVersioned<Table extends VersionedTable>(
   table: Table,
   id: string,
   changesTo: (before: Row<Table>) => Partial<Values<Table>>,
-): Promise<Row<Table>> {
+): Promise<[before: Row<Table>, after: Row<Table>]> {
   const name: VersionedTable = table;
   const before = editable(
     await trx.selectFrom(name).selectAll().where('id', '=', id).executeTakeFirst(),
@@ -44,5 +45,30 @@ export async function editVersioned<Table extends VersionedTable>(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  return row as unknown as Row<Table>;
+  return [before, row] as unknown as [Row<Table>, Row<Table>];
+}
+
+interface Published {
+  id: string;
+  active: boolean;
+  name?: string;
+  title?: string;
+}
+
+/** The log entry for a record that was added, or edited from `before`. `noun` is such as "an offer". */
+export function versionedLog(
+  noun: string,
+  section: string,
+  after: Published,
+  before?: Published,
+): LogEntry {
+  let verb = before ? 'Edited' : 'Added';
+  if (before && before.active !== after.active) verb = after.active ? 'Restored' : 'Withdrew';
+  return {
+    action: `${verb} ${noun}`,
+    target: after.name ?? after.title,
+    path: `${section}/${after.id}`,
+    before,
+    after,
+  };
 }

@@ -94,6 +94,7 @@ export const getRoster = endpoint({
   path: '/admin/classes/:id/roster',
   summary: 'Every booking of a class, in the order made',
   access: 'staff',
+  instructors: true,
   response: z.object({ session: classSession, bookings: z.array(rosterEntry) }),
 });
 
@@ -105,6 +106,7 @@ export const markAttendance = endpoint({
   path: '/admin/bookings/:id',
   summary: 'Mark attended or no-show once the class has started; "booked" takes the mark off',
   access: 'staff',
+  instructors: true,
   body: z.object({ status: attendance }),
   response: z.object({ booking }),
 });

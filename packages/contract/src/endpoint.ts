@@ -9,6 +9,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** A staff endpoint refuses an instructor's key unless it sets this. */
+  instructors?: true;
   query?: z.ZodType;
   body?: z.ZodType;
   /** The request's body is a file, sent as `application/octet-stream`. */

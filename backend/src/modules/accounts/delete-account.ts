@@ -2,6 +2,7 @@ import { HttpError } from '@fitness/contract';
 import { withdrawMember } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
 import { requestVacuum } from '../../db/vacuum';
+import { removeMemberFromLog } from '../../server/staff-log';
 import { withLedger } from '../bookings/ledger-store';
 
 /** Frees future spaces and promotes. Past classes lose the member's rows too, so their counts fall. */
@@ -46,6 +47,7 @@ export async function deleteMember(trx: Transaction, userId: string, now: number
   await cancelBookings(trx, userId, now);
   await anonymisePayments(trx, userId);
   await deleteStoredResponses(trx, userId);
+  await removeMemberFromLog(trx, userId);
   // The schema's foreign keys take everything else.
   const deleted = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
   if (deleted.numDeletedRows === 0n) throw new HttpError('unauthorized');

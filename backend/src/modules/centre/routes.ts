@@ -10,7 +10,7 @@ export const centre: Module = {
     });
 
     routes.staffWrite(saveCentre, async ({ trx, body, editable }) => {
-      const current = await trx.selectFrom('centre').select('version').executeTakeFirst();
+      const current = await trx.selectFrom('centre').selectAll().executeTakeFirst();
       // Version 0 lets the first save, too, refuse to overwrite a colleague's.
       const { version } = editable(current ?? { version: 0 });
       const row = { document: toDocument(body), version: version + 1 };
@@ -19,7 +19,16 @@ export const centre: Module = {
         .values({ id: CENTRE_ID, ...row })
         .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
         .execute();
-      return { centre: toCentre(row) };
+      const after = toCentre(row);
+      return {
+        response: { centre: after },
+        log: {
+          action: 'Saved the centre’s details',
+          path: '/centre',
+          before: current && toCentre(current),
+          after,
+        },
+      };
     });
   },
 };

@@ -1,7 +1,7 @@
 import { addClassType, editClassType, listClassTypes } from '@fitness/contract';
 import { withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
-import { addVersioned, editVersioned } from '../../server/versioned';
+import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
 
 export const classTypes: Module = {
   routes(routes) {
@@ -12,13 +12,26 @@ export const classTypes: Module = {
       };
     });
 
-    routes.staffWrite(addClassType, async (write) => ({
-      classType: withActive(await addVersioned(write, 'classTypes', write.body)),
-    }));
+    routes.staffWrite(addClassType, async (write) => {
+      const classType = withActive(await addVersioned(write, 'classTypes', write.body));
+      return {
+        response: { classType },
+        log: versionedLog('a class type', '/class-types', classType),
+      };
+    });
 
     routes.staffWrite(editClassType, async (write) => {
-      const row = await editVersioned(write, 'classTypes', write.params.id, () => write.body);
-      return { classType: withActive(row) };
+      const [before, after] = await editVersioned(
+        write,
+        'classTypes',
+        write.params.id,
+        () => write.body,
+      );
+      const classType = withActive(after);
+      return {
+        response: { classType },
+        log: versionedLog('a class type', '/class-types', classType, withActive(before)),
+      };
     });
   },
 };

@@ -23,11 +23,21 @@ export const memberships: Module = {
     });
 
     routes.staffWrite(recordPayment, async ({ trx, now, params, body }) => {
-      const row = await settleAtReception(trx, now, found(await membershipById(trx, params.id)), {
+      const before = found(await membershipById(trx, params.id));
+      const row = await settleAtReception(trx, now, before, {
         paid: body.outcome === 'paid',
         paymentRef: body.paymentRef ?? null,
       });
-      return { membership: toMembership(row, now) };
+      return {
+        response: { membership: toMembership(row, now) },
+        log: {
+          action: body.outcome === 'paid' ? 'Recorded a payment' : 'Recorded a failed payment',
+          target: row.name,
+          userId: row.userId,
+          before,
+          after: row,
+        },
+      };
     });
   },
   jobs: [pollPendingPayments],

@@ -11,7 +11,7 @@ import { isOnSale } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import type { Routes } from '../../server/routes';
-import { addVersioned, editVersioned } from '../../server/versioned';
+import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
 import { toMembershipType } from './queries';
 
 async function cheapestFirst(db: Reader): Promise<MembershipType[]> {
@@ -46,16 +46,34 @@ export function membershipTypeRoutes(routes: Routes): void {
       endDate: endDateFor(body.period, body.endDate),
       benefits: JSON.stringify(body.benefits),
     });
-    return { membershipType: toMembershipType(row) };
+    const membershipType = toMembershipType(row);
+    return {
+      response: { membershipType },
+      log: versionedLog('a membership type', '/membership-types', membershipType),
+    };
   });
 
   routes.staffWrite(editMembershipType, async (write) => {
     const { currency, ...body } = write.body;
-    const row = await editVersioned(write, 'membershipTypes', write.params.id, ({ period }) => ({
-      ...body,
-      endDate: endDateFor(body.period ?? period, body.endDate),
-      benefits: JSON.stringify(body.benefits),
-    }));
-    return { membershipType: toMembershipType(row) };
+    const [before, after] = await editVersioned(
+      write,
+      'membershipTypes',
+      write.params.id,
+      ({ period }) => ({
+        ...body,
+        endDate: endDateFor(body.period ?? period, body.endDate),
+        benefits: JSON.stringify(body.benefits),
+      }),
+    );
+    const membershipType = toMembershipType(after);
+    return {
+      response: { membershipType },
+      log: versionedLog(
+        'a membership type',
+        '/membership-types',
+        membershipType,
+        toMembershipType(before),
+      ),
+    };
   });
 }

@@ -12,7 +12,7 @@ import { DAY, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
-import { addVersioned, editVersioned } from '../../server/versioned';
+import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
 import { type Announcement, amendAnnouncement, announce } from '../push/announce';
 
 /** After this long, an undelivered push is no longer news. */
@@ -55,14 +55,18 @@ export const news: Module = {
       const publishedAt = body.publishedAt ?? toInstant(now);
       const newsItem = withActive(await addVersioned(write, 'news', { ...body, publishedAt }));
       await announce(trx, newsItem, announcement(newsItem, now), now);
-      return { newsItem };
+      return { response: { newsItem }, log: versionedLog('a news item', '/news', newsItem) };
     });
 
     routes.staffWrite(editNewsItem, async (write) => {
       const { trx, now, params, body } = write;
-      const newsItem = withActive(await editVersioned(write, 'news', params.id, () => body));
+      const [before, after] = await editVersioned(write, 'news', params.id, () => body);
+      const newsItem = withActive(after);
       await amendAnnouncement(trx, newsItem, announcement(newsItem, now), now);
-      return { newsItem };
+      return {
+        response: { newsItem },
+        log: versionedLog('a news item', '/news', newsItem, withActive(before)),
+      };
     });
   },
 };

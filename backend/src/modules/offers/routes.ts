@@ -13,7 +13,7 @@ import { addDays, inDublin, startOfDay } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
-import { addVersioned, editVersioned } from '../../server/versioned';
+import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
 import { type Announcement, amendAnnouncement, announce } from '../push/announce';
 
 function announcement(offer: Offer): Announcement {
@@ -61,18 +61,21 @@ export const offers: Module = {
       checkDates(body);
       const offer = withActive(await addVersioned(write, 'offers', body));
       await announce(trx, offer, announcement(offer), now);
-      return { offer };
+      return { response: { offer }, log: versionedLog('an offer', '/offers', offer) };
     });
 
     routes.staffWrite(editOffer, async (write) => {
       const { trx, now, params, body } = write;
-      const row = await editVersioned(write, 'offers', params.id, (before) => {
-        checkDates({ ...before, ...body });
+      const [before, after] = await editVersioned(write, 'offers', params.id, (stored) => {
+        checkDates({ ...stored, ...body });
         return body;
       });
-      const offer = withActive(row);
+      const offer = withActive(after);
       await amendAnnouncement(trx, offer, announcement(offer), now);
-      return { offer };
+      return {
+        response: { offer },
+        log: versionedLog('an offer', '/offers', offer, withActive(before)),
+      };
     });
   },
 };

@@ -19,7 +19,10 @@ export const push: Module = {
 
     routes.staffWrite(sendPush, async ({ trx, now, body }) => {
       await queuePushes(trx, [{ ...body, path: '/', expiresAt: toInstant(now + DAY) }], now);
-      return { devices: await countFollowers(trx, body.topic, platforms) };
+      return {
+        response: { devices: await countFollowers(trx, body.topic, platforms) },
+        log: { action: 'Sent a push message', target: body.title, after: body },
+      };
     });
   },
   jobs: pushJobs,

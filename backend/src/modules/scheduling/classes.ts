@@ -8,12 +8,16 @@ import {
   scheduleClasses,
 } from '@fitness/contract';
 import { editSessions, hasStarted } from '@fitness/rules';
+import { pluralise } from '@fitness/text';
 import { dayLabel, inDublin, momentLabel, WEEKDAYS, weekdayOf } from '@fitness/time';
+import { found } from '../../lib/records';
 import type { Routes } from '../../server/routes';
 import { withLedger } from '../bookings/ledger-store';
 import { classTypesOf } from '../class-types/queries';
+import { classLogTarget } from '../classes/log';
 import { sessionById, toSession } from '../classes/queries';
 import { type Push, queuePushes } from '../push/outbox';
+import { editAction } from './log';
 import { overlapsWith } from './overlaps';
 import { planEdit, planSeries } from './series';
 
@@ -47,7 +51,14 @@ export function classSchedulingRoutes(routes: Routes): void {
     const sessions = rows.map(toSession).sort((a, b) => a.startsAt.localeCompare(b.startsAt));
     const next = sessions.find((session) => !hasStarted(session, now));
     if (next) await queuePushes(trx, [announcement(type.name, next)], now);
-    return { sessions };
+    return {
+      response: { sessions },
+      log: {
+        action: `Added ${pluralise(sessions.length, 'class')}`,
+        ...(await classLogTarget(trx, found(sessions[0]))),
+        after: body,
+      },
+    };
   });
 
   routes.add(getClassEditOverlaps, async ({ db, now, params, query: { scope, ...edit } }) => {
@@ -79,14 +90,23 @@ export function classSchedulingRoutes(routes: Routes): void {
     const first = editable(await sessionById(trx, params.id));
     const plan = await planEdit(trx, 'classSessions', first, { scope, edit: body }, now);
     const edits = plan.map(({ session, edit }) => ({ sessionId: session.id, edit }));
-    return withLedger(
+    const session = await withLedger(
       trx,
       now,
       { wholeSessions: edits.map(({ sessionId }) => sessionId) },
       (ledger) => {
         editSessions(ledger, edits);
-        return { session: ledger.session(first.id) };
+        return ledger.session(first.id);
       },
     );
+    return {
+      response: { session },
+      log: {
+        action: editAction('class', plan.length, first, session),
+        ...(await classLogTarget(trx, first)),
+        before: first,
+        after: session,
+      },
+    };
   });
 }

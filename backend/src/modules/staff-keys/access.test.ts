@@ -26,13 +26,17 @@ test('the admin routes are exactly the staff endpoints of the contract', async (
   expect(served.map(named).sort()).toEqual(declared.map(named).sort());
 });
 
-test('every admin route refuses a visitor, a member and a revoked key, and admits staff', async () => {
+test('every admin route refuses a visitor, a member and a revoked key, and few admit an instructor', async () => {
   const { centre, routes } = await openWithAdminRoutes();
   const { writer } = centre.context;
   const leaver = centre.as(await writer.run((trx, now) => addStaffKey(trx, 'leaver', now)));
-  expect((await leaver.get('/admin/key')).body).toEqual({ name: 'leaver' });
+  expect((await leaver.get('/admin/key')).body).toEqual({ name: 'leaver', role: 'desk' });
   await writer.run((trx, now) => revokeStaffKey(trx, 'leaver', now));
   const member = await centre.member();
+  const instructor = centre.as(
+    await writer.run((trx, now) => addStaffKey(trx, 'Niamh', now, 'instructor')),
+  );
+  const openToInstructors = [];
 
   expect(routes).not.toEqual([]);
   for (const route of routes) {
@@ -49,5 +53,12 @@ test('every admin route refuses a visitor, a member and a revoked key, and admit
       named(route),
     ).toEqual([401, 403, 401]);
     expect([200, 400, 404], named(route)).toContain(await statusFor(centre.staff));
+    if (route.method !== 'HEAD' && (await statusFor(instructor)) !== 403)
+      openToInstructors.push(named(route));
   }
+  expect(openToInstructors.sort()).toEqual([
+    'GET /admin/classes/:id/roster',
+    'GET /admin/key',
+    'PATCH /admin/bookings/:id',
+  ]);
 });

@@ -3,6 +3,6 @@ import type { Module } from '../../server/context';
 
 export const staffKeys: Module = {
   routes(routes) {
-    routes.add(getStaffKey, async ({ caller }) => ({ name: caller.name }));
+    routes.add(getStaffKey, async ({ caller }) => ({ name: caller.name, role: caller.role }));
   },
 };

@@ -1,14 +1,27 @@
 import { listStaffWrites, STAFF_LOG_PAGE_SIZE } from '@fitness/contract';
 import type { Module } from '../../server/context';
+import { register } from '../register/routes';
 
 export const staffLog: Module = {
-  routes(routes) {
+  routes(routes, context) {
+    register.routes?.(routes, context);
     routes.add(listStaffWrites, async ({ db, query: { before } }) => {
-      const newestFirst = db.selectFrom('staffWrites').selectAll().orderBy('id', 'desc');
-      const rows = await (before ? newestFirst.where('id', '<', before) : newestFirst)
+      const rows = await db
+        .selectFrom('staffWrites')
+        .leftJoin('users', 'users.id', 'staffWrites.userId')
+        .selectAll('staffWrites')
+        .select('users.name')
+        .$if(before !== undefined, (query) => query.where('staffWrites.id', '<', before as string))
+        .orderBy('staffWrites.id', 'desc')
         .limit(STAFF_LOG_PAGE_SIZE + 1)
         .execute();
-      const writes = rows.slice(0, STAFF_LOG_PAGE_SIZE);
+      const writes = rows
+        .slice(0, STAFF_LOG_PAGE_SIZE)
+        .map(({ userId, name, changes, ...row }) => ({
+          ...row,
+          member: userId ? { id: userId, name } : null,
+          changes: JSON.parse(changes),
+        }));
       return { writes, next: (rows.length > writes.length && writes.at(-1)?.id) || null };
     });
   },

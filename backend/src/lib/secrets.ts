@@ -3,8 +3,8 @@ import { hash, randomBytes } from 'node:crypto';
 export const MEMBER_PREFIX = 'fbm_';
 export const STAFF_PREFIX = 'fbs_';
 
-export function sha256(text: string): string {
-  return hash('sha256', text);
+export function sha256(data: string | Uint8Array): string {
+  return hash('sha256', data);
 }
 
 /** A bearer secret. Only its `sha256` is ever stored. */

@@ -23,7 +23,8 @@ export function idempotentRequestOf(request: FastifyRequest): IdempotentRequest 
   if (key.length > MAX_KEY_LENGTH) {
     throw invalid({ 'Idempotency-Key': `At most ${MAX_KEY_LENGTH} characters` });
   }
-  const asked = `${request.method} ${request.url} ${JSON.stringify(request.body)}`;
+  const { method, url, body } = request;
+  const asked = `${method} ${url} ${Buffer.isBuffer(body) ? sha256(body) : JSON.stringify(body)}`;
   const owner = request.caller.id;
   return { owner, key: `${owner} ${key}`, request: sha256(asked) };
 }

@@ -1,12 +1,20 @@
 import {
   type Endpoint,
   errorBody,
+  fileTooLarge,
   HttpError,
+  MEGABYTE,
   type ParamsOf,
   type ParsedInput,
   type ResponseOf,
 } from '@fitness/contract';
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type {
+  FastifyError,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+} from 'fastify';
 import { z } from 'zod';
 import type { Reader } from '../db/tables';
 import { type CallerFor, identifier, type Member, type Staff } from './callers';
@@ -39,6 +47,15 @@ type ReadAccess<E extends Endpoint> = E['method'] extends 'GET'
   : unknown;
 
 type StaffWrite = Endpoint & { access: 'staff'; method: Exclude<Endpoint['method'], 'GET'> };
+
+interface Upload<E extends Endpoint> {
+  file: Buffer;
+  /** Runs as a `staffWrite` handler does. Do the slow work before it, since it holds the lock. */
+  write(
+    work: (transaction: StaffTransaction) => Promise<StaffWriteResult<ResponseOf<E>>>,
+  ): Promise<ResponseOf<E>>;
+}
+
 type NotStaffWrite = Endpoint & ({ method: 'GET' } | { access: 'public' | 'optional' | 'member' });
 
 /** Serves the contract's endpoints: access, limits, validation and OpenAPI all follow from each. */
@@ -56,11 +73,18 @@ export interface Routes {
       input: RouteRequest<E> & StaffTransaction,
     ) => Promise<StaffWriteResult<ResponseOf<E>>>,
   ): void;
+  /** A staff write whose body is a file. It is read only once the key has been accepted. */
+  staffUpload<E extends StaffWrite & Required<Pick<Endpoint, 'upload'>>>(
+    endpoint: E,
+    handler: Handler<E, Upload<E>>,
+  ): void;
   /** For the few routes that are not JSON. */
   api: FastifyInstance;
 }
 
 const ID = /^[\w-]{1,64}$/;
+
+const FILE = z.any().meta({ type: 'string', format: 'binary' });
 
 function schemaOf({
   path,
@@ -68,6 +92,7 @@ function schemaOf({
   access,
   query,
   body,
+  upload,
   response: answer,
 }: Endpoint): FastifySchema {
   const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, z.string()]);
@@ -83,6 +108,7 @@ function schemaOf({
     ...(names.length > 0 && { params: z.object(Object.fromEntries(names)) }),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(upload && { consumes: ['application/octet-stream'], body: FILE }),
     response: { ...(answer ? { 200: answer } : { 204: z.undefined() }), default: errorBody },
   } as FastifySchema;
 }
@@ -100,6 +126,19 @@ function mayBeErased(error: unknown): boolean {
   return !(error instanceof HttpError) || ['not_found', 'membership_required'].includes(error.code);
 }
 
+/** Takes any content type as a file's bytes, since browsers and curl each label a file their own way. */
+function acceptFiles(scope: FastifyInstance, maxMegabytes: number): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser(
+    '*',
+    { parseAs: 'buffer', bodyLimit: maxMegabytes * MEGABYTE },
+    (_request, bytes, done) => done(null, bytes),
+  );
+  scope.setErrorHandler((error: FastifyError) => {
+    throw error.code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? fileTooLarge(maxMegabytes) : error;
+  });
+}
+
 export function routesOn(api: FastifyInstance, context: Context): Routes {
   const identify = identifier(context);
   const limit = rateLimiter(api);
@@ -109,6 +148,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
     endpoint: Endpoint,
     respond: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
     compresses: boolean,
+    scope: FastifyInstance = api,
   ): void {
     const { method, access } = endpoint;
     const admit = async (request: FastifyRequest): Promise<void> => {
@@ -116,7 +156,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
         request.caller = await identify(endpoint, request.headers.authorization);
       await limit(endpoint, request);
     };
-    api.route({
+    scope.route({
       method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
@@ -168,5 +208,16 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
           ),
         false,
       ),
+    staffUpload: (endpoint, handler) =>
+      void api.register(async (scope) => {
+        acceptFiles(scope, endpoint.upload.maxMegabytes);
+        const respond = (request: FastifyRequest): Promise<unknown> =>
+          handler({
+            ...routeRequest<typeof endpoint>(request),
+            file: Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
+            write: (work) => writeAsStaff(context.writer, request, work),
+          });
+        mount(endpoint, respond, false, scope);
+      }),
   };
 }

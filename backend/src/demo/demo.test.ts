@@ -39,3 +39,23 @@ test('the sample always has 14 full days, each state of a class and its sample m
     expect(await brokenInvariants(centre.db, centre.clock.now)).toEqual([]);
   }
 });
+
+test('what a person did stays through a restart', async () => {
+  const centre = await openCentre(await sampleCentre());
+  await topUpSample.run(centre.context);
+  const atLimit = await signIn(centre, 'at-limit');
+  const booked = async () =>
+    (await atLimit.get('/me/bookings')).body.bookings.filter(({ status }) => status === 'booked');
+  await atLimit.delete(`/bookings/${(await booked())[0].id}`);
+  await (await signIn(centre, 'also-paid-up')).delete('/me');
+  const { id } = (await centre.visitor.get('/classes')).body.sessions.at(-1);
+  await centre.db.deleteFrom('classSessions').where('id', '=', id).execute();
+  const kept = await booked();
+
+  await topUpSample.run(centre.context);
+
+  expect(kept).toHaveLength(2);
+  expect(await booked()).toEqual(kept);
+  expect((await centre.staff.get('/admin/members?q=okafor')).body.members).toEqual([]);
+  expect((await centre.visitor.get(`/classes/${id}`)).status).toBe(404);
+});

@@ -3,6 +3,7 @@ import { accounts } from './accounts/routes';
 import { activity } from './activity/routes';
 import { appLinks } from './app-links/routes';
 import { bookings } from './bookings/routes';
+import { calendar } from './calendar/routes';
 import { centre } from './centre/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
@@ -11,6 +12,7 @@ import { memberships } from './memberships/routes';
 import { news } from './news/routes';
 import { notices } from './notices/routes';
 import { offers } from './offers/routes';
+import { openingReminders } from './opening-reminders/routes';
 import { push } from './push/routes';
 import { scheduling } from './scheduling/routes';
 import { service } from './service/routes';
@@ -28,6 +30,8 @@ export const centreModules: Module[] = [
   scheduling,
   bookings,
   notices,
+  openingReminders,
+  calendar,
   news,
   offers,
   swim,

@@ -13,6 +13,7 @@ export const errors = {
   booking_not_open: [409, 'Booking has not opened yet'],
   booking_closed: [409, 'Booking has closed for this class'],
   booking_changed: [409, 'This booking has changed'],
+  reminder_too_late: [409, 'Booking opens in under five minutes, or is open already'],
   change_not_allowed: [409, 'This booking cannot move to that class'],
   session_cancelled: [409, 'This class was cancelled'],
   session_started: [409, 'This class has already started'],

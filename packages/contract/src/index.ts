@@ -1,6 +1,7 @@
 export * from './account';
 export * from './activity';
 export * from './bookings';
+export * from './calendar';
 export * from './centre';
 export * from './class-types';
 export * from './classes';
@@ -17,6 +18,7 @@ export * from './news';
 export * from './notices';
 export * from './offers';
 export * from './opening-hours';
+export * from './opening-reminders';
 export * from './overlaps';
 export * from './push';
 export * from './series';

@@ -3,10 +3,11 @@ import { HOUR, MINUTE, shiftDays, toInstant } from '@fitness/time';
 
 export const BOOKING_LIMIT = 3;
 export const WAITLIST_PLACES = 10;
-const OPENS_DAYS_BEFORE = 7;
+export const OPENS_DAYS_BEFORE = 7;
 export const CLOSES_BEFORE = 30 * MINUTE;
 export const LATE_WITHIN = 2 * HOUR;
 export const REMINDER_BEFORE = HOUR;
+const OPENING_REMINDER_BEFORE = 5 * MINUTE;
 const ATTENDANCE_BEFORE = 30 * MINUTE;
 
 export type BookingWindow = Pick<ClassSession, 'opensAt' | 'closesAt' | 'lateFrom'>;
@@ -19,6 +20,11 @@ export function windowOf(startsAt: string): BookingWindow {
     closesAt: toInstant(start - CLOSES_BEFORE),
     lateFrom: toInstant(start - LATE_WITHIN),
   };
+}
+
+/** When those who asked are reminded that booking opens. From then, nobody can ask. */
+export function openingReminderAt({ opensAt }: BookingWindow): number {
+  return Date.parse(opensAt) - OPENING_REMINDER_BEFORE;
 }
 
 export function hasStarted(slot: Pick<Slot, 'startsAt'>, now: number): boolean {

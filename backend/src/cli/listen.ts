@@ -1,8 +1,11 @@
 import { fileURLToPath } from 'node:url';
+import closeWithGrace from 'close-with-grace';
 import { codeOf } from '../db/engine';
 import { startJobs } from '../server/jobs';
 import { localUrl, type Server } from '../server/server';
 import type { WebRoots } from '../server/web';
+
+const STOP_WITHIN_MS = 14_000;
 
 /** The build puts both web apps beside the program. */
 export const BUILT_WEB: WebRoots = {
@@ -21,9 +24,11 @@ export async function listen({ app, context, jobs, close }: Server): Promise<str
     throw new Error(`Port ${PORT} is in use. Stop the other program, or set PORT`);
   }
   const stopJobs = startJobs(jobs, context);
-  new Promise((signalled) => process.on('SIGINT', signalled).on('SIGTERM', signalled))
-    .then(stopJobs)
-    .then(close);
+  // A second signal exits at once.
+  closeWithGrace({ delay: STOP_WITHIN_MS }, async ({ err }) => {
+    if (err) console.error(err.stack);
+    await close(stopJobs());
+  });
 
   const url = localUrl(app, context.settings);
   return [`Member app     ${url}/`, `Staff console  ${url}/staff/`, `API            ${url}/api`];

@@ -3,6 +3,7 @@ import type { Engine, EngineName } from './engine';
 import { addAnnouncements } from './migrations/announcements';
 import { addBookingStates } from './migrations/booking-states';
 import { createCalendarFeeds } from './migrations/calendar-feeds';
+import { createChanges } from './migrations/changes';
 import { createClasses } from './migrations/classes';
 import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
@@ -36,6 +37,7 @@ export const MIGRATIONS: Migration[] = [
   createOpeningReminders,
   createCalendarFeeds,
   addStaffRolesAndLog,
+  createChanges,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

@@ -46,6 +46,8 @@ interface Announced extends Withdrawable {
 
 export interface Tables {
   meta: { key: string; value: string };
+  /** The last few minutes' writes. `body` is a `Change` as JSON. */
+  changes: { seq: number; tag: string; at: string; body: string };
   users: {
     id: string;
     appleSub: string | null;

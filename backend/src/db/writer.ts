@@ -1,8 +1,15 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { HttpError } from '@fitness/contract';
 import type { Database } from './database';
 import type { Transaction } from './tables';
+
+/** The longest that a batch waits while more of its commands keep arriving. */
+const LINGER_MS = 5;
+/** A request on a new connection takes a few turns of the event loop to get here. Idle, they take microseconds. */
+const QUIET_TURNS = 8;
+/** The least time between two transactions for visitors. */
+const VISITOR_INTERVAL_MS = 100;
 
 /** Decides many commands in one transaction. A `HttpError` in the result fails its command alone. */
 export type Batch<Command, Result> = (
@@ -29,6 +36,8 @@ interface Waiting {
 export class Writer {
   /** Rises with each commit, so that a cache can tell that it is behind. */
   commits = 0;
+  /** The same for `run` alone, and so not for members' bookings. */
+  runs = 0;
 
   private readonly database: Database;
   private readonly clock: () => number;
@@ -36,6 +45,8 @@ export class Writer {
   private readonly inRun = new AsyncLocalStorage<true>();
   private queue: Waiting[] = [];
   private running: Promise<void> | undefined;
+  private visitorQueue: Waiting[] = [];
+  private runningVisitors: Promise<void> | undefined;
 
   constructor(database: Database, clock: () => number, limits: WriterLimits) {
     this.database = database;
@@ -52,7 +63,9 @@ export class Writer {
         // While it is enabled, every promise of the process pays for it.
         this.inRun.disable();
       }
-    }, undefined);
+    }, undefined).finally(() => {
+      this.runs += 1;
+    });
   }
 
   /** Inside `run`, any query but through `trx` would wait for ever, or miss what `trx` has written. */
@@ -62,27 +75,68 @@ export class Writer {
 
   /** Shares a transaction with the other commands now waiting for the same `batch`. */
   submit<Command, Result>(batch: Batch<Command, Result>, command: Command): Promise<Result> {
-    this.refuseReentry('The writer');
-    if (this.queue.length >= this.limits.queueSize) {
-      return Promise.reject(new HttpError('unavailable'));
-    }
-    return new Promise((resolve, reject) => {
-      this.queue.push({ batch, command, resolve, reject } as Waiting);
-      this.running ??= this.drain();
-    });
+    const result = this.enqueue(this.queue, batch, command);
+    this.running ??= this.drain();
+    return result;
+  }
+
+  /** The same for what anyone may send unsigned: a flood of it neither fills nor slows the queue. */
+  submitForVisitor<Command, Result>(
+    batch: Batch<Command, Result>,
+    command: Command,
+  ): Promise<Result> {
+    const result = this.enqueue(this.visitorQueue, batch, command);
+    this.runningVisitors ??= this.drainVisitors();
+    return result;
   }
 
   async idle(): Promise<void> {
+    await this.runningVisitors;
     await this.running;
+  }
+
+  private enqueue<Command, Result>(
+    queue: Waiting[],
+    batch: Batch<Command, Result>,
+    command: Command,
+  ): Promise<Result> {
+    this.refuseReentry('The writer');
+    if (queue.length >= this.limits.queueSize) return Promise.reject(new HttpError('unavailable'));
+    return new Promise((resolve, reject) =>
+      queue.push({ batch, command, resolve, reject } as Waiting),
+    );
+  }
+
+  private async drainVisitors(): Promise<void> {
+    do {
+      this.queue.push(...this.visitorQueue.splice(0, this.limits.batchSize));
+      this.running ??= this.drain();
+      await sleep(VISITOR_INTERVAL_MS);
+    } while (this.visitorQueue.length > 0);
+    this.runningVisitors = undefined;
   }
 
   private async drain(): Promise<void> {
     do {
-      // Lets the requests already read from their sockets join, and earlier answers leave.
-      await nextTurn();
+      await this.linger();
       await this.commit(this.take());
     } while (this.queue.length > 0);
     this.running = undefined;
+  }
+
+  /** Lets earlier responses leave, and the requests that are already arriving join the queue. */
+  private async linger(): Promise<void> {
+    const deadline = performance.now() + LINGER_MS;
+    let quietTurns = 0;
+    do {
+      const before = this.queue.length;
+      await nextTurn();
+      quietTurns = this.queue.length > before ? 0 : quietTurns + 1;
+    } while (
+      quietTurns < QUIET_TURNS &&
+      this.queue.length < this.limits.batchSize &&
+      performance.now() < deadline
+    );
   }
 
   private take(): Waiting[] {

@@ -7,6 +7,7 @@ import { calendar } from './calendar/routes';
 import { centre } from './centre/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
+import { live } from './live/routes';
 import { members } from './members/routes';
 import { memberships } from './memberships/routes';
 import { news } from './news/routes';
@@ -42,5 +43,6 @@ export const centreModules: Module[] = [
   centre,
   activity,
   appLinks,
+  live,
   site,
 ];

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import {
@@ -18,7 +17,6 @@ export async function mountApi(
   modules: Module[],
 ): Promise<void> {
   api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
-  await api.register(rateLimit, { global: false });
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await api.register(swagger, {
     openapi: {

@@ -1,76 +1,80 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HttpError } from '@fitness/contract';
+import { TIMETABLE_DAYS } from '@fitness/rules';
+import { daysBetween } from '@fitness/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
 import type { Context } from './context';
+import { Page } from './page';
+import { Recent } from './recent';
 
-/** Under a second, with room for the answer's own journey. */
-const MAX_AGE_MS = 900;
-/** A quiet server shows each of its own writes at once. In a rush, this bounds the cost. */
-const REBUILDS_PER_MAX_AGE = 8;
-const MAX_ENTRIES = 50;
+const RANGES_KEPT = 20;
+const RANGES_WAITING = 100;
+/** After building a chosen range, the queue rests this many times as long. */
+const REST = 4;
 
-const compress = promisify(gzip);
-
-interface Page {
-  etag: string;
-  plain: Buffer;
-  gzipped: Buffer;
+export interface DateRange {
+  from?: string;
+  to?: string;
 }
 
-interface Entry {
-  page: Promise<Page>;
-  builtAt: number;
-  commits: number;
+class TaggedPage extends Page {
+  private readonly digest = `"${hash('sha1', this.plain, 'base64url')}"`;
+
+  override bodyFor(
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Buffer | Promise<Buffer> | undefined {
+    reply.headers({
+      etag: `W/${this.digest}`,
+      'cache-control': 'no-cache',
+      vary: 'accept-encoding',
+    });
+    if (!request.headers['if-none-match']?.includes(this.digest))
+      return super.bodyFor(request, reply);
+    reply.code(304);
+    return undefined;
+  }
 }
 
-async function render(answer: Promise<unknown>): Promise<Page> {
-  const plain = Buffer.from(JSON.stringify(await answer));
-  return { etag: `W/"${hash('sha1', plain, 'base64url')}"`, plain, gzipped: await compress(plain) };
-}
-
-/** Holds one route's answers, which are the same for everyone, compressed and tagged. */
+/** Holds the responses that are the same for everyone, by their path and dates. */
 export class PublicCache {
   private readonly context: Context;
-  private readonly entries = new Map<string, Entry>();
-  private spell = { from: 0, rebuilds: 0 };
+  private readonly usual = new Map<string, Recent<TaggedPage>>();
+  private readonly ranges = new LRUCache<string, Recent<TaggedPage>>({ max: RANGES_KEPT });
+  private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(context: Context) {
     this.context = context;
   }
 
-  async send(
-    request: FastifyRequest,
-    reply: FastifyReply,
-    build: () => Promise<unknown>,
-  ): Promise<Buffer | undefined> {
-    const { etag, plain, gzipped } = await this.page(request.url, build);
-    reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding' });
-    if (request.headers['if-none-match']?.includes(etag.slice(2))) {
-      reply.code(304);
-      return undefined;
+  page(path: string, { from, to }: DateRange, read: () => Promise<unknown>): Promise<Page> {
+    const isUsual = !from && !to;
+    const [pages, key] = isUsual ? [this.usual, path] : [this.ranges, `${path} ${from} ${to}`];
+    let page = pages.get(key);
+    if (!page) {
+      const { clock, writer } = this.context;
+      const build = async (): Promise<TaggedPage> => new TaggedPage(await read());
+      const isLong = !!from && !!to && daysBetween(from, to) > TIMETABLE_DAYS;
+      const load = isUsual ? build : () => this.inTurn(build, isLong ? 0 : 1);
+      page = new Recent(clock, () => writer.commits, load);
+      pages.set(key, page);
     }
-    reply.type('application/json; charset=utf-8');
-    if (!/\bgzip\b(?!;\s*q=0(\.0*)?(,|$))/.test(request.headers['accept-encoding'] ?? ''))
-      return plain;
-    reply.header('content-encoding', 'gzip');
-    return gzipped;
+    return page.get();
   }
 
-  private page(url: string, build: () => Promise<unknown>): Promise<Page> {
-    const now = this.context.clock();
-    const { commits } = this.context.writer;
-    const isRecent = (time: number): boolean => now >= time && now - time < MAX_AGE_MS;
-    if (!isRecent(this.spell.from)) this.spell = { from: now, rebuilds: 0 };
-
-    const held = this.entries.get(url);
-    if (held && isRecent(held.builtAt)) {
-      if (held.commits === commits || this.spell.rebuilds >= REBUILDS_PER_MAX_AGE) return held.page;
-      this.spell.rebuilds += 1;
-    }
-    if (this.entries.size >= MAX_ENTRIES) this.entries.clear();
-    const page = render(build());
-    this.entries.set(url, { page, builtAt: now, commits });
-    return page;
+  /** Anyone can ask for endless distinct ranges, so together they get a fifth of the server's time. */
+  private async inTurn(build: () => Promise<TaggedPage>, priority: number): Promise<TaggedPage> {
+    if (this.queue.sizeBy({ priority }) >= RANGES_WAITING) throw new HttpError('unavailable');
+    return new Promise((resolve, reject) => {
+      const buildAndRest = async (): Promise<void> => {
+        const before = performance.eventLoopUtilization();
+        await build().then(resolve, reject);
+        await sleep(performance.eventLoopUtilization(before).active * REST, null, { ref: false });
+      };
+      void this.queue.add(buildAndRest, { priority });
+    });
   }
 }

@@ -1,23 +1,32 @@
 import { type Endpoint, HttpError } from '@fitness/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { MINUTE } from '@fitness/time';
+import type { FastifyRequest } from 'fastify';
 
 const MEMBER_WRITES_A_MINUTE = 600;
 /** A whole campus may share one address. */
 const ADDRESS_WRITES_A_MINUTE = 12_000;
 
-/** Counts a write against its member, or against a visitor's address. Reads and staff go free. */
-export function rateLimiter(
-  app: FastifyInstance,
-): (endpoint: Endpoint, request: FastifyRequest) => Promise<void> | undefined {
-  const count = app.createRateLimit({
-    timeWindow: 60_000,
-    keyGenerator: (request) => request.caller?.id ?? request.ip,
-    max: (request) => (request.caller ? MEMBER_WRITES_A_MINUTE : ADDRESS_WRITES_A_MINUTE),
-  });
-  return (endpoint, request) => {
-    if (endpoint.method === 'GET' || endpoint.access === 'staff') return undefined;
-    return count(request).then((limit) => {
-      if (!limit.isAllowed && limit.isExceeded) throw new HttpError('rate_limited');
-    });
+/**
+ * Counts a write against its member, or against a visitor's address. Each route has its own
+ * allowance for an address, so that no other use can shut a campus out of signing in. Reads and
+ * staff go free.
+ */
+export function rateLimiter(): (endpoint: Endpoint, request: FastifyRequest) => void {
+  const counts = new Map<string, number>();
+  // Monotonic, or a step of the clock would stretch the minute.
+  let minuteEnds = 0;
+
+  return ({ method, access, path }, request) => {
+    if (method === 'GET' || access === 'staff') return;
+    if (performance.now() >= minuteEnds) {
+      counts.clear();
+      minuteEnds = performance.now() + MINUTE;
+    }
+    const [key, most] = request.caller
+      ? [request.caller.id, MEMBER_WRITES_A_MINUTE]
+      : [`${path} ${request.ip}`, ADDRESS_WRITES_A_MINUTE];
+    const count = (counts.get(key) ?? 0) + 1;
+    counts.set(key, count);
+    if (count > most) throw new HttpError('rate_limited');
   };
 }

@@ -14,12 +14,16 @@ import type {
   FastifyReply,
   FastifyRequest,
   FastifySchema,
+  RouteShorthandOptions,
 } from 'fastify';
 import { z } from 'zod';
 import type { Reader } from '../db/tables';
+import { found } from '../lib/records';
 import { type CallerFor, identifier, type Member, type Staff } from './callers';
 import type { Context } from './context';
-import { PublicCache } from './public-cache';
+import type { Page } from './page';
+import { type PollHandler, pollResponder } from './poll';
+import { type DateRange, PublicCache } from './public-cache';
 import { rateLimiter } from './rate-limits';
 import { type StaffTransaction, type StaffWriteResult, writeAsStaff } from './staff-write';
 
@@ -38,7 +42,7 @@ export interface RouteRequest<E extends Endpoint> {
 }
 
 type Handler<E extends Endpoint, Extra = unknown> = (
-  asked: RouteRequest<E> & Extra,
+  input: RouteRequest<E> & Extra,
 ) => Promise<ResponseOf<E>>;
 
 /** Only a GET handler is given `db`, so none is in scope where a write's transaction runs. */
@@ -64,7 +68,14 @@ export interface Routes {
   /** A read that is the same for everyone: served from memory, never more than a second old. */
   cached<E extends Endpoint & { access: 'public'; method: 'GET' }>(
     endpoint: E,
-    handler: Handler<E, ReadAccess<E>>,
+    handler: (input: Pick<RouteRequest<E>, 'query'> & ReadAccess<E>) => Promise<ResponseOf<E>>,
+  ): void;
+  /** What a cached route now answers to a request with no query. */
+  cachedPage(endpoint: Endpoint): Promise<Page>;
+  /** A read that every open app repeats: it costs no database work while nothing is personal. */
+  polled<E extends Endpoint & { access: 'optional'; method: 'GET' }>(
+    endpoint: E,
+    handler: PollHandler<E>,
   ): void;
   /** The handler runs in a transaction, once per `Idempotency-Key`, and must say what to log. */
   staffWrite<E extends StaffWrite>(
@@ -93,7 +104,7 @@ function schemaOf({
   query,
   body,
   upload,
-  response: answer,
+  response,
 }: Endpoint): FastifySchema {
   const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, z.string()]);
   return {
@@ -109,7 +120,7 @@ function schemaOf({
     ...(query && { querystring: query }),
     ...(body && { body }),
     ...(upload && { consumes: ['application/octet-stream'], body: FILE }),
-    response: { ...(answer ? { 200: answer } : { 204: z.undefined() }), default: errorBody },
+    response: { ...(response ? { 200: response } : { 204: z.undefined() }), default: errorBody },
   } as FastifySchema;
 }
 
@@ -141,27 +152,30 @@ function acceptFiles(scope: FastifyInstance, maxMegabytes: number): void {
 
 export function routesOn(api: FastifyInstance, context: Context): Routes {
   const identify = identifier(context);
-  const limit = rateLimiter(api);
+  const limit = rateLimiter();
+  const cache = new PublicCache(context);
+  const usualPages = new Map<Endpoint, () => Promise<Page>>();
   api.decorateRequest('caller');
 
   function mount(
     endpoint: Endpoint,
     respond: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
-    compresses: boolean,
+    options: RouteShorthandOptions = {},
     scope: FastifyInstance = api,
   ): void {
     const { method, access } = endpoint;
     const admit = async (request: FastifyRequest): Promise<void> => {
       if (access !== 'public')
         request.caller = await identify(endpoint, request.headers.authorization);
-      await limit(endpoint, request);
+      limit(endpoint, request);
     };
     scope.route({
       method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
       onRequest: access === 'public' && method === 'GET' ? [] : admit,
-      ...(!compresses && { compress: false }),
+      compress: false,
+      ...options,
       handler: async (request, reply) => {
         if (!endpoint.response) reply.code(204);
         try {
@@ -190,23 +204,35 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
   return {
     api,
     add: (endpoint, handler) =>
-      mount(endpoint, (request) => handle(handler, request), endpoint.method === 'GET'),
+      mount(
+        endpoint,
+        (request) => handle(handler, request),
+        endpoint.method === 'GET' ? { compress: undefined } : {},
+      ),
     cached: (endpoint, handler) => {
-      const cache = new PublicCache(context);
-      mount(
-        endpoint,
-        (request, reply) => cache.send(request, reply, () => handle(handler, request)),
-        false,
-      );
-    },
-    staffWrite: (endpoint, handler) =>
-      mount(
-        endpoint,
-        (request) =>
-          writeAsStaff(context.writer, request, (transaction) =>
-            handler({ ...routeRequest<typeof endpoint>(request), ...transaction }),
+      const pageFor = (query: DateRange): Promise<Page> =>
+        cache.page(endpoint.path, query, () =>
+          context.read((db, now) =>
+            handler({ db, now, query } as unknown as Parameters<typeof handler>[0]),
           ),
-        false,
+        );
+      usualPages.set(endpoint, () => pageFor({}));
+      mount(endpoint, async (request, reply) => {
+        const page = await pageFor(endpoint.query ? (request.query as DateRange) : {});
+        return page.bodyFor(request, reply);
+      });
+    },
+    cachedPage: (endpoint) => found(usualPages.get(endpoint))(),
+    polled: (endpoint, handler) =>
+      mount(endpoint, pollResponder(endpoint, identify, handler), {
+        onRequest: [],
+        config: { polled: true },
+      }),
+    staffWrite: (endpoint, handler) =>
+      mount(endpoint, (request) =>
+        writeAsStaff(context.writer, request, (transaction) =>
+          handler({ ...routeRequest<typeof endpoint>(request), ...transaction }),
+        ),
       ),
     staffUpload: (endpoint, handler) =>
       void api.register(async (scope) => {
@@ -217,7 +243,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
             file: Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
             write: (work) => writeAsStaff(context.writer, request, work),
           });
-        mount(endpoint, respond, false, scope);
+        mount(endpoint, respond, {}, scope);
       }),
   };
 }

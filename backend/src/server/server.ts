@@ -11,7 +11,11 @@ import { AccessLog } from './access-log';
 import { mountApi } from './api';
 import type { Context, Job, Module } from './context';
 import { BODY_LIMIT_KB, failureHandler } from './failures';
+import { LogStream } from './log-stream';
 import { mountWebApp, type WebRoots } from './web';
+
+/** Longer than a write waits for the lock. A connection still open by then is getting nowhere. */
+const STALLED_AFTER_MS = 5000;
 
 export interface ServerParts {
   database: Database;
@@ -27,8 +31,8 @@ export interface Server {
   app: FastifyInstance;
   context: Context;
   jobs: Job[];
-  /** Finishes the requests and writes in flight, then closes the database. */
-  close(): Promise<void>;
+  /** Finishes the requests and writes in flight, and any `jobsStopped`, then closes the database. */
+  close(jobsStopped?: Promise<void>): Promise<void>;
 }
 
 export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string {
@@ -39,17 +43,19 @@ export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string
 
 export async function buildServer(parts: ServerParts): Promise<Server> {
   const { database, settings, integrations, demo, web, clock = Date.now } = parts;
-  const answerFailure = failureHandler(database.engine);
+  const handleFailure = failureHandler(database.engine);
+  const logStream = new LogStream(process.stdout.fd);
   const app = fastify({
-    logger: { level: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info') },
+    logger: { level: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info'), stream: logStream },
     logController: new AccessLog(),
     bodyLimit: BODY_LIMIT_KB * 1024,
-    requestTimeout: 30_000,
+    // Long enough for a large map export on a slow link.
+    requestTimeout: 120_000,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
-    frameworkErrors: answerFailure,
+    frameworkErrors: handleFailure,
     return503OnClosing: false,
   });
-  app.setErrorHandler(answerFailure).setNotFoundHandler(() => {
+  app.setErrorHandler(handleFailure).setNotFoundHandler(() => {
     throw new HttpError('not_found', 'There is nothing at this address');
   });
 
@@ -67,7 +73,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     settings,
     publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
     demo: demo !== undefined,
-    integrations: integrations,
+    integrations,
     log: app.log,
   };
   // A busy or full database must not keep the server from starting or stopping. The request stays.
@@ -89,14 +95,19 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     app,
     context,
     jobs: modules.flatMap((module) => module.jobs ?? []),
-    close: async () => {
-      // A kept-alive connection that is busy now must go once it has its answer.
+    close: async (jobsStopped) => {
+      // A kept-alive connection that is busy now must go once it has its response.
       const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
-      await app.close().finally(() => clearInterval(sweep));
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), STALLED_AFTER_MS);
+      await Promise.all([app.close(), jobsStopped]).finally(() => {
+        clearInterval(sweep);
+        clearTimeout(cutOff);
+      });
       for (const sender of Object.values(integrations.push ?? {})) sender.close?.();
       await context.writer.idle();
       await vacuum();
       await database.close();
+      await logStream.idle();
     },
   };
 }

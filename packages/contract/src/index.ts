@@ -11,6 +11,7 @@ export * from './demo';
 export * from './endpoint';
 export * from './errors';
 export * as fields from './fields';
+export * from './live';
 export * from './map';
 export * from './members';
 export * from './memberships';

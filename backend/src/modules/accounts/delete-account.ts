@@ -1,5 +1,6 @@
 import { HttpError } from '@fitness/contract';
 import { withdrawMember } from '@fitness/rules';
+import { forgetChangesOf } from '../../db/changes';
 import type { Transaction } from '../../db/tables';
 import { requestVacuum } from '../../db/vacuum';
 import { removeMemberFromLog } from '../../server/staff-log';
@@ -48,6 +49,7 @@ export async function deleteMember(trx: Transaction, userId: string, now: number
   await anonymisePayments(trx, userId);
   await deleteStoredResponses(trx, userId);
   await removeMemberFromLog(trx, userId);
+  await forgetChangesOf(trx, userId);
   // The schema's foreign keys take everything else.
   const deleted = await trx.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
   if (deleted.numDeletedRows === 0n) throw new HttpError('unauthorized');

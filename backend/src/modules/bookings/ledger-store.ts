@@ -1,5 +1,6 @@
-import type { BookingOutcome } from '@fitness/contract';
+import { type BookingOutcome, bookingStamp } from '@fitness/contract';
 import { applyDeskCommand, type DeskCommand, type Ledger } from '@fitness/rules';
+import { type Change, recordChange } from '../../db/changes';
 import { flag, type Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { excludedColumns } from '../../lib/records';
@@ -20,6 +21,18 @@ const BOOKING_CHANGES = excludedColumns(
   'cancelledFrom',
   'updatedAt',
 );
+
+async function recordForLive(trx: Transaction, ledger: Ledger): Promise<void> {
+  const { changedSessions, changedBookings, now } = ledger;
+  if (changedSessions.size + changedBookings.size === 0) return;
+  const change: Required<Pick<Change, 'counts' | 'bookings'>> = { counts: {}, bookings: [] };
+  for (const { id, bookedCount, waitlistCount } of changedSessions) {
+    change.counts[id] = [bookedCount, waitlistCount];
+  }
+  for (const booking of changedBookings)
+    change.bookings.push([booking.userId, bookingStamp(booking)]);
+  await recordChange(trx, change, now);
+}
 
 async function save(trx: Transaction, ledger: Ledger): Promise<void> {
   const sessions = [...ledger.changedSessions].map(
@@ -50,6 +63,8 @@ async function save(trx: Transaction, ledger: Ledger): Promise<void> {
       .onConflict((conflict) => conflict.column('id').doUpdateSet(BOOKING_CHANGES))
       .execute();
   }
+
+  await recordForLive(trx, ledger);
 
   // A reminder still in the outbox would now be wrong.
   const outdated = bookings.filter(

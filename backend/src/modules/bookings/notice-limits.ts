@@ -1,5 +1,6 @@
 import { isOpenToFirstComer, type Ledger, type LedgerEvent } from '@fitness/rules';
 import { MINUTE } from '@fitness/time';
+import { recordChange } from '../../db/changes';
 import type { Reader, Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { recallPushes } from '../push/outbox';
@@ -74,8 +75,10 @@ export async function recallSpaceNotices(trx: Transaction, ledger: Ledger): Prom
           stillOffered.map(({ userId }) => userId),
         ),
       )
-      .returning('id')
+      .returning(['id', 'userId'])
       .execute();
+    if (outdated.length === 0) continue;
+    await recordChange(trx, { notices: outdated.map(({ userId }) => userId) }, ledger.now);
     await recallPushes(
       trx,
       outdated.map(({ id }) => id),

@@ -1,5 +1,6 @@
 import type { NoticeKind } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/time';
+import { recordChange } from '../../db/changes';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
@@ -28,6 +29,8 @@ export async function notifyMembers(
   notices: NewNotice[],
   now: number,
 ): Promise<void> {
+  if (notices.length === 0) return;
+  await recordChange(trx, { notices: notices.map(({ userId }) => userId) }, now);
   const complete = notices.map((notice) => ({
     ...notice,
     id: newId(),

@@ -1,5 +1,6 @@
 import { getNotices, markNoticesRead, NOTICES_KEPT_DAYS, NOTICES_LISTED } from '@fitness/contract';
 import { DAY, HOUR, toInstant } from '@fitness/time';
+import { recordChange } from '../../db/changes';
 import type { Job, Module } from '../../server/context';
 
 const oldestKept = (now: number): string => toInstant(now - NOTICES_KEPT_DAYS * DAY);
@@ -35,13 +36,14 @@ export const notices: Module = {
     });
 
     routes.add(markNoticesRead, ({ caller, body }) =>
-      writer.run(async (trx) => {
+      writer.run(async (trx, now) => {
         await trx
           .updateTable('notices')
           .set({ read: 1 })
           .where('userId', '=', caller.id)
           .where('id', 'in', body.ids)
           .execute();
+        await recordChange(trx, { notices: [caller.id] }, now);
       }),
     );
   },

@@ -5,6 +5,7 @@ import { appLinks } from './app-links/routes';
 import { bookings } from './bookings/routes';
 import { calendar } from './calendar/routes';
 import { centre } from './centre/routes';
+import { classMessages } from './class-messages/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
 import { live } from './live/routes';
@@ -15,6 +16,7 @@ import { notices } from './notices/routes';
 import { offers } from './offers/routes';
 import { openingReminders } from './opening-reminders/routes';
 import { push } from './push/routes';
+import { register } from './register/routes';
 import { scheduling } from './scheduling/routes';
 import { service } from './service/routes';
 import { site } from './site/routes';
@@ -30,6 +32,8 @@ export const centreModules: Module[] = [
   classes,
   scheduling,
   bookings,
+  register,
+  classMessages,
   notices,
   openingReminders,
   calendar,

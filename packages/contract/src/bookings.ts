@@ -85,28 +85,3 @@ export const getOwnBookings = endpoint({
     next: z.string().nullable(),
   }),
 });
-
-export const rosterEntry = booking.extend({ name: z.string().nullable() });
-export type RosterEntry = z.infer<typeof rosterEntry>;
-
-export const getRoster = endpoint({
-  method: 'GET',
-  path: '/admin/classes/:id/roster',
-  summary: 'Every booking of a class, in the order made',
-  access: 'staff',
-  instructors: true,
-  response: z.object({ session: classSession, bookings: z.array(rosterEntry) }),
-});
-
-export const attendance = oneOf(['attended', 'noShow', 'booked']);
-export type Attendance = z.infer<typeof attendance>;
-
-export const markAttendance = endpoint({
-  method: 'PATCH',
-  path: '/admin/bookings/:id',
-  summary: 'Mark attended or no-show once the class has started; "booked" takes the mark off',
-  access: 'staff',
-  instructors: true,
-  body: z.object({ status: attendance }),
-  response: z.object({ booking }),
-});

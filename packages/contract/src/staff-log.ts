@@ -17,6 +17,7 @@ export const LOG_FIELDS = {
   active: 'Shown in the app',
   status: 'Status',
 
+  late: 'Counted as late',
   class: 'Class',
   startsAt: 'Start',
   durationMin: 'Minutes',

@@ -10,6 +10,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Module } from '../../server/context';
 import { idempotentRequestOf } from '../../server/idempotency';
 import { bookingBatch } from './batch';
+import { deskBookingRoutes } from './desk-routes';
 import { promoteWaiters, sendReminders } from './jobs';
 import { ownBookings } from './own-bookings';
 
@@ -34,6 +35,8 @@ export const bookings: Module = {
         leaving: query.expect === 'waitlisted',
       }),
     );
+
+    deskBookingRoutes(routes);
 
     routes.add(getOwnBookings, ({ db, now, caller, query }) =>
       ownBookings(db, caller.id, query.before, now),

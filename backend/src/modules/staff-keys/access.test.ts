@@ -60,5 +60,6 @@ test('every admin route refuses a visitor, a member and a revoked key, and few a
     'GET /admin/classes/:id/roster',
     'GET /admin/key',
     'PATCH /admin/bookings/:id',
+    'POST /admin/classes/:id/attendance',
   ]);
 });

@@ -1,10 +1,8 @@
 import { listStaffWrites, STAFF_LOG_PAGE_SIZE } from '@fitness/contract';
 import type { Module } from '../../server/context';
-import { register } from '../register/routes';
 
 export const staffLog: Module = {
-  routes(routes, context) {
-    register.routes?.(routes, context);
+  routes(routes) {
     routes.add(listStaffWrites, async ({ db, query: { before } }) => {
       const rows = await db
         .selectFrom('staffWrites')

@@ -17,7 +17,7 @@ import type {
   RouteShorthandOptions,
 } from 'fastify';
 import { z } from 'zod';
-import type { Reader } from '../db/tables';
+import type { Reader, Transaction } from '../db/tables';
 import { found } from '../lib/records';
 import { type CallerFor, identifier, type Member, type Staff } from './callers';
 import type { Context } from './context';
@@ -88,6 +88,11 @@ export interface Routes {
   staffUpload<E extends StaffWrite & Required<Pick<Endpoint, 'upload'>>>(
     endpoint: E,
     handler: Handler<E, Upload<E>>,
+  ): void;
+  /** Says what a staff write would do. It holds the lock, to see one state, and must store nothing. */
+  staffPreview<E extends Endpoint & { access: 'staff' }>(
+    endpoint: E,
+    handler: Handler<E, { trx: Transaction; now: number }>,
   ): void;
   /** For the few routes that are not JSON. */
   api: FastifyInstance;
@@ -228,6 +233,15 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
         onRequest: [],
         config: { polled: true },
       }),
+    staffPreview: (endpoint, handler) =>
+      mount(
+        endpoint,
+        (request) => {
+          const input = routeRequest<typeof endpoint>(request);
+          return context.writer.run((trx, now) => handler({ ...input, trx, now }));
+        },
+        false,
+      ),
     staffWrite: (endpoint, handler) =>
       mount(endpoint, (request) =>
         writeAsStaff(context.writer, request, (transaction) =>

@@ -18,6 +18,8 @@ export const errors = {
   session_cancelled: [409, 'This class was cancelled'],
   session_started: [409, 'This class has already started'],
   session_not_started: [409, 'This class has not started yet'],
+  session_booked: [409, 'Members have booked this class, so cancel it instead'],
+  sessions_affected: [409, 'Sessions are scheduled in the time that this closes'],
   capacity_below_booked: [409, 'More members are booked than that capacity holds'],
   membership_exists: [409, 'You already have a membership'],
   payment_settled: [409, 'This payment is already settled'],

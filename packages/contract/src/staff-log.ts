@@ -26,6 +26,8 @@ export const LOG_FIELDS = {
   capacity: 'Capacity',
   poolArea: 'Pool or lanes',
   note: 'Note',
+  cancelReason: 'Reason',
+  sessions: 'Sessions',
   repeatWeeklyUntil: 'Weekly until',
 
   publishedAt: 'Live from',

@@ -234,14 +234,10 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
         config: { polled: true },
       }),
     staffPreview: (endpoint, handler) =>
-      mount(
-        endpoint,
-        (request) => {
-          const input = routeRequest<typeof endpoint>(request);
-          return context.writer.run((trx, now) => handler({ ...input, trx, now }));
-        },
-        false,
-      ),
+      mount(endpoint, (request) => {
+        const input = routeRequest<typeof endpoint>(request);
+        return context.writer.run((trx, now) => handler({ ...input, trx, now }));
+      }),
     staffWrite: (endpoint, handler) =>
       mount(endpoint, (request) =>
         writeAsStaff(context.writer, request, (transaction) =>

@@ -75,7 +75,7 @@ test('check 6: a booking moves in one step', async ({ page, centre }) => {
   await row(page, 'Spin').click();
 
   await button(page, 'Change').click();
-  await expect(page.getByRole('link')).toHaveText([/18:00.*Tomorrow.*5 left/]);
+  await expect(page.getByRole('link')).toHaveText([/18:00.*Tomorrow.*5 left/, /Wed 3 Mar.*Full/]);
   await expectAccessible(page);
   await row(page, 'Tomorrow').click();
   await expectAccessible(page);
@@ -84,7 +84,7 @@ test('check 6: a booking moves in one step', async ({ page, centre }) => {
   await expect(page).toHaveURL(`/class/${to.id}`);
   await expect(words(page, 'Booked')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(row(page, 'Spin')).toHaveText(/Niamh Kelly5 left/);
+  await expect(row(page, 'Spin')).toHaveText(/Niamh Kelly · Studio 15 left/);
   await openTab(page, 'Tue 2 March, you have a booking');
   await expect(row(page, 'Spin')).toHaveText(/Booked.*4 left/);
   expect(await member.bookings()).toMatchObject([

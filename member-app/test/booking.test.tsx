@@ -59,15 +59,15 @@ describe('Book', () => {
     expect(screen.queryByText('Booked')).toBeNull();
   });
 
-  test.each<[Fault['fault'], RegExp]>([
-    ['500', /Something went wrong on our side\. Try again/],
-    ['timeout', /took too long to answer\. Try again/],
-  ])('changes nothing after a %s, and works when tried again', async (fault, message) => {
+  test.each<[Fault['fault'], string, RegExp]>([
+    ['500', 'You are not booked', /Something went wrong on our side\. Try again/],
+    ['timeout', 'Couldn’t confirm', /It is safe to try again/],
+  ])('changes nothing after a %s, and works when tried again', async (fault, title, detail) => {
     const member = await openClass();
     await centre.fail({ path: '/api/bookings', fault, times: 1 });
     await press('Book');
-    await screen.findByText(message);
-    expect(screen.getByText('You are not booked')).toBeOnTheScreen();
+    await screen.findByText(detail);
+    expect(screen.getByText(title)).toBeOnTheScreen();
     expect(await member.bookings()).toEqual([]);
 
     await press('Book');

@@ -2,6 +2,7 @@ import { useNow } from '@fitness/client/react';
 import { addDays, dayLabel, inDublin } from '@fitness/time';
 import type { ReactNode } from 'react';
 import { ActivityCard } from '@/components/activity/ActivityCard';
+import { BookingProblems } from '@/components/booking/BookingProblem';
 import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';
 import { NextClass } from '@/components/home/NextClass';
@@ -29,6 +30,7 @@ export default function Home(): ReactNode {
       queries={[news, offers, ownBookings]}
       onRefresh={refresh}
     >
+      <BookingProblems />
       <ClosureCallout from={today} to={addDays(today, CLOSURE_WARNING_DAYS)} now={now} />
       <NextClass ownBookings={ownBookings.data} now={now} />
       {linked && Array.isArray(reading.data) && <ActivityCard weeks={reading.data} now={now} />}

@@ -1,15 +1,17 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
 import { decideCancel } from '@fitness/rules';
 import { Button, Callout, EmptyView, Skeleton } from '@fitness/ui';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type { ReactNode } from 'react';
-import { BookingFailure } from '@/components/booking/BookingFailure';
+import { type ReactNode, useEffect } from 'react';
+import { BookingStatus } from '@/components/booking/BookingProblem';
 import { ChangeOptions } from '@/components/booking/ChangeOptions';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { SignInFirst } from '@/components/shell/SignInFirst';
-import { useBookingMutation, useBookingsQuery, useMember } from '@/hooks/bookings';
+import { useBookingWrite } from '@/hooks/booking-mutation';
+import { useBookingsQuery, useMember } from '@/hooks/bookings';
 import { useTimetableQuery } from '@/hooks/classes';
+import { problemOf } from '@/lib/booking-messages';
 
 export default function ChangeBooking(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -17,14 +19,19 @@ export default function ChangeBooking(): ReactNode {
   const ownBookings = useBookingsQuery();
   const timetable = useTimetableQuery();
   const member = useMember(now);
-  const mutation = useBookingMutation(
-    (request) => 'sessionId' in request && router.dismissTo(`/class/${request.sessionId}`),
-  );
   const booking = member?.bookings.find((candidate) => candidate.id === id);
   const movable = booking && decideCancel(booking, booking.session, false, now).action === 'cancel';
 
+  const write = useBookingWrite(booking?.sessionId);
+  const sending = write?.status === 'sending';
+  // A write is `done` only while the member is still on the screen that sent it.
+  const movedTo = useIsFocused() && write?.status === 'done' && write.request.sessionId;
+  useEffect(() => {
+    if (movedTo) router.dismissTo(`/class/${movedTo}`);
+  }, [movedTo]);
+
   const options = (): ReactNode => {
-    if (!member || (mutation.isPending && !movable)) return <Skeleton />;
+    if (!member || ((sending || movedTo) && !movable)) return <Skeleton />;
     if (!movable) {
       return (
         <EmptyView
@@ -44,7 +51,7 @@ export default function ChangeBooking(): ReactNode {
             timetable={data}
             member={member}
             now={now}
-            mutation={mutation}
+            sending={sending}
           />
         )}
       </QueryBoundary>
@@ -58,13 +65,10 @@ export default function ChangeBooking(): ReactNode {
       accent="booking"
       queries={[ownBookings, timetable]}
       footer={
-        mutation.isPending ? (
+        sending ? (
           <Callout announce title="Moving your booking…" />
         ) : (
-          mutation.error &&
-          mutation.variables && (
-            <BookingFailure error={mutation.error} request={mutation.variables} />
-          )
+          write && problemOf(write) && <BookingStatus write={write} />
         )
       }
     >

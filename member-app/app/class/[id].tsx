@@ -1,5 +1,5 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
-import { heldOn } from '@fitness/rules';
+import { VISITOR } from '@fitness/rules';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ClassActions } from '@/components/booking/ClassActions';
@@ -10,6 +10,7 @@ import { sharedClass } from '@/components/classes/labels';
 import { ShareButton } from '@/components/share/ShareButton';
 import { DetailScreen } from '@/components/shell/DetailScreen';
 import { Hero } from '@/components/shell/Hero';
+import { useAccountQuery } from '@/hooks/account';
 import { useBookingsQuery, useMember } from '@/hooks/bookings';
 import { useClassQuery } from '@/hooks/classes';
 import { isOutdated } from '@/hooks/endpoint';
@@ -19,6 +20,7 @@ export default function ClassDetail(): ReactNode {
   const now = useNow();
   const query = useClassQuery(id);
   const ownBookings = useBookingsQuery();
+  const account = useAccountQuery();
   const member = useMember(now);
   const details = query.data;
   const { label, ...artwork } = CATEGORIES[details?.classType.category ?? 'other'];
@@ -32,11 +34,11 @@ export default function ClassDetail(): ReactNode {
       title={details?.classType.name ?? 'Class'}
       share={details && <ShareButton {...sharedClass(details)} />}
       hero={<Hero {...artwork} imageUrl={details?.classType.imageUrl} />}
-      queries={[query, ownBookings]}
+      queries={[query, ownBookings, account]}
       footer={details && (actions ?? <ClassActionsPlaceholder />)}
     >
       <QueryBoundary query={query} missing="Class not found">
-        {(data) => <ClassAbout {...data} held={heldOn(member?.bookings ?? [], id)} now={now} />}
+        {(data) => <ClassAbout {...data} member={member ?? VISITOR} now={now} />}
       </QueryBoundary>
     </DetailScreen>
   );

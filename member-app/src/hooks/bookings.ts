@@ -1,43 +1,32 @@
-import { NoResponseError } from '@fitness/client';
 import {
   type BookingOutcome,
-  bookClass,
-  cancelBooking,
-  changeBooking,
-  getAccount,
   getClass,
   getOwnBookings,
   getTimetable,
+  type OwnBooking,
   type ResponseOf,
 } from '@fitness/contract';
-import { isPaidUp, type Member, VISITOR } from '@fitness/rules';
+import { isPaidUp, VISITOR, type Viewer } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
-import { toast } from '@fitness/ui';
-import { type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { type UseInfiniteQueryResult, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { call } from '@/lib/api';
-import { type BookingRequest, tookEffect } from '@/lib/booking-request';
-import { invalidate, queryClient } from '@/lib/query-client';
+import { queryClient } from '@/lib/query-client';
 import { queryKeyOf } from '@/lib/query-keys';
 import { useSignedIn } from '@/stores/token';
 import { useAccountQuery } from './account';
 import { cachedClassType, patchSessions } from './classes';
-import {
-  type EndpointQuery,
-  endpointOptions,
-  isOutdated,
-  type OnlineMutation,
-  POLLED,
-  useEndpointQuery,
-  useOnlineMutation,
-} from './endpoint';
+import { type EndpointQuery, endpointOptions, POLLED, useEndpointQuery } from './endpoint';
 
 export type BookingsPage = ResponseOf<typeof getOwnBookings>;
 
 /** All upcoming bookings, and the latest past ones. */
 export function useBookingsQuery(): EndpointQuery<typeof getOwnBookings> {
   return useEndpointQuery(getOwnBookings, undefined, POLLED);
+}
+
+/** The same, for a component that is outside every screen. */
+export function useRootBookingsQuery(): EndpointQuery<typeof getOwnBookings> {
+  return useQuery({ ...endpointOptions(getOwnBookings), enabled: useSignedIn() });
 }
 
 /** The past bookings from the cursor `from` back. Nothing is fetched until `fetchNextPage`. */
@@ -53,7 +42,7 @@ export function useEarlierBookingsQuery(from: string): UseInfiniteQueryResult<Bo
 }
 
 /** Whoever holds the phone, as the booking rules see them. Undefined until that is known. */
-export function useMember(now: number): Member | undefined {
+export function useMember(now: number): Viewer | undefined {
   const signedIn = useSignedIn();
   const bookings = useBookingsQuery().data?.bookings;
   const account = useAccountQuery();
@@ -61,98 +50,40 @@ export function useMember(now: number): Member | undefined {
   if (!bookings || !(account.data || account.errorUpdateCount > 0)) return undefined;
   // If the account cannot be fetched, the server is left to say whether they may book.
   const paidUp = !account.data || isPaidUp(account.data.membership, inDublin(now).date);
-  return { paidUp, bookings };
+  return { paidUp, bookings, awaitingPayment: account.data?.membership?.status === 'pending' };
 }
 
-function send(request: BookingRequest, idempotencyKey: string): Promise<BookingOutcome> {
-  if (!('bookingId' in request)) {
-    return call(bookClass, { body: { sessionId: request.sessionId }, idempotencyKey });
-  }
-  const params = { id: request.bookingId };
-  if (request.action === 'change') {
-    return call(changeBooking, { params, body: { sessionId: request.sessionId }, idempotencyKey });
-  }
-  const query = request.action === 'leave' ? ({ expect: 'waitlisted' } as const) : {};
-  return call(cancelBooking, { params, query, idempotencyKey });
+export function cachedBookings(): OwnBooking[] {
+  return queryClient.getQueryData(endpointOptions(getOwnBookings).queryKey)?.bookings ?? [];
 }
 
-/** Writes the server's response into the cache, so that all screens agree after one round trip. */
-async function patchCache(request: BookingRequest, outcome: BookingOutcome): Promise<void> {
+/** The member's bookings as the server has them now, whatever fetch was already in flight. */
+export async function refetchBookings(): Promise<OwnBooking[]> {
+  const options = endpointOptions(getOwnBookings);
+  await queryClient.cancelQueries({ queryKey: options.queryKey, exact: true });
+  return (await queryClient.fetchQuery({ ...options, staleTime: 0 })).bookings;
+}
+
+/** Writes a mutation's response into the cache, so that all screens agree after one round trip. */
+export async function patchBookings({ booking, related, sessions }: BookingOutcome): Promise<void> {
   // A fetch that began before the mutation may bring back what was true before it.
   await Promise.all(
     [getTimetable, getClass, getOwnBookings].map((endpoint) =>
       queryClient.cancelQueries({ queryKey: queryKeyOf(endpoint) }),
     ),
   );
-  patchSessions(outcome.sessions);
-
-  const byId = new Map(outcome.sessions.map((session) => [session.id, session]));
-  const session = byId.get(outcome.booking.sessionId);
-  const movedFrom = request.action === 'change' ? request.bookingId : undefined;
+  patchSessions(sessions);
   queryClient.setQueryData(endpointOptions(getOwnBookings).queryKey, (old) => {
-    if (!old || !session) return undefined;
-    const others = old.bookings
-      .filter(({ id }) => id !== outcome.booking.id && id !== movedFrom)
-      .map((other) => ({ ...other, session: byId.get(other.sessionId) ?? other.session }));
-    const classType = cachedClassType(session);
-    const isNew = classType && !old.classTypes.some(({ id }) => id === classType.id);
-    return {
-      ...old,
-      bookings: [{ ...outcome.booking, session }, ...others],
-      classTypes: isNew ? [...old.classTypes, classType] : old.classTypes,
-    };
+    if (!old) return undefined;
+    const known = [...old.bookings.map(({ session }) => session), ...sessions];
+    const sessionsById = new Map(known.map((session) => [session.id, session]));
+    const latest = new Map([...old.bookings, booking, ...related].map((each) => [each.id, each]));
+    const bookings = [...latest.values()].flatMap((each) => {
+      const session = sessionsById.get(each.sessionId);
+      return session ? { ...each, session } : [];
+    });
+    const types = [...old.classTypes, ...sessions.flatMap((each) => cachedClassType(each) ?? [])];
+    const classTypes = [...new Map(types.map((type) => [type.id, type])).values()];
+    return { ...old, bookings, classTypes };
   });
-}
-
-/** The class's own screen shows the other results. */
-const SUCCESS_TOASTS: Partial<Record<BookingRequest['action'], string>> = {
-  cancel: 'Booking cancelled',
-  leave: 'You left the waitlist',
-  change: 'Booking moved',
-};
-
-export type BookingMutation = OnlineMutation<BookingRequest>;
-
-/** Books, cancels or changes. The screen shows a failure with a `BookingFailure`. */
-export function useBookingMutation(onSuccess?: (request: BookingRequest) => void): BookingMutation {
-  const succeed = (request: BookingRequest): void => {
-    const message = SUCCESS_TOASTS[request.action];
-    if (message) toast.success(message);
-    onSuccess?.(request);
-  };
-  const mutation = useOnlineMutation({
-    mutationFn: async (request: BookingRequest, idempotencyKey) =>
-      patchCache(request, await send(request, idempotencyKey)),
-    onSuccess: (_, request) => {
-      // Giving up one space can win the member another that they were waiting for.
-      void invalidate(getOwnBookings);
-      succeed(request);
-    },
-    onError: async (error) => {
-      void invalidate(getTimetable, getClass, getAccount);
-      const refetched = invalidate(getOwnBookings);
-      // The server may have committed, so no failure is shown before the bookings are refetched.
-      if (error instanceof NoResponseError) await refetched;
-    },
-  });
-
-  // A request with no response has succeeded as soon as the bookings show its effect.
-  const focused = useIsFocused();
-  const query = useBookingsQuery();
-  const { error, variables: request, reset } = mutation;
-  const confirmed =
-    error instanceof NoResponseError &&
-    request &&
-    query.data &&
-    tookEffect(request, query.data.bookings);
-  useEffect(() => {
-    if (confirmed && focused) succeed(request);
-    // The key goes with the request, or a later tap would get this one's stored response.
-    if (confirmed || (request && !mutation.isPending && !focused)) reset();
-  });
-  return {
-    ...mutation,
-    error: confirmed ? null : error,
-    offline: mutation.offline || isOutdated(query),
-  };
 }

@@ -18,6 +18,11 @@ export function useTimetableQuery(): EndpointQuery<typeof getTimetable> {
   return useEndpointQuery(getTimetable, undefined, POLLED);
 }
 
+/** The timetable for a screen that only borrows from it, and so never fetches it. */
+export function useCachedTimetable(): EndpointQuery<typeof getTimetable> {
+  return useEndpointQuery(getTimetable, undefined, { enabled: false });
+}
+
 function findIn(
   { sessions = [], classTypes = [] }: Partial<Timetable>,
   id: string,
@@ -30,7 +35,7 @@ function findIn(
 /** One class. Its data is the newest copy cached: its own, the timetable's or a booking's. */
 export function useClassQuery(id: string): UseQueryResult<ClassDetails> {
   const single = useEndpointQuery(getClass, { params: { id } }, POLLED);
-  const timetable = useEndpointQuery(getTimetable, undefined, { enabled: false });
+  const timetable = useCachedTimetable();
   const bookings = useEndpointQuery(getOwnBookings, undefined, { enabled: false });
   const booked = {
     ...bookings.data,

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { openOfflineCache } from '@/lib/offline-cache';
+import { restoreBookingWrites } from '@/stores/booking-writes';
 import { restoreClock } from '@/stores/clock';
 import { restoreHealthLink } from '@/stores/health-link';
 import { useJourney } from '@/stores/journey';
@@ -12,7 +13,7 @@ export function useLaunch(): boolean {
   useEffect(() => {
     // Storage that cannot be read leaves a visitor with an empty cache.
     const opened = Promise.allSettled([
-      restoreToken().finally(restoreHealthLink),
+      restoreToken().finally(() => Promise.all([restoreHealthLink(), restoreBookingWrites()])),
       restoreClock(),
       useJourney.persist.rehydrate(),
       usePushChoices.persist.rehydrate(),

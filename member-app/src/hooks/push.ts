@@ -1,3 +1,4 @@
+import { serverNow } from '@fitness/client/react';
 import {
   getClass,
   getNews,
@@ -6,6 +7,7 @@ import {
   getTimetable,
   type Topic,
 } from '@fitness/contract';
+import { hasStarted } from '@fitness/rules';
 import { toast } from '@fitness/ui';
 import { skipToken, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -19,6 +21,7 @@ import { createSerialQueue } from '@/lib/serial-queue';
 import { useOffline } from '@/stores/connection';
 import { usePushChoices } from '@/stores/push-choices';
 import { useToken } from '@/stores/token';
+import { useRootBookingsQuery } from './bookings';
 import { useRootConfigQuery } from './config';
 
 const RETRY_MS = 5000;
@@ -89,9 +92,12 @@ export function usePushRegistration(): void {
   });
 }
 
-/** Asks for permission the first time that the member is seen to be on a waitlist. */
-export function useWaitlistPushPrompt(waiting: boolean): void {
+/** Asks for permission the first time that the member is on a waitlist, on whichever screen. */
+export function useWaitlistPushPrompt(): void {
   const service = usePushService();
+  const waiting = useRootBookingsQuery().data?.bookings.some(
+    ({ status, session }) => status === 'waitlisted' && !hasStarted(session, serverNow()),
+  );
   useEffect(() => {
     if (!waiting || !service || usePushChoices.getState().askedForWaitlist) return;
     usePushChoices.setState({ askedForWaitlist: true });

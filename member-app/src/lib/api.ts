@@ -1,5 +1,6 @@
 import { createHttpClient, type HttpClient, NoResponseError } from '@fitness/client';
 import { noteServerTime } from '@fitness/client/react';
+import { HttpError } from '@fitness/contract';
 import { toast } from '@fitness/ui';
 import { useConnection } from '@/stores/connection';
 import { clearToken, useToken } from '@/stores/token';
@@ -24,9 +25,14 @@ function setOffline(offline: boolean): void {
 
 /** Calls the centre's server: `call(getClass, { params: { id } })`. */
 export const call: HttpClient = async (endpoint, ...options) => {
+  const { token } = useToken.getState();
   try {
     const response = await send(endpoint, ...options);
     setOffline(false);
+    // A late response is for the sign-in that sent it, and must not show as the next member's.
+    if (endpoint.access === 'member' && token !== useToken.getState().token) {
+      throw new HttpError('unauthorized');
+    }
     return response;
   } catch (error) {
     if (error instanceof NoResponseError && error.reason === 'unreachable') setOffline(true);

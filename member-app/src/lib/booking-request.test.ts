@@ -2,13 +2,15 @@ import type { Booking } from '@fitness/contract';
 import { expect, test } from '@jest/globals';
 import { type BookingRequest, tookEffect } from './booking-request';
 
-const on = (sessionId: string, status: Booking['status']) =>
-  ({ id: `${sessionId}-booking`, sessionId, status }) as Booking;
+const on = (sessionId: string, status: Booking['status'], replacing: string | null = null) =>
+  ({ id: `${sessionId}-booking`, sessionId, status, replacing }) as Booking;
 
 const book: BookingRequest = { action: 'book', sessionId: 'new' };
 const take: BookingRequest = { action: 'take', sessionId: 'new' };
-const leave: BookingRequest = { action: 'leave', bookingId: 'old-booking' };
+const leave: BookingRequest = { action: 'leave', sessionId: 'old', bookingId: 'old-booking' };
 const change: BookingRequest = { action: 'change', bookingId: 'old-booking', sessionId: 'new' };
+const link: BookingRequest = { action: 'link', bookingId: 'old-booking', sessionId: 'new' };
+const unlink: BookingRequest = { action: 'unlink', sessionId: 'new' };
 
 test.each<[string, BookingRequest, Booking[], boolean]>([
   ['Book, and booked', book, [on('new', 'booked')], true],
@@ -23,6 +25,11 @@ test.each<[string, BookingRequest, Booking[], boolean]>([
   ['Change, and moved', change, [on('old', 'cancelled'), on('new', 'booked')], true],
   ['Change, and holding both', change, [on('old', 'booked'), on('new', 'booked')], false],
   ['Change, and only cancelled', change, [on('old', 'cancelled'), on('new', 'waitlisted')], false],
+  ['Link, and linked', link, [on('new', 'waitlisted', 'old-booking')], true],
+  ['Link, and only waiting as before', link, [on('new', 'waitlisted')], false],
+  ['Link, and already moved', link, [on('old', 'cancelled'), on('new', 'booked')], true],
+  ['Unlink, and still linked', unlink, [on('new', 'waitlisted', 'old-booking')], false],
+  ['Unlink, and unlinked', unlink, [on('new', 'waitlisted')], true],
 ])('%s', (_, request, bookings, expected) => {
   expect(tookEffect(request, bookings)).toBe(expected);
 });

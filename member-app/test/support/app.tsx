@@ -1,10 +1,11 @@
 import path from 'node:path';
 import { FakeCentre, type TestMember } from '@fitness/fake-centre';
-import { afterEach, beforeEach } from '@jest/globals';
+import { afterEach, beforeEach, expect } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 import { tokenStore } from '@/device/token-store';
 import { queryClient } from '@/lib/query-client';
 import { useConnection } from '@/stores/connection';
@@ -32,7 +33,15 @@ export async function openApp(route: string, member?: TestMember): Promise<void>
 
 /** Waits for a control to be there and enabled, then presses it. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await waitFor(() => {
+    const found = screen.getByRole(role, { name, disabled: false });
+    // A class's buttons ignore presses for a moment after each write.
+    for (let view: typeof found | null = found; view; view = view.parent) {
+      expect(StyleSheet.flatten(view.props.style)?.pointerEvents).not.toBe('none');
+    }
+    return found;
+  });
+  fireEvent.press(control);
 }
 
 beforeEach(async () => {

@@ -1,47 +1,75 @@
 import type { OwnBooking } from '@fitness/contract';
-import { cancelsLate, decideCancel, isLive } from '@fitness/rules';
+import { cancelsLate, decideCancel, isLive, type Viewer } from '@fitness/rules';
 import { inDublin, monthLabel } from '@fitness/time';
 import { Button, Card, Pill, radius, space, Text, Touchable, themed } from '@fitness/ui';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { bookingBadge, deadlineLabel, whenLabel } from '@/components/classes/labels';
-import type { BookingMutation } from '@/hooks/bookings';
-import { BookingFailure } from './BookingFailure';
-import { ConfirmCancel } from './ConfirmCancel';
+import { BookingButtons } from './BookingButtons';
+import { BookingStatus } from './BookingProblem';
+import { cardAdvice } from './class-advice';
+import { useSituation } from './situation';
 
 interface BookingCardProps {
   booking: OwnBooking;
   name: string;
+  member: Viewer;
   now: number;
-  mutation: BookingMutation;
 }
 
 function noteOf(booking: OwnBooking, now: number): string | undefined {
   if (booking.status === 'waitlisted') return `${booking.session.waitlistCount} on the waitlist`;
-  if (booking.status !== 'booked' || booking.lateWaived) return undefined;
+  if (booking.lateWaived) return undefined;
   return cancelsLate(booking, booking.session, now)
     ? 'Cancelling now is marked late'
     : `Cancel by ${deadlineLabel(booking.session.lateFrom, now)}`;
 }
 
-export function BookingCard({ booking, name, now, mutation }: BookingCardProps): ReactNode {
+function CardActions({ booking, name, member, now }: BookingCardProps): ReactNode {
   const styles = useStyles();
-  const [question, setQuestion] = useState<'cancel' | 'leave'>();
+  const { session } = booking;
+  const situation = useSituation(session, name, member, now);
+  const about = `${name}, ${whenLabel(session, now)}`;
+  const decision = decideCancel(booking, session, false, now);
+  const refused = decision.action === 'refuse';
+  const note = refused ? decision.message : noteOf(booking, now);
+  const { write } = situation;
+  return (
+    <View style={styles.bottom}>
+      <BookingStatus
+        write={write?.request.sessionId === session.id ? write : undefined}
+        advice={refused ? undefined : cardAdvice(situation)}
+      />
+      <View style={refused ? styles.action : styles.stack}>
+        {!!note && (
+          <Text variant="small" tone="secondary" style={refused && styles.note}>
+            {note}
+          </Text>
+        )}
+        {refused ? (
+          <Button
+            compact
+            disabled
+            label="Cancel"
+            aria-label={`Cancel: ${about}`}
+            onPress={() => {}}
+          />
+        ) : (
+          <BookingButtons situation={situation} about={about} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function BookingCard(props: BookingCardProps): ReactNode {
+  const { booking, name, now } = props;
+  const styles = useStyles();
   const { session } = booking;
   const { date } = inDublin(session.startsAt);
   const when = whenLabel(session, now);
   const badge = bookingBadge(booking, session, now);
-  const decision = decideCancel(booking, session, false, now);
-  const refused = decision.action === 'refuse';
-  const note = refused ? decision.message : noteOf(booking, now);
-  const leaving = booking.status === 'waitlisted' && !refused;
-  const label = leaving ? 'Leave waitlist' : 'Cancel';
-  const request =
-    mutation.variables && 'bookingId' in mutation.variables ? mutation.variables : undefined;
-  const tried = request?.bookingId === booking.id;
-  const busy = mutation.isPending && tried;
-
   return (
     <Card flush>
       <Touchable role="link" onPress={() => router.push(`/class/${session.id}`)} style={styles.top}>
@@ -61,36 +89,7 @@ export function BookingCard({ booking, name, now, mutation }: BookingCardProps):
           </View>
         </View>
       </Touchable>
-      {isLive(booking) && (
-        <View style={styles.bottom}>
-          {tried && mutation.error && <BookingFailure error={mutation.error} request={request} />}
-          <View style={styles.action}>
-            <Text variant="small" tone="secondary" style={styles.note}>
-              {note}
-            </Text>
-            <Button
-              compact
-              kind="danger"
-              label={label}
-              aria-label={`${label}: ${name}, ${when}`}
-              busy={busy}
-              disabled={!busy && (refused || mutation.offline || mutation.isPending)}
-              onPress={() => setQuestion(leaving ? 'leave' : 'cancel')}
-            />
-          </View>
-        </View>
-      )}
-      {question && (
-        <ConfirmCancel
-          action={question}
-          booking={booking}
-          session={session}
-          name={name}
-          now={now}
-          mutation={mutation}
-          onClose={() => setQuestion(undefined)}
-        />
-      )}
+      {isLive(booking) && <CardActions {...props} />}
     </Card>
   );
 }
@@ -115,5 +114,6 @@ const useStyles = themed((palette) => ({
     borderColor: palette.border,
   },
   action: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { gap: space.sm },
   note: { flex: 1 },
 }));

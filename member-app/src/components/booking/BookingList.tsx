@@ -1,19 +1,21 @@
 import { errorMessage } from '@fitness/client/react';
+import { isLive, type Viewer } from '@fitness/rules';
 import { Button, Callout, EmptyView } from '@fitness/ui';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import { classNameOf } from '@/components/classes/labels';
-import { type BookingMutation, type BookingsPage, useEarlierBookingsQuery } from '@/hooks/bookings';
+import { type BookingsPage, useEarlierBookingsQuery } from '@/hooks/bookings';
 import { BookingCard } from './BookingCard';
+import { BookingProblems } from './BookingProblem';
 import { type Period, sortBookings } from './periods';
 
 interface BookingListProps {
   page: BookingsPage;
   period: Period;
   now: number;
-  mutation: BookingMutation;
+  member: Viewer;
 }
 
 const EMPTY_TITLES: Record<Period, string> = {
@@ -21,14 +23,14 @@ const EMPTY_TITLES: Record<Period, string> = {
   past: 'No past bookings',
 };
 
-function Cards({ page, period, now, mutation }: BookingListProps): ReactNode {
+function Cards({ page, period, now, member }: BookingListProps): ReactNode {
   return sortBookings(page.bookings, now)[period].map((booking) => (
     <BookingCard
       key={booking.id}
       booking={booking}
       name={classNameOf(booking.session, page.classTypes)}
       now={now}
-      mutation={mutation}
+      member={member}
     />
   ));
 }
@@ -57,21 +59,22 @@ function EarlierPages({ from, ...list }: BookingListProps & { from: string }): R
 
 export function BookingList(props: BookingListProps): ReactNode {
   const { page, period, now } = props;
-  if (sortBookings(page.bookings, now)[period].length === 0) {
-    return (
-      <EmptyView
-        icon={CalendarCheck}
-        title={EMPTY_TITLES[period]}
-        detail="Classes that you book show here."
-      >
-        <Button label="Find a class" onPress={() => router.dismissTo('/classes')} />
-      </EmptyView>
-    );
-  }
+  const listed = sortBookings(page.bookings, now)[period];
   return (
     <>
-      <Cards {...props} />
-      {period === 'upcoming' && <DirectionsRow />}
+      <BookingProblems except={listed.filter(isLive).map(({ sessionId }) => sessionId)} />
+      {listed.length === 0 ? (
+        <EmptyView
+          icon={CalendarCheck}
+          title={EMPTY_TITLES[period]}
+          detail="Classes that you book show here."
+        >
+          <Button label="Find a class" onPress={() => router.dismissTo('/classes')} />
+        </EmptyView>
+      ) : (
+        <Cards {...props} />
+      )}
+      {period === 'upcoming' && listed.length > 0 && <DirectionsRow />}
       {period === 'past' && page.next && <EarlierPages from={page.next} {...props} />}
     </>
   );

@@ -1,12 +1,12 @@
 import type { ClassSession, OwnBooking, Timetable } from '@fitness/contract';
-import { changeChoices, heldOn, type Member } from '@fitness/rules';
-import { inDublin, nearDayLabel } from '@fitness/time';
-import { Card, EmptyView, Pill, Section, Text } from '@fitness/ui';
+import { changeChoices, type Member } from '@fitness/rules';
+import { daysBetween, inDublin } from '@fitness/time';
+import { Card, EmptyView, Pill, Text } from '@fitness/ui';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';
-import { ClassRow } from '@/components/classes/ClassRow';
-import { bookingBadge, classBadges, classNameOf, whenLabel } from '@/components/classes/labels';
-import type { BookingMutation } from '@/hooks/bookings';
+import { bookingBadge, classNameOf, whenLabel } from '@/components/classes/labels';
+import { SessionList } from '@/components/classes/SessionList';
+import { useBookingOffline } from '@/hooks/booking-mutation';
 import { ConfirmMove } from './ConfirmMove';
 
 interface ChangeOptionsProps {
@@ -14,14 +14,29 @@ interface ChangeOptionsProps {
   timetable: Timetable;
   member: Member;
   now: number;
-  mutation: BookingMutation;
+  /** A write about the booking is in flight. */
+  sending: boolean;
 }
 
 export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
-  const { booking, timetable, member, now, mutation } = props;
-  const [chosen, setChosen] = useState<ClassSession>();
-  const { targets, obstacle } = changeChoices(booking, timetable.sessions, member, now);
+  const { booking, timetable, member, now, sending } = props;
+  const offline = useBookingOffline();
+  const [chosen, setChosen] = useState<{ action: 'change' | 'link'; to: ClassSession }>();
+  const { targets, full, obstacle } = changeChoices(booking, timetable.sessions, member, now);
   const name = classNameOf(booking.session, timetable.classTypes);
+
+  const bookedDay = inDublin(booking.session.startsAt).date;
+  const side = ({ startsAt }: ClassSession): number =>
+    Math.sign(daysBetween(bookedDay, inDublin(startsAt).date));
+  const onSide = (sessions: ClassSession[], wanted: number): ClassSession[] =>
+    sessions.filter((session) => side(session) === wanted);
+  const list = (title: string, sessions: ClassSession[], action: 'change' | 'link'): ReactNode => (
+    <SessionList
+      {...{ title, sessions, member, now }}
+      onPress={(to) => sending || setChosen({ action, to })}
+    />
+  );
+
   return (
     <>
       <Card>
@@ -31,7 +46,15 @@ export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
           You keep this until the new class is confirmed.
         </Text>
       </Card>
-      {targets.length === 0 ? (
+      {list('Same day', onSide(targets, 0), 'change')}
+      {list('Later days', onSide(targets, 1), 'change')}
+      {list('Earlier days', onSide(targets, -1), 'change')}
+      {list(
+        'Full: move me if a space comes',
+        [0, 1, -1].flatMap((each) => onSide(full, each)),
+        'link',
+      )}
+      {targets.length + full.length === 0 && (
         <EmptyView
           icon={CalendarOff}
           title={obstacle?.message ?? 'Nothing to move to'}
@@ -41,25 +64,11 @@ export function ChangeOptions(props: ChangeOptionsProps): ReactNode {
               : `No other ${name} class is open with a free space. Look again later, or cancel and book something else.`
           }
         />
-      ) : (
-        <Section title="Move to">
-          {targets.map((session) => (
-            <ClassRow
-              key={session.id}
-              session={session}
-              title={nearDayLabel(inDublin(session.startsAt).date, now)}
-              badges={classBadges(session, heldOn(member.bookings, session.id), now)}
-              onPress={() => setChosen(session)}
-            />
-          ))}
-        </Section>
       )}
       {chosen && (
         <ConfirmMove
-          booking={booking}
-          to={chosen}
-          now={now}
-          mutation={mutation}
+          {...{ ...chosen, name, member, now, offline }}
+          from={[booking]}
           onClose={() => setChosen(undefined)}
         />
       )}

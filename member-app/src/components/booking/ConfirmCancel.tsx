@@ -1,18 +1,16 @@
-import type { Booking, ClassSession } from '@fitness/contract';
+import type { OwnBooking } from '@fitness/contract';
 import { cancelsLate } from '@fitness/rules';
 import { Callout, ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { whenLabel } from '@/components/classes/labels';
-import type { BookingMutation } from '@/hooks/bookings';
+import { subjectLabel, whenLabel } from '@/components/classes/labels';
+import { submitBooking } from '@/hooks/booking-mutation';
+import type { Situation } from './situation';
 
 interface ConfirmCancelProps {
-  /** Fixed when the sheet opens, so that a promotion meanwhile cannot turn Leave into Cancel. */
   action: 'cancel' | 'leave';
-  booking: Booking;
-  session: ClassSession;
-  name: string;
-  now: number;
-  mutation: BookingMutation;
+  booking: OwnBooking;
+  situation: Situation;
+  offline: boolean;
   onClose: () => void;
 }
 
@@ -22,32 +20,33 @@ const TEXT = {
     confirmLabel: 'Cancel booking',
     keepLabel: 'Keep booking',
     consequence: 'Your space goes to someone else, and you may not get it back.',
+    ifLinked: 'You stay on the waitlist of the class that you wanted to move to.',
   },
   leave: {
     title: 'Leave the waitlist?',
     confirmLabel: 'Give up my place',
     keepLabel: 'Keep my place',
     consequence: 'If you join again, you go to the back.',
+    ifLinked: 'You keep the booking that you would have given up.',
   },
 };
 
 export function ConfirmCancel(props: ConfirmCancelProps): ReactNode {
-  const { action, booking, session, name, now, mutation, onClose } = props;
-  const { consequence, ...text } = TEXT[action];
+  const { action, booking, situation, offline, onClose } = props;
+  const { session, name, link, now } = situation;
+  const { consequence, ifLinked, ...text } = TEXT[action];
   const confirm = (): void => {
     onClose();
-    mutation.mutate({ action, bookingId: booking.id });
+    submitBooking(
+      { action, sessionId: session.id, bookingId: booking.id },
+      subjectLabel(name, session),
+    );
   };
   return (
-    <ConfirmSheet
-      {...text}
-      destructive
-      disabled={mutation.offline}
-      onConfirm={confirm}
-      onClose={onClose}
-    >
+    <ConfirmSheet {...text} destructive disabled={offline} onConfirm={confirm} onClose={onClose}>
       <Text variant="strong">{`${name}\n${whenLabel(session, now)}`}</Text>
       <Text tone="secondary">{consequence}</Text>
+      {link && !link.lapsed && <Text tone="secondary">{ifLinked}</Text>}
       {action === 'cancel' && cancelsLate(booking, session, now) && (
         <Callout
           announce

@@ -1,24 +1,18 @@
-import type { Booking, ClassSession } from '@fitness/contract';
+import type { OwnBooking } from '@fitness/contract';
 import {
   BOOKING_LIMIT,
-  type ClassChoices,
+  type ClassAction,
   cancelsLate,
+  clashesWith,
   hasStarted,
   isShortNotice,
+  type SwapLapse,
   windowErrorCode,
 } from '@fitness/rules';
 import type { CalloutProps } from '@fitness/ui';
-import { deadlineLabel } from '@/components/classes/labels';
-
-interface Situation extends ClassChoices {
-  session: ClassSession;
-  held: Booking | undefined;
-  /** The names of the member's other classes at the same time, or empty. */
-  clash: string;
-  /** They asked for a space, so a place on the waitlist means that someone else was quicker. */
-  justMissed: boolean;
-  now: number;
-}
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { clashLabel, classNameOf, deadlineLabel, subjectLabel } from '@/components/classes/labels';
+import type { Situation } from './situation';
 
 const AT_LIMIT = `You already hold ${BOOKING_LIMIT} bookings`;
 
@@ -27,58 +21,142 @@ const PASSED_OVER = {
   membership_required: 'Without a membership, a free space passes you by. You keep your place.',
 };
 
-function waitlistOutlook({ session, obstacle, now }: Situation): string {
+const LAPSES: Record<SwapLapse, string> = {
+  'short-notice': 'starts soon, so you keep it',
+  started: 'has started',
+  cancelled: 'was cancelled',
+};
+
+function offers({ buttons }: Situation, action: ClassAction): boolean {
+  return buttons.some((button) => button.action === action);
+}
+
+function labelOf({ session }: OwnBooking, { classTypes }: Situation): string {
+  return subjectLabel(classNameOf(session, classTypes), session);
+}
+
+/** The member's other classes at the same time, by name, or empty. One that they give up is none. */
+export function clashOf({ session, member, link, classTypes }: Situation): string {
+  const kept = member.bookings.filter((booking) => link?.lapsed || booking !== link?.booking);
+  return clashLabel(clashesWith(session, kept), classTypes);
+}
+
+/** When a promotion can no longer move the member: two hours before the earlier class. */
+export function moveDeadline(from: OwnBooking, toLateFrom: string, now: number): string {
+  const { lateFrom } = from.session;
+  return deadlineLabel(Date.parse(lateFrom) < Date.parse(toLateFrom) ? lateFrom : toLateFrom, now);
+}
+
+/** What a swap's link means for this class, or that it has lapsed. */
+function linkNote(situation: Situation): string | undefined {
+  const { link, held, obstacle, now } = situation;
+  if (!link || hasStarted(link.entry.session, now)) return undefined;
+  const { entry } = link;
+  const isEntry = held === entry;
+  if (link.lapsed) {
+    if (!isEntry)
+      return `It starts soon, so you won’t be moved to ${labelOf(entry, situation)}. You are still on that waitlist.`;
+    const old = link.booking ? labelOf(link.booking, situation) : 'The booking to give up';
+    return `${old} ${LAPSES[link.lapsed]}. This is now an ordinary waitlist place.`;
+  }
+  const other = labelOf(isEntry ? link.booking : entry, situation);
+  if (obstacle || isShortNotice(entry.session, now)) {
+    return isEntry
+      ? `Taking a space here gives up ${other}.`
+      : `Taking a space in ${other} gives up this booking.`;
+  }
+  const when = `If your turn comes by ${moveDeadline(link.booking, entry.session.lateFrom, now)}`;
+  return isEntry
+    ? `${when}, you move here from ${other}.`
+    : `${when}, you move from here to ${other}.`;
+}
+
+function sentences(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
+function waitlistOutlook({ session, obstacle, link, now }: Situation): string | undefined {
   if (windowErrorCode(session, now) === 'booking_closed')
     return 'Booking has closed for this class.';
   if (obstacle) return PASSED_OVER[obstacle];
-  return isShortNotice(session, now)
-    ? 'This close to the start, a free space goes to whoever takes it first.'
-    : `If your turn comes by ${deadlineLabel(session.lateFrom, now)}, you’re booked in automatically.`;
+  if (isShortNotice(session, now)) {
+    return 'This close to the start, a free space goes to whoever takes it first.';
+  }
+  if (link && !link.lapsed) return undefined;
+  return `If your turn comes by ${deadlineLabel(session.lateFrom, now)}, you’re booked in automatically.`;
 }
 
-function bookedAdvice(held: Booking, { session, clash, now }: Situation): CalloutProps {
-  let detail = `Cancel by ${deadlineLabel(session.lateFrom, now)}, or it is marked late.`;
-  if (cancelsLate(held, session, now)) detail = 'Cancelling now is marked late.';
-  if (held.lateWaived) detail = 'This class was moved, so cancelling is never marked late.';
-  if (clash) detail += ` It clashes with ${clash}.`;
+function bookedAdvice(held: OwnBooking, situation: Situation): CalloutProps {
+  const { session, now } = situation;
+  const clash = clashOf(situation);
+  let cancelling = `Cancel by ${deadlineLabel(session.lateFrom, now)}, or it is marked late.`;
+  if (cancelsLate(held, session, now)) cancelling = 'Cancelling now is marked late.';
+  if (held.lateWaived) cancelling = 'This class was moved, so cancelling is never marked late.';
+  const detail = sentences(linkNote(situation), cancelling, !!clash && `It clashes with ${clash}.`);
   return { tone: 'good', title: 'You have a space', detail };
 }
 
-function waitingAdvice(held: Booking, situation: Situation): CalloutProps {
-  if (situation.buttons.some(({ action }) => action === 'take')) {
-    return {
-      tone: 'accent',
-      title: 'A space is free',
-      detail: 'It goes to whoever takes it first.',
-    };
-  }
+/** For a waiting member who can have a space now. */
+function freeSpaceAdvice(situation: Situation): CalloutProps | undefined {
+  const how =
+    (offers(situation, 'take') && 'It goes to whoever takes it first.') ||
+    (offers(situation, 'swap') && `${AT_LIMIT}, so swap one to take it.`);
+  if (!how) return undefined;
+  return { tone: 'accent', title: 'A space is free', detail: sentences(how, linkNote(situation)) };
+}
+
+function waitingAdvice(held: OwnBooking, situation: Situation): CalloutProps {
+  const { write } = situation;
   const place = `You’re number ${held.waitlistPosition} on the waitlist`;
-  const title = situation.justMissed ? `The last space just went. ${place}` : place;
-  return { tone: 'caution', title, detail: waitlistOutlook(situation) };
+  // They asked for a space, so a place on the waitlist means that someone else was quicker.
+  const justMissed = write?.status === 'done' && ['book', 'take'].includes(write.request.action);
+  return (
+    freeSpaceAdvice(situation) ?? {
+      tone: 'caution',
+      title: justMissed ? `The last space just went. ${place}` : place,
+      detail: sentences(linkNote(situation), waitlistOutlook(situation)),
+    }
+  );
 }
 
 /** The one thing that the member most needs to know before pressing the class's button. */
 export function classAdvice(situation: Situation): CalloutProps | undefined {
-  const { session, held, buttons, obstacle, clash, now } = situation;
+  const { session, held, obstacle, now } = situation;
   if (session.status === 'cancelled' || hasStarted(session, now)) return undefined;
   if (held) {
     const advise = held.status === 'waitlisted' ? waitingAdvice : bookedAdvice;
     return { ...advise(held, situation), announce: true };
   }
-  const action = buttons.at(-1)?.action;
-  if (action === 'wait') {
+  if (offers(situation, 'pay')) {
+    const detail = 'You can book as soon as your membership is paid for.';
+    return { tone: 'caution', title: 'Your payment is awaited', detail };
+  }
+  if (offers(situation, 'wait')) {
     return {
       tone: obstacle ? 'caution' : 'neutral',
       title: `You’d be number ${session.waitlistCount + 1} on the waitlist`,
       detail: waitlistOutlook(situation),
     };
   }
-  if (action !== 'book') return undefined;
+  if (!offers(situation, 'book')) return undefined;
   if (obstacle) {
-    return { tone: 'caution', title: AT_LIMIT, detail: 'Cancel one to make room for this class.' };
+    return { tone: 'caution', title: AT_LIMIT, detail: 'You can swap one of them for this class.' };
   }
+  const clash = clashOf(situation);
   if (clash) return { tone: 'caution', title: `Clashes with ${clash}` };
   return isShortNotice(session, now)
     ? { title: 'It starts soon, so cancelling would be marked late' }
     : undefined;
+}
+
+/** The part of the advice that a card in My bookings does not already show. */
+export function cardAdvice(situation: Situation): CalloutProps | undefined {
+  const { link, obstacle } = situation;
+  const note = linkNote(situation);
+  const detail = sentences(note, obstacle && PASSED_OVER[obstacle]);
+  const free = freeSpaceAdvice(situation);
+  if (free || !detail) return free;
+  if (!note) return { tone: 'caution', title: 'A space would pass you by', detail };
+  const title = link?.lapsed ? 'The move is off' : 'Waiting to move';
+  return { icon: ArrowRightLeft, title, detail };
 }

@@ -1,6 +1,7 @@
 import type { OwnBooking } from '@fitness/contract';
-import { hasStarted, isLive } from '@fitness/rules';
+import { hasStarted } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
+import { wasInPlans } from '@/components/classes/labels';
 
 export type Period = 'upcoming' | 'past';
 
@@ -9,22 +10,20 @@ const bySoonest = (one: OwnBooking, other: OwnBooking): number =>
 
 /**
  * Upcoming soonest first, and past newest first. A class that the centre cancelled stays under
- * Upcoming, once, until its start, so that it never just vanishes from the member's plans.
+ * Upcoming until its start, so that it never just vanishes from the member's plans.
  */
 export function sortBookings(
   bookings: readonly OwnBooking[],
   now: number,
 ): Record<Period, OwnBooking[]> {
-  const upcoming = new Map<string, OwnBooking>();
+  const upcoming: OwnBooking[] = [];
   const past: OwnBooking[] = [];
   for (const booking of bookings) {
-    const { session } = booking;
-    const inPlans = isLive(booking) || session.status === 'cancelled';
-    if (inPlans && !hasStarted(session, now)) upcoming.set(session.id, booking);
+    if (wasInPlans(booking) && !hasStarted(booking.session, now)) upcoming.push(booking);
     else past.push(booking);
   }
   return {
-    upcoming: [...upcoming.values()].sort(bySoonest),
+    upcoming: upcoming.sort(bySoonest),
     past: past.sort((one, other) => bySoonest(other, one)),
   };
 }

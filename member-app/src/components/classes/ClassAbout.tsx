@@ -1,5 +1,4 @@
-import type { Booking } from '@fitness/contract';
-import { hasStarted } from '@fitness/rules';
+import { hasStarted, heldOn, type Member } from '@fitness/rules';
 import { fullDayLabel, inDublin, spanLabel } from '@fitness/time';
 import { Callout, Facts, Section, Text } from '@fitness/ui';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -10,14 +9,16 @@ import { SessionClosure } from '@/components/centre/ClosureCallout';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import type { ClassDetails } from '@/hooks/classes';
 import { BookingTimes } from './BookingTimes';
+import { OtherSessions } from './OtherSessions';
 import { SpacesMeter } from './SpacesMeter';
 
 interface ClassAboutProps extends ClassDetails {
-  held: Booking | undefined;
+  member: Member;
   now: number;
 }
 
-export function ClassAbout({ session, classType, held, now }: ClassAboutProps): ReactNode {
+export function ClassAbout({ session, classType, member, now }: ClassAboutProps): ReactNode {
+  const held = heldOn(member.bookings, session.id);
   const cancelled = session.status === 'cancelled';
   return (
     <>
@@ -41,6 +42,7 @@ export function ClassAbout({ session, classType, held, now }: ClassAboutProps): 
           { icon: Timer, label: 'Duration', value: `${session.durationMin} min` },
         ]}
       />
+      <OtherSessions session={session} member={member} now={now} />
       <DirectionsRow />
       {!!classType.description && (
         <Section title="About this class">

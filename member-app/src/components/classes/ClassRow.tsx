@@ -19,7 +19,7 @@ export function ClassRow({ session, title, badges, mine, onPress }: ClassRowProp
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { time } = inDublin(session.startsAt);
-  const { instructorName, durationMin } = session;
+  const { instructorName, room, durationMin } = session;
   const struck = session.status === 'cancelled' && styles.struck;
   return (
     <Card onPress={onPress} style={[styles.row, mine && styles.mine]}>
@@ -37,7 +37,7 @@ export function ClassRow({ session, title, badges, mine, onPress }: ClassRowProp
             {title}
           </Text>
           <Text variant="small" tone="secondary">
-            {instructorName}
+            {`${instructorName} · ${room}`}
           </Text>
         </View>
         <Badges badges={badges} />

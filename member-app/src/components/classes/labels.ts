@@ -1,6 +1,6 @@
 import type { Booking, ClassSession, ClassType, OwnBooking } from '@fitness/contract';
-import { endOf, hasStarted, opensLabel, spacesLeft, windowErrorCode } from '@fitness/rules';
-import { inDublin, nearDayLabel, spanLabel } from '@fitness/time';
+import { endOf, hasStarted, isLive, opensLabel, spacesLeft, windowErrorCode } from '@fitness/rules';
+import { inDublin, momentLabel, nearDayLabel, spanLabel } from '@fitness/time';
 import type { PillProps } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import { sessionSummary } from '@/components/share/session-summary';
@@ -32,8 +32,19 @@ export function clashLabel(clashes: OwnBooking[], classTypes: readonly ClassType
     .join(' and ');
 }
 
+/** "Spin, Tue 12 Jan 18:00". Never "Today", since a message may be read on another day. */
+export function subjectLabel(name: string, session: ClassSession): string {
+  return `${name}, ${momentLabel(session.startsAt)}`;
+}
+
+/** The member did not give it up themselves, though the centre may have cancelled its class. */
+export function wasInPlans(booking: Booking): boolean {
+  return isLive(booking) || booking.cancelledFrom !== null;
+}
+
 export function bookingBadge(booking: Booking, session: ClassSession, now: number): PillProps {
-  if (session.status === 'cancelled') return { label: 'Class cancelled', tone: 'bad' };
+  if (session.status === 'cancelled' && wasInPlans(booking))
+    return { label: 'Class cancelled', tone: 'bad' };
   const badges: Record<Booking['status'], PillProps> = {
     booked: { label: 'Booked', tone: 'good', icon: Check },
     waitlisted: hasStarted(session, now)

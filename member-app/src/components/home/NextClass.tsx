@@ -5,7 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { sortBookings } from '@/components/booking/periods';
 import { ClassRow } from '@/components/classes/ClassRow';
-import { bookingBadge, classNameOf } from '@/components/classes/labels';
+import { bookingBadge, classBadges, classNameOf } from '@/components/classes/labels';
 import type { BookingsPage } from '@/hooks/bookings';
 
 /** The member's next space, or failing that their next waitlist, or else the way to book one. */
@@ -37,7 +37,11 @@ export function NextClass({
       <ClassRow
         session={session}
         title={classNameOf(session, ownBookings.classTypes)}
-        badges={[bookingBadge(next, session, now)]}
+        badges={
+          next.status === 'waitlisted'
+            ? classBadges(session, next, now)
+            : [bookingBadge(next, session, now)]
+        }
         mine={next.status === 'booked'}
         onPress={() => router.push(`/class/${session.id}`)}
       />

@@ -5,8 +5,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CopyFallbackSheet } from '@/components/centre/CopyFallbackSheet';
+import { useBookingWriteWatcher } from '@/hooks/booking-mutation';
 import { usePrefetch } from '@/hooks/prefetch';
-import { usePushRegistration } from '@/hooks/push';
+import { usePushRegistration, useWaitlistPushPrompt } from '@/hooks/push';
+
+/** These follow the path and the member's bookings, so they are kept from redrawing the stack. */
+function BookingWatchers(): ReactNode {
+  useBookingWriteWatcher();
+  useWaitlistPushPrompt();
+  return null;
+}
 
 /** The stack of screens, in a centred column. What runs for the app's whole life is hooked in here. */
 export function RootStack(): ReactNode {
@@ -21,6 +29,7 @@ export function RootStack(): ReactNode {
         <Stack screenOptions={{ headerShown: false, contentStyle }} />
       </View>
       <CopyFallbackSheet />
+      <BookingWatchers />
     </SafeAreaView>
   );
 }

@@ -1,10 +1,30 @@
 import type { ClassSession, ErrorCode, OwnBooking } from '@fitness/contract';
-import { momentLabel } from '@fitness/time';
+import { daysBetween, inDublin, momentLabel } from '@fitness/time';
 import { decideBook, decideCancel, decideChange, type Rejection } from './decisions';
-import { givenUpFor, heldOn, type Member, type Obstacle, obstacleFor } from './member';
-import { isShortNotice, overlaps, spacesLeft } from './policy';
+import {
+  entryReplacing,
+  givenUpFor,
+  heldOn,
+  type Member,
+  type Obstacle,
+  obstacleFor,
+} from './member';
+import {
+  hasEnded,
+  hasStarted,
+  isShortNotice,
+  overlaps,
+  spacesLeft,
+  windowErrorCode,
+} from './policy';
 
 // The decisions as one member meets them on screen.
+
+/** Whoever is looking at the screen. */
+export interface Viewer extends Member {
+  /** They have chosen a membership, and it is not yet paid for. */
+  awaitingPayment?: boolean;
+}
 
 /** A visitor is offered what a new member would be, and signs in on the way. */
 export const VISITOR: Member = { paidUp: true, bookings: [] };
@@ -34,7 +54,11 @@ const LABELS = {
   leave: 'Leave waitlist',
   change: 'Change',
   cancel: 'Cancel',
+  swap: 'Swap a booking',
+  link: 'Move me if a space comes',
+  unlink: 'Undo move',
   join: 'Join a membership to book',
+  pay: 'See how to pay',
 };
 
 export type ClassAction = keyof typeof LABELS;
@@ -52,38 +76,52 @@ export interface ClassChoices {
   obstacle?: Obstacle;
 }
 
-function offer(...actions: ClassAction[]): ClassButton[] {
-  return actions.map((action) => ({ action, label: LABELS[action] }));
+export function buttonsFor(...actions: (ClassAction | false)[]): ClassButton[] {
+  return actions.flatMap((action) => (action ? { action, label: LABELS[action] } : []));
 }
 
 function closedLabel(code: ErrorCode, session: ClassSession, now: number): string {
   if (code === 'booking_not_open') return opensLabel(session, now);
   if (code === 'waitlist_full') return 'Waitlist full';
-  return code === 'session_cancelled' ? 'Cancelled' : 'Booking closed';
+  if (code === 'session_cancelled') return 'Cancelled';
+  if (hasEnded(session, now)) return 'This class is over';
+  if (code === 'booking_changed') return 'Checked in';
+  return hasStarted(session, now) ? 'This class has started' : 'Booking closed';
 }
 
-export function classChoices(session: ClassSession, member: Member, now: number): ClassChoices {
-  const held = heldOn(member.bookings, session.id);
+export function classChoices(session: ClassSession, member: Viewer, now: number): ClassChoices {
+  const { bookings } = member;
+  const held = heldOn(bookings, session.id);
   const decision = decideBook(member, { session }, now);
   const closed = (code: ErrorCode): ClassChoices => ({
     buttons: [{ label: closedLabel(code, session, now) }],
   });
-  const obstacle = obstacleFor(member, givenUpFor(held, member.bookings, now), now);
+  const givesUp = givenUpFor(held, bookings, now);
+  const obstacle = obstacleFor(member, givesUp, now);
+  const isFull = spacesLeft(session) <= 0;
+  const canSwap = swapCandidates(session, member, now).length > 0;
 
   if (held && session.status !== 'cancelled') {
     const leaving = decideCancel(held, session, false, now);
     if (leaving.action === 'refuse') return closed(leaving.code);
-    if (held.status !== 'waitlisted') return { buttons: offer('cancel', 'change') };
-    if (decision.action === 'take') return { buttons: offer('leave', 'take') };
-    return { buttons: obstacle ? offer('leave') : offer('leave', 'change'), obstacle };
+    if (held.status !== 'waitlisted') {
+      const isLinked = givenUpFor(entryReplacing(held, bookings), bookings, now).length > 0;
+      return { buttons: buttonsFor(isLinked && 'unlink', 'cancel', 'change') };
+    }
+    if (decision.action === 'take') return { buttons: buttonsFor('leave', 'take') };
+    if (canSwap && !isFull) return { buttons: buttonsFor('leave', 'swap'), obstacle };
+    const canLink = canSwap && !windowErrorCode(session, now);
+    const link = givesUp.length > 0 ? 'unlink' : canLink && 'link';
+    return { buttons: buttonsFor(link, 'leave', !obstacle && 'change'), obstacle };
   }
-  if (decision.action !== 'refuse') {
-    return { buttons: offer(decision.action === 'wait' ? 'wait' : 'book'), obstacle };
+  if (decision.action === 'wait')
+    return { buttons: buttonsFor(canSwap && 'link', 'wait'), obstacle };
+  // At the limit Book stays on offer: a booking cancelled elsewhere may have made room.
+  if (decision.action !== 'refuse' || decision.code === 'booking_limit') {
+    return { buttons: buttonsFor('book'), obstacle };
   }
-  if (decision.code === 'membership_required') return { buttons: offer('join'), obstacle };
-  // Book stays on offer: a booking cancelled elsewhere may have made room, and the server knows.
-  if (decision.code === 'booking_limit') return { buttons: offer('book'), obstacle };
-  return closed(decision.code);
+  if (decision.code !== 'membership_required') return closed(decision.code);
+  return { buttons: buttonsFor(member.awaitingPayment ? 'pay' : 'join'), obstacle };
 }
 
 /**
@@ -126,4 +164,35 @@ export function changeChoices(
     }
   }
   return choices;
+}
+
+/** The same class's other sessions that can be booked now, the nearest in time first. */
+export function sessionsWithSpace(
+  session: ClassSession,
+  sessions: readonly ClassSession[],
+  member: Member,
+  now: number,
+): ClassSession[] {
+  const distance = ({ startsAt }: ClassSession): number =>
+    Math.abs(Date.parse(startsAt) - Date.parse(session.startsAt));
+  return sessions
+    .filter(({ id, classTypeId }) => classTypeId === session.classTypeId && id !== session.id)
+    .filter((other) => other.status === 'scheduled' && spacesLeft(other) > 0)
+    .filter((other) => !windowErrorCode(other, now) && !heldOn(member.bookings, other.id))
+    .sort((one, other) => distance(one) - distance(other));
+}
+
+/** The same class on the same weekday and at the same time, in the first later week to come. */
+export function nextWeeksSession(
+  session: ClassSession,
+  sessions: readonly ClassSession[],
+  now: number,
+): ClassSession | undefined {
+  const { date, time } = inDublin(session.startsAt);
+  return sessions.find((other) => {
+    if (other.classTypeId !== session.classTypeId || other.status === 'cancelled') return false;
+    const start = inDublin(other.startsAt);
+    const days = daysBetween(date, start.date);
+    return start.time === time && days > 0 && days % 7 === 0 && !hasStarted(other, now);
+  });
 }

@@ -15,6 +15,30 @@ export async function reachLimit(centre, member, count = 3) {
   return bookings;
 }
 
+/** Books the class in place of a booking, or with `null` ends the link. */
+export const swap = (member, session, booking, headers) =>
+  member.post('/bookings', { sessionId: session.id, replacing: booking?.id ?? null }, headers);
+
+/**
+ * Full classes for one, each with its holder, who waits for the class before and would give up
+ * their own for it. Cancelling the first booking moves everyone up.
+ */
+export async function chain(centre, length) {
+  const members = await centre.members(length);
+  const [sessions, bookings] = [[], []];
+  for (const [index, member] of members.entries()) {
+    sessions.push(await centre.addClass({ capacity: 1, inHours: 24 + index }));
+    bookings.push((await member.book(sessions[index])).body.booking);
+    if (index > 0) await swap(member, sessions[index - 1], bookings[index]);
+  }
+  return { members, sessions, bookings };
+}
+
+/** The member's notices, oldest first. */
+export async function noticesOf(member) {
+  return (await member.get('/me/notices')).body.notices.reverse();
+}
+
 /** Where each member stands in the class: `booked`, `#2` on the waitlist, `cancelled`, `late`. */
 export async function places(centre, session, members) {
   const { bookings } = (await centre.staff.get(`/admin/classes/${session.id}/roster`)).body;

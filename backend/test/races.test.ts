@@ -1,11 +1,19 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { tally } from './bookings';
+import { chain, reachLimit, tally } from './bookings';
 import { openCentre } from './centre';
 import { scratchDatabase } from './databases';
 import { brokenInvariants } from './invariants';
 import { startProgram } from './program';
 
 const entry = 'slow-server';
+
+const book = (member, session, replacing) => [
+  member.token,
+  'POST',
+  '/bookings',
+  { sessionId: session.id, replacing: replacing?.id },
+];
+const cancel = (member, booking) => [member.token, 'DELETE', `/bookings/${booking.id}`, {}];
 
 async function twoServers(...args) {
   const centre = await openCentre({ now: Date.now() });
@@ -15,7 +23,7 @@ async function twoServers(...args) {
   /** Sends the requests at once, dealt to the two servers in turn. */
   async function race(requests) {
     const answers = await Promise.all(
-      requests.map((request, index) => servers[index % 2].book(...request)),
+      requests.map((request, index) => servers[index % 2].send(...request)),
     );
     return {
       answers: tally(answers.map(({ body }) => body.booking?.status ?? body.code)),
@@ -30,7 +38,7 @@ const RACES = {
     fair: { answers: { booked: 1, waitlisted: 10, waitlist_full: 39 }, broken: [] },
     async requests(centre) {
       const session = await centre.addClass({ capacity: 1 });
-      return (await centre.members(50)).map((member) => [member, session]);
+      return (await centre.members(50)).map((member) => book(member, session));
     },
   },
   'one member for 6 classes': {
@@ -38,11 +46,31 @@ const RACES = {
     async requests(centre) {
       const member = await centre.member();
       return Promise.all(
-        Array.from({ length: 6 }, async () => [
-          member,
-          await centre.addClass({ classTypeId: (await centre.addClassType()).id }),
-        ]),
+        Array.from({ length: 6 }, async () => book(member, await centre.addClass())),
       );
+    },
+  },
+  'one booking swapped for 6 classes, at the limit': {
+    fair: { answers: { booked: 1, booking_changed: 5 }, broken: [] },
+    async requests(centre) {
+      const member = await centre.member();
+      const [old] = await reachLimit(centre, member);
+      return Promise.all(
+        Array.from({ length: 6 }, async () => book(member, await centre.addClass(), old)),
+      );
+    },
+  },
+  'a chain moves up while newcomers try each of its classes': {
+    fair: { answers: { cancelled: 1, waitlisted: 5 }, broken: [] },
+    async requests(centre) {
+      const { members, sessions, bookings } = await chain(centre, 4);
+      // Someone waits at the end of the chain too, so that no order of requests leaves a space.
+      const [last, ...newcomers] = await centre.members(6);
+      await last.book(sessions[3]);
+      return [
+        cancel(members[0], bookings[0]),
+        ...newcomers.map((member, index) => book(member, sessions[index % 4])),
+      ];
     },
   },
 };

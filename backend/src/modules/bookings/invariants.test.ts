@@ -2,7 +2,7 @@ import { HOUR, MINUTE, toInstant } from '@fitness/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openCentre } from '../../../test/centre';
-import { brokenInvariants } from '../../../test/invariants';
+import { brokenInvariants, brokenSwaps } from '../../../test/invariants';
 import { promoteWaiters } from './jobs';
 
 const MEMBERS = 14;
@@ -19,11 +19,15 @@ const weighted = (weight, kind, fields) => ({
 
 const command = fc.oneof(
   weighted(50, 'book', { member, session }),
+  weighted(35, 'swap', { space: fc.nat(), session }),
+  weighted(3, 'unlink', { booking: fc.nat() }),
+  weighted(5, 'deskBook', { member, session }),
+  weighted(3, 'deskCancel', { booking: fc.nat(), late: fc.boolean() }),
   weighted(16, 'cancel', { booking: fc.nat(), leaving: fc.boolean() }),
   weighted(12, 'change', { booking: fc.nat(), session }),
   weighted(5, 'resize', { session, capacity: fc.integer({ min: 1, max: 6 }) }),
   weighted(3, 'move', { session, hours: fc.integer({ min: 1, max: 30 }) }),
-  weighted(3, 'mark', { booking: fc.nat(), status: fc.constantFrom('attended', 'noShow') }),
+  weighted(5, 'mark', { space: fc.nat(), status: fc.constantFrom('attended', 'noShow', 'booked') }),
   weighted(1, 'cancelClass', { session }),
 );
 
@@ -31,11 +35,17 @@ const everyoneBooks = session.map((target) =>
   Array.from({ length: MEMBERS }, (_, index) => ({ kind: 'book', member: index, session: target })),
 );
 
+/** Everyone with a space waits for another class in its place, which makes chains and cycles. */
+const everyoneSwaps = fc
+  .array(fc.nat(CLASSES - 1), { minLength: 12, maxLength: 12 })
+  .map((targets) => targets.map((target, space) => ({ kind: 'swap', space, session: target })));
+
 /** Some commands sent at once, and then the clock moves. */
 const round = fc.record({
   commands: fc.oneof(
     { weight: 12, arbitrary: fc.array(command, { minLength: 1, maxLength: 12, size: 'max' }) },
     everyoneBooks,
+    { weight: 2, arbitrary: everyoneSwaps },
   ),
   minutes: fc.constantFrom(0, 0, 0, 0, 1, 15, 30, 30, 60, 120),
 });
@@ -52,13 +62,28 @@ async function play(rounds, seen) {
   members.push(await centre.member({ paidUp: false }));
   const rows = () => centre.db.selectFrom('bookings').selectAll().orderBy('id').execute();
 
+  /** The booking that a step is about: a recent one, or one that holds a space. */
+  function bookingFor(step, bookings) {
+    const spaces = bookings.filter(({ status }) => !['waitlisted', 'cancelled'].includes(status));
+    if ('space' in step) return spaces[step.space % spaces.length];
+    return bookings.at(-1 - (step.booking % Math.min(bookings.length, 30)));
+  }
+  const memberFor = (step, booking) =>
+    members[step.member] ?? members.find(({ id }) => id === booking?.userId) ?? members[0];
+
   function send(step, bookings, key) {
-    const booking = bookings.at(-1 - (step.booking % Math.min(bookings.length, 30)));
-    const owner = members.find(({ id }) => id === booking?.userId) ?? members[0];
+    const booking = bookingFor(step, bookings);
+    const owner = memberFor(step, booking);
     const sessionId = sessions[step.session]?.id;
     const edit = (body) => centre.staff.patch(`/admin/classes/${sessionId}`, body, key);
     return {
-      book: () => members[step.member].book({ id: sessionId }, key),
+      book: () => owner.book({ id: sessionId }, key),
+      swap: () => owner.post('/bookings', { sessionId, replacing: booking?.id }, key),
+      unlink: () =>
+        owner.post('/bookings', { sessionId: booking?.sessionId ?? 'none', replacing: null }, key),
+      deskBook: () => centre.staff.post('/admin/bookings', { userId: owner.id, sessionId }, key),
+      deskCancel: () =>
+        centre.staff.delete(`/admin/bookings/${booking?.id}?late=${step.late}`, key),
       cancel: () =>
         owner.delete(`/bookings/${booking?.id}${step.leaving ? '?expect=waitlisted' : ''}`, key),
       change: () => owner.patch(`/bookings/${booking?.id}`, { sessionId }, key),
@@ -70,6 +95,7 @@ async function play(rounds, seen) {
     }[step.kind]();
   }
 
+  let lastPush = '';
   for (const [number, { commands, minutes }] of rounds.entries()) {
     const before = await rows();
     const sendAt = (index) =>
@@ -90,11 +116,31 @@ async function play(rounds, seen) {
     expect(revived).toEqual([]);
     if (responses.every(({ status }) => status !== 200)) expect(after).toEqual(before);
 
+    if (!commands.some(({ kind }) => ['move', 'cancelClass'].includes(kind))) {
+      const actors = commands.map((step) => memberFor(step, bookingFor(step, before)).id);
+      const bystanders = before.filter(({ userId }) => !actors.includes(userId));
+      expect(brokenSwaps(bystanders, after, centre.clock.now)).toEqual([]);
+    }
+    for (const [index, { body }] of responses.entries()) {
+      const step = commands[index];
+      if (step.kind !== 'swap' || !body.related?.some(({ status }) => status === 'cancelled'))
+        continue;
+      expect(body.booking.status).toBe('booked');
+      expect(body.related[0]).toMatchObject({ id: bookingFor(step, before).id });
+      seen.add('swapped at once');
+    }
+    const swapsTold = pushes.filter(
+      ({ id, body }) => id > lastPush && body.includes('As you asked'),
+    );
+    if (swapsTold.length > 1) seen.add('several swaps in a round');
+    lastPush = pushes.at(-1)?.id ?? lastPush;
+
     await Promise.all(responses.map(({ status }, index) => status === 200 && sendAt(index)));
     expect([await rows(), await centre.queued()]).toEqual([after, pushes]);
 
     centre.clock.now += minutes * MINUTE;
     await promoteWaiters.run(centre.context);
+    expect(brokenSwaps(after, await rows(), centre.clock.now)).toEqual([]);
     expect(await brokenInvariants(centre.db, centre.clock.now)).toEqual([]);
   }
   await centre.close();
@@ -120,6 +166,11 @@ test('the invariants hold over random commands and clock moves', { timeout: 600_
       'attended',
       'You’re in: Spin',
       'A space is free: Spin',
+      'Passed over: Spin',
+      'You’ve moved to Spin',
+      'Space given away: Spin',
+      'swapped at once',
+      'several swaps in a round',
     ]),
   );
 });

@@ -19,8 +19,8 @@ export const bookings: Module = {
     const submit = (request: FastifyRequest, command: MemberCommand): Promise<BookingOutcome> =>
       writer.submit(bookingBatch, { command, idempotent: idempotentRequestOf(request) });
 
-    routes.add(bookClass, ({ request, caller, body: { sessionId } }) =>
-      submit(request, { kind: 'book', userId: caller.id, sessionId }),
+    routes.add(bookClass, ({ request, caller, body }) =>
+      submit(request, { kind: 'book', userId: caller.id, ...body }),
     );
 
     routes.add(changeBooking, ({ request, caller, params, body: { sessionId } }) =>

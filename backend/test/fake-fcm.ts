@@ -21,13 +21,15 @@ const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 20
 
 /**
  * Lives as long as the test. `env` holds the settings that point a server at it, and `accessTokens`
- * those that it still honours. A scripted failure may add `headers`.
+ * those that it still honours. A scripted failure may add `headers`. After a 429 with none, it
+ * refuses everything until a minute of `clock` has passed with no request.
  */
-export async function fakeFcm() {
+export async function fakeFcm({ clock = Date.now, ...options } = {}) {
   const server = createServer();
-  const service = await fakePushService(server);
+  const service = await fakePushService(server, options);
   const url = `http://127.0.0.1:${service.port}`;
   const accessTokens = new Set();
+  let blockedUntil = 0;
 
   async function exchange(form) {
     const checks = { algorithms: ['RS256'], issuer: EMAIL, requiredClaims: ['aud', 'exp'] };
@@ -52,11 +54,16 @@ export async function fakeFcm() {
       Object.entries(data).every(([key, value]) => !RESERVED.test(key) && value === `${value}`);
     if (!isValid) return { status: 400, reason: 'INVALID_ARGUMENT' };
     const { tag: id, title, message: body, channelId } = data;
-    return service.receive({ token, id, title, body, ...JSON.parse(data.body), channelId, ttl });
+    return service.receive(
+      { token, id, title, body, ...JSON.parse(data.body), channelId, ttl },
+      data,
+    );
   }
 
   async function send(request, sent) {
-    const failure = await decide(request, sent);
+    const isEarly = clock() < blockedUntil;
+    const failure = isEarly ? { status: 429 } : await decide(request, sent);
+    if (failure?.status === 429 && !failure.headers) blockedUntil = clock() + 60_000;
     if (!failure) return [200, { name: `projects/${PROJECT}/messages/${randomUUID()}` }];
     const { status: code, reason: errorCode, headers } = failure;
     const details = errorCode && [
@@ -90,6 +97,6 @@ export async function fakeFcm() {
   return Object.assign(service, {
     accessTokens,
     account,
-    env: { FCM_URL: url, FCM_KEY_FILE: scratchFile(JSON.stringify(account)) },
+    env: { FCM_URL: url, FCM_KEY_FILE: scratchFile(JSON.stringify(account), options) },
   });
 }

@@ -1,4 +1,4 @@
-// What the APNs and FCM fakes share: a loopback listener that can be stopped, and scripted responses.
+// What the push services' fakes share: a loopback listener that can be stopped, and scripted responses.
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -6,14 +6,15 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 
 /** Writes a file that goes with the test, and returns its path. */
-export function scratchFile(content) {
+export function scratchFile(content, { onEnd = onTestFinished } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'fitness-push-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  onEnd(() => rmSync(folder, { recursive: true, force: true }));
   writeFileSync(join(folder, 'file'), content);
   return join(folder, 'file');
 }
 
-export async function fakePushService(server) {
+/** It lives as long as the test. Outside Vitest, `onEnd` is given the function that ends it. */
+export async function fakePushService(server, { onEnd = onTestFinished } = {}) {
   const sockets = new Set();
   server.on('connection', (socket) => {
     sockets.add(socket);
@@ -30,16 +31,19 @@ export async function fakePushService(server) {
     attempts: [],
     /** Those of them that were answered 200. */
     accepted: [],
+    /** What each of those carries to the device, untouched. */
+    payloads: [],
     /**
      * Replace it to script the responses: return `{ status, reason }` to refuse a push, or nothing to
      * accept it. The response waits for a promise.
      */
     respond: (_push) => undefined,
-    async receive(push) {
+    async receive(push, payload) {
       service.attempts.push(push);
       const failure = await service.respond(push);
-      if (!failure) service.accepted.push(push);
-      return failure;
+      if (failure) return failure;
+      service.accepted.push(push);
+      service.payloads.push(payload);
     },
     /** Drops every connection, and refuses new ones until `start`. */
     async stop() {
@@ -49,6 +53,6 @@ export async function fakePushService(server) {
     },
     start: () => listen(port),
   };
-  onTestFinished(service.stop);
+  onEnd(service.stop);
   return service;
 }

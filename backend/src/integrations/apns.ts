@@ -1,7 +1,8 @@
+import type { ClientHttp2Session } from 'node:http2';
 import { isIP } from 'node:net';
 import { connect, type TLSSocket } from 'node:tls';
 import apn from '@parse/node-apn';
-import type { PushSender, SendResult } from './push';
+import type { DevicePush, PushSender, SendResult } from './push';
 import { apnsPayload } from './push-payload';
 
 interface ApnsOptions {
@@ -41,20 +42,40 @@ export function apnsSender(options: ApnsOptions): PushSender {
     ...{ createConnection },
   });
 
+  const { client } = provider as unknown as { client: { session?: ClientHttp2Session } };
+  let authenticated: ClientHttp2Session | undefined;
+  const isAuthenticated = (): boolean =>
+    !!authenticated && !authenticated.closed && !authenticated.destroyed;
+
+  async function post(push: DevicePush): Promise<SendResult> {
+    const notification = new apn.Notification({
+      topic: bundleId,
+      pushType: 'alert',
+      collapseId: push.collapseKey,
+      expiry: Math.floor(push.expiresAt / 1000),
+      rawPayload: apnsPayload(push),
+    });
+    const [used, bytesBefore] = [socket, socket?.bytesRead];
+    const [failure] = (await provider.send(notification, encodeURIComponent(push.token))).failed;
+    if (!failure || (failure.status && failure.status !== 403)) authenticated = client.session;
+    if (!failure) return { outcome: 'sent' };
+    if (used?.bytesRead === bytesBefore) used?.destroy();
+    return toSendResult(failure);
+  }
+
+  // APNs allows one stream on a new connection, until a request on it has authenticated.
+  let first: Promise<SendResult> | undefined;
   return {
     async send(push) {
-      const notification = new apn.Notification({
-        topic: bundleId,
-        pushType: 'alert',
-        collapseId: push.collapseKey,
-        expiry: Math.floor(push.expiresAt / 1000),
-        rawPayload: apnsPayload(push),
-      });
-      const [used, bytesBefore] = [socket, socket?.bytesRead];
-      const { failed } = await provider.send(notification, encodeURIComponent(push.token));
-      if (!failed[0]) return { outcome: 'sent' };
-      if (used?.bytesRead === bytesBefore) used?.destroy();
-      return toSendResult(failed[0]);
+      if (isAuthenticated()) return post(push);
+      if (!first) {
+        first = post(push).finally(() => {
+          first = undefined;
+        });
+        return first;
+      }
+      await first;
+      return isAuthenticated() ? post(push) : { outcome: 'retry', reason: 'Not connected' };
     },
     close() {
       void provider.shutdown();

@@ -1,12 +1,14 @@
-import { DAY } from '@fitness/time';
+import { MINUTE } from '@fitness/time';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { secureAddress } from '../settings';
-import type { PushSender, SendResult } from './push';
+import { type PushSender, retryAfterMs, type SendResult, secondsToLive } from './push';
 import { fcmData } from './push-payload';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
-const MAX_TTL_MS = 28 * DAY;
+/** FCM asks for this wait, and a random extra, after a 429 that names none. */
+const QUOTA_WAIT_MS = MINUTE;
+const JITTER_MS = 15_000;
 
 /** The key file that Firebase issues. */
 export const serviceAccount = z.object({
@@ -40,8 +42,7 @@ async function toSendResult(response: Response): Promise<SendResult> {
   if (response.status === 400 || reason === 'SENDER_ID_MISMATCH') {
     return { outcome: 'rejected', reason };
   }
-  const afterMs = Number(response.headers.get('retry-after')) * 1000 || undefined;
-  return { outcome: 'retry', reason, afterMs };
+  return { outcome: 'retry', reason, afterMs: retryAfterMs(response) };
 }
 
 export function fcmSender({ url, account, timeoutMs }: FcmOptions): PushSender {
@@ -61,12 +62,22 @@ export function fcmSender({ url, account, timeoutMs }: FcmOptions): PushSender {
     });
   let auth = createAuth();
 
+  let throttledAt = Number.NEGATIVE_INFINITY;
+  /** Set while every push must wait. A clock that steps back does not lengthen the wait. */
+  function throttled(now: number): SendResult | undefined {
+    if (Math.abs(now - throttledAt) >= QUOTA_WAIT_MS) return undefined;
+    const afterMs = throttledAt + QUOTA_WAIT_MS - now + Math.random() * JITTER_MS;
+    return { outcome: 'retry', reason: 'Waiting after a 429', afterMs };
+  }
+
   return {
     async send(push, now) {
+      const waiting = throttled(now);
+      if (waiting) return waiting;
+      const startedAt = performance.now();
       const used = auth;
       const { token } = await used.getAccessToken();
-      const seconds = Math.floor(Math.min(push.expiresAt - now, MAX_TTL_MS) / 1000);
-      const android = { priority: 'high', ttl: `${Math.max(seconds, 0)}s` };
+      const android = { priority: 'high', ttl: `${secondsToLive(push, now)}s` };
       const response = await fetch(address, {
         method: 'POST',
         headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
@@ -74,7 +85,10 @@ export function fcmSender({ url, account, timeoutMs }: FcmOptions): PushSender {
         signal: AbortSignal.timeout(timeoutMs),
       });
       if (response.status === 401 && auth === used) auth = createAuth();
-      return toSendResult(response);
+      const result = await toSendResult(response);
+      if (response.status !== 429 || retryAfterMs(response)) return result;
+      throttledAt = now + (performance.now() - startedAt);
+      return throttled(throttledAt) ?? result;
     },
   };
 }

@@ -65,9 +65,9 @@ describe.each([
       [403, 'SENDER_ID_MISMATCH', 'rejected'],
       [404, undefined, 'retry'],
       [403, undefined, 'retry'],
-      [429, 'QUOTA_EXCEEDED', 'retry'],
       [500, 'INTERNAL', 'retry'],
       [503, 'UNAVAILABLE', 'retry'],
+      [429, 'QUOTA_EXCEEDED', 'retry'],
     ],
   },
 ])('$name', ({ open, extras, responses }) => {
@@ -113,6 +113,18 @@ describe.each([
     service.respond = never;
     expect(await connected(service.env, 300).send()).toBe('retry');
   });
+});
+
+test('APNs: a burst on a new connection waits for its first push, and none is refused', async () => {
+  const apns = await fakeApns();
+  const { send } = connected(apns.env);
+  const burst = () => Promise.all(Array.from({ length: 50 }, () => send()));
+  expect(new Set(await burst())).toEqual(new Set(['sent']));
+
+  await apns.stop();
+  await eventually(async () => expect(await send()).toBe('retry'));
+  await apns.start();
+  expect(new Set(await burst())).toEqual(new Set(['sent']));
 });
 
 test('APNs: a connection that has gone silent is replaced', async () => {
@@ -166,6 +178,23 @@ test('FCM: Retry-After is passed on', async () => {
     reason: 'QUOTA_EXCEEDED',
     afterMs: 90_000,
   });
+});
+
+test('FCM: after a bare 429 nothing is sent for a minute, and the retries are spread', async () => {
+  let now = MONDAY;
+  const fcm = await fakeFcm({ clock: () => now });
+  const { sender } = connected(fcm.env);
+  fcm.respond = () => ({ status: 429, reason: 'QUOTA_EXCEEDED' });
+  expect((await sender.send(push, now)).afterMs).toBeGreaterThanOrEqual(60_000);
+
+  fcm.respond = () => {};
+  now += 59_000;
+  const waits = [(await sender.send(push, now)).afterMs, (await sender.send(push, now)).afterMs];
+  expect(Math.min(...waits)).toBeGreaterThanOrEqual(1000);
+  expect(waits[0]).not.toBe(waits[1]);
+
+  now += waits[0];
+  expect(await sender.send(push, now)).toEqual({ outcome: 'sent' });
 });
 
 test('no text takes a payload past 4,096 bytes', () => {

@@ -1,4 +1,5 @@
 import type { DevicePlatform, PushMessage, Topic } from '@fitness/contract';
+import { DAY } from '@fitness/time';
 
 /** The longest that a sender waits for any one response. */
 export const PUSH_TIMEOUT_MS = 10_000;
@@ -16,7 +17,7 @@ export type SendResult =
   | { outcome: 'sent' }
   /** The app is gone from the device. */
   | { outcome: 'unregistered' }
-  /** It will never be accepted, but the fault may be ours, so the token stays. */
+  /** It will never be accepted, but the fault may be ours, so the token may be good. */
   | { outcome: 'rejected'; reason: string }
   | { outcome: 'retry'; reason: string; afterMs?: number };
 
@@ -26,4 +27,19 @@ export interface PushSender {
   close?(): void;
 }
 
-export type PushSenders = Partial<Record<DevicePlatform, PushSender>>;
+export interface WebPushSender extends PushSender {
+  /** The VAPID key that browsers subscribe to. */
+  publicKey: string;
+  accepts(token: string): boolean;
+}
+
+export type PushSenders = Partial<Record<DevicePlatform, PushSender>> & { web?: WebPushSender };
+
+/** FCM, which is also Chrome's push service, keeps a push for at most four weeks. */
+export function secondsToLive({ expiresAt }: DevicePush, now: number): number {
+  return Math.max(0, Math.floor(Math.min(expiresAt - now, 28 * DAY) / 1000));
+}
+
+export function retryAfterMs({ headers }: Response): number | undefined {
+  return Number(headers.get('retry-after')) * 1000 || undefined;
+}

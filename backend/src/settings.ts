@@ -62,6 +62,7 @@ const schema = z.object({
   APNS_CA_FILE: z.string().optional(),
   FCM_KEY_FILE: z.string().optional(),
   FCM_URL: secureAddress.default('https://fcm.googleapis.com'),
+  WEB_PUSH_URL: secureAddress.optional(),
 
   APPLE_CLIENT_IDS: list,
   APPLE_JWKS_URL: secureAddress.default('https://appleid.apple.com/auth/keys'),

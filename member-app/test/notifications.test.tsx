@@ -102,7 +102,7 @@ test('a new token is registered with the same topics', async () => {
   await openOnPhone('/notifications');
   await turn('News', true);
   await expectReach('news', 1);
-  phone.renewToken('second');
+  phone.renewToken('b'.repeat(64));
   await expectReach('news', 2);
 });
 

@@ -5,6 +5,7 @@ import { addBookingStates } from './migrations/booking-states';
 import { createCalendarFeeds } from './migrations/calendar-feeds';
 import { createChanges } from './migrations/changes';
 import { createClasses } from './migrations/classes';
+import { extendDevices } from './migrations/devices';
 import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
 import { createNotices } from './migrations/notices';
@@ -38,6 +39,7 @@ export const MIGRATIONS: Migration[] = [
   createCalendarFeeds,
   addStaffRolesAndLog,
   createChanges,
+  extendDevices,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

@@ -272,6 +272,10 @@ export interface Tables {
     /** The sign-in that linked the device to its member. */
     tokenHash: string | null;
     updatedAt: string;
+    /** Its push service has accepted a push for it. */
+    verified: Generated<Flag>;
+    /** The pushes that were rejected before that. */
+    rejections: Generated<number>;
   };
   outbox: {
     id: string;

@@ -1,6 +1,7 @@
+import type { PushMessage } from '@fitness/contract';
 import type { DevicePush } from './push';
 
-/** APNs and FCM both refuse more than 4,096 bytes. These leave 500 for the rest of the payload. */
+/** Every service refuses more than 4,096 bytes. These leave 500 for the rest, encryption included. */
 const TITLE_BYTES = 600;
 const BODY_BYTES = 2996;
 const ELLIPSIS = '…';
@@ -18,7 +19,16 @@ function truncate(text: string, limit: number): string {
   return text;
 }
 
-// Both shapes are the ones that expo-notifications reads.
+export function webPushPayload({ collapseKey, title, body, path }: DevicePush): PushMessage {
+  return {
+    id: collapseKey,
+    title: truncate(title, TITLE_BYTES),
+    body: truncate(body, BODY_BYTES),
+    path,
+  };
+}
+
+// These two shapes are the ones that expo-notifications reads.
 
 export function apnsPayload({ title, body, path }: DevicePush): object {
   const alert = { title: truncate(title, TITLE_BYTES), body: truncate(body, BODY_BYTES) };

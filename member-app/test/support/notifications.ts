@@ -10,7 +10,7 @@ const notificationFor = (path: unknown) => ({
 });
 
 const fresh = () => ({
-  token: 'first',
+  token: 'a'.repeat(64),
   granted: false,
   /** What the owner answers when prompted. */
   willAllow: true,

@@ -8,7 +8,7 @@ export type Topic = z.infer<typeof topic>;
 export const broadcastTopic = oneOf(['news', 'events', 'offers']);
 export type BroadcastTopic = z.infer<typeof broadcastTopic>;
 
-export const devicePlatform = oneOf(['ios', 'android', 'local']);
+export const devicePlatform = oneOf(['ios', 'android', 'web', 'local']);
 export type DevicePlatform = z.infer<typeof devicePlatform>;
 
 export const deviceToken = line(1000).regex(/^[!-~]*$/, 'Must be ASCII, with no spaces');
@@ -28,6 +28,7 @@ export const registerDevice = endpoint({
   summary: "Store a device's push token and topics, for a visitor or a member",
   access: 'optional',
   body: z.object({
+    /** A browser's is its `PushSubscription`, as JSON. */
     token: deviceToken,
     /** Told from the token's form when left out. */
     platform: devicePlatform.optional(),

@@ -14,6 +14,8 @@ export const serverConfig = z.object({
   demo: z.boolean(),
   /** The base of shared links, with no trailing slash. If null, an app uses the address that it calls. */
   publicUrl: z.string().nullable(),
+  /** The key that a browser subscribes to, or null while push to browsers is off. */
+  webPushKey: z.string().nullable().default(null),
   signIn: z.object({ native: z.boolean(), web: z.boolean() }),
   payment: z.enum(['reception', 'gateway', 'test-cards']),
 });

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@fitness/time';
 import { expect, test, vi } from 'vitest';
 import { bookAll, errorOf, places, told } from '../../../test/bookings';
 import { openCentre } from '../../../test/centre';
+import { deviceToken } from '../../../test/device-tokens';
 import { PERSON } from '../../../test/fake-apple';
 import { brokenInvariants } from '../../../test/invariants';
 import { openForJoining } from '../../../test/joining';
@@ -23,7 +24,7 @@ test('afterwards the person is in no table, and their payment reference remains'
   await staff.post(`/admin/memberships/${membership.id}/payment`, paid, keyed('paid'));
   const session = await centre.addClass();
   await leaver.post('/bookings', { sessionId: session.id }, keyed('book'));
-  await leaver.put('/me/device-token', { token: 'zofias-phone', topics: ['news'] });
+  await leaver.put('/me/device-token', { token: deviceToken('zofias-phone'), topics: ['news'] });
   await staff.patch(`/admin/classes/${session.id}`, { startsAt: '2027-01-13T18:00:00Z' });
   const week = { weekStart: '2027-01-11', activeMinutes: 60, workouts: 1, goalMinutes: 150 };
   await db
@@ -119,7 +120,7 @@ test.each([
   ['Book', (who, { session }) => who.book(session, keyed('again'))],
   ['Cancel', (who, { booking }) => who.delete(`/bookings/${booking.id}`)],
   ['Join', (who, { join }) => join({}, keyed('join'), who)],
-  ['a device', (who) => who.put('/me/device-token', { token: 'phone', topics: [] })],
+  ['a device', (who) => who.put('/me/device-token', { token: deviceToken('phone'), topics: [] })],
   ['a second deletion', (who) => who.delete('/me')],
 ])('%s, overtaken by the deletion, answers 401 and stores nothing', async (_, write) => {
   const { member, addClass, context, join, db } = await openForJoining();

@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { errorOf } from '../../../test/bookings';
 import { MONDAY, openCentre } from '../../../test/centre';
 import { scratchDatabase } from '../../../test/databases';
+import { deviceToken } from '../../../test/device-tokens';
 import { BUNDLE_ID, fakeApple, PERSON, SERVICES_ID } from '../../../test/fake-apple';
 import { startProgram } from '../../../test/program';
 import { NONCE, openWithApple, tablesMentioning } from '../../../test/signing-in';
@@ -97,8 +98,11 @@ test('a key file that is not a key stops the server, naming the setting', async 
 test('signing out revokes that token alone, and unlinks only its device', async () => {
   const { signIn, as, db } = await openWithApple();
   const [phone, laptop] = [(await signIn()).body, (await signIn()).body];
-  await as(phone.token).put('/me/device-token', { token: 'phone', topics: ['news'] });
-  await as(laptop.token).put('/me/device-token', { token: 'tablet', topics: ['news'] });
+  await as(phone.token).put('/me/device-token', { token: deviceToken('phone'), topics: ['news'] });
+  await as(laptop.token).put('/me/device-token', {
+    token: deviceToken('tablet'),
+    topics: ['news'],
+  });
 
   expect((await as(phone.token).post('/auth/sign-out')).status).toBe(204);
   expect((await as(phone.token).get('/me')).status).toBe(401);
@@ -106,8 +110,8 @@ test('signing out revokes that token alone, and unlinks only its device', async 
   expect(
     await db.selectFrom('devices').select(['token', 'userId']).orderBy('token').execute(),
   ).toEqual([
-    { token: 'phone', userId: null },
-    { token: 'tablet', userId: laptop.user.id },
+    { token: deviceToken('phone'), userId: null },
+    { token: deviceToken('tablet'), userId: laptop.user.id },
   ]);
 });
 

@@ -2,6 +2,7 @@ import type { DevicePlatform } from '@fitness/contract';
 import { MINUTE, toInstant } from '@fitness/time';
 import type { Lane, Reader, Transaction } from '../../db/tables';
 import { type DevicePush, PUSH_TIMEOUT_MS, type SendResult } from '../../integrations/push';
+import { countRejections, verifyDevices } from './device-limits';
 import { acceptsPush } from './devices';
 import { deleteDelivered } from './outbox';
 
@@ -120,6 +121,10 @@ export async function recordAttempts(
         .execute();
     }
   }
+  const tokensOf = (outcome: Attempt['outcome']): string[] =>
+    attempts.filter((attempt) => attempt.outcome === outcome).map(({ push }) => push.token);
+  await verifyDevices(trx, tokensOf('sent'));
+  await countRejections(trx, tokensOf('rejected'));
   await finish(
     trx,
     attempts.filter(({ outcome }) => outcome !== 'retry'),

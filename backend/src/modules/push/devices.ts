@@ -6,24 +6,24 @@ import {
   topic,
 } from '@fitness/contract';
 import { toInstant } from '@fitness/time';
-import type { Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import { flag, type Reader, type Tables } from '../../db/tables';
 import type { Batch } from '../../db/writer';
 import type { Integrations } from '../../integrations';
 import { excludedColumns } from '../../lib/records';
 import type { Member } from '../../server/callers';
+import { trimMemberDevices } from './device-limits';
 
 type Device = Selectable<Tables['devices']>;
 
 interface Registration {
   token: string;
-  platform?: DevicePlatform;
+  platform: DevicePlatform;
   topics: Topic[];
   member: Member | undefined;
 }
 
 const CHANGES = excludedColumns('platform', 'userId', 'tokenHash', 'updatedAt', ...topic.options);
-const APNS_TOKEN = /^[\da-f]{64,}$/i;
 
 /** Every app registers as it opens, so registrations share transactions. */
 export const registerDevices: Batch<Registration, undefined> = async (trx, registrations, now) => {
@@ -39,12 +39,12 @@ export const registerDevices: Batch<Registration, undefined> = async (trx, regis
     .execute();
   const live = new Set(signIns.map(({ tokenHash }) => tokenHash));
 
-  const latest = new Map<string, Device>();
+  const latest = new Map<string, Insertable<Tables['devices']>>();
   const results = registrations.map(({ token, platform, topics, member }) => {
     if (member && !live.has(member.tokenHash)) return new HttpError('unauthorized');
     latest.set(token, {
       token,
-      platform: platform ?? (APNS_TOKEN.test(token) ? 'ios' : 'android'),
+      platform,
       userId: member?.id ?? null,
       tokenHash: member?.tokenHash ?? null,
       news: flag(topics.includes('news')),
@@ -62,6 +62,10 @@ export const registerDevices: Batch<Registration, undefined> = async (trx, regis
       .values([...latest.values()])
       .onConflict((conflict) => conflict.column('token').doUpdateSet(CHANGES))
       .execute();
+    await trimMemberDevices(
+      trx,
+      [...latest.values()].flatMap(({ userId }) => userId ?? []),
+    );
   }
   return results;
 };

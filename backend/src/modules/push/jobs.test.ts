@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, toInstant } from '@fitness/time';
 import { expect, test, vi } from 'vitest';
 import { MONDAY, openCentre } from '../../../test/centre';
+import { deviceToken, nameOf } from '../../../test/device-tokens';
 import { fakeApns } from '../../../test/fake-apns';
 import { fakeFcm } from '../../../test/fake-fcm';
 import { connectIntegrations } from '../../integrations';
@@ -22,8 +23,9 @@ function scripted() {
     respond: () => SENT,
     tokens: () => sender.pushes.map(({ token }) => token).sort(),
     async send(push) {
-      sender.pushes.push(push);
-      return sender.respond(push);
+      const named = { ...push, token: nameOf(push.token) };
+      sender.pushes.push(named);
+      return sender.respond(named);
     },
   };
   return sender;
@@ -39,7 +41,7 @@ async function openPushing(options) {
     ios,
     android,
     register: (token, { as = visitor, platform = 'ios', topics = ['news'] } = {}) =>
-      as.put('/me/device-token', { token, platform, topics }),
+      as.put('/me/device-token', { token: deviceToken(token), platform, topics }),
     queue: (push) =>
       context.writer.run((trx, at) =>
         queuePushes(trx, [{ ...news, expiresAt: toInstant(at + HOUR), ...push }], at),
@@ -50,7 +52,7 @@ async function openPushing(options) {
     crowd: (count) =>
       context.writer.run(async (trx, at) => {
         const devices = Array.from({ length: count }, (_, index) => ({
-          token: `crowd${index}`,
+          token: deviceToken(`crowd${index}`),
           platform: index % 2 ? 'ios' : 'android',
           ...{ news: 1, events: 0, offers: 0, reminders: 0, updatedAt: toInstant(at) },
         }));
@@ -80,8 +82,8 @@ test('a promotion reaches each of the member’s phones over APNs and FCM, whate
   await centre.deliver();
 
   const push = { title: 'You’re in: Spin', path: `/class/${session.id}` };
-  expect(apns.accepted).toMatchObject([{ token: 'iphone', ...push }]);
-  expect(fcm.accepted).toMatchObject([{ token: 'pixel', ...push }]);
+  expect(apns.accepted).toMatchObject([{ token: deviceToken('iphone'), ...push }]);
+  expect(fcm.accepted).toMatchObject([{ token: deviceToken('pixel'), ...push }]);
   expect(await centre.queued()).toEqual([]);
 });
 
@@ -146,7 +148,9 @@ test('an unregistered token is dropped, a rejected one is kept, and neither is r
   ios.respond = ({ token }) => ({ outcome: token, reason: 'no' });
   await queue();
   await deliver();
-  expect(await db.selectFrom('devices').select('token').execute()).toEqual([{ token: 'rejected' }]);
+  expect(await db.selectFrom('devices').select('token').execute()).toEqual([
+    { token: deviceToken('rejected') },
+  ]);
   expect(await queued()).toEqual([]);
 });
 

@@ -10,6 +10,7 @@ import {
   recordAttempts,
   type SendQueue,
 } from './deliveries';
+import { dropSurplusDevices } from './device-limits';
 
 // Each step looks first without the lock, so that an idle centre writes nothing.
 
@@ -88,4 +89,5 @@ export const pushJobs: Job[] = [
     sendJob({ platform, lane: 'broadcast' }),
   ]),
   dropExpired,
+  dropSurplusDevices,
 ];

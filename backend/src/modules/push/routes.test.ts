@@ -4,6 +4,8 @@ import { sampleCentre } from '../../demo';
 import { registerDevices } from './devices';
 import { pushJobs } from './jobs';
 
+const FCM_TOKEN = `fid:APA91b${'x_-'.repeat(45)}`;
+
 const devices = (db) =>
   db
     .selectFrom('devices')
@@ -14,7 +16,7 @@ const devices = (db) =>
 test('a device follows its member in and out, and keeps only its latest topics', async () => {
   const { visitor, member, db } = await openCentre();
   const aoife = await member();
-  const device = { token: 'f:1', platform: 'android' };
+  const device = { token: FCM_TOKEN, platform: 'android' };
 
   expect((await visitor.put('/me/device-token', { ...device, topics: ['news'] })).status).toBe(204);
   expect(await devices(db)).toEqual([{ ...device, userId: null, news: 1, offers: 0 }]);
@@ -28,7 +30,7 @@ test('a device follows its member in and out, and keeps only its latest topics',
 
 test('the platform is told from the token when it is left out', async () => {
   const { visitor, db } = await openCentre();
-  const tokens = ['ab'.repeat(32), 'fcm:APA91b'];
+  const tokens = ['ab'.repeat(32), FCM_TOKEN];
   await Promise.all(tokens.map((token) => visitor.put('/me/device-token', { token, topics: [] })));
   expect((await devices(db)).map(({ platform }) => platform)).toEqual(['ios', 'android']);
 });
@@ -36,7 +38,7 @@ test('the platform is told from the token when it is left out', async () => {
 test('a registration that a sign-out overtook links nothing', async () => {
   const { member, context, db } = await openCentre();
   const { id } = await member();
-  const late = { token: 'f:1', topics: [], member: { id, tokenHash: 'signed out' } };
+  const late = { token: FCM_TOKEN, topics: [], member: { id, tokenHash: 'signed out' } };
   await expect(context.writer.submit(registerDevices, late)).rejects.toMatchObject({
     code: 'unauthorized',
   });
@@ -46,6 +48,11 @@ test('a registration that a sign-out overtook links nothing', async () => {
 test.each([
   [{ token: '', topics: [] }, 'token'],
   [{ token: '€'.repeat(1000), topics: [] }, 'token'],
+  [{ token: 'made-up', topics: [] }, 'token'],
+  [{ token: FCM_TOKEN, topics: [], platform: 'ios' }, 'token'],
+  [{ token: 'x'.repeat(900), topics: [], platform: 'android' }, 'token'],
+  [{ token: 'local-1', topics: [], platform: 'local' }, 'token'],
+  [{ token: '{}', topics: [] }, 'token'],
   [{ token: 'a', topics: ['sport'] }, 'topics.0'],
   [{ token: 'a', topics: [], platform: 'pager' }, 'platform'],
 ])('a bad registration names its field (%#)', async (body, field) => {
@@ -74,6 +81,6 @@ test('a staff message reaches the followers of its topic, once, through the demo
 
 test('the reach leaves out devices whose push service is off', async () => {
   const { visitor, staff } = await openCentre();
-  await visitor.put('/me/device-token', { token: 'f:1', topics: ['news'] });
+  await visitor.put('/me/device-token', { token: FCM_TOKEN, topics: ['news'] });
   expect((await staff.get('/admin/pushes/reach?topic=news')).body).toEqual({ devices: 0 });
 });

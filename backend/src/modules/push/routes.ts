@@ -1,6 +1,7 @@
 import { getPushReach, registerDevice, sendPush } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/time';
 import type { Module } from '../../server/context';
+import { checkDeviceToken } from './device-token';
 import { countFollowers, registerDevices, servedPlatforms } from './devices';
 import { pushJobs } from './jobs';
 import { queuePushes } from './outbox';
@@ -9,9 +10,13 @@ export const push: Module = {
   routes(routes, { writer, integrations }) {
     const platforms = servedPlatforms(integrations);
 
-    routes.add(registerDevice, ({ body, caller }) =>
-      writer.submit(registerDevices, { ...body, member: caller }),
-    );
+    routes.add(registerDevice, ({ body, caller }) => {
+      const platform = checkDeviceToken(body, integrations.push);
+      const registration = { ...body, platform, member: caller };
+      return caller
+        ? writer.submit(registerDevices, registration)
+        : writer.submitForVisitor(registerDevices, registration);
+    });
 
     routes.add(getPushReach, async ({ db, query }) => ({
       devices: await countFollowers(db, query.topic, platforms),

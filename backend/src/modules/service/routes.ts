@@ -14,6 +14,7 @@ export const service: Module = {
     routes.add(getConfig, async () => ({
       demo,
       publicUrl: settings.PUBLIC_URL ?? null,
+      webPushKey: integrations.push?.web?.publicKey ?? null,
       signIn: {
         native: integrations.verifyApple !== undefined,
         web: integrations.appleWeb !== undefined,

@@ -6,10 +6,12 @@ import { BookingProblems } from '@/components/booking/BookingProblem';
 import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';
 import { NextClass } from '@/components/home/NextClass';
+import { UnreadNotices } from '@/components/notices/UnreadNotices';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useActivity } from '@/hooks/activity';
 import { useBookingsQuery } from '@/hooks/bookings';
 import { useNewsQuery } from '@/hooks/news';
+import { useNoticesQuery } from '@/hooks/notices';
 import { useOffersQuery } from '@/hooks/offers';
 
 /** How many days ahead Home warns of a closure. */
@@ -21,17 +23,19 @@ export default function Home(): ReactNode {
   const news = useNewsQuery();
   const offers = useOffersQuery();
   const ownBookings = useBookingsQuery();
+  const notices = useNoticesQuery();
   const { linked, reading, refresh } = useActivity();
   return (
     <TabScreen
       label={dayLabel(today)}
       title="What’s"
       accent="on"
-      queries={[news, offers, ownBookings]}
+      queries={[news, offers, ownBookings, notices]}
       onRefresh={refresh}
     >
       <BookingProblems />
       <ClosureCallout from={today} to={addDays(today, CLOSURE_WARNING_DAYS)} now={now} />
+      <UnreadNotices notices={notices.data?.notices} now={now} />
       <NextClass ownBookings={ownBookings.data} now={now} />
       {linked && Array.isArray(reading.data) && <ActivityCard weeks={reading.data} now={now} />}
       <NewsAndOffers news={news} offers={offers} now={now} />

@@ -17,8 +17,8 @@ import { isOutdated } from '@/hooks/endpoint';
 
 export default function ClassDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const now = useNow();
   const query = useClassQuery(id);
+  const now = useNow(query.data?.session.opensAt);
   const ownBookings = useBookingsQuery();
   const account = useAccountQuery();
   const member = useMember(now);

@@ -53,9 +53,13 @@ const phonePush: PushService = {
   onMessage(handler) {
     let lastTapped: string | undefined;
     const tap = (response: Notifications.NotificationResponse | null): void => {
-      // The tap that launched the app can be reported both ways.
-      if (!response || response.notification.request.identifier === lastTapped) return;
-      lastTapped = response.notification.request.identifier;
+      if (!response) return;
+      // The tap that launched the app can be reported both ways. Pushes about one class share an
+      // identifier, so the date tells them apart.
+      const { request, date } = response.notification;
+      const tapped = `${request.identifier} ${date}`;
+      if (tapped === lastTapped) return;
+      lastTapped = tapped;
       Notifications.clearLastNotificationResponse();
       handler({ path: pathOf(response.notification), tapped: true });
     };

@@ -2,6 +2,7 @@ import { serverNow } from '@fitness/client/react';
 import {
   getClass,
   getNews,
+  getNotices,
   getOffers,
   getOwnBookings,
   getTimetable,
@@ -26,7 +27,8 @@ import { useRootConfigQuery } from './config';
 
 const RETRY_MS = 5000;
 /** A push is data from outside, so it can open these screens and nothing else. */
-const PUSHED_SCREEN = /^\/((class|news|offer)\/[\w-]{1,64})?$/;
+const PUSHED_SCREEN =
+  /^\/((class|news|offer)\/[\w-]{1,64}|classes|bookings|notices|account|memberships)?$/;
 
 /** None in a real centre's web app, or until the server has said whether it is the demo. */
 export function usePushService(): PushService | undefined {
@@ -71,7 +73,7 @@ async function requestPermission(service: PushService): Promise<boolean> {
 }
 
 function receive({ path, tapped }: PushEvent): void {
-  void invalidate(getOwnBookings, getClass, getTimetable, getNews, getOffers);
+  void invalidate(getOwnBookings, getClass, getTimetable, getNews, getOffers, getNotices);
   if (tapped && typeof path === 'string' && PUSHED_SCREEN.test(path)) router.navigate(path);
 }
 
@@ -103,9 +105,28 @@ export function useWaitlistPushPrompt(): void {
     usePushChoices.setState({ askedForWaitlist: true });
     void requestPermission(service).then((allowed) => {
       if (allowed) invalidateRegistration();
-      else toast.info('Notifications are off', 'Check My bookings to see if you get a space.');
+      else toast.info('Notifications are off', 'If you get a space, it shows on Home.');
     });
   }, [waiting, service]);
+}
+
+interface PushPermission {
+  /** Undefined until the device has said. False too where it has no push service. */
+  allowed: boolean | undefined;
+  /** Prompts if the system still may, and registers the device once it is allowed. */
+  request(): void;
+}
+
+export function usePushPermission(): PushPermission {
+  const service = usePushService();
+  const { data } = useQuery({
+    queryKey: PUSH_PERMISSION,
+    queryFn: service?.hasPermission ?? skipToken,
+  });
+  return {
+    allowed: service ? data : false,
+    request: () => void (service && requestPermission(service).then(invalidateRegistration)),
+  };
 }
 
 interface Toggle {
@@ -124,7 +145,7 @@ interface PushTopics {
 /** A toggle moves at once, and moves back unless both the phone and the server agree. */
 export function usePushTopics(service: PushService): PushTopics {
   const topics = usePushChoices((state) => state.topics) ?? [];
-  const allowed = useQuery({ queryKey: PUSH_PERMISSION, queryFn: service.hasPermission }).data;
+  const { allowed } = usePushPermission();
   const [error, setError] = useState<Error>();
 
   const { mutate, isIdle } = useMutation({

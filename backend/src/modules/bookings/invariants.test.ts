@@ -40,11 +40,18 @@ const everyoneSwaps = fc
   .array(fc.nat(CLASSES - 1), { minLength: 12, maxLength: 12 })
   .map((targets) => targets.map((target, space) => ({ kind: 'swap', space, session: target })));
 
+/** Nobody turns up to whatever has started, and the desk books a walk-in into each class. */
+const walkIns = member.map((walkIn) => [
+  ...Array.from({ length: 12 }, (_, space) => ({ kind: 'mark', space, status: 'noShow' })),
+  ...HOURS_AWAY.map((_, target) => ({ kind: 'deskBook', member: walkIn, session: target })),
+]);
+
 /** Some commands sent at once, and then the clock moves. */
 const round = fc.record({
   commands: fc.oneof(
     { weight: 12, arbitrary: fc.array(command, { minLength: 1, maxLength: 12, size: 'max' }) },
     everyoneBooks,
+    walkIns,
     { weight: 2, arbitrary: everyoneSwaps },
   ),
   minutes: fc.constantFrom(0, 0, 0, 0, 1, 15, 30, 30, 60, 120),

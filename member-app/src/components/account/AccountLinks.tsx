@@ -1,13 +1,17 @@
-import { Row, RowGroup } from '@fitness/ui';
+import { Pill, Row, RowGroup } from '@fitness/ui';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
+import { unreadOf } from '@/components/notices/UnreadNotices';
 import { signOutNow } from '@/hooks/account';
+import { useNoticesQuery } from '@/hooks/notices';
 import { useSignedIn } from '@/stores/token';
 import { InstallRow } from './InstallRow';
 
@@ -15,10 +19,20 @@ const opens = (path: string) => (): void => router.push(path);
 
 export function AccountLinks(): ReactNode {
   const signedIn = useSignedIn();
+  const unread = unreadOf(useNoticesQuery().data?.notices).length;
   return (
     <>
       <RowGroup>
         {signedIn && <Row icon={CalendarCheck} title="My bookings" onPress={opens('/bookings')} />}
+        {signedIn && (
+          <Row
+            icon={Inbox}
+            title="Notices"
+            end={unread > 0 ? <Pill tone="accent" label={`${unread} new`} /> : undefined}
+            onPress={opens('/notices')}
+          />
+        )}
+        {signedIn && <Row icon={CalendarSync} title="Calendar feed" onPress={opens('/calendar')} />}
         <Row icon={IdCard} title="Memberships" onPress={opens('/memberships')} />
         <Row icon={Bell} title="Notification settings" onPress={opens('/notifications')} />
         <Row icon={Activity} title="Activity" onPress={opens('/activity')} />

@@ -1,9 +1,10 @@
-import type { Viewer } from '@fitness/rules';
+import { openingReminderAt, type Viewer } from '@fitness/rules';
 import type { ReactNode } from 'react';
 import type { ClassDetails } from '@/hooks/classes';
 import { BookingButtons } from './BookingButtons';
 import { BookingStatus } from './BookingProblem';
 import { classAdvice } from './class-advice';
+import { OpeningReminder } from './OpeningReminder';
 import { useSituation } from './situation';
 
 interface ClassActionsProps extends ClassDetails {
@@ -17,9 +18,12 @@ interface ClassActionsProps extends ClassDetails {
 export function ClassActions(props: ClassActionsProps): ReactNode {
   const { session, classType, member, now, stale } = props;
   const situation = useSituation(session, classType.name, member, now);
+  const canRemind =
+    session.status === 'scheduled' && !situation.held && now < openingReminderAt(session);
   return (
     <>
       <BookingStatus write={situation.write} advice={classAdvice(situation)} />
+      {canRemind && <OpeningReminder session={session} />}
       <BookingButtons situation={situation} stale={stale} />
     </>
   );

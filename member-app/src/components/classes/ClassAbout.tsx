@@ -5,6 +5,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { AddToCalendar } from '@/components/calendar/AddToCalendar';
 import { SessionClosure } from '@/components/centre/ClosureCallout';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
 import type { ClassDetails } from '@/hooks/classes';
@@ -29,7 +30,9 @@ export function ClassAbout({ session, classType, member, now }: ClassAboutProps)
       {cancelled ? (
         <Callout
           tone="bad"
-          title="The centre cancelled this class"
+          title={['The centre cancelled this class', session.cancelReason]
+            .filter(Boolean)
+            .join(': ')}
           detail="Its bookings were cancelled too, and none is marked late."
         />
       ) : (
@@ -42,6 +45,9 @@ export function ClassAbout({ session, classType, member, now }: ClassAboutProps)
           { icon: Timer, label: 'Duration', value: `${session.durationMin} min` },
         ]}
       />
+      {held?.status === 'booked' && !hasStarted(session, now) && (
+        <AddToCalendar sessionId={session.id} />
+      )}
       <OtherSessions session={session} member={member} now={now} />
       <DirectionsRow />
       {!!classType.description && (

@@ -60,7 +60,7 @@ export function bookingBadge(booking: Booking, session: ClassSession, now: numbe
 function spacesBadge(session: ClassSession, now: number): PillProps {
   if (hasStarted(session, now)) return { label: now < endOf(session) ? 'Started' : 'Finished' };
   const outside = windowErrorCode(session, now);
-  if (outside === 'booking_not_open') return { label: opensLabel(session, now) };
+  if (outside === 'booking_not_open') return { label: opensLabel(session) };
   if (outside) return { label: 'Booking closed' };
   const left = spacesLeft(session);
   if (left <= 0) return { label: 'Full', tone: 'bad' };

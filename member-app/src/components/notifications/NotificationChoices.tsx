@@ -12,7 +12,7 @@ export function NotificationChoices({ config }: { config: ServerConfig }): React
       <EmptyView
         icon={Smartphone}
         title="Notifications need the phone app"
-        detail="This website can’t send them. If you are on a waitlist, check My bookings to see whether you have a space."
+        detail="This website can’t send them. Changes to your bookings show on Home, and under Notices."
       />
     );
   }

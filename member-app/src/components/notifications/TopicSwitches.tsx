@@ -51,7 +51,7 @@ export function TopicSwitches({ service }: { service: PushService }): ReactNode 
       <Text variant="small" tone="secondary">
         {offline && 'Reconnect to change these. '}
         {signedIn
-          ? 'Once notifications are allowed, you are always told if you get a space from a waitlist, or if your class is moved or cancelled.'
+          ? 'Once notifications are allowed, you are always told if you get a space from a waitlist, or if your class is changed or cancelled.'
           : 'Sign in to be told about your own bookings too.'}
       </Text>
     </>

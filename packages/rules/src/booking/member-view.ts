@@ -39,12 +39,9 @@ export function clashesWith(session: ClassSession, bookings: readonly OwnBooking
   );
 }
 
-const COUNTDOWN_SECONDS = 60;
-
-/** "Opens Tue 2 Mar 18:00", and in the last minute "Opens in 42 s". */
-export function opensLabel({ opensAt }: ClassSession, now: number): string {
-  const seconds = Math.ceil((Date.parse(opensAt) - now) / 1000);
-  return seconds <= COUNTDOWN_SECONDS ? `Opens in ${seconds} s` : `Opens ${momentLabel(opensAt)}`;
+/** "Opens Tue 2 Mar 18:00". The date keeps it from being read as the start of next week's class. */
+export function opensLabel({ opensAt }: ClassSession): string {
+  return `Opens ${momentLabel(opensAt)}`;
 }
 
 const LABELS = {
@@ -81,7 +78,10 @@ export function buttonsFor(...actions: (ClassAction | false)[]): ClassButton[] {
 }
 
 function closedLabel(code: ErrorCode, session: ClassSession, now: number): string {
-  if (code === 'booking_not_open') return opensLabel(session, now);
+  if (code === 'booking_not_open') {
+    const seconds = Math.ceil((Date.parse(session.opensAt) - now) / 1000);
+    return seconds <= 60 ? `Opens in ${seconds} s` : opensLabel(session);
+  }
   if (code === 'waitlist_full') return 'Waitlist full';
   if (code === 'session_cancelled') return 'Cancelled';
   if (hasEnded(session, now)) return 'This class is over';

@@ -1,7 +1,7 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
 import { decideCancel } from '@fitness/rules';
 import { Button, Callout, EmptyView, Skeleton } from '@fitness/ui';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useEffect } from 'react';
 import { BookingStatus } from '@/components/booking/BookingProblem';
@@ -25,7 +25,8 @@ export default function ChangeBooking(): ReactNode {
   const write = useBookingWrite(booking?.sessionId);
   const sending = write?.status === 'sending';
   // A write is `done` only while the member is still on the screen that sent it.
-  const movedTo = useIsFocused() && write?.status === 'done' && write.request.sessionId;
+  const done = write?.status === 'done' ? write.request : undefined;
+  const movedTo = done && 'bookingId' in done && done.bookingId === id && done.sessionId;
   useEffect(() => {
     if (movedTo) router.dismissTo(`/class/${movedTo}`);
   }, [movedTo]);

@@ -18,7 +18,7 @@ export class StaffConsole {
     this.dialog = page.getByRole('dialog');
   }
 
-  static async open(page: Page, key: string, route = '/'): Promise<StaffConsole> {
+  static async open(page: Page, key: string, route = '/classes'): Promise<StaffConsole> {
     const desk = new StaffConsole(page);
     await page.goto(`/staff${route}`);
     await desk.signIn(key);
@@ -31,9 +31,16 @@ export class StaffConsole {
     await expect(this.page.getByRole('navigation', { name: 'Menu' })).toBeVisible();
   }
 
-  menu(name: string): Promise<void> {
+  /** Follows a link of the menu. On a narrow screen, most are under More. */
+  async menu(name: string): Promise<void> {
     const menu = this.page.getByRole('navigation', { name: 'Menu' });
-    return menu.getByRole('link', { name, exact: true }).click();
+    const link = (within: Locator): Locator => within.getByRole('link', { name, exact: true });
+    const more = menu.getByRole('button', { name: /^More/ });
+    await expect(menu).toBeVisible();
+    if (!(await more.isVisible()) || (await link(menu).isVisible())) return link(menu).click();
+    await more.click();
+    await link(this.dialog).click();
+    await expect(this.dialog).toBeHidden();
   }
 
   button(name: string, within: Locator = this.main): Locator {

@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
-
-export default function Start(): ReactNode {
-  return <Redirect href="/classes" />;
-}
+export { TodayPage as default } from '@/components/today/TodayPage';

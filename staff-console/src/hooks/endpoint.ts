@@ -11,7 +11,7 @@ import { queryClient } from '@/lib/query-client';
 import { queryKeyOf } from '@/lib/query-keys';
 import { useSignedIn } from '@/stores/session';
 
-const POLL_MS = 15_000;
+export const POLL_MS = 15_000;
 
 export interface EndpointQueryOptions {
   /** Refetch while the page is open, as members book and join. */

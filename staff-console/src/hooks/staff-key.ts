@@ -8,8 +8,8 @@ export function useSignInMutation(): UseMutationResult<void, Error, string> {
     mutationFn: async (key: string) => {
       // Anything else cannot be sent in a header.
       if (!/^[!-~]+$/.test(key)) throw new HttpError('unauthorized');
-      const { name } = await createApi(() => key)(getStaffKey);
-      useSessionStore.setState({ key, name });
+      const { name, role } = await createApi(() => key)(getStaffKey);
+      useSessionStore.setState({ key, name, role });
     },
   });
 }

@@ -1,13 +1,11 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { Button, EmptyView, Row, RowGroup, Text } from '@fitness/ui';
-import { router } from 'expo-router';
+import { Button, EmptyView, RowGroup, Text } from '@fitness/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { Actions } from '@/components/shell/Actions';
 import { Page } from '@/components/shell/Page';
 import { useLogQuery } from '@/hooks/log';
-import { formatDateTime, joinDetails } from '@/lib/format';
-import { describeRequest } from './describe-request';
+import { LogEntryRow } from './LogEntryRow';
 
 export function LogPage(): ReactNode {
   /** The `before` of each page that was passed on the way to this one. */
@@ -35,7 +33,7 @@ export function LogPage(): ReactNode {
   return (
     <Page narrow label="Who and when" title="Changes" actions={pages}>
       <Text tone="secondary">
-        Everything that staff have saved, with the name of the key that did it.
+        Everything that staff have saved: what changed, when, and with whose key.
       </Text>
       <QueryBoundary query={query}>
         {({ writes }) =>
@@ -43,17 +41,9 @@ export function LogPage(): ReactNode {
             <EmptyView icon={Clock} title="None yet" detail="Start by filling in Centre." />
           ) : (
             <RowGroup>
-              {writes.map(({ id, request, keyName, at }) => {
-                const { title, href } = describeRequest(request);
-                return (
-                  <Row
-                    key={id}
-                    title={title}
-                    detail={joinDetails(keyName, formatDateTime(at))}
-                    onPress={href ? () => router.push(href) : undefined}
-                  />
-                );
-              })}
+              {writes.map((entry) => (
+                <LogEntryRow key={entry.id} entry={entry} />
+              ))}
             </RowGroup>
           )
         }

@@ -1,27 +1,51 @@
-import { Button, space, Text, themed } from '@fitness/ui';
+import { Button, Sheet, space, Text, themed } from '@fitness/ui';
 import { usePathname } from 'expo-router';
+import MenuIcon from 'lucide-react-native/icons/menu';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CATALOGUES } from '@/components/catalogue/catalogues';
 import { DiscardDialog } from '@/components/editor/DiscardDialog';
 import { clearDrafts, useDraftStore } from '@/stores/drafts';
-import { signOut, useSessionStore } from '@/stores/session';
+import { signOut, useIsDesk, useSessionStore } from '@/stores/session';
 import { MenuLink } from './MenuLink';
 import { UnsavedLinks } from './UnsavedLinks';
 
-const SECTIONS = [
+/** An instructor has these alone, and the bar on a narrow screen always shows them. */
+const MAIN_SECTIONS = [
+  { path: '/', title: 'Today' },
   { path: '/classes', title: 'Classes' },
+];
+
+const DESK_SECTIONS = [
   { path: '/swim', title: 'Swim' },
   { path: '/members', title: 'Members' },
   ...CATALOGUES,
   { path: '/push', title: 'Push message' },
   { path: '/centre', title: 'Centre' },
+  { path: '/attendance', title: 'Attendance' },
   { path: '/changes', title: 'Changes' },
 ];
 
-export function Menu({ atSide }: { atSide: boolean }): ReactNode {
-  const styles = useStyles();
+interface LinksProps {
+  sections: { path: string; title: string }[];
+  onFollow?: () => void;
+}
+
+function Links({ sections, onFollow }: LinksProps): ReactNode {
   const here = `${usePathname()}/`;
+  return sections.map(({ path, title }) => (
+    <MenuLink
+      key={path}
+      href={path}
+      label={title}
+      current={here.startsWith(`${path}/`)}
+      onPress={onFollow}
+    />
+  ));
+}
+
+function SignedInKey(): ReactNode {
+  const styles = useStyles();
   const keyName = useSessionStore(({ name }) => name);
   const unsaved = useDraftStore((drafts) =>
     Object.values(drafts)
@@ -34,46 +58,84 @@ export function Menu({ atSide }: { atSide: boolean }): ReactNode {
     signOut();
   };
   return (
-    <ScrollView
-      role="navigation"
-      aria-label="Menu"
-      style={[styles.menu, atSide && styles.side]}
-      contentContainerStyle={[styles.links, !atSide && styles.across]}
-    >
-      {atSide && (
-        <Text variant="headline" style={styles.name}>
-          Staff console
-        </Text>
-      )}
-      {SECTIONS.map(({ path, title }) => (
-        <MenuLink key={path} href={path} label={title} current={here.startsWith(`${path}/`)} />
-      ))}
-      <UnsavedLinks />
-      <View style={[styles.key, atSide ? styles.keyBelow : styles.keyBeside]}>
-        <Text variant="small" tone="secondary" numberOfLines={2}>
-          Signed in as {keyName}
-        </Text>
-        <Button
-          label="Sign out"
-          kind="secondary"
-          compact
-          onPress={() => (unsaved ? setConfirming(true) : leave())}
-        />
-      </View>
+    <View style={styles.key}>
+      <Text variant="small" tone="secondary" numberOfLines={2}>
+        Signed in as {keyName}
+      </Text>
+      <Button
+        label="Sign out"
+        kind="secondary"
+        compact
+        onPress={() => (unsaved ? setConfirming(true) : leave())}
+      />
       {confirming && (
         <DiscardDialog what={unsaved} onDiscard={leave} onClose={() => setConfirming(false)} />
       )}
+    </View>
+  );
+}
+
+export function SideMenu(): ReactNode {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label="Menu"
+      style={styles.side}
+      contentContainerStyle={styles.links}
+    >
+      <Text variant="headline" style={styles.name}>
+        Staff console
+      </Text>
+      <Links sections={isDesk ? [...MAIN_SECTIONS, ...DESK_SECTIONS] : MAIN_SECTIONS} />
+      <UnsavedLinks />
+      <SignedInKey />
     </ScrollView>
   );
 }
 
+export function TopMenu(): ReactNode {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const here = usePathname();
+  const hasUnsaved = useDraftStore((drafts) => Object.keys(drafts).some((path) => path !== here));
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <View role="navigation" aria-label="Menu" style={styles.bar}>
+      <Links sections={MAIN_SECTIONS} />
+      <Button
+        label={hasUnsaved ? 'More · unsaved' : 'More'}
+        kind="secondary"
+        icon={hasUnsaved ? undefined : MenuIcon}
+        compact
+        style={styles.more}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title="Staff console" onClose={close}>
+          <View>
+            <UnsavedLinks onFollow={close} />
+            {isDesk && <Links sections={DESK_SECTIONS} onFollow={close} />}
+            <SignedInKey />
+          </View>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
 const useStyles = themed((palette) => ({
-  menu: { flexGrow: 0, flexShrink: 0, backgroundColor: palette.well },
-  side: { width: 216 },
-  links: { flexGrow: 1, gap: 2, padding: space.md },
-  across: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  side: { width: 216, flexGrow: 0, flexShrink: 0, backgroundColor: palette.well },
+  links: { flexGrow: 1, padding: space.md },
   name: { padding: space.md },
-  key: { gap: space.sm, maxWidth: '100%' },
-  keyBelow: { marginTop: 'auto', padding: space.md },
-  keyBeside: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
+  key: { gap: space.sm, marginTop: 'auto', padding: space.md },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    backgroundColor: palette.well,
+  },
+  more: { marginLeft: 'auto' },
 }));

@@ -6,13 +6,15 @@ interface MenuLinkProps {
   href: string;
   label: string;
   current?: boolean;
+  onPress?: () => void;
 }
 
-export function MenuLink({ href, label, current }: MenuLinkProps): ReactNode {
+export function MenuLink({ href, label, current, onPress }: MenuLinkProps): ReactNode {
   const styles = useStyles();
   return (
     <Link
       href={href}
+      onPress={onPress}
       aria-current={current ? 'page' : undefined}
       style={[styles.link, current && styles.current]}
     >

@@ -1,6 +1,7 @@
 import { space, Title, themed } from '@fitness/ui';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsPhone } from '@/lib/layout';
 import { Actions } from './Actions';
 
 const FORM_WIDTH = 780;
@@ -25,7 +26,7 @@ export function Page({ label, title, actions, narrow, footer, children }: PagePr
   }, [title]);
   // The next Tab then goes into the page, not through the rest of the menu.
   useEffect(() => top.current?.focus(), []);
-  const column = [styles.column, narrow && styles.narrow];
+  const column = [styles.column, narrow && styles.narrow, useIsPhone() && styles.phone];
   return (
     <View style={styles.page}>
       <ScrollView keyboardShouldPersistTaps="handled" style={!!footer && styles.snug}>
@@ -52,6 +53,7 @@ const useStyles = themed((palette) => ({
   snug: { flexGrow: 0 },
   column: { width: '100%', paddingHorizontal: space.xl },
   narrow: { maxWidth: FORM_WIDTH + 2 * space.xl },
+  phone: { paddingHorizontal: space.lg },
   content: { gap: space.lg, paddingVertical: space.xl },
   top: {
     flexDirection: 'row',

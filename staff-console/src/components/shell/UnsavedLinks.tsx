@@ -8,7 +8,7 @@ import { removeDraft, useDraftStore } from '@/stores/drafts';
 import { MenuLink } from './MenuLink';
 
 /** The way back to each form that was left with text in it. */
-export function UnsavedLinks(): ReactNode {
+export function UnsavedLinks({ onFollow }: { onFollow?: () => void }): ReactNode {
   const styles = useStyles();
   const here = usePathname();
   const [confirming, setConfirming] = useState<string>();
@@ -17,7 +17,7 @@ export function UnsavedLinks(): ReactNode {
     .filter(([path]) => path !== here)
     .map(([path, { title }]) => (
       <View key={path} style={styles.unsaved}>
-        <MenuLink href={path} label={`Unsaved: ${title}`} />
+        <MenuLink href={path} label={`Unsaved: ${title}`} onPress={onFollow} />
         <RoundButton icon={X} label={`Discard ${title}`} onPress={() => setConfirming(path)} />
         {confirming === path && (
           <DiscardDialog

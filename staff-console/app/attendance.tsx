@@ -1,0 +1,1 @@
+export { AttendanceReportPage as default } from '@/components/register/AttendanceReportPage';

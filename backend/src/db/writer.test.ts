@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { expect, test, vi } from 'vitest';
 import { openCentre } from '../../test/centre';
 
 const countUsers = async (db) => (await db.selectFrom('users').select('id').execute()).length;
@@ -29,4 +30,32 @@ test('another request may read and write while a write is open', async () => {
   const others = Promise.all([read(countUsers), writer.run(countUsers)]);
   finish();
   expect(await others).toEqual([0, 0]);
+});
+
+test('a flood of visitors’ writes shares transactions, and leaves the queue to members', async () => {
+  const centre = await openCentre({ env: { WRITE_QUEUE_SIZE: '1000', WRITE_BATCH_SIZE: '250' } });
+  const [session, member] = [await centre.addClass(), await centre.member()];
+  const { writer } = centre.context;
+  const before = writer.commits;
+
+  let done = 0;
+  const flood = Array.from({ length: 1001 }, () => writer.runForVisitor(async () => done++));
+  expect((await member.book(session)).status).toBe(200);
+  await Promise.all(flood);
+  expect([done, writer.commits - before]).toEqual([1001, 6]);
+});
+
+test('commands that arrive a turn apart share a transaction', async () => {
+  const { writer } = (await openCentre()).context;
+  const sizes = async (_trx, commands) => commands.map(() => commands.length);
+  // The wait's limit is measured on this clock, which a busy machine would run down.
+  vi.spyOn(performance, 'now').mockReturnValue(0);
+
+  const results = [];
+  for (let count = 0; count < 20; count += 1) {
+    results.push(writer.submit(sizes, count));
+    await nextTurn();
+  }
+  expect(new Set(await Promise.all(results))).toEqual(new Set([20]));
+  expect(await writer.submit(sizes, 'alone')).toBe(1);
 });

@@ -18,7 +18,9 @@ export type Batch<Command, Result> = (
   now: number,
 ) => Promise<(Result | HttpError)[]>;
 
-export interface WriterLimits {
+type Work<T> = (trx: Transaction, now: number) => Promise<T>;
+
+interface WriterLimits {
   /** The most commands in one transaction. */
   batchSize: number;
   /** The most that may wait; one more is answered 503. */
@@ -55,15 +57,9 @@ export class Writer {
   }
 
   /** Runs `work` in a transaction of its own. If it throws, nothing is written. */
-  run<T>(work: (trx: Transaction, now: number) => Promise<T>): Promise<T> {
-    return this.submit(async (trx, _, now) => {
-      try {
-        return [await this.inRun.run(true, work, trx, now)];
-      } finally {
-        // While it is enabled, every promise of the process pays for it.
-        this.inRun.disable();
-      }
-    }, undefined).finally(() => {
+  run<T>(work: Work<T>): Promise<T> {
+    const alone: Batch<Work<T>, T> = (...args) => this.runEach(...args);
+    return this.submit(alone, work).finally(() => {
       this.runs += 1;
     });
   }
@@ -90,10 +86,30 @@ export class Writer {
     return result;
   }
 
+  /** As `run`, in a transaction that visitors share. If `work` throws, the others are run again. */
+  runForVisitor<T>(work: Work<T>): Promise<T> {
+    return this.submitForVisitor(this.runEach as Batch<Work<T>, T>, work);
+  }
+
   async idle(): Promise<void> {
     await this.runningVisitors;
     await this.running;
   }
+
+  private readonly runEach = async <T>(
+    trx: Transaction,
+    works: Work<T>[],
+    now: number,
+  ): Promise<T[]> => {
+    try {
+      const results: T[] = [];
+      for (const work of works) results.push(await this.inRun.run(true, work, trx, now));
+      return results;
+    } finally {
+      // While it is enabled, every promise of the process pays for it.
+      this.inRun.disable();
+    }
+  };
 
   private enqueue<Command, Result>(
     queue: Waiting[],

@@ -15,13 +15,13 @@ import { queryKeyOf } from '@/lib/query-keys';
 import { useSignedIn } from '@/stores/token';
 import { useAccountQuery } from './account';
 import { cachedClassType, patchSessions } from './classes';
-import { type EndpointQuery, endpointOptions, POLLED, useEndpointQuery } from './endpoint';
+import { type EndpointQuery, endpointOptions, useEndpointQuery } from './endpoint';
 
 export type BookingsPage = ResponseOf<typeof getOwnBookings>;
 
 /** All upcoming bookings, and the latest past ones. */
 export function useBookingsQuery(): EndpointQuery<typeof getOwnBookings> {
-  return useEndpointQuery(getOwnBookings, undefined, POLLED);
+  return useEndpointQuery(getOwnBookings);
 }
 
 /** The same, for a component that is outside every screen. */

@@ -9,13 +9,13 @@ import {
 } from '@fitness/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/lib/query-client';
-import { type EndpointQuery, endpointOptions, POLLED, useEndpointQuery } from './endpoint';
+import { type EndpointQuery, endpointOptions, useEndpointQuery } from './endpoint';
 
 export type ClassDetails = ResponseOf<typeof getClass>;
 
 /** Today and the next 13 days. The server picks the dates, so the cached copy outlives midnight. */
 export function useTimetableQuery(): EndpointQuery<typeof getTimetable> {
-  return useEndpointQuery(getTimetable, undefined, POLLED);
+  return useEndpointQuery(getTimetable);
 }
 
 /** The timetable for a screen that only borrows from it, and so never fetches it. */
@@ -34,7 +34,7 @@ function findIn(
 
 /** One class. Its data is the newest copy cached: its own, the timetable's or a booking's. */
 export function useClassQuery(id: string): UseQueryResult<ClassDetails> {
-  const single = useEndpointQuery(getClass, { params: { id } }, POLLED);
+  const single = useEndpointQuery(getClass, { params: { id } });
   const timetable = useCachedTimetable();
   const bookings = useEndpointQuery(getOwnBookings, undefined, { enabled: false });
   const booked = {

@@ -1,2 +1,3 @@
 export * from './errors';
 export * from './http-client';
+export * from './poll-delay';

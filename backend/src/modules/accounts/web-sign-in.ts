@@ -53,7 +53,7 @@ async function handleCallback(
   const posted = identityIn(form);
   const code = newSecret('');
   const sealed = 'identityToken' in posted && (await encryptIdentity(posted, code));
-  return context.writer.run(async (trx, now) => {
+  return context.writer.runForVisitor(async (trx, now) => {
     const deleted = await trx
       .deleteFrom('webSignIns')
       .where('secretHash', '=', secretHash)
@@ -82,7 +82,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
       throw new HttpError('unavailable', 'This centre has not set up sign-in for this device yet');
     }
     const state = newSecret(`${app}_`);
-    await writer.run((trx, now) =>
+    await writer.runForVisitor((trx, now) =>
       trx
         .insertInto('webSignIns')
         .values({
@@ -121,7 +121,7 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
   });
 
   routes.add(finishWebSignIn, async ({ body: { code, nonce } }) => {
-    const stored = await writer.run((trx, now) =>
+    const stored = await writer.runForVisitor((trx, now) =>
       trx
         .deleteFrom('webSignIns')
         .where('secretHash', '=', sha256(code))

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CopyFallbackSheet } from '@/components/centre/CopyFallbackSheet';
 import { useBookingWriteWatcher } from '@/hooks/booking-mutation';
-import { usePrefetch } from '@/hooks/prefetch';
+import { useLiveUpdates } from '@/hooks/live';
 import { usePushRegistration, useWaitlistPushPrompt } from '@/hooks/push';
 
 /** These follow the path and the member's bookings, so they are kept from redrawing the stack. */
@@ -20,7 +20,7 @@ function BookingWatchers(): ReactNode {
 export function RootStack(): ReactNode {
   const styles = useStyles();
   const contentStyle = { backgroundColor: usePalette().page };
-  usePrefetch();
+  useLiveUpdates();
   usePushRegistration();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.window}>

@@ -1,24 +1,39 @@
 import type { IdempotentMutation } from '@fitness/client/react';
 import {
-  type Attendance,
   getAttendanceReport,
+  getClassMessageReach,
   getRoster,
-  markAttendance,
   type RequestInput,
+  sendClassMessage,
 } from '@fitness/contract';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 import { downloadCsv } from '@/lib/download';
-import { type EndpointQuery, useEndpointMutation, useEndpointQuery } from './endpoint';
+import {
+  type EndpointQuery,
+  type MutationCallbacks,
+  useEndpointMutation,
+  useEndpointQuery,
+} from './endpoint';
 
 export function useRosterQuery(classId: string): EndpointQuery<typeof getRoster> {
   return useEndpointQuery(getRoster, { params: { id: classId } }, { poll: true });
 }
 
-export function useMarkAttendanceMutation(bookingId: string): IdempotentMutation<Attendance> {
+export function useClassMessageReachQuery(
+  classId: string,
+): EndpointQuery<typeof getClassMessageReach> {
+  return useEndpointQuery(getClassMessageReach, { params: { id: classId } });
+}
+
+export function useClassMessageMutation(
+  classId: string,
+  callbacks: MutationCallbacks<{ body: string }>,
+): IdempotentMutation<{ body: string }> {
   return useEndpointMutation({
-    mutationFn: (status, idempotencyKey) =>
-      api(markAttendance, { params: { id: bookingId }, body: { status }, idempotencyKey }),
+    ...callbacks,
+    mutationFn: (body, idempotencyKey) =>
+      api(sendClassMessage, { params: { id: classId }, body, idempotencyKey }),
   });
 }
 

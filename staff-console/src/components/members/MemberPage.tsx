@@ -2,6 +2,7 @@ import { type MemberDetails, recordPayment } from '@fitness/contract';
 import { priceLabel } from '@fitness/rules';
 import { ConfirmSheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
+import { MemberBookings } from '@/components/bookings/MemberBookings';
 import { Editor } from '@/components/editor/Editor';
 import { Page } from '@/components/shell/Page';
 import { type Field, toOptions } from '@/forms/fields';
@@ -35,6 +36,7 @@ export function MemberPage({ member }: { member: MemberDetails }): ReactNode {
     return (
       <Page narrow label="Member" title={name}>
         {facts}
+        <MemberBookings member={member} />
       </Page>
     );
   }

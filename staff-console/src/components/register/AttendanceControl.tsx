@@ -1,29 +1,38 @@
 import type { Attendance, RosterEntry } from '@fitness/contract';
-import { Segmented } from '@fitness/ui';
+import { Segmented, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { toOptions } from '@/forms/fields';
-import { useMarkAttendanceMutation } from '@/hooks/roster';
+import type { AttendanceMarks } from '@/hooks/attendance';
+import { fullNameOf } from './RegisterRow';
 
 const MARKS = toOptions<Attendance>({
-  booked: 'Not marked',
+  booked: 'Unmarked',
   attended: 'Attended',
   noShow: 'No-show',
 });
 
-export function AttendanceControl({
-  entry,
-  name,
-}: {
+interface AttendanceControlProps {
   entry: RosterEntry;
-  name: string;
-}): ReactNode {
-  const mark = useMarkAttendanceMutation(entry.id);
+  marks: AttendanceMarks;
+  /** Nobody is a no-show before the start. */
+  started: boolean;
+}
+
+export function AttendanceControl({ entry, marks, started }: AttendanceControlProps): ReactNode {
+  const { status, error } = marks.markOf(entry);
   return (
-    <Segmented
-      label={`Attendance of ${name}`}
-      options={MARKS}
-      value={entry.status as Attendance}
-      onChange={mark.mutate}
-    />
+    <>
+      <Segmented
+        label={`Attendance of ${fullNameOf(entry)}`}
+        options={MARKS.filter(({ value }) => started || value !== 'noShow')}
+        value={status}
+        onChange={(tapped) => marks.mark(entry, tapped)}
+      />
+      {error && (
+        <Text variant="small" tone="bad">
+          Not saved. {error}
+        </Text>
+      )}
+    </>
   );
 }

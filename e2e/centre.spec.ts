@@ -9,7 +9,7 @@ const { south, west, north, east } = map.bounds;
 async function editCentre(centre: FakeCentre, change: object) {
   const current = (await centre.staff(getCentre)).centre;
   if (!current) throw new Error('The sample has no centre');
-  await centre.staff(saveCentre, { body: { ...current, ...change } });
+  await centre.staff(saveCentre, { query: { sessions: 'keep' }, body: { ...current, ...change } });
 }
 
 /** A point that is this far across and down the map. Over one campus, latitude is as good as linear. */

@@ -96,6 +96,8 @@ export const saveCentre = endpoint({
   path: '/admin/centre',
   summary: "Replace the centre's details. What was read can be saved again as it is",
   access: 'staff',
+  /** Required when the save newly closes time in which sessions are scheduled. */
+  query: z.object({ sessions: oneOf(['cancel', 'keep']).optional() }),
   body: centreInput,
   response: z.object({ centre }),
 });

@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { classType } from './class-types';
 import { endpoint } from './endpoint';
 import {
-  blankable,
-  date,
   dateRange,
+  errorText,
   id,
   instant,
   instantInput,
@@ -14,6 +13,18 @@ import {
   sessionStatus,
   version,
 } from './fields';
+import { memberReach } from './member-reach';
+import {
+  cancelReason,
+  deleted,
+  extension,
+  extensionPreview,
+  keptSession,
+  overlaps,
+  queryNumber,
+  repeatFields,
+  selectionEdit,
+} from './series';
 
 export const classSession = z.object({
   id: z.string(),
@@ -73,15 +84,18 @@ const classFields = z.object({
 export const scheduleClasses = endpoint({
   method: 'POST',
   path: '/admin/classes',
-  summary: 'Schedule a class, or a weekly series up to an inclusive date',
+  summary: 'Schedule a class, or a weekly series up to an inclusive date, skipping closed time',
   access: 'staff',
-  body: classFields.extend({ classTypeId: id, repeatWeeklyUntil: blankable(date) }),
+  body: classFields.extend({
+    classTypeId: id,
+    ...repeatFields,
+    /** False keeps it out of the daily push of new classes. */
+    announce: z.boolean(errorText('Must be true or false')).optional(),
+  }),
   response: z.object({ sessions: z.array(classSession) }),
 });
 
-export const classEdit = classFields
-  .extend({ status: sessionStatus, cancelReason: blankable(line(200)) })
-  .partial();
+export const classEdit = classFields.extend({ status: sessionStatus, cancelReason }).partial();
 export type ClassEdit = z.infer<typeof classEdit>;
 
 export const editClass = endpoint({
@@ -98,8 +112,70 @@ export const getClassReach = endpoint({
   method: 'GET',
   path: '/admin/classes/:id/reach',
   summary:
-    'How many classes a move or cancellation would change, and how many members it would tell',
+    'What an edit would change and leave alone, and who would be told. With no edit, a cancellation',
+  access: 'staff',
+  query: classFields
+    .extend({
+      durationMin: queryNumber(classFields.shape.durationMin),
+      capacity: queryNumber(classFields.shape.capacity),
+    })
+    .partial()
+    .extend(seriesScope.shape),
+  response: z.object({
+    classes: z.int(),
+    members: z.int(),
+    reach: memberReach,
+    kept: z.array(keptSession),
+  }),
+});
+
+const classSelection = selectionEdit({
+  instructorName: classFields.shape.instructorName,
+  room: classFields.shape.room,
+});
+
+export const editClasses = endpoint({
+  method: 'PATCH',
+  path: '/admin/classes',
+  summary: 'Cancel several classes, or change their instructor or room',
+  access: 'staff',
+  body: classSelection,
+  /** Those that were changed. One that was cancelled already is passed over. */
+  response: z.object({ sessions: z.array(classSession) }),
+});
+
+export const previewClassEdits = endpoint({
+  method: 'POST',
+  path: '/admin/classes/preview',
+  summary: 'What an edit to several classes would change, and who would be told',
+  access: 'staff',
+  body: classSelection,
+  response: z.object({ classes: z.int(), started: z.int(), reach: memberReach, overlaps }),
+});
+
+export const extendClass = endpoint({
+  method: 'POST',
+  path: '/admin/classes/:id/extension',
+  summary: 'Add further weeks after the last class of a series, or after a single class',
+  access: 'staff',
+  body: extension,
+  response: z.object({ sessions: z.array(classSession) }),
+});
+
+export const getClassExtension = endpoint({
+  method: 'GET',
+  path: '/admin/classes/:id/extension',
+  summary: 'The classes that extending a series would add',
+  access: 'staff',
+  query: extension,
+  response: extensionPreview.extend({ overlaps }),
+});
+
+export const deleteClass = endpoint({
+  method: 'DELETE',
+  path: '/admin/classes/:id',
+  summary: 'Delete a class that nobody ever booked, or it and the following ones of its series',
   access: 'staff',
   query: seriesScope,
-  response: z.object({ classes: z.int(), members: z.int() }),
+  response: deleted,
 });

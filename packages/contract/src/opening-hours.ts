@@ -22,7 +22,7 @@ function addIssue(context: z.RefinementCtx, path: (string | number)[], message: 
 }
 
 /** "9.00 to 5.30" would otherwise be stored as open all night. */
-function closingTime(open: string, close: TypedTime, context: z.RefinementCtx): string {
+export function closingTime(open: string, close: TypedTime, context: z.RefinementCtx): string {
   const afternoon = `${Number(close.time.slice(0, 2)) + 12}${close.time.slice(2)}`;
   if (close.assumedMorning && close.time <= open && afternoon > open) {
     addIssue(context, ['close'], `Say ${afternoon}, or ${close.time} for the next morning`);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { scheduleClasses } from './classes';
 import { endpoint } from './endpoint';
-import { instant, seriesScope } from './fields';
+import { seriesScope } from './fields';
+import { overlaps, queryNumber } from './series';
 
 export const MAX_OVERLAPS = 5;
 
@@ -9,24 +10,23 @@ const planned = scheduleClasses.body.shape;
 const placement = z.object({
   room: planned.room,
   startsAt: planned.startsAt,
-  durationMin: z.coerce.number<number>().pipe(planned.durationMin),
+  durationMin: queryNumber(planned.durationMin),
 });
-
-const overlaps = z.object({
-  total: z.int(),
-  /** The soonest few. */
-  classes: z.array(
-    z.object({ id: z.string(), name: z.string(), startsAt: instant, durationMin: z.int() }),
-  ),
-});
-export type Overlaps = z.infer<typeof overlaps>;
 
 export const getNewClassOverlaps = endpoint({
   method: 'GET',
   path: '/admin/overlaps',
   summary: 'The classes that a new class or series would share its room with',
   access: 'staff',
-  query: placement.extend({ repeatWeeklyUntil: planned.repeatWeeklyUntil }),
+  query: placement.extend({
+    repeatWeeklyUntil: planned.repeatWeeklyUntil,
+    /** Comma-separated. */
+    alsoOn: z
+      .string()
+      .transform((days) => days.split(',').filter(Boolean).map(Number))
+      .pipe(planned.alsoOn.unwrap())
+      .optional(),
+  }),
   response: overlaps,
 });
 

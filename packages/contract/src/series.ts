@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { blankable, date, errorText, id, instant, integer, type seriesScope } from './fields';
+import {
+  blankable,
+  date,
+  errorText,
+  id,
+  instant,
+  integer,
+  line,
+  oneOf,
+  type seriesScope,
+} from './fields';
 
 // What the routes for classes and for swim sessions share.
 
@@ -21,12 +31,40 @@ export const keptSession = z.object({
 });
 export type KeptSession = z.infer<typeof keptSession>;
 
-export const MAX_SELECTED = 500;
+const MAX_SELECTED = 500;
 
-export const sessionIds = z
+const sessionIds = z
   .array(id, errorText('Must be a list'))
   .min(1, 'Required')
   .max(MAX_SELECTED, `At most ${MAX_SELECTED} sessions at a time`);
+
+export const cancelReason = blankable(line(200));
+
+/** Selected sessions, to be cancelled or given the other `fields`. */
+export function selectionEdit<Fields extends z.ZodRawShape>(fields: Fields) {
+  const changes = ['status', ...Object.keys(fields)];
+  return z
+    .object(fields)
+    .partial()
+    .extend({ ids: sessionIds, status: oneOf(['cancelled']).optional(), cancelReason })
+    .refine((body) => changes.some((name) => name in body), `Give one of: ${changes.join(', ')}`);
+}
+
+/** A number in a query, which arrives as text. */
+export function queryNumber(schema: z.ZodInt): z.ZodPipe<z.ZodCoercedNumber<number>, z.ZodInt> {
+  return z.coerce.number<number>().pipe(schema);
+}
+
+export const deleted = z.object({ deleted: z.int() });
+
+export const overlaps = z.object({
+  total: z.int(),
+  /** The soonest few. */
+  classes: z.array(
+    z.object({ id: z.string(), name: z.string(), startsAt: instant, durationMin: z.int() }),
+  ),
+});
+export type Overlaps = z.infer<typeof overlaps>;
 
 /** The new last date of a series, inclusive. */
 export const extension = z.object({ until: date });

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import {
   blankable,
-  date,
   dateRange,
   instant,
   instantInput,
@@ -12,6 +11,16 @@ import {
   sessionStatus,
   version,
 } from './fields';
+import {
+  cancelReason,
+  deleted,
+  extension,
+  extensionPreview,
+  keptSession,
+  queryNumber,
+  repeatFields,
+  selectionEdit,
+} from './series';
 
 export const swimSession = z.object({
   id: z.string(),
@@ -53,11 +62,15 @@ const swimFields = z.object({
 export const scheduleSwims = endpoint({
   method: 'POST',
   path: '/admin/swim',
-  summary: 'Schedule a swim session, or a weekly series up to an inclusive date',
+  summary:
+    'Schedule a swim session, or a weekly series up to an inclusive date, skipping closed time',
   access: 'staff',
-  body: swimFields.extend({ repeatWeeklyUntil: blankable(date) }),
+  body: swimFields.extend(repeatFields),
   response: z.object({ sessions: z.array(swimSession) }),
 });
+
+const swimEdit = swimFields.extend({ status: sessionStatus, cancelReason }).partial();
+export type SwimEdit = z.infer<typeof swimEdit>;
 
 export const editSwim = endpoint({
   method: 'PATCH',
@@ -65,6 +78,55 @@ export const editSwim = endpoint({
   summary: 'Edit, move or cancel a swim session, or it and the following ones of its series',
   access: 'staff',
   query: seriesScope,
-  body: swimFields.extend({ status: sessionStatus }).partial(),
+  body: swimEdit,
   response: z.object({ session: swimSession }),
+});
+
+export const getSwimReach = endpoint({
+  method: 'GET',
+  path: '/admin/swim/:id/reach',
+  summary: 'What an edit to a swim session or its series would change and leave alone',
+  access: 'staff',
+  query: swimEdit.extend({
+    durationMin: queryNumber(swimFields.shape.durationMin).optional(),
+    ...seriesScope.shape,
+  }),
+  response: z.object({ swims: z.int(), kept: z.array(keptSession) }),
+});
+
+export const editSwims = endpoint({
+  method: 'PATCH',
+  path: '/admin/swim',
+  summary: 'Cancel several swim sessions, or change their pool or lanes',
+  access: 'staff',
+  body: selectionEdit({ poolArea: swimFields.shape.poolArea }),
+  /** Those that were changed. One that was cancelled already is passed over. */
+  response: z.object({ sessions: z.array(swimSession) }),
+});
+
+export const extendSwim = endpoint({
+  method: 'POST',
+  path: '/admin/swim/:id/extension',
+  summary: 'Add further weeks after the last swim session of a series, or after a single one',
+  access: 'staff',
+  body: extension,
+  response: z.object({ sessions: z.array(swimSession) }),
+});
+
+export const getSwimExtension = endpoint({
+  method: 'GET',
+  path: '/admin/swim/:id/extension',
+  summary: 'The swim sessions that extending a series would add',
+  access: 'staff',
+  query: extension,
+  response: extensionPreview,
+});
+
+export const deleteSwim = endpoint({
+  method: 'DELETE',
+  path: '/admin/swim/:id',
+  summary: 'Delete a swim session, or it and the following ones of its series',
+  access: 'staff',
+  query: seriesScope,
+  response: deleted,
 });

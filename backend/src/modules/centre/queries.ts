@@ -1,4 +1,4 @@
-import type { Centre } from '@fitness/contract';
+import type { Centre, HoursException } from '@fitness/contract';
 import type { Reader, Transaction } from '../../db/tables';
 import { CENTRE_ID, toCentre } from './document';
 
@@ -18,4 +18,19 @@ export async function storeCentre(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
   return toCentre(row);
+}
+
+/** Replaces the exceptions of the saved centre, and nothing else. */
+export async function storeExceptions(
+  trx: Transaction,
+  exceptions: HoursException[],
+): Promise<Centre> {
+  const { document, version } = await trx
+    .selectFrom('centre')
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  return storeCentre(trx, {
+    document: JSON.stringify({ ...JSON.parse(document), exceptions }),
+    version: version + 1,
+  });
 }

@@ -1,56 +1,57 @@
 import {
   type ClassSession,
-  editClass,
-  getClassEditOverlaps,
-  getClassReach,
+  deleteClass,
+  extendClass,
+  getClassExtension,
   getNewClassOverlaps,
+  HttpError,
   invalid,
   scheduleClasses,
 } from '@fitness/contract';
-import { editSessions, hasStarted } from '@fitness/rules';
 import { pluralise } from '@fitness/text';
-import { dayLabel, inDublin, momentLabel, WEEKDAYS, weekdayOf } from '@fitness/time';
+import { momentLabel } from '@fitness/time';
+import type { Insertable } from 'kysely';
+import type { Reader, Tables, Transaction } from '../../db/tables';
+import { newId } from '../../lib/ids';
 import { found } from '../../lib/records';
 import type { Routes } from '../../server/routes';
-import { withLedger } from '../bookings/ledger-store';
 import { classTypesOf } from '../class-types/queries';
 import { classLogTarget } from '../classes/log';
 import { sessionById, toSession } from '../classes/queries';
-import { type Push, queuePushes } from '../push/outbox';
-import { editAction } from './log';
+import { recallPushes } from '../push/outbox';
+import { markNew } from './new-classes';
 import { overlapsWith } from './overlaps';
-import { planEdit, planSeries } from './series';
+import { idsInScope, planExtension, planSeries, seriesIdFor } from './series';
 
-function announcement(name: string, first: ClassSession): Push {
-  const { date, time } = inDublin(first.startsAt);
-  const when = first.seriesId
-    ? `${WEEKDAYS[weekdayOf(date)]}s at ${time}, from ${dayLabel(date)}`
-    : momentLabel(first.startsAt);
-  return {
-    topic: 'news',
-    title: `New class: ${name}`,
-    body: `${when}, with ${first.instructorName}.`,
-    path: `/class/${first.id}`,
-    expiresAt: first.startsAt,
-  };
+async function checkType(db: Reader, classTypeId: string, field: string): Promise<void> {
+  const [type] = await classTypesOf(db, [{ classTypeId }]);
+  if (type?.active) return;
+  throw invalid({ [field]: type ? 'This class type is withdrawn' : 'No such class type' });
 }
 
-export function classSchedulingRoutes(routes: Routes): void {
-  routes.add(getNewClassOverlaps, ({ db, now, query }) => overlapsWith(db, planSeries(query, now)));
+async function insertClasses(
+  trx: Transaction,
+  rows: Insertable<Tables['classSessions']>[],
+): Promise<ClassSession[]> {
+  const stored = await trx.insertInto('classSessions').values(rows).returningAll().execute();
+  return stored.map(toSession).sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+}
 
-  routes.staffWrite(scheduleClasses, async ({ trx, now, body }) => {
-    const [type] = await classTypesOf(trx, [body]);
-    if (!type?.active) {
-      throw invalid({ classTypeId: type ? 'This class type is withdrawn' : 'No such class type' });
-    }
-    const rows = await trx
-      .insertInto('classSessions')
-      .values(planSeries(body, now))
-      .returningAll()
-      .execute();
-    const sessions = rows.map(toSession).sort((a, b) => a.startsAt.localeCompare(b.startsAt));
-    const next = sessions.find((session) => !hasStarted(session, now));
-    if (next) await queuePushes(trx, [announcement(type.name, next)], now);
+/** Putting classes on the timetable, and taking off those that should never have been there. */
+export function classSchedulingRoutes(routes: Routes): void {
+  routes.add(getNewClassOverlaps, async ({ db, now, query }) =>
+    overlapsWith(db, await planSeries(db, query, now)),
+  );
+
+  routes.staffWrite(scheduleClasses, async ({ trx, now, body: { announce, ...body } }) => {
+    await checkType(trx, body.classTypeId, 'classTypeId');
+    const sessions = await insertClasses(trx, await planSeries(trx, body, now));
+    if (announce !== false)
+      await markNew(
+        trx,
+        sessions.map(({ id }) => id),
+        now,
+      );
     return {
       response: { sessions },
       log: {
@@ -61,52 +62,61 @@ export function classSchedulingRoutes(routes: Routes): void {
     };
   });
 
-  routes.add(getClassEditOverlaps, async ({ db, now, params, query: { scope, ...edit } }) => {
-    const first = await sessionById(db, params.id);
-    const plan = await planEdit(db, 'classSessions', first, { scope, edit }, now);
-    return overlapsWith(
+  routes.add(getClassExtension, async ({ db, now, params, query }) => {
+    const { last, starts, skipped } = await planExtension(
       db,
-      plan.map((step) => ({ ...step.session, ...step.edit })),
-    );
-  });
-
-  routes.add(getClassReach, async ({ db, now, params, query: { scope } }) => {
-    const first = await sessionById(db, params.id);
-    const plan = await planEdit(db, 'classSessions', first, { scope, edit: {} }, now);
-    const { members } = await db
-      .selectFrom('bookings')
-      .select(({ fn }) => fn.count('userId').distinct().as('members'))
-      .where(
-        'sessionId',
-        'in',
-        plan.map(({ session }) => session.id),
-      )
-      .where('status', '<>', 'cancelled')
-      .executeTakeFirstOrThrow();
-    return { classes: plan.length, members: Number(members) };
-  });
-
-  routes.staffWrite(editClass, async ({ trx, now, params, query: { scope }, body, editable }) => {
-    const first = editable(await sessionById(trx, params.id));
-    const plan = await planEdit(trx, 'classSessions', first, { scope, edit: body }, now);
-    const edits = plan.map(({ session, edit }) => ({ sessionId: session.id, edit }));
-    const session = await withLedger(
-      trx,
+      'classSessions',
+      { ...params, ...query },
       now,
-      { wholeSessions: edits.map(({ sessionId }) => sessionId) },
-      (ledger) => {
-        editSessions(ledger, edits);
-        return ledger.session(first.id);
-      },
+    );
+    await checkType(db, last.classTypeId, 'until');
+    const { room, durationMin } = last;
+    const placements = starts.map((startsAt) => ({ id: newId(), room, durationMin, startsAt }));
+    return { starts, skipped, overlaps: await overlapsWith(db, placements) };
+  });
+
+  routes.staffWrite(extendClass, async ({ trx, now, params, body }) => {
+    const { last, starts } = await planExtension(trx, 'classSessions', { ...params, ...body }, now);
+    const { classTypeId, instructorName, room, durationMin, capacity } = last;
+    await checkType(trx, classTypeId, 'until');
+    const seriesId = await seriesIdFor(trx, 'classSessions', last);
+    const details = { classTypeId, seriesId, instructorName, room, durationMin, capacity };
+    const sessions = await insertClasses(
+      trx,
+      starts.map((startsAt) => ({ id: newId(), ...details, startsAt })),
     );
     return {
-      response: { session },
+      response: { sessions },
       log: {
-        action: editAction('class', plan.length, first, session),
-        ...(await classLogTarget(trx, first)),
-        before: first,
-        after: session,
+        action: `Extended a series by ${pluralise(sessions.length, 'class')}`,
+        ...(await classLogTarget(trx, found(sessions[0]))),
+        after: { repeatWeeklyUntil: body.until },
       },
+    };
+  });
+
+  routes.staffWrite(deleteClass, async ({ trx, params, query, editable }) => {
+    const first = editable(await sessionById(trx, params.id));
+    const ids = await idsInScope(trx, 'classSessions', first.id, query.scope);
+    const booked = await trx
+      .selectFrom('bookings')
+      .select('startsAt')
+      .where('sessionId', 'in', ids)
+      .orderBy('startsAt')
+      .limit(1)
+      .executeTakeFirst();
+    if (booked) {
+      throw new HttpError(
+        'session_booked',
+        `The class on ${momentLabel(booked.startsAt)} has had a booking, so it cannot be deleted`,
+      );
+    }
+    const { target } = await classLogTarget(trx, first);
+    await trx.deleteFrom('classSessions').where('id', 'in', ids).execute();
+    await recallPushes(trx, ids);
+    return {
+      response: { deleted: ids.length },
+      log: { action: `Deleted ${pluralise(ids.length, 'class')}`, target, before: first },
     };
   });
 }

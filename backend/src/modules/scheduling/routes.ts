@@ -1,11 +1,17 @@
 import type { Module } from '../../server/context';
+import { classEditRoutes } from './class-edits';
 import { classSchedulingRoutes } from './classes';
+import { closureRoutes } from './closures';
+import { announceNewClasses } from './new-classes';
 import { swimSchedulingRoutes } from './swims';
 
-/** Staff's changes to the timetable. */
+/** Staff's changes to the timetable, and to the opening hours that it must fit. */
 export const scheduling: Module = {
-  routes(routes) {
+  routes(routes, context) {
     classSchedulingRoutes(routes);
+    classEditRoutes(routes, context);
     swimSchedulingRoutes(routes);
+    closureRoutes(routes, context);
   },
+  jobs: [announceNewClasses],
 };

@@ -17,8 +17,8 @@ function NewClassReview({
   classTypes,
   ...review
 }: ReviewProps<NewClasses> & { classTypes: ClassType[] }): ReactNode {
-  const { classTypeId, instructorName, capacity: _, ...query } = review.submission.body;
-  const overlaps = useNewClassOverlapsQuery(query);
+  const { classTypeId, instructorName, capacity: _, alsoOn, ...query } = review.submission.body;
+  const overlaps = useNewClassOverlapsQuery({ ...query, alsoOn: alsoOn?.join() });
   const name = classTypes.find(({ id }) => id === classTypeId)?.name;
   return (
     <SeriesReview

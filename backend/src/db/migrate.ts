@@ -6,6 +6,7 @@ import { createCalendarFeeds } from './migrations/calendar-feeds';
 import { createChanges } from './migrations/changes';
 import { createClasses } from './migrations/classes';
 import { extendDevices } from './migrations/devices';
+import { createImports } from './migrations/imports';
 import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
 import { createNotices } from './migrations/notices';
@@ -40,6 +41,7 @@ export const MIGRATIONS: Migration[] = [
   addStaffRolesAndLog,
   createChanges,
   extendDevices,
+  createImports,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

@@ -62,6 +62,10 @@ export interface Tables {
   };
   /** What staff can find a member by, folded. */
   memberTerms: { term: Buffer; userId: string };
+  /** What is still to be done for a member whom an import changed. */
+  importFollowUps: { userId: string; task: 'details' | 'membership' };
+  /** The start, name and room that an imported class had in its file. */
+  importedClasses: { slot: string; sessionId: string };
   signIns: { tokenHash: string; userId: string; expiresAt: string };
   signInCodes: {
     codeHash: string;

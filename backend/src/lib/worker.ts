@@ -12,9 +12,7 @@ export type WorkerTask<Input, Result, Progress = never> = (
 ) => Result | Promise<Result>;
 
 type Message<Result, Progress> =
-  | { result: Result }
-  | { progress: Progress }
-  | { error: Pick<HttpError, 'code' | 'message' | 'fields'> };
+  { result: Result } | { progress: Progress } | { error: ReturnType<HttpError['toBody']> };
 
 /** The body of a `*.worker.ts` file, which the build bundles beside the program under its own name. */
 export async function serveTask<Input, Result, Progress>(
@@ -25,7 +23,7 @@ export async function serveTask<Input, Result, Progress>(
     send({ result: await task(workerData, (progress) => send({ progress })) });
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
-    send({ error: { code: error.code, message: error.message, fields: error.fields } });
+    send({ error: error.toBody() });
   }
 }
 
@@ -64,7 +62,7 @@ export async function runInWorker<Input, Result, Progress = never>(
       worker.on('message', (message: Message<Result, Progress>) => {
         if ('result' in message) resolve(message.result);
         else if ('progress' in message) onProgress?.(message.progress);
-        else reject(new HttpError(message.error.code, message.error.message, message.error.fields));
+        else reject(HttpError.fromBody(message.error));
       });
       worker.on('error', (error: NodeJS.ErrnoException) =>
         error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge() : reject(error),

@@ -30,7 +30,8 @@ export function failureHandler(
   engine: Engine,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
-    const { status, code, message, fields } = toHttpError(error, engine);
+    const failure = toHttpError(error, engine);
+    const { status } = failure;
     if (status >= 500 && !(error instanceof HttpError)) {
       // A database error's other properties can quote the row, and so a member's details.
       request.log.error({ code: error.code, stack: error.stack }, 'request failed');
@@ -41,6 +42,6 @@ export function failureHandler(
     reply
       .code(status)
       .type('application/json; charset=utf-8')
-      .send(JSON.stringify({ code, message, fields }));
+      .send(JSON.stringify(failure.toBody()));
   };
 }

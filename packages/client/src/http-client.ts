@@ -69,7 +69,7 @@ interface UntypedOptions extends Partial<Upload> {
 function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse): unknown {
   if (status >= 400) {
     const error = errorBody.safeParse(data).data;
-    if (error && status < 500) throw new HttpError(error.code, error.message, error.fields);
+    if (error && status < 500) throw HttpError.fromBody(error);
     throw new NoResponseError('server', error?.message);
   }
   // A Wi-Fi sign-in page responds 200 too, and must not reach the cache.

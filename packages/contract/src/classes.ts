@@ -73,7 +73,7 @@ export const getClass = endpoint({
   response: z.object({ session: classSession, classType }),
 });
 
-const classFields = z.object({
+export const classFields = z.object({
   instructorName: line(120),
   room: line(120),
   startsAt: instantInput,

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { date, line } from './fields';
 
 type ParseResult = { date: string } | { problem: string };
@@ -75,3 +75,12 @@ export const dayFirstDate = line(40).transform(
     return typed;
   },
 );
+
+/** A date, day first. Staff plan ahead, so `5/3/27` is in this century. */
+export const dateInput = z
+  .string()
+  .trim()
+  .overwrite((typed) =>
+    typed.replace(/^(\d\d?\W+\w+\W+)(\d\d)$/, (_, day, year) => `${day}20${year}`),
+  )
+  .pipe(dayFirstDate);

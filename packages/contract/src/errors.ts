@@ -33,22 +33,39 @@ export const errors = {
 
 export type ErrorCode = keyof typeof errors;
 
+/** Says something of a file's row, numbered as a spreadsheet numbers it. */
+export const rowMessage = z.object({ row: z.int(), message: z.string() });
+export type RowMessage = z.infer<typeof rowMessage>;
+
 export const errorBody = z.object({
   code: z.enum(Object.keys(errors) as [ErrorCode, ...ErrorCode[]]),
   message: z.string(),
   /** For a 400: what is wrong with each field, by dotted path such as `contacts.0.phone`. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** For a 400 from an import: what is wrong with each row. */
+  problems: z.array(rowMessage).optional(),
 });
+type ErrorBody = z.infer<typeof errorBody>;
 
 /** A rejected request, with a message fit to show. Nothing was changed. */
 export class HttpError extends Error {
   readonly code: ErrorCode;
   readonly fields: Record<string, string> | undefined;
+  problems: RowMessage[] | undefined;
 
   constructor(code: ErrorCode, message: string = errors[code][1], fields?: Record<string, string>) {
     super(message);
     this.code = code;
     this.fields = fields;
+  }
+
+  static fromBody({ code, message, fields, problems }: ErrorBody): HttpError {
+    return Object.assign(new HttpError(code, message, fields), { problems });
+  }
+
+  toBody(): ErrorBody {
+    const { code, message, fields, problems } = this;
+    return { code, message, fields, problems };
   }
 
   get status(): number {
@@ -62,6 +79,14 @@ export function invalid(fields: Record<string, string>): HttpError {
     .map(([field, problem]) => `${field}: ${problem}`)
     .join('; ');
   return new HttpError('invalid', message, fields);
+}
+
+/** A 400 that names each row at fault. `total` counts those that are not listed too. */
+export function rowProblems(problems: RowMessage[], total: number = problems.length): HttpError {
+  const [first] = problems;
+  const count = total === 1 ? 'a problem' : `${total.toLocaleString('en-IE')} problems`;
+  const message = `The file has ${count}, so nothing was imported. Row ${first?.row}: ${first?.message}`;
+  return HttpError.fromBody({ code: 'invalid', message, problems });
 }
 
 export const MEGABYTE = 1_000_000;

@@ -15,6 +15,7 @@ export * from './desk-bookings';
 export * from './endpoint';
 export * from './errors';
 export * as fields from './fields';
+export * from './imports';
 export * from './live';
 export * from './map';
 export * from './member-reach';

@@ -42,6 +42,8 @@ export const LOG_FIELDS = {
   endDate: 'Ends',
   paymentRef: 'Receipt',
 
+  studentNumber: 'Student number',
+  dateOfBirth: 'Date of birth',
   phone: 'Phone',
   email: 'E-mail',
   address: 'Address',

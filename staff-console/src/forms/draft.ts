@@ -1,8 +1,8 @@
-import { type Coordinates, coordinatePair } from '@fitness/contract';
+import { type Coordinates, coordinatePair, dateInput } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
 import { z } from 'zod';
 import { type Draft, type Field, type Values, visibleFields } from './fields';
-import { dateInput, dateTimeInput, euroInput, formatDayFirst } from './parsers';
+import { dateTimeInput, euroInput, formatDayFirst } from './parsers';
 
 /** What is wrong, by dotted path, as the server's 400s have it. */
 export type ErrorsByPath = Record<string, string>;

@@ -1,5 +1,6 @@
+import { dateInput } from '@fitness/contract';
 import { expect, test } from 'vitest';
-import { dateInput, dateTimeInput, euroInput } from './parsers';
+import { dateTimeInput, euroInput } from './parsers';
 
 test.each([
   ['25', 2500],

@@ -1,4 +1,4 @@
-import { dayFirstDate, membershipTypeInput, startTime } from '@fitness/contract';
+import { dateInput, membershipTypeInput, startTime } from '@fitness/contract';
 import { priceLabel } from '@fitness/rules';
 import { fromDublin, toInstant } from '@fitness/time';
 import { z } from 'zod';
@@ -22,15 +22,6 @@ export const euroInput = z
     return z.NEVER;
   })
   .refine((cents) => cents <= MAX_CENTS, `At most ${priceLabel(MAX_CENTS)}`);
-
-/** A date, day first. Staff plan ahead, so `5/3/27` is in this century. */
-export const dateInput = z
-  .string()
-  .trim()
-  .overwrite((typed) =>
-    typed.replace(/^(\d\d?\W+\w+\W+)(\d\d)$/, (_, day, year) => `${day}20${year}`),
-  )
-  .pipe(dayFirstDate);
 
 /** A date and a time on Dublin's clock, whatever this computer's zone. It comes out as an instant. */
 export const dateTimeInput = z

@@ -3,10 +3,12 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { fold } from '../../lib/fold';
+import { readPhone } from '../../lib/phone';
 
 // A member is found by how one of their terms begins, which an index answers at any size.
 
-type Searchable = Pick<User, 'id' | 'name' | 'email' | 'phone'>;
+type Searchable = Pick<User, 'id' | 'name' | 'email' | 'phone'> &
+  Partial<Pick<User, 'studentNumber'>>;
 
 const TERM_LENGTH = 64;
 const PUNCTUATION = /['’‘`´.,()\p{Pd}]/gu;
@@ -37,21 +39,48 @@ function phoneTerms(phone: string): string[] {
   return [number.number.slice(1), `0${national}`, national, national.slice(-7), national.slice(-4)];
 }
 
-function termsOf({ name, email, phone }: Searchable): string[] {
+function termsOf({ name, studentNumber, email, phone }: Searchable): string[] {
   // Only the whole address, or "example" would find everyone at example.com.
   const address = wordsOf(email ?? '').join('');
-  return [...nameTerms(name ?? ''), address, ...phoneTerms(phone ?? '')].filter(Boolean);
+  const number = wordsOf(studentNumber ?? '').join('');
+  const numbers = [number, number.replace(/^0+/, ''), ...phoneTerms(phone ?? '')];
+  return [...new Set([...nameTerms(name ?? ''), address, ...numbers])].filter(Boolean);
 }
 
-/** What staff typed, as the beginning of a term. It is empty if they typed only punctuation. */
-export function prefixOf(typed: string): Buffer {
+/** The ways in which what staff typed may begin a term. There is none if it is only punctuation. */
+export function prefixesOf(typed: string): Buffer[] {
   const text = wordsOf(typed.replace('(0)', '')).join('');
-  return toTerm(
-    /^\+?\d+$/.test(text) ? text.replace(/^(\+|00)/, '').replace(/^3530/, '353') : text,
-  );
+  const dialled = /^\+?\d+$/.test(text) && text.replace(/^(\+|00)/, '').replace(/^3530/, '353');
+  const read = readPhone(typed);
+  const whole = 'phone' in read && /\d+/.exec(read.phone)?.[0];
+  return [...new Set([text, dialled, whole])].flatMap((prefix) => (prefix ? toTerm(prefix) : []));
 }
 
-/** Call wherever a member's name, e-mail or phone is written. */
+/**
+ * For words that are each cut short, as in "A Byrne": the prefix of the longest, to look up, and a
+ * test of whether each begins a different word of a name.
+ */
+export function abbreviationOf(
+  typed: string,
+): { prefix: Buffer; fits: (name: string) => boolean } | undefined {
+  const parts = typed
+    .split(/[\s.,]+/)
+    .map((part) => wordsOf(part).join(''))
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length);
+  const [longest] = parts;
+  if (!longest || parts.length < 2 || /[\d@]/.test(typed)) return undefined;
+  const fits = (name: string): boolean => {
+    // Each word runs on into the next, so that "obrien" begins at the O of "O Brien".
+    const unused = new Set(wordsOf(name).map((_, at, words) => words.slice(at).join('')));
+    return parts.every((part) =>
+      unused.delete([...unused].find((run) => run.startsWith(part)) ?? ''),
+    );
+  };
+  return { prefix: toTerm(longest), fits };
+}
+
+/** Call wherever a member's name, student number, e-mail or phone is written. */
 export async function indexMembers(trx: Transaction, members: Searchable[]): Promise<void> {
   for (const ids of chunks(members.map(({ id }) => id))) {
     await trx.deleteFrom('memberTerms').where('userId', 'in', ids).execute();

@@ -7,24 +7,51 @@ import {
 import { sql } from 'kysely';
 import type { Reader } from '../../db/tables';
 import { displayPhone } from '../../lib/phone';
-import { prefixOf } from '../member-index/terms';
+import { abbreviationOf, prefixesOf } from '../member-index/terms';
 import { loadCurrentMemberships } from '../memberships/queries';
 
 /** One member can match by several terms, so more are read than members are shown. */
 const TERMS_READ = MAX_SEARCH_RESULTS * 6;
+/** An abbreviation is tried on this many of those whom its longest word finds. */
+const NAMES_TRIED = 5000;
 
-async function matching(db: Reader, prefix: Buffer): Promise<string[]> {
-  if (prefix.length === 0) return [];
-  const rows = await db
-    .selectFrom('memberTerms')
-    .select('userId')
-    .where('term', '>=', prefix)
-    // No UTF-8 text holds this byte, so it sorts after everything that begins with the prefix.
-    .where('term', '<', Buffer.concat([prefix, Buffer.of(0xff)]))
-    .orderBy('term')
-    .limit(TERMS_READ)
+function withPrefix(db: Reader, prefix: Buffer) {
+  return (
+    db
+      .selectFrom('memberTerms')
+      .select('userId')
+      .where('term', '>=', prefix)
+      // No UTF-8 text holds this byte, so it sorts after everything that begins with the prefix.
+      .where('term', '<', Buffer.concat([prefix, Buffer.of(0xff)]))
+      .orderBy('term')
+  );
+}
+
+interface Matches {
+  ids: string[];
+  /** A limit was reached, so others may match too. */
+  isCut: boolean;
+}
+
+async function matching(db: Reader, typed: string): Promise<Matches> {
+  const matches: Matches = { ids: [], isCut: false };
+  for (const prefix of prefixesOf(typed)) {
+    const rows = await withPrefix(db, prefix).limit(TERMS_READ).execute();
+    matches.ids.push(...rows.map(({ userId }) => userId));
+    matches.isCut ||= rows.length === TERMS_READ;
+  }
+  const abbreviation = abbreviationOf(typed);
+  if (!abbreviation || matches.isCut) return matches;
+  const rows = await withPrefix(db, abbreviation.prefix)
+    .innerJoin('users', 'users.id', 'userId')
+    .select('name')
+    .limit(NAMES_TRIED)
     .execute();
-  return rows.map(({ userId }) => userId);
+  const fitting = rows.filter(({ name }) => abbreviation.fits(name ?? ''));
+  return {
+    ids: [...matches.ids, ...fitting.map(({ userId }) => userId)],
+    isCut: rows.length === NAMES_TRIED,
+  };
 }
 
 /** The latest to join come first: they are the likeliest to be at the desk. */
@@ -65,10 +92,12 @@ export async function searchMembers(
   typed: string | null | undefined,
   now: number,
 ): Promise<ResponseOf<typeof findMembers>> {
-  const matches = await (typed ? matching(db, prefixOf(typed)) : withPaymentPending(db));
-  const ids = [...new Set(matches)];
+  const matches = typed
+    ? await matching(db, typed)
+    : { ids: await withPaymentPending(db), isCut: false };
+  const ids = [...new Set(matches.ids)];
   return {
     members: await membersById(db, ids.slice(0, MAX_SEARCH_RESULTS), now),
-    more: ids.length > MAX_SEARCH_RESULTS || matches.length === TERMS_READ,
+    more: ids.length > MAX_SEARCH_RESULTS || matches.isCut,
   };
 }

@@ -1,10 +1,10 @@
+import { dateInput } from '@fitness/contract';
 import { fullDayLabel } from '@fitness/time';
 import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Draft, TextKind } from '@/forms/fields';
-import { dateInput } from '@/forms/parsers';
 
 interface TextInputFieldProps {
   control: Control<Draft>;

@@ -1,3 +1,4 @@
+import { dateInput } from '@fitness/contract';
 import { addDays } from '@fitness/time';
 import { Button, RoundButton, Sheet, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
@@ -6,7 +7,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { Actions } from '@/components/shell/Actions';
-import { dateInput } from '@/forms/parsers';
 
 const show = (date: string | undefined): void => router.setParams({ date });
 

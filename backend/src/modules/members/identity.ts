@@ -1,0 +1,25 @@
+import { fold } from '../../lib/fold';
+
+// How two records are told to be of one person.
+
+interface Person {
+  studentNumber?: string | null;
+  name?: string | null;
+  email?: string | null;
+}
+
+/** Spreadsheets drop leading zeros, so they do not tell two numbers apart. */
+export const numberKey = ({ studentNumber }: Person): string | undefined =>
+  studentNumber?.replace(/^0+(?=.)/, '');
+
+export const emailKey = ({ email }: Person): string | undefined => email?.toLowerCase();
+
+/** The same for "Seán O’Brien" and "OBrien, Sean". */
+export const nameKey = ({ name }: Person): string | undefined =>
+  name
+    ? fold(name)
+        .replace(/['’]/g, '')
+        .split(/[\s,.-]+/)
+        .sort()
+        .join('')
+    : undefined;

@@ -94,7 +94,10 @@ export async function brokenInvariants(db: Reader, now: number) {
   for (const userId of new Set(live.map((row) => row.userId))) {
     if (bookedAhead(userId) > 3) broken.push(`more than 3 future bookings (member ${userId})`);
   }
-  const links = live.filter(({ replacing }) => replacing !== null);
+  const ends = new Map(
+    sessions.map((row) => [row.id, Date.parse(row.startsAt) + row.durationMin * 60_000]),
+  );
+  const links = live.filter((row) => row.replacing && Number(ends.get(row.sessionId)) > now);
   for (const entry of links) {
     const named = byId.get(entry.replacing ?? '');
     const check = (holds: boolean, sentence: string) =>

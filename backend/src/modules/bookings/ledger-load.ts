@@ -7,7 +7,7 @@ import {
   type MemberCommand,
   spacesLeft,
 } from '@fitness/rules';
-import { inDublin, toInstant } from '@fitness/time';
+import { DAY, inDublin, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
@@ -66,7 +66,13 @@ class Loader {
         .where(column, 'in', some)
         .$if(which === 'waiting', (query) => query.where('status', '=', 'waitlisted'))
         .$if(which === 'future', (query) =>
-          query.where('startsAt', '>', toInstant(this.now)).where('status', '<>', 'cancelled'),
+          query
+            .where('status', '<>', 'cancelled')
+            // A link holds while its entry's class runs, and no class lasts more than a day.
+            .where('startsAt', '>', toInstant(this.now - DAY))
+            .where((eb) =>
+              eb('startsAt', '>', toInstant(this.now)).or('replacing', 'is not', null),
+            ),
         )
         .execute();
       added.push(...rows.map(toBooking));

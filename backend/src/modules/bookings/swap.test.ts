@@ -126,8 +126,9 @@ describe('waiting for a full class', () => {
     expect(await state()).toEqual(['#1', 'booked', 'booked']);
   });
 
-  test('only the latest entry names a booking', async () => {
-    const { centre, member, old, entry } = await waitingToSwap();
+  test.each([0, 65])('only the latest entry names a booking, %i minutes on', async (minutes) => {
+    const { centre, member, old, entry } = await waitingToSwap({ inHours: 1 });
+    centre.clock.now += minutes * MINUTE;
     const another = await centre.addClass({ capacity: 1 });
     await (await centre.member()).book(another);
     expect((await swap(member, another, old)).body).toMatchObject({

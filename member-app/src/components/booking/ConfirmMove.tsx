@@ -47,7 +47,7 @@ function Consequences(props: ConfirmMoveProps & { booking: OwnBooking }): ReactN
   const givesUp = change?.action === 'change' ? change.givesUp : [booking];
   const kept = member.bookings.filter(({ id }) => !givesUp.some((old) => old.id === id));
   const clash = clashLabel(clashesWith(to, kept), classTypes);
-  const earlier = entryReplacing(booking, member.bookings);
+  const earlier = entryReplacing(booking, member.bookings, now);
   return (
     <>
       {action === 'link' && (

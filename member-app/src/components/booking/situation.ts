@@ -41,7 +41,7 @@ export function useSituation(
   const classTypes = useBookingsQuery().data?.classTypes ?? [];
   const write = useBookingWrite(session.id);
   const held = heldOn(member.bookings, session.id);
-  const entry = held?.status === 'booked' ? entryReplacing(held, member.bookings) : held;
+  const entry = held?.status === 'booked' ? entryReplacing(held, member.bookings, now) : held;
   const swap = swapOf(entry, member.bookings, now);
   const link = entry && swap && { ...swap, entry };
   const choices = classChoices(session, member, now);

@@ -36,6 +36,18 @@ export function cancel(ledger: Ledger, booking: Booking, late?: boolean): void {
   handOn(ledger, booking.userId, cancelAll(ledger, [booking], late));
 }
 
+function entryNaming(ledger: Ledger, booking: Booking): Booking | undefined {
+  const entry = entryReplacing(booking, ledger.member(booking.userId).bookings, ledger.now);
+  return entry && ledger.booking(entry.id);
+}
+
+/** One entry at most names a booking: the latest. */
+function link(ledger: Ledger, entry: Booking, named: Booking | null): void {
+  const earlier = named && entryNaming(ledger, named);
+  if (earlier) ledger.update(earlier, { replacing: null });
+  ledger.update(entry, { replacing: named?.id ?? null });
+}
+
 /** Gives the member a free space, cancels what they give up for it, and hands those spaces on. */
 export function takeSpace(
   ledger: Ledger,
@@ -49,8 +61,8 @@ export function takeSpace(
   if (held) ledger.setStatus(held, 'booked');
   const booking = held ?? ledger.add(userId, session, 'booked');
   for (const old of givesUp) {
-    const entry = entryReplacing(old, ledger.heldBy(userId));
-    if (entry) ledger.update(entry, { replacing: booking.id });
+    const entry = entryNaming(ledger, old);
+    if (entry) link(ledger, entry, booking);
   }
   handOn(ledger, userId, freed);
   return booking;
@@ -64,12 +76,9 @@ export function wait(
   replacing: string | null | undefined,
 ): Booking {
   const entry = ledger.held(userId, session) ?? ledger.add(userId, session, 'waitlisted');
-  if (entry.status !== 'waitlisted' || replacing === undefined || replacing === entry.replacing) {
-    return entry;
+  if (entry.status === 'waitlisted' && replacing !== undefined && replacing !== entry.replacing) {
+    link(ledger, entry, replacing === null ? null : ledger.booking(replacing));
   }
-  const earlier = replacing && entryReplacing(ledger.booking(replacing), ledger.heldBy(userId));
-  if (earlier) ledger.update(earlier, { replacing: null });
-  ledger.update(entry, { replacing });
   return entry;
 }
 

@@ -105,7 +105,7 @@ export function classChoices(session: ClassSession, member: Viewer, now: number)
     const leaving = decideCancel(held, session, false, now);
     if (leaving.action === 'refuse') return closed(leaving.code);
     if (held.status !== 'waitlisted') {
-      const isLinked = givenUpFor(entryReplacing(held, bookings), bookings, now).length > 0;
+      const isLinked = givenUpFor(entryReplacing(held, bookings, now), bookings, now).length > 0;
       return { buttons: buttonsFor(isLinked && 'unlink', 'cancel', 'change') };
     }
     if (decision.action === 'take') return { buttons: buttonsFor('leave', 'take') };

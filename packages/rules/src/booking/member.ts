@@ -1,5 +1,12 @@
 import type { Booking, OwnBooking } from '@fitness/contract';
-import { BOOKING_LIMIT, countsToLimit, hasStarted, isLive, isShortNotice } from './policy';
+import {
+  BOOKING_LIMIT,
+  countsToLimit,
+  hasEnded,
+  hasStarted,
+  isLive,
+  isShortNotice,
+} from './policy';
 
 /** What the rules need to know of a member. The server and the app both build one. */
 export interface Member {
@@ -61,10 +68,14 @@ export function givenUpFor(
   return swap && !swap.lapsed ? [swap.booking] : [];
 }
 
-/** The waitlist entry that names this booking. `swapOf` says whether the link has lapsed. */
-export function entryReplacing<Held extends Booking>(
+/**
+ * The waitlist entry that names this booking, until the entry's own class is over: the desk can
+ * admit it until then. `swapOf` says whether the link has lapsed.
+ */
+export function entryReplacing(
   booking: Booking,
-  bookings: readonly Held[],
-): Held | undefined {
-  return bookings.find(({ replacing }) => replacing === booking.id);
+  bookings: readonly OwnBooking[],
+  now: number,
+): OwnBooking | undefined {
+  return bookings.find((entry) => entry.replacing === booking.id && !hasEnded(entry.session, now));
 }

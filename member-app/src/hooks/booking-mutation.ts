@@ -5,6 +5,7 @@ import {
   bookClass,
   cancelBooking,
   changeBooking,
+  type ErrorCode,
   getAccount,
   getClass,
   getOwnBookings,
@@ -100,8 +101,18 @@ function fail(id: string, change: Partial<BookingWrite>): void {
   if (problem) toast.error(problem.title, problem.detail, openClass(write));
 }
 
+/** Thousands of phones get these at once in a rush, and they say nothing of the member's own data. */
+const ABOUT_THE_CLASS: ErrorCode[] = ['waitlist_full', 'booking_not_open'];
+
 async function handleError(write: BookingWrite, error: unknown): Promise<void> {
   if (!findWrite(write.id)) return;
+  if (error instanceof HttpError && ABOUT_THE_CLASS.includes(error.code)) {
+    void invalidate(getClass);
+    return fail(write.id, {
+      status: 'failed',
+      error: { code: error.code, message: error.message },
+    });
+  }
   // Either this phone's copy was out of date, or the write may have changed it.
   void invalidate(getTimetable, getClass, getAccount);
   const refetched = refetchBookings().catch(() => undefined);

@@ -11,7 +11,7 @@ import {
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { NoResponseError } from './errors';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 /** Long enough to send a file and for the server to process it. */
 const UPLOAD_TIMEOUT_MS = 300_000;
 

@@ -25,7 +25,11 @@ test.each(STORED_RELEASES)('%s opens whole, and can be used', async (release) =>
   expect((await read(member, '/news')).news).toMatchObject([{ title: 'New racks' }]);
   expect((await read(member, '/offers')).offers).toMatchObject([{ title: 'Bring a friend' }]);
   expect((await read(member, '/centre')).centre.name).toBe('Ashgrove Sports Centre');
-  expect((await read(staff, '/admin/writes')).writes).toHaveLength(8);
+  const { writes } = await read(staff, '/admin/writes');
+  expect(writes).toHaveLength(8);
+  expect(writes.map(({ action }) => action)).toContain('Added classes');
+  expect(writes.filter(({ action, request }) => action === request)).toEqual([]);
+  expect((await read(staff, '/admin/key')).role).toBe('desk');
   expect(await centre.queued()).toHaveLength(3);
   expect(await centre.db.selectFrom('devices').select('news').execute()).toEqual([{ news: 1 }]);
 

@@ -1,3 +1,4 @@
+import { LOG_FIELDS } from '@fitness/contract';
 import { expect, test } from 'vitest';
 import { openCentre } from '../../../test/centre';
 
@@ -22,4 +23,42 @@ test('the log names the key and the time of each write, newest first, a page at 
     writes: [{ request: 'POST /api/admin/class-types', at: '2027-01-11T09:00:00.000Z' }],
     next: null,
   });
+});
+
+test('an entry has its action, its target and only the values that changed', async () => {
+  const { staff, addClass } = await openCentre();
+  const { id } = await addClass();
+  await staff.patch(`/admin/classes/${id}`, { instructorName: 'Cover', room: 'Studio 1' });
+  expect((await staff.get('/admin/writes')).body.writes[0]).toMatchObject({
+    action: 'Edited 1 class',
+    target: 'Spin, Tue 12 Jan 09:00',
+    path: `/classes/${id}`,
+    member: null,
+    changes: [{ field: 'instructorName', before: 'Gráinne', after: 'Cover' }],
+  });
+});
+
+test('no field that it stores is a key, a code or a token', () => {
+  expect(
+    Object.keys(LOG_FIELDS).filter((field) => /key|token|secret|hash|^code|Code/.test(field)),
+  ).toEqual([]);
+});
+
+test('a deleted member leaves the log, and what was done stays', async () => {
+  const { staff, member, addClass, db } = await openCentre();
+  const leaver = await member({ name: 'Úna Leaver' });
+  await staff.post('/admin/bookings', { userId: leaver.id, sessionId: (await addClass()).id });
+  const newest = async () => (await staff.get('/admin/writes')).body.writes[0];
+  expect((await newest()).member).toEqual({ id: leaver.id, name: 'Úna Leaver' });
+
+  await leaver.delete('/me');
+  expect(await newest()).toMatchObject({
+    action: 'Booked a member',
+    target: 'A deleted member',
+    member: null,
+    changes: [],
+  });
+  expect(JSON.stringify(await db.selectFrom('staffWrites').selectAll().execute())).not.toMatch(
+    RegExp(`Leaver|${leaver.id}`),
+  );
 });

@@ -1,7 +1,13 @@
 import { useNow } from '@fitness/client/react';
 import type { RosterEntry } from '@fitness/contract';
-import { attendanceOpensAt, hasEnded, hasStarted, holdsSpace, spacesLeft } from '@fitness/rules';
-import { pluralise } from '@fitness/text';
+import {
+  attendanceOpensAt,
+  hasEnded,
+  hasStarted,
+  holdsSpace,
+  isLive,
+  spacesLeft,
+} from '@fitness/rules';
 import { momentLabel } from '@fitness/time';
 import { Button, Text } from '@fitness/ui';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -33,6 +39,28 @@ const memberOf = ({ userId, name }: RosterEntry): NamedMember => ({ id: userId, 
 const byName = (a: RosterEntry, b: RosterEntry): number =>
   nameOf(a).localeCompare(nameOf(b), 'en-IE');
 
+interface CancelledClassListProps {
+  bookings: RosterEntry[];
+  row: (entry: RosterEntry, detail: string) => ReactNode;
+}
+
+/** Each member once, by their last booking. Late cancellations are listed apart. */
+function CancelledClassList({ bookings, row }: CancelledClassListProps): ReactNode {
+  const latest = new Map(bookings.map((entry) => [entry.userId, entry]));
+  const rows = [...latest.values()]
+    .filter(({ late }) => !late)
+    .sort((a, b) => Number(!a.cancelledFrom) - Number(!b.cancelledFrom) || byName(a, b))
+    .map((entry) =>
+      row(
+        entry,
+        entry.cancelledFrom
+          ? `${BOOKING_STATUSES[entry.cancelledFrom]} until the class was cancelled`
+          : `Cancelled ${momentLabel(entry.updatedAt)}`,
+      ),
+    );
+  return <RegisterGroup title="Who had booked" rows={rows} />;
+}
+
 export function Register({
   bookings,
   ...named
@@ -50,7 +78,6 @@ export function Register({
     .sort((a, b) => Number(a.waitlistPosition) - Number(b.waitlistPosition));
   const released = bookings.filter((entry) => entry.released && entry.status === 'noShow');
   const late = bookings.filter((entry) => entry.late);
-  const cancelledWithClass = bookings.filter(({ cancelledFrom }) => cancelledFrom).sort(byName);
 
   const cancelled = session.status === 'cancelled';
   const canBook = isDesk && !cancelled && !hasEnded(session, now);
@@ -101,7 +128,7 @@ export function Register({
           {canBook && (
             <Button label="Book a member" compact onPress={() => setSheet({ kind: 'book' })} />
           )}
-          {booked.length + waiting.length + cancelledWithClass.length > 0 && (
+          {bookings.some((entry) => isLive(entry) || entry.cancelledFrom) && (
             <Button
               label="Message class"
               kind="secondary"
@@ -112,12 +139,7 @@ export function Register({
         </Actions>
       )}
       {cancelled ? (
-        <RegisterGroup
-          title={`When it was cancelled: ${pluralise(cancelledWithClass.length, 'member')}`}
-          rows={cancelledWithClass.map((entry) =>
-            row(entry, BOOKING_STATUSES[entry.cancelledFrom ?? 'cancelled']),
-          )}
-        />
+        <CancelledClassList bookings={bookings} row={row} />
       ) : (
         <>
           <RegisterGroup

@@ -7,6 +7,7 @@ import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';
 import { NextClass } from '@/components/home/NextClass';
 import { UnreadNotices } from '@/components/notices/UnreadNotices';
+import { unreadOf } from '@/components/notices/unread';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { useActivity } from '@/hooks/activity';
 import { useBookingsQuery } from '@/hooks/bookings';
@@ -35,7 +36,10 @@ export default function Home(): ReactNode {
     >
       <BookingProblems />
       <ClosureCallout from={today} to={addDays(today, CLOSURE_WARNING_DAYS)} now={now} />
-      <UnreadNotices notices={notices.data?.notices} now={now} />
+      <UnreadNotices
+        unread={unreadOf(notices.data?.notices, ownBookings.data?.bookings, now)}
+        now={now}
+      />
       <NextClass ownBookings={ownBookings.data} now={now} />
       {linked && Array.isArray(reading.data) && <ActivityCard weeks={reading.data} now={now} />}
       <NewsAndOffers news={news} offers={offers} now={now} />

@@ -110,7 +110,7 @@ function wordingOf(event: LedgerEvent, nameOf: NameOf): Wording {
     case 'desk-booked': {
       const moved = event.gaveUp.length > 0;
       return {
-        kind: 'desk',
+        kind: 'desk-booked',
         title: `${moved ? 'You’ve moved to' : 'You’re booked:'} ${name}`,
         body: sentences(
           `The front desk booked you in for ${when}.`,
@@ -121,7 +121,7 @@ function wordingOf(event: LedgerEvent, nameOf: NameOf): Wording {
     }
     case 'desk-waitlisted':
       return {
-        kind: 'desk',
+        kind: 'desk-waitlisted',
         title: `On the waitlist: ${name}`,
         body: sentences(
           `The front desk has you at number ${event.position} for ${when}.`,
@@ -130,7 +130,7 @@ function wordingOf(event: LedgerEvent, nameOf: NameOf): Wording {
       };
     case 'desk-cancelled':
       return {
-        kind: 'desk',
+        kind: 'desk-cancelled',
         title: `${event.wasWaiting ? 'Off the waitlist' : 'Booking cancelled'}: ${name}`,
         body: event.wasWaiting
           ? `The front desk took you off the waitlist for ${when}.`
@@ -138,7 +138,7 @@ function wordingOf(event: LedgerEvent, nameOf: NameOf): Wording {
       };
     case 'desk-released':
       return {
-        kind: 'desk',
+        kind: 'desk-cancelled',
         title: `Space given away: ${name}`,
         body: `You were marked as a no-show for ${when}, so your space went to another member.`,
       };

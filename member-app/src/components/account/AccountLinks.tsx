@@ -1,4 +1,5 @@
-import { Pill, Row, RowGroup } from '@fitness/ui';
+import { useNow } from '@fitness/client/react';
+import { Row, RowGroup } from '@fitness/ui';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
@@ -9,8 +10,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { unreadOf } from '@/components/notices/UnreadNotices';
+import { unreadOf } from '@/components/notices/unread';
 import { signOutNow } from '@/hooks/account';
+import { useBookingsQuery } from '@/hooks/bookings';
 import { useNoticesQuery } from '@/hooks/notices';
 import { useSignedIn } from '@/stores/token';
 import { InstallRow } from './InstallRow';
@@ -19,7 +21,11 @@ const opens = (path: string) => (): void => router.push(path);
 
 export function AccountLinks(): ReactNode {
   const signedIn = useSignedIn();
-  const unread = unreadOf(useNoticesQuery().data?.notices).length;
+  const unread = unreadOf(
+    useNoticesQuery().data?.notices,
+    useBookingsQuery().data?.bookings,
+    useNow(),
+  ).length;
   return (
     <>
       <RowGroup>
@@ -28,7 +34,7 @@ export function AccountLinks(): ReactNode {
           <Row
             icon={Inbox}
             title="Notices"
-            end={unread > 0 ? <Pill tone="accent" label={`${unread} new`} /> : undefined}
+            detail={unread > 0 ? `${unread} new` : undefined}
             onPress={opens('/notices')}
           />
         )}

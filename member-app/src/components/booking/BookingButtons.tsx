@@ -1,7 +1,7 @@
 import { type ClassAction, swapCandidates } from '@fitness/rules';
 import { Button, type ButtonKind, ConfirmSheet, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { subjectLabel } from '@/components/classes/labels';
 import { submitBooking, useBookingOffline } from '@/hooks/booking-mutation';
@@ -12,20 +12,9 @@ import { ConfirmMove } from './ConfirmMove';
 import { clashOf } from './class-advice';
 import type { Situation } from './situation';
 import { UndoMove } from './UndoMove';
+import { useTapGuard } from './useTapGuard';
 
 const SECONDARY: ClassAction[] = ['cancel', 'leave', 'change', 'link', 'unlink'];
-const DOUBLE_TAP_MS = 500;
-
-/** True during a write and just after it, when a double tap would land on the button that is new. */
-function useTapGuard(sending: boolean): boolean {
-  const [guarded, setGuarded] = useState(false);
-  useEffect(() => {
-    if (sending) return setGuarded(true);
-    const timer = setTimeout(setGuarded, DOUBLE_TAP_MS, false);
-    return () => clearTimeout(timer);
-  }, [sending]);
-  return guarded;
-}
 
 interface ActionSheetProps {
   /** Fixed when the sheet opens, so that a promotion meanwhile cannot turn Leave into Cancel. */

@@ -9,6 +9,7 @@ import { useOpeningReminderMutation, useOpeningRemindersQuery } from '@/hooks/op
 import { usePushPermission } from '@/hooks/push';
 import { openSignIn } from '@/lib/navigation';
 import { useSignedIn } from '@/stores/token';
+import { useTapGuard } from './useTapGuard';
 
 /** For a class that is not open yet: asks for a push five minutes before it opens. */
 export function OpeningReminder({ session }: { session: ClassSession }): ReactNode {
@@ -16,7 +17,7 @@ export function OpeningReminder({ session }: { session: ClassSession }): ReactNo
   const isSet = useOpeningRemindersQuery().data?.sessionIds.includes(session.id);
   const { mutate, isPending, offline } = useOpeningReminderMutation(session.id);
   const permission = usePushPermission();
-  const state = { busy: isPending, disabled: offline };
+  const state = { busy: useTapGuard(isPending), disabled: offline };
 
   if (!isSet) {
     const ask = (): void => {

@@ -10,15 +10,10 @@ import { NoticeRow } from './NoticeRow';
 
 const SHOWN = 3;
 
-export function unreadOf(notices: Notice[] | undefined): Notice[] {
-  return notices?.filter(({ read, outdated }) => !read && !outdated) ?? [];
-}
-
 /** Home's latest unread notices. Each stays until it is opened or marked as read. */
-export function UnreadNotices(props: { notices: Notice[] | undefined; now: number }): ReactNode {
+export function UnreadNotices({ unread, now }: { unread: Notice[]; now: number }): ReactNode {
   const markRead = useMarkReadMutation();
   const offline = useOffline();
-  const unread = unreadOf(props.notices);
   if (unread.length === 0) return null;
   const shown = unread.slice(0, SHOWN);
   const more = unread.length - shown.length;
@@ -34,7 +29,7 @@ export function UnreadNotices(props: { notices: Notice[] | undefined; now: numbe
           <NoticeRow
             key={notice.id}
             notice={notice}
-            now={props.now}
+            now={now}
             onOpen={() => markRead.mutate([notice.id])}
           />
         ))}

@@ -20,6 +20,7 @@ import {
   extension,
   extensionPreview,
   keptSession,
+  marksLost,
   overlaps,
   queryNumber,
   repeatFields,
@@ -124,6 +125,7 @@ export const getClassReach = endpoint({
   response: z.object({
     classes: z.int(),
     members: z.int(),
+    marked: marksLost,
     reach: memberReach,
     kept: z.array(keptSession),
   }),
@@ -150,7 +152,7 @@ export const previewClassEdits = endpoint({
   summary: 'What an edit to several classes would change, and who would be told',
   access: 'staff',
   body: classSelection,
-  response: z.object({ classes: z.int(), started: z.int(), reach: memberReach, overlaps }),
+  response: z.object({ classes: z.int(), marked: marksLost, reach: memberReach, overlaps }),
 });
 
 export const extendClass = endpoint({

@@ -4,6 +4,7 @@ import { endpoint } from './endpoint';
 import { blankable, date, instant, line } from './fields';
 import { memberReach } from './member-reach';
 import { closingTime, exceptionsInput, openingHoursInput } from './opening-hours';
+import { marksLost } from './series';
 import { timeOfDay, typedTime } from './time-of-day';
 
 const MAX_CLOSURE_DAYS = 366;
@@ -54,6 +55,7 @@ const closurePreview = z.object({
   sessions: z.array(
     z.object({ id: z.string(), name: z.string(), startsAt: instant, durationMin: z.int() }),
   ),
+  marked: marksLost,
   reach: memberReach,
 });
 export type ClosurePreview = z.infer<typeof closurePreview>;

@@ -74,3 +74,6 @@ export const extensionPreview = z.object({
   /** The starts at which the centre is closed. */
   skipped: z.array(instant),
 });
+
+/** How many attended and no-show marks a cancellation would remove. */
+export const marksLost = z.int();

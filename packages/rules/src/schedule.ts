@@ -9,7 +9,7 @@ import {
   toInstant,
   weekdayOf,
 } from '@fitness/time';
-import { isClosedAt } from './centre/closures';
+import { type Closure, isClosedAt } from './centre/closures';
 import type { Hours } from './centre/hours';
 
 // Weekly series, for classes and swim sessions alike.
@@ -28,6 +28,13 @@ export function checkHorizon(field: string, date: string, now: number): void {
   if (date < addDays(today, -DAYS_BACK)) {
     throw invalid({ [field]: `At most ${DAYS_BACK} days in the past` });
   }
+}
+
+/** Throws a 400 if the closure is over already, or its dates look mistyped. */
+export function checkClosure({ from, to }: Closure, now: number): void {
+  if (to < inDublin(now).date) throw invalid({ to: 'Must not be in the past' });
+  checkHorizon('from', from, now);
+  checkHorizon('to', to, now);
 }
 
 /** The start of each session of a series. Each keeps the first one's wall-clock time. */

@@ -7,6 +7,7 @@ import {
   getClassReach,
   getNewClassOverlaps,
   getTimetable,
+  previewClassEdits,
   type RequestInput,
   type SeriesScope,
   scheduleClasses,
@@ -36,9 +37,16 @@ export function useClassQuery(
 
 export function useClassReachQuery(
   id: string,
-  scope: SeriesScope,
+  query: RequestInput<typeof getClassReach, 'query'>,
 ): EndpointQuery<typeof getClassReach> {
-  return useEndpointQuery(getClassReach, { params: { id }, query: { scope } });
+  return useEndpointQuery(getClassReach, { params: { id }, query });
+}
+
+export function useClassEditsPreviewQuery(
+  body: RequestInput<typeof previewClassEdits, 'body'>,
+  enabled: boolean,
+): EndpointQuery<typeof previewClassEdits> {
+  return useEndpointQuery(previewClassEdits, { body }, { enabled });
 }
 
 export function useNewClassOverlapsQuery(
@@ -62,17 +70,22 @@ export function submitClassEdit(id: string): SubmitFn<typeof editClass> {
     api(editClass, { params: { id }, query: { scope }, body: changes, ifMatch, idempotencyKey });
 }
 
+interface Cancellation {
+  scope: SeriesScope;
+  cancelReason: string;
+}
+
 export function useCancelClassMutation(
   { id, version }: ClassSession,
-  callbacks: MutationCallbacks<SeriesScope>,
-): IdempotentMutation<SeriesScope> {
+  callbacks: MutationCallbacks<Cancellation>,
+): IdempotentMutation<Cancellation> {
   return useEndpointMutation({
     ...callbacks,
-    mutationFn: (scope, idempotencyKey) =>
+    mutationFn: ({ scope, cancelReason }, idempotencyKey) =>
       api(editClass, {
         params: { id },
         query: { scope },
-        body: { status: 'cancelled' },
+        body: { status: 'cancelled', cancelReason },
         ifMatch: version,
         idempotencyKey,
       }),

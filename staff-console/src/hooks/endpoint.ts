@@ -18,20 +18,21 @@ export interface EndpointQueryOptions {
   poll?: boolean;
   /** Show the previous request's data until this one's arrives. */
   keepPrevious?: boolean;
+  enabled?: boolean;
 }
 
 export type EndpointQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
 
-/** Queries a GET endpoint. It refetches when the tab regains focus or a key is signed in. */
+/** Queries an endpoint that only reads. It refetches when the tab regains focus or a key is signed in. */
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   request?: RequestOptions<E>,
-  { poll, keepPrevious }: EndpointQueryOptions = {},
+  { poll, keepPrevious, enabled = true }: EndpointQueryOptions = {},
 ): EndpointQuery<E> {
   return useQuery<ResponseOf<E>>({
     queryKey: queryKeyOf(endpoint, request),
     queryFn: () => api<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
-    enabled: useSignedIn(),
+    enabled: useSignedIn() && enabled,
     refetchInterval: poll && POLL_MS,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

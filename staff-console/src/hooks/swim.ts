@@ -1,8 +1,11 @@
 import {
   editSwim,
+  getSwimReach,
   getSwimSession,
   getSwimTimes,
   type RequestInput,
+  type SeriesScope,
+  type SwimEdit,
   scheduleSwims,
 } from '@fitness/contract';
 import type { SubmitFn } from '@/forms/submission';
@@ -17,6 +20,16 @@ export function useSwimTimesQuery(
 
 export function useSwimSessionQuery(id: string): EndpointQuery<typeof getSwimSession> {
   return useEndpointQuery(getSwimSession, { params: { id } });
+}
+
+export function useSwimReachQuery(
+  id: string,
+  edit: SwimEdit,
+  scope: SeriesScope,
+): EndpointQuery<typeof getSwimReach> {
+  // A query has no null, so a cleared note goes as empty text.
+  const note = edit.note === null ? '' : edit.note;
+  return useEndpointQuery(getSwimReach, { params: { id }, query: { ...edit, note, scope } });
 }
 
 export const submitNewSwims: SubmitFn<typeof scheduleSwims> = ({ body }, idempotencyKey) =>

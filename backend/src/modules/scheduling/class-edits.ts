@@ -6,18 +6,17 @@ import {
   type ParsedInput,
   previewClassEdits,
 } from '@fitness/contract';
-import { hasEnded, hasStarted } from '@fitness/rules';
+import { hasEnded } from '@fitness/rules';
 import type { Reader } from '../../db/tables';
 import type { Context } from '../../server/context';
 import type { Routes } from '../../server/routes';
 import { classNameLookup } from '../class-types/queries';
 import { classLogTarget } from '../classes/log';
 import { sessionById, sessionsById } from '../classes/queries';
-import { memberReachOf } from '../push/member-reach';
 import { editAction, selectionLog } from './log';
 import { overlapsWith, type Placement } from './overlaps';
 import { changing, planSelection, planSeriesEdit } from './series';
-import { applyClassSteps, type ClassStep, membersTold } from './steps';
+import { applyClassSteps, type ClassStep, previewClassSteps } from './steps';
 
 const CANCEL = { status: 'cancelled' } as const;
 
@@ -53,13 +52,7 @@ export function classEditRoutes(routes: Routes, { integrations }: Context): void
       { ...params, scope, edit },
       now,
     );
-    const told = await membersTold(trx, now, steps);
-    return {
-      classes: changing(steps).length,
-      members: told.length,
-      reach: await memberReachOf(trx, told, integrations),
-      kept,
-    };
+    return { ...(await previewClassSteps(trx, now, steps, integrations)), kept };
   });
 
   routes.staffWrite(editClass, async ({ trx, now, params, query, body, editable }) => {
@@ -82,9 +75,7 @@ export function classEditRoutes(routes: Routes, { integrations }: Context): void
   routes.staffPreview(previewClassEdits, async ({ trx, now, body }) => {
     const steps = await planClassSelection(trx, body, now);
     return {
-      classes: steps.length,
-      started: steps.filter(({ session }) => hasStarted(session, now)).length,
-      reach: await memberReachOf(trx, await membersTold(trx, now, steps), integrations),
+      ...(await previewClassSteps(trx, now, steps, integrations)),
       overlaps: await overlapsWith(trx, body.room ? placementsOf(steps) : []),
     };
   });

@@ -12,7 +12,7 @@ import {
 } from '@fitness/contract';
 import {
   type Closure,
-  checkHorizon,
+  checkClosure,
   editAlone,
   exceptionsWith,
   type Hours,
@@ -28,13 +28,12 @@ import type { Routes } from '../../server/routes';
 import { toDocument } from '../centre/document';
 import { loadCentre, storeCentre, storeExceptions } from '../centre/queries';
 import { classNameLookup } from '../class-types/queries';
-import { memberReachOf } from '../push/member-reach';
 import { toStored } from './series';
 import {
   applyClassSteps,
   applySwimSteps,
   type ClassStep,
-  membersTold,
+  previewClassSteps,
   type SwimStep,
 } from './steps';
 
@@ -130,9 +129,7 @@ async function planClosure(
   closure: Closure,
   now: number,
 ): Promise<HoursChange & { before: Centre; after: Centre }> {
-  if (closure.to < inDublin(now).date) throw invalid({ to: 'Must not be in the past' });
-  checkHorizon('from', closure.from, now);
-  checkHorizon('to', closure.to, now);
+  checkClosure(closure, now);
   const before = await loadCentre(db);
   if (!before)
     throw new HttpError('not_found', 'Save the centre’s details and opening hours first');
@@ -162,10 +159,9 @@ export function closureRoutes(routes: Routes, { integrations }: Context): void {
       ...swims.map(({ session }) => ({ ...session, name: `Swim: ${session.poolArea}` })),
     ].sort((a, b) => a.startsAt.localeCompare(b.startsAt));
     return {
-      classes: classes.length,
+      ...(await previewClassSteps(trx, now, classes, integrations)),
       swims: swims.length,
       sessions: sessions.slice(0, MAX_CLOSED_SESSIONS),
-      reach: await memberReachOf(trx, await membersTold(trx, now, classes), integrations),
     };
   }
 
@@ -178,11 +174,11 @@ export function closureRoutes(routes: Routes, { integrations }: Context): void {
     const { before, after } = change;
     const cancellations = await planCancellations(trx, change, now);
     const { classes, swims } = cancellations;
-    const told = await membersTold(trx, now, classes);
+    const { members } = await previewClassSteps(trx, now, classes, integrations);
     await cancelAll(trx, cancellations, now);
     const centre = await storeExceptions(trx, after.exceptions);
     return {
-      response: { centre, classes: classes.length, swims: swims.length, members: told.length },
+      response: { centre, classes: classes.length, swims: swims.length, members },
       log: {
         action: body.open ? 'Reduced the opening hours' : 'Closed the centre',
         target: [...new Set([body.from, body.to])].map(dayLabel).join(' to '),

@@ -1,8 +1,10 @@
-import type { ClassEdit, SwimEdit } from '@fitness/contract';
+import type { ClassEdit, MemberReach, SwimEdit } from '@fitness/contract';
 import { type EditStep, editSessions, type Ledger } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
+import type { Integrations } from '../../integrations';
 import type { LedgerScope } from '../bookings/ledger-load';
 import { previewLedger, withLedger } from '../bookings/ledger-store';
+import { memberReachOf } from '../push/member-reach';
 import { changing, type Stored, storeSeriesValues } from './series';
 
 // Carries out planned edits, whether of one session, a series, a selection or a closure.
@@ -18,13 +20,32 @@ function ledgerWork(steps: ClassStep[]): [LedgerScope, (ledger: Ledger) => void]
   ];
 }
 
-/** The members who would get a notice, those promoted included. */
-export async function membersTold(
+export interface Impact {
+  classes: number;
+  /** Those who would get a notice, the promoted included. */
+  members: number;
+  marked: number;
+  reach: MemberReach;
+}
+
+/** What `applyClassSteps` would do, by the same rules. */
+export async function previewClassSteps(
   trx: Transaction,
   now: number,
   steps: ClassStep[],
-): Promise<string[]> {
-  return (await previewLedger(trx, now, ...ledgerWork(steps))).told;
+  integrations: Integrations,
+): Promise<Impact> {
+  const [scope, decide] = ledgerWork(steps);
+  const { result: marked, told } = await previewLedger(trx, now, scope, (ledger) => {
+    const marks = steps
+      .filter(({ edit }) => edit.status === 'cancelled')
+      .flatMap(({ session }) => ledger.bookingsOf(ledger.session(session.id)))
+      .filter(({ status }) => status === 'attended' || status === 'noShow');
+    decide(ledger);
+    return marks.length;
+  });
+  const reach = await memberReachOf(trx, told, integrations);
+  return { classes: changing(steps).length, members: told.length, marked, reach };
 }
 
 export async function applyClassSteps(

@@ -2,6 +2,7 @@ import { type Centre, type Coordinates, centreInput } from '@fitness/contract';
 import { eircodeLabel } from '@fitness/text';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { HoursReview } from '@/components/closures/HoursReview';
 import { Editor } from '@/components/editor/Editor';
 import type { Editable } from '@/forms/useDraft';
 import { submitCentre } from '@/hooks/centre';
@@ -38,6 +39,8 @@ export function CentreEditor({ centre }: { centre: Centre | null }): ReactNode {
       fields={CENTRE_FIELDS}
       schema={SCHEMA}
       record={centre ? toRecord(centre) : {}}
+      reviewOn="sessions_affected"
+      review={(review) => <HoursReview {...review} />}
       mutationFn={submitCentre}
       afterSave={(saved) => ({ message: 'Centre saved', record: toRecord(saved.centre) })}
     />

@@ -1,11 +1,11 @@
-import { errorMessage } from '@fitness/client/react';
 import type { ClassSession, SeriesScope } from '@fitness/contract';
-import { Callout, ConfirmSheet, Text, toast } from '@fitness/ui';
+import { ConfirmSheet, Text, toast } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
+import { CancelReasonField, FailureCallout } from '@/components/timetable/dialog-parts';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
 import { useCancelClassMutation, useClassReachQuery } from '@/hooks/classes';
 import { formatSlot } from '@/lib/format';
-import { AffectedMembers } from './AffectedMembers';
+import { EditImpact } from './EditImpact';
 
 interface CancelClassProps {
   session: ClassSession;
@@ -15,14 +15,14 @@ interface CancelClassProps {
 
 export function CancelClass({ session, name, onClose }: CancelClassProps): ReactNode {
   const [scope, setScope] = useState<SeriesScope>('one');
-  const [failure, setFailure] = useState<string>();
-  const reach = useClassReachQuery(session.id, scope);
+  const [cancelReason, setCancelReason] = useState('');
+  const reach = useClassReachQuery(session.id, { scope });
   const cancel = useCancelClassMutation(session, {
     onSuccess: (_, cancelled) => {
-      toast.success(cancelled === 'one' ? 'Class cancelled' : 'Classes cancelled');
+      toast.success(cancelled.scope === 'one' ? 'Class cancelled' : 'Classes cancelled');
       onClose();
     },
-    onError: (error) => setFailure(errorMessage(error)),
+    onError: () => {},
   });
   return (
     <ConfirmSheet
@@ -32,16 +32,17 @@ export function CancelClass({ session, name, onClose }: CancelClassProps): React
       keepLabel="Keep class"
       busy={cancel.isPending}
       disabled={!reach.data}
-      onConfirm={() => cancel.mutate(scope)}
+      onConfirm={() => cancel.mutate({ scope, cancelReason })}
       onClose={onClose}
     >
+      <FailureCallout error={cancel.error} />
       <Text variant="strong">
         {name}, {formatSlot(session)}
       </Text>
       <Text>Every booking and waitlist place is cancelled too. This cannot be undone.</Text>
       <ScopeChoice session={session} value={scope} onChange={setScope} />
-      <AffectedMembers query={reach} verb="cancels" notifies />
-      {failure && <Callout tone="bad" title={failure} />}
+      <CancelReasonField value={cancelReason} onChange={setCancelReason} />
+      <EditImpact query={reach} verb="cancels" />
     </ConfirmSheet>
   );
 }

@@ -3,23 +3,29 @@ import { ConfirmSheet } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
+import { ClosedTimeWarning } from '@/components/timetable/ClosedTimeWarning';
 import { EditSummary } from '@/components/timetable/EditSummary';
 import { ScopeChoice } from '@/components/timetable/ScopeChoice';
 import { checkMove } from '@/components/timetable/scheduling';
 import { submitClassEdit, useClassEditOverlapsQuery, useClassReachQuery } from '@/hooks/classes';
 import { formatSlot } from '@/lib/format';
-import { AffectedMembers } from './AffectedMembers';
 import { CLASS_FIELDS } from './class-fields';
+import { EditImpact } from './EditImpact';
 import { OverlapWarning } from './OverlapWarning';
 
-const SCHEMA = scheduleClasses.body.omit({ classTypeId: true, repeatWeeklyUntil: true });
+const SCHEMA = scheduleClasses.body.omit({
+  classTypeId: true,
+  repeatWeeklyUntil: true,
+  alsoOn: true,
+  announce: true,
+});
 
 type EditReviewProps = ReviewProps<z.output<typeof SCHEMA>> & { session: ClassSession };
 
 function EditReview({ session, submission, onConfirm, ...dialog }: EditReviewProps): ReactNode {
   const [scope, setScope] = useState(submission.scope);
   const { room, startsAt, durationMin } = submission.changes;
-  const reach = useClassReachQuery(session.id, scope);
+  const reach = useClassReachQuery(session.id, { ...submission.changes, scope });
   const overlaps = useClassEditOverlapsQuery(session.id, { scope, room, startsAt, durationMin });
   const moves = startsAt !== undefined;
   return (
@@ -33,7 +39,8 @@ function EditReview({ session, submission, onConfirm, ...dialog }: EditReviewPro
     >
       <EditSummary session={session} fields={CLASS_FIELDS} submission={submission} />
       <ScopeChoice session={session} value={scope} onChange={setScope} />
-      <AffectedMembers query={reach} verb={moves ? 'moves' : 'changes'} notifies={moves} />
+      {moves && <ClosedTimeWarning startsAt={startsAt} />}
+      <EditImpact query={reach} verb={moves ? 'moves' : 'changes'} />
       <OverlapWarning query={overlaps} />
     </ConfirmSheet>
   );

@@ -1,15 +1,26 @@
-import { type ClassType, type ParsedInput, scheduleClasses } from '@fitness/contract';
+import { serverNow } from '@fitness/client/react';
+import {
+  type ClassSession,
+  type ClassType,
+  type ParsedInput,
+  scheduleClasses,
+} from '@fitness/contract';
+import { seriesStarts } from '@fitness/rules';
 import { pluralise } from '@fitness/text';
-import { Button, EmptyView, Text } from '@fitness/ui';
+import { inDublin } from '@fitness/time';
+import { Button, EmptyView, SwitchRow } from '@fitness/ui';
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
-import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
+import { REPEAT, weekOf, withWeekdays } from '@/components/timetable/scheduling';
+import { useCentreQuery } from '@/hooks/centre';
 import { submitNewClasses, useNewClassOverlapsQuery } from '@/hooks/classes';
 import { CLASS_FIELDS } from './class-fields';
 import { OverlapWarning } from './OverlapWarning';
+
+const SCHEMA = withWeekdays(scheduleClasses.body);
 
 type NewClasses = ParsedInput<typeof scheduleClasses, 'body'>;
 
@@ -19,6 +30,7 @@ function NewClassReview({
 }: ReviewProps<NewClasses> & { classTypes: ClassType[] }): ReactNode {
   const { classTypeId, instructorName, capacity: _, alsoOn, ...query } = review.submission.body;
   const overlaps = useNewClassOverlapsQuery({ ...query, alsoOn: alsoOn?.join() });
+  const [announce, setAnnounce] = useState(true);
   const name = classTypes.find(({ id }) => id === classTypeId)?.name;
   return (
     <SeriesReview
@@ -26,19 +38,31 @@ function NewClassReview({
       noun="class"
       name={`${name} with ${instructorName}, in ${query.room}`}
       disabled={!overlaps.data}
+      onConfirm={(submission) =>
+        review.onConfirm({ ...submission, body: { ...submission.body, announce } })
+      }
     >
       <OverlapWarning query={overlaps} />
-      <Text tone="secondary">Members who follow News get one push about it.</Text>
+      <SwitchRow
+        flush
+        label="Announce it"
+        detail="It joins that day’s one push of new classes, under News, when it enters the app’s two weeks."
+        value={announce}
+        onChange={setAnnounce}
+      />
     </SeriesReview>
   );
 }
 
 interface NewClassProps {
   classTypes: ClassType[];
-  date: string | undefined;
+  date?: string;
+  /** The class to copy. The copy starts with all but its date. */
+  original?: ClassSession;
 }
 
-export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
+export function NewClass({ classTypes, date, original }: NewClassProps): ReactNode {
+  const centre = useCentreQuery().data?.centre;
   const types = classTypes
     .filter(({ active }) => active)
     .map(({ id, name }) => ({ value: id, label: name }));
@@ -58,16 +82,21 @@ export function NewClass({ classTypes, date }: NewClassProps): ReactNode {
     <Editor
       label="Classes"
       title="New class"
-      parent={{ pathname: '/classes', params: { date } }}
+      parent={original ? `/classes/${original.id}` : { pathname: '/classes', params: { date } }}
       saveLabel="Continue"
       fields={[
         { name: 'classTypeId', kind: 'select', label: 'Class type', options },
         ...CLASS_FIELDS,
-        REPEAT,
+        ...REPEAT,
       ]}
-      schema={scheduleClasses.body}
-      record={{ startsAt: { date } }}
-      check={({ body }) => startsOf(body)}
+      schema={SCHEMA}
+      record={{
+        ...original,
+        version: undefined,
+        classTypeId: types.find(({ value }) => value === original?.classTypeId)?.value,
+        startsAt: { date, time: original && inDublin(original.startsAt).time },
+      }}
+      check={({ body }) => seriesStarts(body, centre, serverNow())}
       review={(review) => <NewClassReview {...review} classTypes={classTypes} />}
       mutationFn={submitNewClasses}
       afterSave={({ sessions }, { body }) => ({

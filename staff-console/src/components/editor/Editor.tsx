@@ -28,6 +28,8 @@ interface EditorProps<Body, Data> extends EditorOptions<Body, Data> {
   parent?: Href;
   /** A dialog that says what saving will do, before anything is sent. */
   review?: (props: ReviewProps<Body>) => ReactNode;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
   /** Shown over the fields. */
   children?: ReactNode;
 }
@@ -73,7 +75,7 @@ export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>
   );
 
   return (
-    <Page narrow label={label} title={title} footer={footer}>
+    <Page narrow label={label} title={title} actions={props.actions} footer={footer}>
       {!!note && <Text tone="secondary">{note}</Text>}
       {editor.resumed && <Callout title="This is what you typed earlier. It is not saved yet" />}
       {children}

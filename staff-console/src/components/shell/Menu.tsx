@@ -21,6 +21,7 @@ const DESK_SECTIONS = [
   { path: '/members', title: 'Members' },
   ...CATALOGUES,
   { path: '/push', title: 'Push message' },
+  { path: '/closure', title: 'Close a day' },
   { path: '/centre', title: 'Centre' },
   { path: '/attendance', title: 'Attendance' },
   { path: '/changes', title: 'Changes' },

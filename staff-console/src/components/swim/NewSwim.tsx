@@ -1,15 +1,20 @@
+import { serverNow } from '@fitness/client/react';
 import { scheduleSwims } from '@fitness/contract';
+import { seriesStarts } from '@fitness/rules';
 import { pluralise } from '@fitness/text';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
-import { REPEAT, startsOf, weekOf } from '@/components/timetable/scheduling';
+import { REPEAT, weekOf, withWeekdays } from '@/components/timetable/scheduling';
+import { useCentreQuery } from '@/hooks/centre';
 import { submitNewSwims } from '@/hooks/swim';
 import { SWIM_FIELDS } from './swim-fields';
 
-const FIELDS = [...SWIM_FIELDS, REPEAT];
+const FIELDS = [...SWIM_FIELDS, ...REPEAT];
+const SCHEMA = withWeekdays(scheduleSwims.body);
 
 export function NewSwim({ date }: { date: string | undefined }): ReactNode {
+  const centre = useCentreQuery().data?.centre;
   return (
     <Editor
       label="Swim"
@@ -17,9 +22,9 @@ export function NewSwim({ date }: { date: string | undefined }): ReactNode {
       parent={{ pathname: '/swim', params: { date } }}
       saveLabel="Continue"
       fields={FIELDS}
-      schema={scheduleSwims.body}
+      schema={SCHEMA}
       record={{ startsAt: { date } }}
-      check={({ body }) => startsOf(body)}
+      check={({ body }) => seriesStarts(body, centre, serverNow())}
       review={(review) => (
         <SeriesReview {...review} noun="swim session" name={review.submission.body.poolArea} />
       )}

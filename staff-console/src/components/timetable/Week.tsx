@@ -1,10 +1,15 @@
+import { type Hours, hoursOn, openSpanLabel } from '@fitness/rules';
 import { addDays, dayLabel, fullDayLabel, inDublin } from '@fitness/time';
-import { RoundButton, space, Text, themed } from '@fitness/ui';
+import { Pill, RoundButton, space, Text, themed } from '@fitness/ui';
 import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { joinDetails } from '@/lib/format';
+import { useIsDesk } from '@/stores/session';
 import { SessionTile, type Tile } from './SessionTile';
+import type { Selection } from './useSelection';
 
 /** From this width the days fit side by side. */
 const COLUMNS_FROM = 1200;
@@ -15,12 +20,34 @@ interface WeekProps {
   /** The section's path, such as `/classes`. */
   path: string;
   tiles: Tile[];
+  hours: Hours | null | undefined;
+  selection: Selection | undefined;
 }
 
-export function Week({ monday, today, path, tiles }: WeekProps): ReactNode {
+/** Marks a date that is closed or has hours of its own. */
+function DayMark({ hours, date }: { hours: Hours; date: string }): ReactNode {
+  const {
+    spans: [span],
+    exception,
+  } = hoursOn(hours, date);
+  if (!span)
+    return (
+      <Pill label={joinDetails('Closed', exception?.note)} tone={exception ? 'bad' : 'neutral'} />
+    );
+  return (
+    exception?.open && (
+      <Pill label={joinDetails(openSpanLabel(span), exception.note)} tone="caution" />
+    )
+  );
+}
+
+export function Week({ monday, today, path, tiles, hours, selection }: WeekProps): ReactNode {
   const styles = useStyles();
   const columns = useWindowDimensions().width >= COLUMNS_FROM;
   const dates = Array.from({ length: 7 }, (_, day) => addDays(monday, day));
+  const isDesk = useIsDesk();
+  const tilesOn = (date: string): Tile[] =>
+    tiles.filter(({ session }) => inDublin(session.startsAt).date === date);
   return (
     <View style={[styles.week, columns && styles.across]}>
       {dates.map((date) => (
@@ -39,23 +66,37 @@ export function Week({ monday, today, path, tiles }: WeekProps): ReactNode {
             >
               {date === today ? 'Today' : dayLabel(date)}
             </Text>
-            <RoundButton
-              icon={Plus}
-              label={`Add on ${fullDayLabel(date)}`}
-              onPress={() => router.push(`${path}/new?date=${date}`)}
-            />
+            {selection && (
+              <RoundButton
+                icon={ListChecks}
+                label={`Select all on ${fullDayLabel(date)}`}
+                onPress={() => selection.toggle(tilesOn(date).filter(({ coming }) => coming))}
+              />
+            )}
+            {isDesk && !selection && (
+              <RoundButton
+                icon={Plus}
+                label={`Add on ${fullDayLabel(date)}`}
+                onPress={() => router.push(`${path}/new?date=${date}`)}
+              />
+            )}
           </View>
+          {hours && <DayMark hours={hours} date={date} />}
           <View style={[styles.tiles, !columns && styles.wrapping]}>
-            {tiles
-              .filter(({ session }) => inDublin(session.startsAt).date === date)
-              .map((tile) => (
-                <SessionTile
-                  key={tile.session.id}
-                  {...tile}
-                  path={path}
-                  style={!columns && styles.tile}
-                />
-              ))}
+            {tilesOn(date).map((tile) => (
+              <SessionTile
+                key={tile.session.id}
+                {...tile}
+                path={path}
+                checkbox={
+                  selection && {
+                    checked: selection.has(tile),
+                    toggle: () => selection.toggle([tile]),
+                  }
+                }
+                style={!columns && styles.tile}
+              />
+            ))}
           </View>
         </View>
       ))}
@@ -69,6 +110,7 @@ const useStyles = themed((palette) => ({
   day: { gap: space.sm },
   column: { flex: 1 },
   head: {
+    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     paddingBottom: space.xs,

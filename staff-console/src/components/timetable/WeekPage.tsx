@@ -1,15 +1,23 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
+import { hasEnded, isClosedAt } from '@fitness/rules';
+import { pluralise } from '@fitness/text';
 import { addDays, dayLabel, inDublin, mondayOf } from '@fitness/time';
-import { Button, EmptyView } from '@fitness/ui';
+import { Button, Callout, EmptyView } from '@fitness/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/shell/Page';
+import { useCentreQuery } from '@/hooks/centre';
+import type { SessionKind } from '@/hooks/sessions';
 import { formatDay } from '@/lib/format';
 import { useDateParam } from '@/lib/route-params';
+import { useIsDesk } from '@/stores/session';
+import { SelectionBar } from './SelectionBar';
+import type { ChangeableField } from './SelectionDialog';
 import type { Tile } from './SessionTile';
+import { useSelection } from './useSelection';
 import { Week } from './Week';
 import { WeekNavigation } from './WeekNavigation';
 
@@ -27,19 +35,33 @@ export function useWeekRange(): DateRange {
 
 interface WeekPageProps<Data> {
   title: string;
-  path: string;
-  addLabel: string;
+  kind: SessionKind;
+  /** What can be changed on several sessions at once. */
+  changeable: ChangeableField[];
   query: UseQueryResult<Data>;
   toTiles: (data: Data) => Tile[];
 }
 
 /** A week of classes or of swim sessions. */
-export function WeekPage<Data extends { sessions: unknown[] }>(
-  props: WeekPageProps<Data>,
-): ReactNode {
-  const { title, path, addLabel, query, toTiles } = props;
-  const today = inDublin(useNow()).date;
+export function WeekPage<Data>({
+  title,
+  kind,
+  changeable,
+  query,
+  toTiles,
+}: WeekPageProps<Data>): ReactNode {
+  const now = useNow();
+  const isDesk = useIsDesk();
   const { from, to } = useWeekRange();
+  const hours = useCentreQuery({ poll: true }).data?.centre;
+  const [selection, beginSelection] = useSelection();
+  const tiles = (query.data ? toTiles(query.data) : []).map((tile) => {
+    const { session } = tile;
+    const coming = session.status === 'scheduled' && !hasEnded(session, now);
+    return { ...tile, coming, inClosedTime: coming && isClosedAt(hours, session.startsAt) };
+  });
+  const flagged = tiles.filter(({ inClosedTime }) => inClosedTime);
+  const addLabel = `Add ${kind.noun}`;
   return (
     <Page
       label={`${dayLabel(from)} to ${formatDay(to)}`}
@@ -47,19 +69,62 @@ export function WeekPage<Data extends { sessions: unknown[] }>(
       actions={
         <>
           <WeekNavigation monday={from} />
-          <Button label={addLabel} icon={Plus} compact onPress={() => router.push(`${path}/new`)} />
+          {isDesk && !selection && (
+            <>
+              <Button label="Select" kind="secondary" compact onPress={() => beginSelection([])} />
+              <Button
+                label={addLabel}
+                icon={Plus}
+                compact
+                onPress={() => router.push(`${kind.path}/new`)}
+              />
+            </>
+          )}
         </>
       }
+      footer={
+        selection && (
+          <SelectionBar
+            kind={kind}
+            fields={changeable}
+            selection={selection}
+            selectable={tiles.filter(({ coming }) => coming)}
+          />
+        )
+      }
     >
+      {isDesk && flagged.length > 0 && (
+        <Callout
+          tone="caution"
+          title={`${pluralise(flagged.length, kind.noun)} scheduled while the centre is closed`}
+          detail="Members see them as going ahead."
+        >
+          <Button
+            label="Select them"
+            kind="secondary"
+            compact
+            onPress={() => (selection?.add ?? beginSelection)(flagged)}
+          />
+        </Callout>
+      )}
       <QueryBoundary query={query}>
-        {(data) => (
+        {() => (
           <>
-            <Week monday={from} today={today} path={path} tiles={toTiles(data)} />
-            {data.sessions.length === 0 && (
+            <Week
+              monday={from}
+              today={inDublin(now).date}
+              path={kind.path}
+              tiles={tiles}
+              hours={hours}
+              selection={selection}
+            />
+            {tiles.length === 0 && (
               <EmptyView
                 icon={CalendarDays}
                 title="Nothing this week"
-                detail={`Choose ${addLabel} to schedule one, or a weekly series.`}
+                detail={
+                  isDesk ? `Choose ${addLabel} to schedule one, or a weekly series.` : undefined
+                }
               />
             )}
           </>

@@ -1,15 +1,12 @@
 import { serverNow } from '@fitness/client/react';
-import { movedStart, weeklyStarts } from '@fitness/rules';
-import { inDublin } from '@fitness/time';
-import type { Field } from '@/forms/fields';
+import { movedStart } from '@fitness/rules';
+import { inDublin, WEEKDAYS, weekdayOf } from '@fitness/time';
+import { z } from 'zod';
+import { MONDAY_FIRST } from '@/components/centre/centre-fields';
+import type { Field, Values } from '@/forms/fields';
+import { formatDay } from '@/lib/format';
 
 // What the forms for classes and for swim sessions share.
-
-export interface Series {
-  startsAt: string;
-  durationMin: number;
-  repeatWeeklyUntil?: string | null;
-}
 
 export const START: Field = {
   name: 'startsAt',
@@ -25,16 +22,40 @@ export const DURATION: Field = {
   width: 'half',
 };
 
-export const REPEAT: Field = {
-  name: 'repeatWeeklyUntil',
-  kind: 'date',
-  label: 'Repeat weekly until',
-  hint: 'The last date, included. Leave it empty for a single session',
-};
+export const REPEAT: Field[] = [
+  {
+    name: 'repeatWeeklyUntil',
+    kind: 'date',
+    label: 'Repeat weekly until',
+    hint: 'The last date, included. Leave it empty for one week only',
+  },
+  ...MONDAY_FIRST.map(
+    (day): Field => ({
+      name: `alsoOn${day}`,
+      kind: 'switch',
+      label: `Also ${WEEKDAYS[day]?.slice(0, 3)}`,
+    }),
+  ),
+];
 
-/** The start of each session. It throws the server's own error for bad dates. */
-export function startsOf({ startsAt, repeatWeeklyUntil }: Series): string[] {
-  return weeklyStarts(startsAt, repeatWeeklyUntil, serverNow());
+/** The form has a switch for each weekday of what the request has as `alsoOn`. */
+export function withWeekdays<Body>(schema: z.ZodType<Body>): z.ZodType<Body> {
+  return z.preprocess(
+    (values: Values) => ({
+      ...values,
+      alsoOn: MONDAY_FIRST.filter((day) => values[`alsoOn${day}`]),
+    }),
+    schema,
+  );
+}
+
+/** "Tuesdays, 18:00–18:45, from Tue 12 Jan 2027 to Tue 2 Feb 2027" */
+export function seriesLabel(starts: string[], time: string): string {
+  const [first = '', last = first] = [starts[0], starts.at(-1)].map(
+    (start) => inDublin(start ?? 0).date,
+  );
+  if (first === last) return `${formatDay(first)}, ${time}`;
+  return `${WEEKDAYS[weekdayOf(first)]}s, ${time}, from ${formatDay(first)} to ${formatDay(last)}`;
 }
 
 /** Throws on a bad move, as the server would. */

@@ -36,18 +36,29 @@ function endFaults() {
   held.clear();
 }
 
+let pushServices;
+
+/** No demo part, and the real senders, each pointed at a stand-in on loopback. */
+async function withRealPush(db) {
+  const { openPushServices } = await import('./push-services');
+  await pushServices?.close();
+  pushServices = await openPushServices(db);
+  return { integrations: { push: pushServices.senders } };
+}
+
 const controls = {
-  async reset({ now: instant, sample }) {
+  async reset({ now: instant, sample, realPush }) {
     const [previous, stopPrevious] = [server, stopJobs];
     await stopPrevious?.();
     setClock(instant);
     endFaults();
+    const database = await Database.open(engineFor('file::memory:'));
     const fresh = await buildServer({
-      database: await Database.open(engineFor('file::memory:')),
+      database,
       settings: readSettings({ PUBLIC_URL: address(), LOG_LEVEL: 'error' }),
       web: EXPORTED_WEB,
       clock,
-      ...(await sampleCentre()),
+      ...(realPush ? await withRealPush(database.db) : await sampleCentre()),
     });
     await fresh.app.ready();
     if (sample) await topUpSample.run(fresh.context);
@@ -63,6 +74,8 @@ const controls = {
     return {};
   },
   members: (options) => server.context.writer.run((trx, at) => addMember(trx, at, options)),
+  subscribe: async ({ serverKey }) => ({ token: pushServices.web.subscribe(serverKey) }),
+  payloads: async ({ platform }) => pushServices[platform].payloads,
   async faults(fault) {
     faults.push({ times: Infinity, ...fault });
     return {};
@@ -150,4 +163,9 @@ listener.listen(Number(process.env.PORT ?? 0), '127.0.0.1', async () => {
   await controls.reset({ sample: !process.argv.includes('--empty') });
   console.log(address());
 });
-process.stdin.on('close', () => process.exit()).resume();
+process.stdin
+  .on('close', async () => {
+    await pushServices?.close();
+    process.exit();
+  })
+  .resume();

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { AndroidConfig } from 'expo/config-plugins';
 import { palettes } from '../../packages/ui/src/theme/tokens';
-import { GOOGLE_SERVICES, HOST, prebuild, run } from './expo';
+import { APP, GOOGLE_SERVICES, HOST, packageFolder, prebuild, run } from './expo';
 
 const { root, read } = prebuild('android');
 const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
@@ -92,4 +92,14 @@ test('Health Connect’s privacy link opens the centre’s policy, before and af
   );
   const source = read(`app/src/main/java/${name.replaceAll('.', '/')}.kt`);
   assert.ok(source.includes(`Uri.parse("https://${HOST}/privacy")`));
+});
+
+test('expo-notifications falls back to the channel that signing out blocks', () => {
+  const builder = path.join(
+    packageFolder('expo-notifications'),
+    'android/src/main/java/expo/modules/notifications/notifications/presentation/builders/BaseNotificationBuilder.kt',
+  );
+  const [, id] = /FALLBACK_CHANNEL_ID = "(\w+)"/.exec(readFileSync(builder, 'utf8')) ?? [];
+  const ours = readFileSync(path.join(APP, 'src/device/android-channels.ts'), 'utf8');
+  assert.ok(ours.includes(`FALLBACK_CHANNEL = '${id}'`));
 });

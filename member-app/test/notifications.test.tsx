@@ -70,7 +70,7 @@ test('the first toggle asks for permission, and a visitor’s topics reach the s
   await expectReach('offers', 0);
 
   expect(phone.prompts).toBe(1);
-  expect([...phone.channels].sort()).toEqual(
+  expect([...phone.channels.keys()].sort()).toEqual(
     Platform.OS === 'android' ? ['bookings', 'events', 'news', 'offers', 'reminders'] : [],
   );
   await closeApp();

@@ -4,7 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { call } from '@/lib/api';
-import { type PushEvent, type PushService, sendDeviceToken } from './push-service';
+import type { PushEvent } from '@/lib/push-event';
+import { type PushService, sendDeviceToken } from './push-service';
 
 const TOKEN_KEY = 'local-push-token';
 const POLL_MS = 2000;
@@ -17,12 +18,14 @@ interface LocalPush extends PushService {
 
 const handlers = new Set<(event: PushEvent) => void>();
 
+const newToken = (): string => `local-${randomUUID()}`;
+
 async function collect(): Promise<PushMessage[]> {
   const token = await AsyncStorage.getItem(TOKEN_KEY);
   return token ? (await call(collectSamplePushes, { body: { token } })).messages : [];
 }
 
-/** The demo's service. Its token is made once for each install, and holding one is its permission. */
+/** The demo's service. Its token lasts until a sign-out, and holding one is its permission. */
 export const localPush: LocalPush = {
   topics: [],
 
@@ -31,7 +34,7 @@ export const localPush: LocalPush = {
   requestPermission: async () => !!(await localPush.getToken()),
 
   async getToken() {
-    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? `local-${randomUUID()}`;
+    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? newToken();
     await AsyncStorage.setItem(TOKEN_KEY, token);
     return token;
   },
@@ -39,6 +42,10 @@ export const localPush: LocalPush = {
   async setTopics(topics) {
     await sendDeviceToken(localPush, 'local', topics);
     localPush.topics = topics;
+  },
+
+  async suspend() {
+    if (await localPush.hasPermission()) await AsyncStorage.setItem(TOKEN_KEY, newToken());
   },
 
   fire({ title, body, path }) {

@@ -1,10 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { type PushService, sendDeviceToken, TOPIC_LABELS } from './push-service';
-
-const TOKEN_TIMEOUT_MS = 10_000;
-/** By the `channelId` that the server sends. */
-const CHANNELS = { bookings: 'Changes to your bookings', ...TOPIC_LABELS };
+import {
+  blockMemberChannels,
+  createBroadcastChannels,
+  createMemberChannels,
+} from './android-channels';
+import { type PushService, sendDeviceToken, withTokenTimeout } from './push-service';
 
 // Without this, a push that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -16,36 +17,25 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android 13 shows no permission prompt until a channel exists. */
-async function createChannels(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-  for (const [id, name] of Object.entries(CHANNELS)) {
-    const importance = id === 'bookings' || id === 'reminders' ? HIGH : DEFAULT;
-    await Notifications.setNotificationChannelAsync(id, { name, importance });
-  }
-}
-
 const pathOf = ({ request }: Notifications.Notification): unknown => request.content.data?.path;
 
 const phonePush: PushService = {
   hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
 
   async requestPermission() {
-    await createChannels();
+    // Android 13 shows no permission prompt until a channel exists.
+    await createBroadcastChannels();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 
   async getToken() {
-    await createChannels();
-    // With no signal, iOS neither resolves nor rejects.
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => reject(new Error('No push token')), TOKEN_TIMEOUT_MS);
-      Notifications.getDevicePushTokenAsync()
-        .then(({ data }) => resolve(data), reject)
-        .finally(() => clearTimeout(timer));
-    });
+    await createBroadcastChannels();
+    await createMemberChannels();
+    return (await withTokenTimeout(Notifications.getDevicePushTokenAsync())).data;
   },
+
+  suspend: () =>
+    Platform.OS === 'ios' ? Notifications.unregisterForNotificationsAsync() : blockMemberChannels(),
 
   setTopics: (topics) =>
     sendDeviceToken(phonePush, Platform.OS === 'ios' ? 'ios' : 'android', topics),
@@ -86,5 +76,7 @@ const phonePush: PushService = {
   },
 };
 
-/** APNs or FCM. A browser has neither. */
-export const systemPush: PushService | undefined = phonePush;
+/** APNs or FCM. */
+export function systemPush(_webPushKey: string | null): PushService | undefined {
+  return phonePush;
+}

@@ -1,9 +1,17 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'sign-in-token';
+export interface SecretStore {
+  read(): Promise<string | null>;
+  write(value: string): Promise<void>;
+  erase(): Promise<void>;
+}
 
-export const tokenStore = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY),
-  write: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token),
-  erase: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
-};
+const storeAt = (key: string): SecretStore => ({
+  read: () => SecureStore.getItemAsync(key),
+  write: (value) => SecureStore.setItemAsync(key, value),
+  erase: () => SecureStore.deleteItemAsync(key),
+});
+
+export const tokenStore = storeAt('sign-in-token');
+/** The tokens that were signed out of, until the server has revoked them. */
+export const signedOutStore = storeAt('signed-out-tokens');

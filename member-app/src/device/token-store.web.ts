@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { tokenStore as native } from './token-store';
+import type { SecretStore } from './token-store';
 
-const KEY = 'sign-in-token';
+/** A browser has no keychain, so tokens go in the site's own storage. */
+const storeAt = (key: string): SecretStore => ({
+  read: () => AsyncStorage.getItem(key),
+  write: (value) => AsyncStorage.setItem(key, value),
+  erase: () => AsyncStorage.removeItem(key),
+});
 
-/** A browser has no keychain, so the token goes in the site's own storage. */
-export const tokenStore: typeof native = {
-  read: () => AsyncStorage.getItem(KEY),
-  write: (token) => AsyncStorage.setItem(KEY, token),
-  erase: () => AsyncStorage.removeItem(KEY),
-};
+export const tokenStore = storeAt('sign-in-token');
+export const signedOutStore = storeAt('signed-out-tokens');

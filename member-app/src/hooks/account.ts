@@ -1,16 +1,20 @@
 import { NoResponseError } from '@fitness/client';
-import { deleteAccount, getAccount, HttpError, type ResponseOf, signOut } from '@fitness/contract';
+import { deleteAccount, getAccount, HttpError, type ResponseOf } from '@fitness/contract';
 import { toast } from '@fitness/ui';
 import { router } from 'expo-router';
 import { call } from '@/lib/api';
-import { usePushChoices } from '@/stores/push-choices';
-import { clearToken } from '@/stores/token';
+import { REVOCATIONS } from '@/lib/query-keys';
+import { queueRevocation, sendRevocations } from '@/lib/revocations';
+import { resetPushChoices } from '@/stores/push-choices';
+import { clearToken, useToken } from '@/stores/token';
 import {
   type EndpointQuery,
   type OnlineMutation,
   useEndpointQuery,
   useOnlineMutation,
 } from './endpoint';
+import { suspendPushes } from './push';
+import { useSyncQuery } from './sync';
 
 export type Account = ResponseOf<typeof getAccount>;
 
@@ -20,9 +24,16 @@ export function useAccountQuery(): EndpointQuery<typeof getAccount> {
 
 /** The phone forgets the member at once, whether or not the server can be told. */
 export async function signOutNow(): Promise<void> {
-  call(signOut).catch(() => {});
+  const { token } = useToken.getState();
+  if (!token) return;
+  await Promise.allSettled([queueRevocation(token), suspendPushes()]);
   await clearToken();
   toast.success('Signed out');
+}
+
+/** Tells the server of a sign-out: at once, or when there is next a connection. */
+export function useRevocations(): void {
+  useSyncQuery(REVOCATIONS, sendRevocations);
 }
 
 function isDeleted(): Promise<boolean> {
@@ -41,8 +52,7 @@ export function useDeleteAccountMutation(): OnlineMutation<void> {
         if (!(error instanceof NoResponseError && (await isDeleted()))) throw error;
       }),
     onSuccess: async () => {
-      // The device was deleted with the account, and must not register again unasked.
-      usePushChoices.setState({ topics: null });
+      resetPushChoices();
       await clearToken();
       router.dismissTo('/account');
       toast.success('Account deleted');

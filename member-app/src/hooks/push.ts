@@ -1,43 +1,62 @@
 import { serverNow } from '@fitness/client/react';
 import {
   getClass,
+  getConfig,
   getNews,
   getNotices,
   getOffers,
   getOwnBookings,
   getTimetable,
+  type ServerConfig,
   type Topic,
 } from '@fitness/contract';
 import { hasStarted } from '@fitness/rules';
 import { toast } from '@fitness/ui';
 import { skipToken, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { needsInstallSteps } from '@/device/install';
 import { localPush } from '@/device/local-push';
-import type { PushEvent, PushService } from '@/device/push-service';
+import type { PushService } from '@/device/push-service';
 import { systemPush } from '@/device/system-push';
+import { isPushedScreen, type PushEvent } from '@/lib/push-event';
 import { invalidate, queryClient } from '@/lib/query-client';
 import { PUSH_PERMISSION, PUSH_REGISTRATION } from '@/lib/query-keys';
+import { sendRevocations } from '@/lib/revocations';
 import { createSerialQueue } from '@/lib/serial-queue';
-import { useOffline } from '@/stores/connection';
 import { usePushChoices } from '@/stores/push-choices';
 import { useToken } from '@/stores/token';
 import { useRootBookingsQuery } from './bookings';
 import { useRootConfigQuery } from './config';
+import { endpointOptions } from './endpoint';
+import { useSyncQuery } from './sync';
 
-const RETRY_MS = 5000;
-/** A push is data from outside, so it can open these screens and nothing else. */
-const PUSHED_SCREEN =
-  /^\/((class|news|offer)\/[\w-]{1,64}|classes|bookings|notices|account|memberships)?$/;
-
-/** None in a real centre's web app, or until the server has said whether it is the demo. */
-export function usePushService(): PushService | undefined {
-  const config = useRootConfigQuery().data;
-  return config && (config.demo ? localPush : systemPush);
+function pushServiceFor({ demo, webPushKey }: Partial<ServerConfig>): PushService | undefined {
+  if (demo === undefined) return undefined;
+  return demo ? localPush : systemPush(webPushKey ?? null);
 }
 
-/** Each registration replaces the last, so they go one at a time, each from the newest topics. */
-const enqueue = createSerialQueue();
+/** None in a browser that cannot have pushes, or until the server has said whether it is the demo. */
+export function usePushService(): PushService | undefined {
+  const { demo, webPushKey } = useRootConfigQuery().data ?? {};
+  return useMemo(() => pushServiceFor({ demo, webPushKey }), [demo, webPushKey]);
+}
+
+/** Stops the member's pushes on this device at once, whether or not the server can be told. */
+export async function suspendPushes(): Promise<void> {
+  const config = queryClient.getQueryData(endpointOptions(getConfig).queryKey);
+  await pushServiceFor(config ?? {})?.suspend();
+}
+
+const registrations = createSerialQueue();
+
+/**
+ * Each registration replaces the last, so they go one at a time, each from the newest topics.
+ * It ends a suspension, so it waits until the server knows of every sign-out.
+ */
+function enqueue(task: () => Promise<void>): Promise<void> {
+  return registrations(() => sendRevocations().then(task));
+}
 
 async function register(service: PushService, topics: Topic[]): Promise<void> {
   await service.setTopics(topics);
@@ -47,11 +66,10 @@ async function register(service: PushService, topics: Topic[]): Promise<void> {
 /** Tells the server the device's token, topics and member as they are now. */
 function syncRegistration(service: PushService): Promise<void> {
   return enqueue(async () => {
+    if (!(await service.hasPermission())) return;
     const { topics } = usePushChoices.getState();
     // A member with no topics is still sent the changes to their own bookings.
-    if (topics || (useToken.getState().token && (await service.hasPermission()))) {
-      await register(service, topics ?? []);
-    }
+    if (topics || useToken.getState().token) await register(service, topics ?? []);
   });
 }
 
@@ -74,7 +92,7 @@ async function requestPermission(service: PushService): Promise<boolean> {
 
 function receive({ path, tapped }: PushEvent): void {
   void invalidate(getOwnBookings, getClass, getTimetable, getNews, getOffers, getNotices);
-  if (tapped && typeof path === 'string' && PUSHED_SCREEN.test(path)) router.navigate(path);
+  if (tapped && isPushedScreen(path)) router.navigate(path);
 }
 
 /** Receives pushes, and keeps the server's record of this device up to date. */
@@ -82,32 +100,50 @@ export function usePushRegistration(): void {
   const service = usePushService();
   useEffect(() => service?.onMessage(receive), [service]);
   useEffect(() => service?.onNewToken?.(invalidateRegistration), [service]);
+  useSyncQuery(PUSH_REGISTRATION, service && (() => syncRegistration(service)));
+}
 
-  // As a query, it runs at launch, for each sign-in or sign-out, and on coming to the front.
-  useQuery({
-    queryKey: [...PUSH_REGISTRATION, useToken((state) => state.token)],
-    queryFn: service ? () => syncRegistration(service).then(() => null) : skipToken,
-    enabled: !useOffline(),
-    staleTime: 0,
-    gcTime: 0,
-    refetchInterval: ({ state }) => state.error !== null && RETRY_MS,
+function askForWaitlistPushes(service: PushService): void {
+  void requestPermission(service).then((allowed) => {
+    if (allowed) invalidateRegistration();
+    else toast.info('Notifications are off', 'If you get a space, it shows on Home.');
   });
 }
 
+interface WaitlistPushPrompt {
+  /** What a browser needs before it can prompt: a tap, or on an iPhone, to be installed. */
+  step: 'tap' | 'install' | undefined;
+  allow(): void;
+  close(): void;
+}
+
 /** Asks for permission the first time that the member is on a waitlist, on whichever screen. */
-export function useWaitlistPushPrompt(): void {
+export function useWaitlistPushPrompt(): WaitlistPushPrompt {
   const service = usePushService();
+  const mustInstall = useMustInstallForPushes();
+  const [step, setStep] = useState<WaitlistPushPrompt['step']>();
   const waiting = useRootBookingsQuery().data?.bookings.some(
     ({ status, session }) => status === 'waitlisted' && !hasStarted(session, serverNow()),
   );
   useEffect(() => {
-    if (!waiting || !service || usePushChoices.getState().askedForWaitlist) return;
+    if (!waiting || !(service || mustInstall) || usePushChoices.getState().askedForWaitlist) return;
     usePushChoices.setState({ askedForWaitlist: true });
-    void requestPermission(service).then((allowed) => {
-      if (allowed) invalidateRegistration();
-      else toast.info('Notifications are off', 'If you get a space, it shows on Home.');
-    });
-  }, [waiting, service]);
+    if (!service) setStep('install');
+    else if (!service.promptNeedsTap) askForWaitlistPushes(service);
+    else void service.hasPermission().then((allowed) => allowed || setStep('tap'));
+  }, [waiting, service, mustInstall]);
+
+  const close = (): void => setStep(undefined);
+  const allow = (): void => {
+    close();
+    if (service) askForWaitlistPushes(service);
+  };
+  return { step, allow, close };
+}
+
+/** The centre pushes to browsers, and this one can have pushes once it is on the Home Screen. */
+export function useMustInstallForPushes(): boolean {
+  return !!useRootConfigQuery().data?.webPushKey && needsInstallSteps();
 }
 
 interface PushPermission {

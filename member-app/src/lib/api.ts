@@ -3,6 +3,7 @@ import { noteServerTime } from '@fitness/client/react';
 import { HttpError } from '@fitness/contract';
 import { toast } from '@fitness/ui';
 import { useConnection } from '@/stores/connection';
+import { resetPushChoices } from '@/stores/push-choices';
 import { clearToken, useToken } from '@/stores/token';
 import { openSignIn } from './navigation';
 import { apiUrl } from './settings';
@@ -13,6 +14,7 @@ const send = createHttpClient({
   onServerTime: noteServerTime,
   onTokenRejected: (token) => {
     if (token !== useToken.getState().token) return;
+    resetPushChoices();
     void clearToken();
     toast.info('You were signed out', 'Sign in again to carry on.');
     openSignIn();

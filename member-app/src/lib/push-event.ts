@@ -7,7 +7,8 @@ export interface PushEvent {
   tapped: boolean;
 }
 
-const PUSHED_SCREEN = /^\/((class|news|offer)\/[\w-]{1,64})?$/;
+const PUSHED_SCREEN =
+  /^\/((class|news|offer)\/[\w-]{1,64}|classes|bookings|notices|account|memberships)?$/;
 
 /** A push is data from outside, so it can open these screens and nothing else. */
 export function isPushedScreen(path: unknown): path is string {

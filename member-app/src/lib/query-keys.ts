@@ -7,6 +7,7 @@ export const MEMBER_DATA = ['member'] as const;
 /** What was read from the phone's health store. It names no endpoint, so it is never saved. */
 export const HEALTH_READING = [...MEMBER_DATA, 'health'] as const;
 
+export const REVOCATIONS = ['revocations'] as const;
 export const PUSH_PERMISSION = ['push', 'permission'] as const;
 export const PUSH_REGISTRATION = ['push', 'registration'] as const;
 

@@ -14,3 +14,8 @@ export const usePushChoices = createPersistedStore<z.infer<typeof schema>>({
   schema,
   initial: { topics: null, askedForWaitlist: false },
 });
+
+/** For an account that may have been deleted: the device must not register again unasked. */
+export function resetPushChoices(): void {
+  usePushChoices.setState(usePushChoices.getInitialState());
+}

@@ -6,7 +6,7 @@ import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/re
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
-import { tokenStore } from '@/device/token-store';
+import { signedOutStore, tokenStore } from '@/device/token-store';
 import { queryClient } from '@/lib/query-client';
 import { useConnection } from '@/stores/connection';
 
@@ -47,7 +47,12 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 beforeEach(async () => {
   // The app polls and animates in real time, so its updates cannot all be wrapped in `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  await Promise.all([AsyncStorage.clear(), tokenStore.erase(), centre.reset()]);
+  await Promise.all([
+    AsyncStorage.clear(),
+    tokenStore.erase(),
+    signedOutStore.erase(),
+    centre.reset(),
+  ]);
 });
 
 afterEach(async () => {

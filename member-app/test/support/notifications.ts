@@ -5,9 +5,18 @@ import { Platform } from 'react-native';
 const events = new EventEmitter();
 let pushes = 0;
 
-const notificationFor = (path: unknown) => ({
-  request: { identifier: `push ${++pushes}`, content: { data: { path } } },
+const FALLBACK_CHANNEL = 'expo_notifications_fallback_notification_channel';
+const NONE = 2;
+
+const notificationOf = (data: unknown) => ({
+  request: { identifier: `push ${++pushes}`, content: { data } },
 });
+
+/** What APNs or FCM hands to the phone. */
+export type Payload = Record<string, unknown> & { body: unknown; channelId?: string };
+
+/** As the library's native code reads it: an object on iOS, and JSON in a string on Android. */
+const dataOf = ({ body }: Payload) => (Platform.OS === 'ios' ? body : JSON.parse(String(body)));
 
 const fresh = () => ({
   token: 'a'.repeat(64),
@@ -15,18 +24,29 @@ const fresh = () => ({
   /** What the owner answers when prompted. */
   willAllow: true,
   prompts: 0,
-  channels: new Set<string>(),
+  /** Android's, with the importance of each. */
+  channels: new Map<string, number>(),
+  /** Whether iOS is registered with APNs. */
+  registered: false,
   lastTap: null as object | null,
 });
+
+function tap(data: unknown): void {
+  phone.lastTap = { notification: notificationOf(data) };
+  events.emit('tapped', phone.lastTap);
+}
 
 export const phone = {
   ...fresh(),
   reset: (): void => void Object.assign(phone, fresh()),
   isHeard: (): boolean => events.listenerCount('tapped') > 0,
-  receive: (path: unknown) => events.emit('received', notificationFor(path)),
-  tap(path: unknown): void {
-    phone.lastTap = { notification: notificationFor(path) };
-    events.emit('tapped', phone.lastTap);
+  receive: (path: unknown) => events.emit('received', notificationOf({ path })),
+  tap: (path: unknown) => tap({ path }),
+  tapPayload: (payload: Payload) => tap(dataOf(payload)),
+  /** Whether the system would show a push on this channel. */
+  shows(channelId: string): boolean {
+    if (Platform.OS === 'ios') return phone.registered;
+    return (phone.channels.get(channelId) ?? phone.channels.get(FALLBACK_CHANNEL)) !== NONE;
   },
   renewToken(token: string): void {
     phone.token = token;
@@ -40,9 +60,14 @@ const listening = (event: string) => (listener: (value: unknown) => void) => {
 };
 
 export const expoNotifications = {
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  AndroidImportance: { NONE, DEFAULT: 5, HIGH: 6 },
   setNotificationHandler: () => {},
-  setNotificationChannelAsync: async (id: string) => phone.channels.add(id),
+  setNotificationChannelAsync: async (id: string, { importance }: { importance: number }) =>
+    phone.channels.set(id, importance),
+  deleteNotificationChannelAsync: async (id: string) => phone.channels.delete(id),
+  async unregisterForNotificationsAsync() {
+    phone.registered = false;
+  },
   getPermissionsAsync: async () => ({ granted: phone.granted }),
   async requestPermissionsAsync() {
     if (!phone.granted && (Platform.OS === 'ios' || phone.channels.size > 0)) {
@@ -52,6 +77,7 @@ export const expoNotifications = {
     return { granted: phone.granted };
   },
   async getDevicePushTokenAsync() {
+    phone.registered = true;
     phone.renewToken(phone.token);
     return { type: Platform.OS, data: phone.token };
   },

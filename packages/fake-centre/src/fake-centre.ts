@@ -61,11 +61,24 @@ export class FakeCentre {
     this.staff = this.callAs(() => this.staffKey);
   }
 
-  /** A new database. `sample` fills it with the demo centre. The clock runs on from `now`. */
-  async reset(options: { now?: string; sample?: boolean } = {}): Promise<void> {
+  /**
+   * A new database. `sample` fills it with the demo centre. The clock runs on from `now`.
+   * `realPush` makes it a real centre, which pushes to local stand-ins for the three services.
+   */
+  async reset(options: { now?: string; sample?: boolean; realPush?: boolean } = {}): Promise<void> {
     const body = { now: MONDAY_MORNING, ...options };
     this.staffKey = (await this.control<{ staffKey: string }>('reset', body)).staffKey;
     this.classTypeIds.clear();
+  }
+
+  /** With `realPush`: what a service has accepted, as it would hand it to the device. */
+  pushed<Payload>(platform: 'ios' | 'android' | 'web'): Promise<Payload[]> {
+    return this.control('payloads', { platform });
+  }
+
+  /** With `realPush`: a browser's subscription to this key, as JSON. */
+  async subscribe(serverKey: string): Promise<string> {
+    return (await this.control<{ token: string }>('subscribe', { serverKey })).token;
   }
 
   /** Moves the clock and runs the timed jobs. */

@@ -4,6 +4,7 @@ import { Button, Callout, RowGroup, SwitchRow, Text } from '@fitness/ui';
 import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { PushService } from '@/device/push-service';
 import { TOPIC_LABELS } from '@/device/push-service';
 import { usePushTopics } from '@/hooks/push';
@@ -17,6 +18,26 @@ const DETAILS: Record<Topic, string> = {
   offers: 'New offers and promotions',
   reminders: 'An hour before each class that you book',
 };
+
+function Blocked(): ReactNode {
+  const inBrowser = Platform.OS === 'web';
+  const where = inBrowser
+    ? 'In your browser’s settings for this site, or your phone’s for this app, allow notifications'
+    : `In Settings, open ${appName}, then Notifications, and allow them`;
+  return (
+    <Callout
+      announce
+      tone="caution"
+      icon={BellOff}
+      title="Notifications are off for this app"
+      detail={`${where}. Then come back here.`}
+    >
+      {!inBrowser && (
+        <Button compact kind="secondary" label="Open Settings" onPress={openSettings} />
+      )}
+    </Callout>
+  );
+}
 
 export function TopicSwitches({ service }: { service: PushService }): ReactNode {
   const { isOn, toggle, blocked, error } = usePushTopics(service);
@@ -36,17 +57,7 @@ export function TopicSwitches({ service }: { service: PushService }): ReactNode 
           />
         ))}
       </RowGroup>
-      {blocked && (
-        <Callout
-          announce
-          tone="caution"
-          icon={BellOff}
-          title="Notifications are off for this app"
-          detail={`In Settings, open ${appName}, then Notifications, and allow them. Then come back here.`}
-        >
-          <Button compact kind="secondary" label="Open Settings" onPress={openSettings} />
-        </Callout>
-      )}
+      {blocked && <Blocked />}
       {error && <Callout tone="bad" title="That wasn’t saved" detail={`${errorMessage(error)}.`} />}
       <Text variant="small" tone="secondary">
         {offline && 'Reconnect to change these. '}

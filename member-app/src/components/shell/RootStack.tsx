@@ -5,15 +5,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CopyFallbackSheet } from '@/components/centre/CopyFallbackSheet';
+import { WaitlistPushPrompt } from '@/components/notifications/WaitlistPushPrompt';
+import { useRevocations } from '@/hooks/account';
 import { useBookingWriteWatcher } from '@/hooks/booking-mutation';
 import { useLiveUpdates } from '@/hooks/live';
-import { usePushRegistration, useWaitlistPushPrompt } from '@/hooks/push';
+import { usePushRegistration } from '@/hooks/push';
 
 /** These follow the path and the member's bookings, so they are kept from redrawing the stack. */
 function BookingWatchers(): ReactNode {
   useBookingWriteWatcher();
-  useWaitlistPushPrompt();
-  return null;
+  return <WaitlistPushPrompt />;
 }
 
 /** The stack of screens, in a centred column. What runs for the app's whole life is hooked in here. */
@@ -21,6 +22,7 @@ export function RootStack(): ReactNode {
   const styles = useStyles();
   const contentStyle = { backgroundColor: usePalette().page };
   useLiveUpdates();
+  useRevocations();
   usePushRegistration();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.window}>

@@ -27,12 +27,23 @@ async function grantMembership(trx, userId, now, days = 365) {
 }
 
 /** A signed-in member, as `{ token, user }`. */
-export async function addMember(trx, now, { name = 'Test Member', paidUp = true, days } = {}) {
+export async function addMember(
+  trx,
+  now,
+  { name = 'Test Member', paidUp = true, awaitingPayment, days } = {},
+) {
   const member = await signInAppleUser(
     trx,
     { appleSub: `test.${newId()}`, name, email: null },
     now,
   );
-  if (paidUp) await grantMembership(trx, member.user.id, now, days);
+  if (paidUp || awaitingPayment) await grantMembership(trx, member.user.id, now, days);
+  if (awaitingPayment) {
+    await trx
+      .updateTable('memberships')
+      .set({ status: 'pending', startDate: null, endDate: null })
+      .where('userId', '=', member.user.id)
+      .execute();
+  }
   return member;
 }

@@ -95,8 +95,11 @@ export class FakeCentre {
     return this.control('mend', {});
   }
 
-  async addMember(name = 'Aoife Byrne', { paidUp = true } = {}): Promise<TestMember> {
-    const signedIn = await this.control<SignedIn>('members', { name, paidUp });
+  async addMember(
+    name = 'Aoife Byrne',
+    options: { paidUp?: boolean; awaitingPayment?: boolean } = {},
+  ): Promise<TestMember> {
+    const signedIn = await this.control<SignedIn>('members', { name, ...options });
     const call = this.callAs(() => signedIn.token);
     return {
       ...signedIn,

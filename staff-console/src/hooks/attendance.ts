@@ -24,14 +24,14 @@ interface Tap {
 
 type TapState = MutationState<Booking[], Error, Tap>;
 
-export interface ShownMark {
+interface ShownMark {
   status: Attendance;
   saving: boolean;
   /** Why the last tap was not saved. */
   error: string | undefined;
 }
 
-export interface AttendanceMarks {
+interface AttendanceMarks {
   markOf: (entry: RosterEntry) => ShownMark;
   mark: (entry: RosterEntry, status: Attendance) => void;
   markAll: (entries: RosterEntry[]) => void;

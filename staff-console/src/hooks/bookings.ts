@@ -8,7 +8,9 @@ import {
   moveMemberBooking,
   type RequestInput,
 } from '@fitness/contract';
+import { toast } from '@fitness/ui';
 import { api } from '@/lib/api';
+import { bookingErrorMessage } from '@/lib/booking-errors';
 import {
   type EndpointQuery,
   type MutationCallbacks,
@@ -18,6 +20,8 @@ import {
 
 type BookInput = RequestInput<typeof bookForMember, 'body'>;
 type MoveInput = RequestInput<typeof moveMemberBooking, 'body'>;
+
+const onError = (error: Error): void => toast.error(bookingErrorMessage(error));
 
 /** With `before`, only that page of past bookings. */
 export function useMemberBookingsQuery(
@@ -36,6 +40,7 @@ export function useBookMutation(
 ): IdempotentMutation<BookInput> {
   return useEndpointMutation({
     ...callbacks,
+    onError,
     mutationFn: (body, idempotencyKey) => api(bookForMember, { body, idempotencyKey }),
   });
 }
@@ -46,6 +51,7 @@ export function useMoveBookingMutation(
 ): IdempotentMutation<MoveInput> {
   return useEndpointMutation({
     ...callbacks,
+    onError,
     mutationFn: (body, idempotencyKey) =>
       api(moveMemberBooking, { params: { id }, body, idempotencyKey }),
   });
@@ -59,6 +65,7 @@ export function useCancelBookingMutation(
   const expect = status === 'waitlisted' ? status : undefined;
   return useEndpointMutation({
     ...callbacks,
+    onError,
     mutationFn: ({ late }, idempotencyKey) =>
       api(cancelMemberBooking, {
         params: { id },

@@ -92,6 +92,7 @@ test('a no-show’s space is given once, and stays a no-show on their record', a
     booking: { status: 'booked' },
     sessions: [{ bookedCount: 1 }],
   });
+  expect((await lastLogged(centre)).action).toBe('Gave a member a no-show’s space');
   expect(errorOf(await bookFor(centre, another, session, { releasing: id }))).toBe(
     '409 booking_changed',
   );

@@ -37,6 +37,17 @@ async function bookingBefore(db: Reader, command: DeskCommand): Promise<Booking 
   return row && toBooking(row);
 }
 
+async function countReleased(db: Reader, sessionId: string): Promise<number> {
+  return (
+    await db
+      .selectFrom('bookings')
+      .select('id')
+      .where('sessionId', '=', sessionId)
+      .where('released', '=', 1)
+      .execute()
+  ).length;
+}
+
 function actionOf({ kind }: DeskCommand, before: Booking | undefined, after: Booking): string {
   if (kind === 'change') return 'Moved a booking';
   if (kind === 'cancel') return 'Cancelled a booking';
@@ -78,8 +89,13 @@ async function runAndLog(
 
 export function deskBookingRoutes(routes: Routes): void {
   routes.staffWrite(bookForMember, async (write) => {
-    await requireMember(write.trx, write.body.userId);
-    return runAndLog(write, { kind: 'book', ...write.body });
+    const { trx, body } = write;
+    await requireMember(trx, body.userId);
+    const releasedBefore = await countReleased(trx, body.sessionId);
+    const result = await runAndLog(write, { kind: 'book', ...body });
+    if ((await countReleased(trx, body.sessionId)) > releasedBefore)
+      result.log.action = 'Gave a member a no-show’s space';
+    return result;
   });
 
   routes.staffWrite(moveMemberBooking, (write) =>

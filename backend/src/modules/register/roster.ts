@@ -17,10 +17,10 @@ interface Attendee {
 }
 
 /** What staff can ask a member for, to tell them from a namesake. An instructor sees no contacts. */
-function distinguishingDetail(attendee: Attendee, role: StaffRole): string {
+function distinguishingDetail(attendee: Attendee, role: StaffRole, namesakes: string[]): string {
   const { studentNumber, dateOfBirth, phone, email, createdAt } = attendee;
   if (studentNumber) return `Student number ${studentNumber}`;
-  const booked = `Booked ${momentLabel(createdAt)}`;
+  const booked = `${namesakes.indexOf(attendee.userId) + 1} of ${namesakes.length}, booked ${momentLabel(createdAt)}`;
   if (role === 'instructor') return booked;
   const details = [
     dateOfBirth && `Born ${dateLabel(dateOfBirth)}`,
@@ -67,10 +67,10 @@ export async function rosterOf(
 
   return rows.map((row) => {
     const { studentNumber, dateOfBirth, phone, email, ...entry } = toBooking(row);
-    const hasNamesake = membersByName.get(nameKey(row))?.size !== 1;
+    const namesakes = [...(membersByName.get(nameKey(row)) ?? [])];
     return {
       ...entry,
-      namesakeDetail: hasNamesake ? distinguishingDetail(row, role) : null,
+      namesakeDetail: namesakes.length > 1 ? distinguishingDetail(row, role, namesakes) : null,
       paidUp: paidUp.has(row.userId),
     };
   });

@@ -65,7 +65,7 @@ test('namesakes are told apart, and for an instructor without a date of birth or
   const seen = await rosterFor(instructor);
   expect(seen.map((entry) => entry.namesakeDetail)).toEqual([
     'Student number 21300001',
-    'Booked Mon 11 Jan 09:00',
+    '2 of 2, booked Mon 11 Jan 09:00',
     null,
   ]);
   expect(JSON.stringify(seen)).not.toMatch(/2005-04|871234567|example\.com/);

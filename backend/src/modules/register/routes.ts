@@ -67,6 +67,8 @@ export const register: Module = {
         log: {
           action: `Marked ${pluralise(ids.length, 'member')} attended`,
           ...(await classLogTarget(trx, session)),
+          before: { status: 'booked' },
+          after: { status: ids.length > 0 ? 'attended' : 'booked' },
         },
       };
     });

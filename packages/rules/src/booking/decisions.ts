@@ -139,7 +139,8 @@ export function decideCancel(
   const rejection = rejectLeaving(booking, session, actor, now);
   if (rejection) return rejection;
   if (leaving && booking.status !== 'waitlisted') {
-    return reject('booking_changed', 'You now have a space in this class');
+    const who = actor === 'desk' ? 'This member now has' : 'You now have';
+    return reject('booking_changed', `${who} a space in this class`);
   }
   return { action: 'cancel' };
 }

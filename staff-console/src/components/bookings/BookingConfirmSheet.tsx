@@ -1,8 +1,6 @@
-import { errorMessage } from '@fitness/client/react';
-import { HttpError } from '@fitness/contract';
 import { Callout, ConfirmSheet } from '@fitness/ui';
 import type { ComponentProps, ReactNode } from 'react';
-import { deskMessage } from './labels';
+import { bookingErrorMessage } from '@/lib/booking-errors';
 
 interface BookingConfirmSheetProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'busy'> {
   mutation: { isPending: boolean; error: Error | null };
@@ -18,12 +16,7 @@ export function BookingConfirmSheet({
   return (
     <ConfirmSheet {...sheet} busy={isPending} onClose={() => isPending || onClose()}>
       {children}
-      {error && (
-        <Callout
-          tone="bad"
-          title={error instanceof HttpError ? deskMessage(error) : errorMessage(error)}
-        />
-      )}
+      {error && <Callout tone="bad" title={bookingErrorMessage(error)} />}
     </ConfirmSheet>
   );
 }

@@ -1,5 +1,4 @@
-import type { BookingStatus, ClassSession, ErrorCode } from '@fitness/contract';
-import { BOOKING_LIMIT } from '@fitness/rules';
+import type { BookingStatus, ClassSession } from '@fitness/contract';
 import { formatSlot, NO_NAME } from '@/lib/format';
 
 export const BOOKING_STATUSES: Record<BookingStatus, string> = {
@@ -25,18 +24,11 @@ export function nameOf({ name }: { name: string | null }): string {
   return name ?? NO_NAME;
 }
 
+export function byName(a: { name: string | null }, b: { name: string | null }): number {
+  return nameOf(a).localeCompare(nameOf(b), 'en-IE');
+}
+
 /** "Spin, Tue 12 Jan 2027, 18:00–18:45" */
 export function classLabel({ session, className }: NamedClass): string {
   return `${className}, ${formatSlot(session)}`;
-}
-
-/** The server words these for the member. */
-const DESK_MESSAGES: Partial<Record<ErrorCode, string>> = {
-  membership_required: 'This member has no active membership',
-  booking_limit: `This member already has ${BOOKING_LIMIT} upcoming bookings. Cancel or move one first`,
-  session_full: 'The class is full',
-};
-
-export function deskMessage({ code, message }: { code: ErrorCode; message: string }): string {
-  return DESK_MESSAGES[code] ?? message;
 }

@@ -5,11 +5,13 @@ import type {
   OwnBooking,
   ResponseOf,
 } from '@fitness/contract';
+import { HttpError } from '@fitness/contract';
 import { decideBook, heldOn, holdsSpace, isPaidUp, overlaps, spacesLeft } from '@fitness/rules';
 import { pluralise } from '@fitness/text';
 import { inDublin, momentLabel } from '@fitness/time';
 import { classNameOf } from '@/components/classes/class-tiles';
-import { deskMessage, nameOf } from './labels';
+import { bookingErrorMessage } from '@/lib/booking-errors';
+import { nameOf } from './labels';
 
 interface BookingFacts {
   member: MemberDetails;
@@ -45,7 +47,8 @@ export function planBooking(
     },
     now,
   );
-  if (decision.action === 'refuse') return { obstacle: deskMessage(decision) };
+  if (decision.action === 'refuse')
+    return { obstacle: bookingErrorMessage(new HttpError(decision.code, decision.message)) };
 
   const position = heldOn(held.bookings, session.id)?.waitlistPosition;
   if (decision.action === 'keep') {

@@ -1,5 +1,5 @@
 import { errorMessage, serverNow } from '@fitness/client/react';
-import { getAttendanceReport } from '@fitness/contract';
+import { dateInput, getAttendanceReport } from '@fitness/contract';
 import { addDays, inDublin } from '@fitness/time';
 import { Button, Callout, FormText, Text } from '@fitness/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -9,7 +9,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Actions } from '@/components/shell/Actions';
 import { Page } from '@/components/shell/Page';
-import { dateInput, formatDayFirst } from '@/forms/parsers';
+import { formatDayFirst } from '@/forms/parsers';
 import { useAttendanceReportMutation } from '@/hooks/roster';
 
 const SCHEMA = z.object({ from: dateInput, to: dateInput }).pipe(getAttendanceReport.query);

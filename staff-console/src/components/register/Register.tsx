@@ -1,31 +1,17 @@
 import { useNow } from '@fitness/client/react';
 import type { RosterEntry } from '@fitness/contract';
-import {
-  attendanceOpensAt,
-  hasEnded,
-  hasStarted,
-  holdsSpace,
-  isLive,
-  spacesLeft,
-} from '@fitness/rules';
+import { hasEnded, holdsSpace, isLive, spacesLeft } from '@fitness/rules';
 import { momentLabel } from '@fitness/time';
-import { Button, Text } from '@fitness/ui';
-import CheckCheck from 'lucide-react-native/icons/check-check';
+import { Button } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { BookingSheet } from '@/components/bookings/BookingSheet';
 import { BookMemberSheet } from '@/components/bookings/BookMemberSheet';
 import { ConfirmBooking } from '@/components/bookings/ConfirmBooking';
-import {
-  BOOKING_STATUSES,
-  type NamedClass,
-  type NamedMember,
-  nameOf,
-} from '@/components/bookings/labels';
+import { byName, type NamedClass, type NamedMember } from '@/components/bookings/labels';
 import { Actions } from '@/components/shell/Actions';
-import { useAttendanceMarks } from '@/hooks/attendance';
-import { joinDetails } from '@/lib/format';
 import { useIsDesk } from '@/stores/session';
-import { AttendanceControl } from './AttendanceControl';
+import { BookedList } from './BookedList';
+import { CancelledClassList } from './CancelledClassList';
 import { ClassMessageSheet } from './ClassMessageSheet';
 import { RegisterGroup } from './RegisterGroup';
 import { fullNameOf, RegisterRow } from './RegisterRow';
@@ -36,30 +22,6 @@ type OpenSheet =
   | { kind: 'admit' | 'options'; entry: RosterEntry };
 
 const memberOf = ({ userId, name }: RosterEntry): NamedMember => ({ id: userId, name });
-const byName = (a: RosterEntry, b: RosterEntry): number =>
-  nameOf(a).localeCompare(nameOf(b), 'en-IE');
-
-interface CancelledClassListProps {
-  bookings: RosterEntry[];
-  row: (entry: RosterEntry, detail: string) => ReactNode;
-}
-
-/** Each member once, by their last booking. Late cancellations are listed apart. */
-function CancelledClassList({ bookings, row }: CancelledClassListProps): ReactNode {
-  const latest = new Map(bookings.map((entry) => [entry.userId, entry]));
-  const rows = [...latest.values()]
-    .filter(({ late }) => !late)
-    .sort((a, b) => Number(!a.cancelledFrom) - Number(!b.cancelledFrom) || byName(a, b))
-    .map((entry) =>
-      row(
-        entry,
-        entry.cancelledFrom
-          ? `${BOOKING_STATUSES[entry.cancelledFrom]} until the class was cancelled`
-          : `Cancelled ${momentLabel(entry.updatedAt)}`,
-      ),
-    );
-  return <RegisterGroup title="Who had booked" rows={rows} />;
-}
 
 export function Register({
   bookings,
@@ -68,7 +30,6 @@ export function Register({
   const { session } = named;
   const now = useNow();
   const isDesk = useIsDesk();
-  const marks = useAttendanceMarks(session.id);
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
 
@@ -81,31 +42,14 @@ export function Register({
 
   const cancelled = session.status === 'cancelled';
   const canBook = isDesk && !cancelled && !hasEnded(session, now);
-  const canMark = now >= attendanceOpensAt(session);
   const full = spacesLeft(session) <= 0;
-  const withMark = (status: string): RosterEntry[] =>
-    booked.filter((entry) => marks.markOf(entry).status === status);
-  const unmarked = withMark('booked');
-  const saving = booked.filter((entry) => marks.markOf(entry).saving).length;
+  const onMore = isDesk ? (entry: RosterEntry) => setSheet({ kind: 'options', entry }) : undefined;
 
   const row = (entry: RosterEntry, detail?: string, end?: ReactNode): ReactNode => (
-    <RegisterRow
-      key={entry.id}
-      entry={entry}
-      detail={detail}
-      onMore={isDesk ? () => setSheet({ kind: 'options', entry }) : undefined}
-    >
+    <RegisterRow key={entry.id} entry={entry} session={session} detail={detail} onMore={onMore}>
       {end}
     </RegisterRow>
   );
-  const bookedRow = (entry: RosterEntry): ReactNode =>
-    row(
-      entry,
-      undefined,
-      canMark && (
-        <AttendanceControl entry={entry} marks={marks} started={hasStarted(session, now)} />
-      ),
-    );
   const waitingRow = (entry: RosterEntry): ReactNode =>
     row(
       entry,
@@ -139,38 +83,15 @@ export function Register({
         </Actions>
       )}
       {cancelled ? (
-        <CancelledClassList bookings={bookings} row={row} />
+        <CancelledClassList
+          classId={session.id}
+          withPhones={isDesk && !hasEnded(session, now)}
+          bookings={bookings}
+          row={row}
+        />
       ) : (
         <>
-          <RegisterGroup
-            title={`Booked: ${booked.length} of ${session.capacity}`}
-            rows={booked.map(bookedRow)}
-          >
-            {booked.length > 0 && (
-              <Text variant="small" tone="secondary">
-                {canMark
-                  ? joinDetails(
-                      `${withMark('attended').length} attended`,
-                      `${withMark('noShow').length} no-show`,
-                      `${unmarked.length} unmarked`,
-                      saving > 0 && 'Saving…',
-                    )
-                  : 'You can mark attendance from 30 minutes before the start.'}
-              </Text>
-            )}
-            {canMark && booked.length > 0 && (
-              <Actions>
-                <Button
-                  label="Mark all present"
-                  icon={CheckCheck}
-                  kind="secondary"
-                  compact
-                  disabled={unmarked.length === 0}
-                  onPress={() => marks.markAll(unmarked)}
-                />
-              </Actions>
-            )}
-          </RegisterGroup>
+          <BookedList session={session} booked={booked} onMore={onMore} />
           <RegisterGroup title={`Waiting: ${waiting.length}`} rows={waiting.map(waitingRow)} />
         </>
       )}

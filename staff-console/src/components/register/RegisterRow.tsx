@@ -1,10 +1,21 @@
-import type { RosterEntry } from '@fitness/contract';
-import { Pill, RoundButton, space, Text } from '@fitness/ui';
+import { serverNow } from '@fitness/client/react';
+import type { Attendance, ClassSession, RosterEntry } from '@fitness/contract';
+import { inDublin } from '@fitness/time';
+import { Icon, Pill, RoundButton, space, Text, usePalette } from '@fitness/ui';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '@/components/bookings/labels';
 import { joinDetails } from '@/lib/format';
+
+const MARK_ICONS = {
+  booked: { glyph: CircleDashed, tone: 'neutral' },
+  attended: { glyph: CircleCheck, tone: 'good' },
+  noShow: { glyph: CircleX, tone: 'bad' },
+} as const;
 
 /** A member's name, with what tells them from a namesake. */
 export function fullNameOf(entry: RosterEntry): string {
@@ -13,18 +24,31 @@ export function fullNameOf(entry: RosterEntry): string {
 
 interface RegisterRowProps {
   entry: RosterEntry;
+  session: ClassSession;
   detail?: string;
+  /** Drawn as an icon, so that a long register can be read at a glance. */
+  mark?: Attendance;
   /** Opens the desk's actions for this booking. */
   onMore?: (entry: RosterEntry) => void;
   /** Beside the name, or under it on a phone. */
   children?: ReactNode;
 }
 
-export function RegisterRow({ entry, detail, onMore, children }: RegisterRowProps): ReactNode {
+export function RegisterRow(props: RegisterRowProps): ReactNode {
+  const { entry, session, detail, mark, onMore, children } = props;
+  const palette = usePalette();
+  const isLater = inDublin(session.startsAt).date > inDublin(serverNow()).date;
   const details = joinDetails(detail, entry.namesakeDetail);
   return (
     <View role="group" aria-label={fullNameOf(entry)} style={styles.row}>
       <View style={styles.member}>
+        {mark && (
+          <Icon
+            glyph={MARK_ICONS[mark].glyph}
+            size={22}
+            color={palette[MARK_ICONS[mark].tone].text}
+          />
+        )}
         <View style={styles.text}>
           <Text variant="strong">{nameOf(entry)}</Text>
           {!!details && (
@@ -33,7 +57,10 @@ export function RegisterRow({ entry, detail, onMore, children }: RegisterRowProp
             </Text>
           )}
           {!entry.paidUp && entry.status !== 'cancelled' && (
-            <Pill tone="caution" label="Membership ended" />
+            <Pill
+              tone="caution"
+              label={isLater ? 'Membership ends before then' : 'Membership ended'}
+            />
           )}
         </View>
         {onMore && (

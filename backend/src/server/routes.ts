@@ -217,9 +217,13 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
     cached: (endpoint, handler) => {
       const pageFor = (query: DateRange): Promise<Page> =>
         cache.page(endpoint.path, query, () =>
-          context.read((db, now) =>
-            handler({ db, now, query } as unknown as Parameters<typeof handler>[0]),
-          ),
+          context.read(async (db, now) => {
+            const body = await handler({ db, now, query } as unknown as Parameters<
+              typeof handler
+            >[0]);
+            // As for any other route, the schema drops the columns that are not part of the API.
+            return endpoint.response?.parse(body);
+          }),
         );
       usualPages.set(endpoint, () => pageFor({}));
       mount(endpoint, async (request, reply) => {

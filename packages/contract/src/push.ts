@@ -36,24 +36,27 @@ export const registerDevice = endpoint({
   }),
 });
 
+/** `pushEnabled` is false on a server that has no push service set up. */
+const broadcastReach = z.object({ devices: z.int(), pushEnabled: z.boolean() });
+
 export const getPushReach = endpoint({
   method: 'GET',
   path: '/admin/pushes/reach',
   summary: 'How many devices follow a topic',
   access: 'staff',
   query: z.object({ topic: broadcastTopic }),
-  response: z.object({ devices: z.int() }),
+  response: broadcastReach,
 });
 
 export const sendPush = endpoint({
   method: 'POST',
   path: '/admin/pushes',
-  summary: 'Send a message to the devices that follow a topic',
+  summary: 'Send a message to the devices that follow a topic, ahead of other broadcasts',
   access: 'staff',
   body: z.object({
     topic: broadcastTopic,
     title: line(100),
     body: multiline(500).min(1, 'Required'),
   }),
-  response: z.object({ devices: z.int() }),
+  response: broadcastReach,
 });

@@ -67,3 +67,19 @@ test('an edit to a stale copy is refused', async () => {
   expect([late.status, late.body.code]).toEqual([409, 'edit_conflict']);
   expect((await staff.get('/admin/class-types')).body.classTypes[0].name).toBe('First');
 });
+
+test('two class types cannot share a name, whatever its case or fadas', async () => {
+  const { staff, addClassType } = await openCentre();
+  const [dance, spin] = [await addClassType('Céilí'), await addClassType('Spin')];
+  const taken = { name: 'There is already a class type named Céilí' };
+  const added = await staff.post('/admin/class-types', {
+    name: ' ceili',
+    category: 'other',
+    description: '',
+  });
+  expect(added.body.fields).toEqual(taken);
+  expect(
+    (await staff.patch(`/admin/class-types/${spin.id}`, { name: 'CÉILÍ' })).body.fields,
+  ).toEqual(taken);
+  expect((await staff.patch(`/admin/class-types/${dance.id}`, { name: 'CÉILÍ' })).status).toBe(200);
+});

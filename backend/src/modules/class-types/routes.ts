@@ -1,7 +1,19 @@
-import { addClassType, editClassType, listClassTypes } from '@fitness/contract';
+import { addClassType, editClassType, invalid, listClassTypes } from '@fitness/contract';
+import type { Reader } from '../../db/tables';
+import { fold } from '../../lib/fold';
 import { withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
 import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
+
+/** Names that differ only in case or fadas are one name. A type may keep the name that it has. */
+async function checkNameFree(db: Reader, name: string, ownId?: string): Promise<void> {
+  const rows = await db.selectFrom('classTypes').select(['id', 'name', 'active']).execute();
+  const namesakes = rows.filter((row) => fold(row.name) === fold(name));
+  const [other] = namesakes;
+  if (!other || namesakes.some(({ id }) => id === ownId)) return;
+  const advice = other.active ? '' : ', which is withdrawn and can be restored';
+  throw invalid({ name: `There is already a class type named ${other.name}${advice}` });
+}
 
 export const classTypes: Module = {
   routes(routes) {
@@ -13,6 +25,7 @@ export const classTypes: Module = {
     });
 
     routes.staffWrite(addClassType, async (write) => {
+      await checkNameFree(write.trx, write.body.name);
       const classType = withActive(await addVersioned(write, 'classTypes', write.body));
       return {
         response: { classType },
@@ -21,6 +34,7 @@ export const classTypes: Module = {
     });
 
     routes.staffWrite(editClassType, async (write) => {
+      if (write.body.name) await checkNameFree(write.trx, write.body.name, write.params.id);
       const [before, after] = await editVersioned(
         write,
         'classTypes',

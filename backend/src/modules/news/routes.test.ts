@@ -97,3 +97,29 @@ test('the list stops at 30, and an older item still opens by its link', async ()
   expect(await titles()).toEqual(Array(30).fill('Pool reopens'));
   expect((await visitor.get(`/news/${oldest.id}`)).body.newsItem.title).toBe('Oldest');
 });
+
+test('an item is pushed once, when it first goes live', async () => {
+  const { staff, clock, context, queued } = await openCentre();
+  const { body } = await staff.post('/admin/news', {
+    kind: 'news',
+    title: 'Draft',
+    body: '',
+    active: false,
+  });
+  const edit = (change) => staff.patch(`/admin/news/${body.newsItem.id}`, change);
+  await edit({ active: true, publishedAt: '2027-01-12T10:00:00Z' });
+  await edit({ active: false });
+  expect(await queued()).toEqual([]);
+  await edit({ active: true });
+  expect(await queued()).toMatchObject([{ sendAt: '2027-01-12T10:00:00.000Z' }]);
+
+  clock.now = Date.parse('2027-01-12T10:00:00Z');
+  await context.writer.run((trx) => trx.deleteFrom('outbox').execute());
+  for (const change of [
+    { active: false },
+    { active: true },
+    { publishedAt: '2027-01-13T10:00:00Z' },
+  ])
+    await edit(change);
+  expect(await queued()).toEqual([]);
+});

@@ -13,7 +13,7 @@ import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
 import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
-import { type Announcement, amendAnnouncement, announce } from '../push/announce';
+import { type Announcement, announce } from '../push/announce';
 
 /** After this long, an undelivered push is no longer news. */
 const PUSH_TTL = 2 * DAY;
@@ -54,7 +54,7 @@ export const news: Module = {
       const { trx, now, body } = write;
       const publishedAt = body.publishedAt ?? toInstant(now);
       const newsItem = withActive(await addVersioned(write, 'news', { ...body, publishedAt }));
-      await announce(trx, newsItem, announcement(newsItem, now), now);
+      await announce(trx, 'news', newsItem, announcement(newsItem, now), now);
       return { response: { newsItem }, log: versionedLog('a news item', '/news', newsItem) };
     });
 
@@ -62,7 +62,7 @@ export const news: Module = {
       const { trx, now, params, body } = write;
       const [before, after] = await editVersioned(write, 'news', params.id, () => body);
       const newsItem = withActive(after);
-      await amendAnnouncement(trx, newsItem, announcement(newsItem, now), now);
+      await announce(trx, 'news', newsItem, announcement(newsItem, now), now);
       return {
         response: { newsItem },
         log: versionedLog('a news item', '/news', newsItem, withActive(before)),

@@ -22,20 +22,20 @@ test.each([
   expect((await staff.get('/admin/offers')).body.offers).toEqual([offer]);
 });
 
-test('the push is held until the first day, follows an edit, and goes with the offer', async () => {
+test('the push is held until 09:00 on the first day, follows an edit, and goes with the offer', async () => {
   const { staff, queued } = await openCentre();
   const { id } = (await staff.post('/admin/offers', july)).body.offer;
   expect(await queued()).toMatchObject([
     {
       topic: 'offers',
       path: `/offer/${id}`,
-      sendAt: '2027-06-30T23:00:00.000Z',
+      sendAt: '2027-07-01T08:00:00.000Z',
       expiresAt: '2027-07-31T23:00:00.000Z',
     },
   ]);
 
   await staff.patch(`/admin/offers/${id}`, { title: 'Free', validFrom: '2027-03-01' });
-  expect(await queued()).toMatchObject([{ title: 'Free', sendAt: '2027-03-01T00:00:00.000Z' }]);
+  expect(await queued()).toMatchObject([{ title: 'Free', sendAt: '2027-03-01T09:00:00.000Z' }]);
 
   await staff.patch(`/admin/offers/${id}`, { active: false });
   expect(await queued()).toEqual([]);

@@ -9,20 +9,23 @@ import {
   type Offer,
 } from '@fitness/contract';
 import { summaryOf } from '@fitness/text';
-import { addDays, inDublin, startOfDay } from '@fitness/time';
+import { addDays, fromDublin, inDublin, startOfDay, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
 import type { Module } from '../../server/context';
 import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
-import { type Announcement, amendAnnouncement, announce } from '../push/announce';
+import { type Announcement, announce, MORNING_PUSH } from '../push/announce';
 
-function announcement(offer: Offer): Announcement {
+/** An offer that was scheduled ahead is pushed in the morning of its first day, not at midnight. */
+function announcement(offer: Offer & { pushAt: string | null }, now: number): Announcement {
+  const morning = toInstant(fromDublin({ date: offer.validFrom, time: MORNING_PUSH }));
+  const scheduledAhead = offer.validFrom > inDublin(now).date || offer.pushAt === morning;
   return {
     topic: 'offers',
     title: offer.title,
     body: summaryOf(offer.body),
     path: `/offer/${offer.id}`,
-    sendAt: startOfDay(offer.validFrom),
+    sendAt: scheduledAhead ? morning : toInstant(now),
     expiresAt: startOfDay(addDays(offer.validTo, 1)),
   };
 }
@@ -60,7 +63,7 @@ export const offers: Module = {
       const { trx, now, body } = write;
       checkDates(body);
       const offer = withActive(await addVersioned(write, 'offers', body));
-      await announce(trx, offer, announcement(offer), now);
+      await announce(trx, 'offers', offer, announcement(offer, now), now);
       return { response: { offer }, log: versionedLog('an offer', '/offers', offer) };
     });
 
@@ -71,7 +74,7 @@ export const offers: Module = {
         return body;
       });
       const offer = withActive(after);
-      await amendAnnouncement(trx, offer, announcement(offer), now);
+      await announce(trx, 'offers', offer, announcement(offer, now), now);
       return {
         response: { offer },
         log: versionedLog('an offer', '/offers', offer, withActive(before)),

@@ -27,6 +27,7 @@ function unaddressed(db: Reader, lane: Lane, now: number): Promise<Queued[]> {
     .where('sendAt', '<=', toInstant(now))
     .where('expiresAt', '>', toInstant(now))
     .where('userId', lane === 'personal' ? 'is not' : 'is', null)
+    .$if(lane === 'broadcast', (query) => query.orderBy('urgent', 'desc'))
     .orderBy('sendAt')
     .orderBy('id')
     .limit(lane === 'personal' ? PAGE : 1)
@@ -78,7 +79,9 @@ export async function addressPage(context: Context, lane: Lane): Promise<boolean
     if (pushes.length === 0) return false;
     const address = lane === 'personal' ? toMembers : toNextPage;
     const addresses = await address(trx, pushes, servedPlatforms(integrations));
-    const rows = addresses.map((to) => ({ id: newId(), ...to, lane, dueAt: toInstant(at) }));
+    // Deliveries go in order of `dueAt`, so an urgent broadcast's are made the longest overdue.
+    const dueAt = toInstant(pushes[0]?.urgent ? 0 : at);
+    const rows = addresses.map((to) => ({ id: newId(), ...to, lane, dueAt }));
     for (const some of chunks(rows)) await trx.insertInto('deliveries').values(some).execute();
     await deleteDelivered(
       trx,

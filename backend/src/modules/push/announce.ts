@@ -11,32 +11,33 @@ export type Announcement = Push & { sendAt: string };
 interface Published {
   id: string;
   active: boolean;
+  pushAt: string | null;
 }
 
-function isWanted(record: Published, push: Announcement, now: number): boolean {
-  return record.active && push.expiresAt > toInstant(now);
-}
-
-/** Queues a new record's push, unless the record is withdrawn or its time has passed. */
+/**
+ * Call it after each add or edit. A record is pushed exactly once, when it first goes live. After
+ * that its push is only reworded in place, so that an edit in mid-broadcast does not repeat it.
+ */
 export async function announce(
   trx: Transaction,
-  record: Published,
+  table: 'news' | 'offers',
+  { id, active, pushAt }: Published,
   push: Announcement,
   now: number,
 ): Promise<void> {
-  if (isWanted(record, push, now)) await queuePushes(trx, [{ ...push, subject: record.id }], now);
-}
-
-/** Rewrites the push in place, so that an edit in mid-broadcast neither repeats it nor ends it. */
-export async function amendAnnouncement(
-  trx: Transaction,
-  record: Published,
-  push: Announcement,
-  now: number,
-): Promise<void> {
-  if (isWanted(record, push, now)) {
-    await trx.updateTable('outbox').set(push).where('subject', '=', record.id).execute();
-  } else {
-    await recallPushes(trx, [record.id]);
+  const instant = toInstant(now);
+  const wanted = active && push.expiresAt > instant;
+  if (pushAt !== null && pushAt <= instant) {
+    const { sendAt, ...wording } = push;
+    if (!wanted || sendAt > instant) await recallPushes(trx, [id]);
+    else await trx.updateTable('outbox').set(wording).where('subject', '=', id).execute();
+    return;
   }
+  await recallPushes(trx, [id]);
+  if (wanted) await queuePushes(trx, [{ ...push, subject: id }], now);
+  await trx
+    .updateTable(table)
+    .set({ pushAt: wanted ? push.sendAt : null })
+    .where('id', '=', id)
+    .execute();
 }

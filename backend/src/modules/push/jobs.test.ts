@@ -290,3 +290,21 @@ test('a broadcast to 20,000 devices holds up neither a booking nor a promotionâ€
   await broadcast;
   expect([ios.pushes.length, new Set(ios.tokens()).size]).toEqual([10_001, 10_001]);
 }, 180_000);
+
+test('a staff message goes ahead of broadcasts that are queued or under way', async () => {
+  const { staff, ios, crowd, queue, deliver } = await openPushing();
+  await crowd(3 * PAGE);
+  await queue({ title: 'First' });
+  await queue({ title: 'Second' });
+  let sentBefore;
+  ios.respond = async () => {
+    ios.respond = () => SENT;
+    await staff.post('/admin/pushes', { topic: 'news', title: 'Urgent', body: 'Pool closed' });
+    sentBefore = ios.pushes.length;
+    return SENT;
+  };
+  await deliver();
+  const later = ios.pushes.slice(sentBefore).map(({ title }) => title);
+  expect(later[0]).toBe('Urgent');
+  expect(later.lastIndexOf('Urgent')).toBeLessThan(later.indexOf('Second'));
+});

@@ -16,6 +16,8 @@ export type Push = Audience & {
   subject?: string;
   /** On the phone, it replaces an earlier push with the same key. At most 64 characters. */
   collapseKey?: string;
+  /** A broadcast that goes ahead of the others. */
+  urgent?: 1;
   /** It is held until then. The default is now. */
   sendAt?: string;
   /** It is dropped if it has not gone by then. */
@@ -29,6 +31,7 @@ export async function queuePushes(trx: Transaction, pushes: Push[], now: number)
     userId: null,
     topic: null,
     subject: null,
+    urgent: 0 as const,
     sendAt: toInstant(now),
     ...push,
   }));

@@ -1,5 +1,6 @@
-import { getPushReach, registerDevice, sendPush } from '@fitness/contract';
+import { type BroadcastTopic, getPushReach, registerDevice, sendPush } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/time';
+import type { Reader } from '../../db/tables';
 import type { Module } from '../../server/context';
 import { checkDeviceToken } from './device-token';
 import { countFollowers, registerDevices, servedPlatforms } from './devices';
@@ -10,6 +11,11 @@ export const push: Module = {
   routes(routes, { writer, integrations }) {
     const platforms = servedPlatforms(integrations);
 
+    const reachOf = async (db: Reader, topic: BroadcastTopic) => ({
+      devices: await countFollowers(db, topic, platforms),
+      pushEnabled: platforms.length > 0,
+    });
+
     routes.add(registerDevice, ({ body, caller }) => {
       const platform = checkDeviceToken(body, integrations.push);
       const registration = { ...body, platform, member: caller };
@@ -18,14 +24,16 @@ export const push: Module = {
         : writer.submitForVisitor(registerDevices, registration);
     });
 
-    routes.add(getPushReach, async ({ db, query }) => ({
-      devices: await countFollowers(db, query.topic, platforms),
-    }));
+    routes.add(getPushReach, ({ db, query }) => reachOf(db, query.topic));
 
     routes.staffWrite(sendPush, async ({ trx, now, body }) => {
-      await queuePushes(trx, [{ ...body, path: '/', expiresAt: toInstant(now + DAY) }], now);
+      await queuePushes(
+        trx,
+        [{ ...body, path: '/', urgent: 1, expiresAt: toInstant(now + DAY) }],
+        now,
+      );
       return {
-        response: { devices: await countFollowers(trx, body.topic, platforms) },
+        response: await reachOf(trx, body.topic),
         log: { action: 'Sent a push message', target: body.title, after: body },
       };
     });

@@ -5,7 +5,7 @@ import { openCentre } from '../../../test/centre';
 test('the log names the key and the time of each write, newest first, a page at a time', async () => {
   const { staff, clock, addClassType } = await openCentre();
   const { id } = await addClassType();
-  for (let more = 0; more < 49; more++) await addClassType();
+  for (let more = 0; more < 49; more++) await addClassType(`Type ${more}`);
   expect((await staff.get('/admin/writes')).body.next).toBeNull();
 
   clock.now += 60_000;

@@ -32,7 +32,7 @@ function PushReview({ submission, onConfirm, ...dialog }: ReviewProps<Message>):
       title="Send this message?"
       confirmLabel="Send"
       keepLabel="Go back"
-      disabled={!reach.data}
+      disabled={!reach.data?.devices}
       onConfirm={() => onConfirm(submission)}
     >
       <Card>
@@ -40,14 +40,26 @@ function PushReview({ submission, onConfirm, ...dialog }: ReviewProps<Message>):
         <Text>{body}</Text>
       </Card>
       <QueryBoundary query={reach} skeleton={<Skeleton rows={1} height={62} />}>
-        {({ devices }) => (
-          <Callout
-            announce
-            tone="caution"
-            title={`It will reach ${pluralise(devices, 'device')}`}
-            detail={`It goes to those that follow ${TOPICS[topic]}, and cannot be called back.`}
-          />
-        )}
+        {({ devices, pushEnabled }) =>
+          devices > 0 ? (
+            <Callout
+              announce
+              tone="caution"
+              title={`It will reach ${pluralise(devices, 'device')}`}
+              detail={`It goes to those that follow ${TOPICS[topic]}, and cannot be called back.`}
+            />
+          ) : (
+            <Callout
+              tone="bad"
+              title={
+                pushEnabled
+                  ? `No device follows ${TOPICS[topic]}`
+                  : 'Push is not set up on this server'
+              }
+              detail="The message would reach nobody. Publish it as news, which members see on opening the app."
+            />
+          )
+        }
       </QueryBoundary>
     </ConfirmSheet>
   );

@@ -73,6 +73,9 @@ const controls = {
     for (const job of jobs) await job.run(server.context);
     return {};
   },
+  instructors: async ({ name }) => ({
+    key: await server.context.writer.run((trx, at) => addStaffKey(trx, name, at, 'instructor')),
+  }),
   members: (options) => server.context.writer.run((trx, at) => addMember(trx, at, options)),
   subscribe: async ({ serverKey }) => ({ token: pushServices.web.subscribe(serverKey) }),
   payloads: async ({ platform }) => pushServices[platform].payloads,

@@ -6,6 +6,8 @@ export const DESKTOP = {
   timezoneId: 'America/New_York',
 };
 
+export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true };
+
 /** Uses the staff console as staff do: by the words on the page. */
 export class StaffConsole {
   readonly page: Page;
@@ -74,6 +76,13 @@ export class StaffConsole {
   /** A session on the week's timetable, by its day, such as "Tuesday 2 March". */
   tile(day: string): Locator {
     return this.main.getByRole('group', { name: day, exact: true }).getByRole('link');
+  }
+
+  /** One of a member's marks on the register. */
+  mark(member: string, name: string): Locator {
+    return this.main
+      .getByRole('tablist', { name: `Attendance of ${member}` })
+      .getByRole('tab', { name });
   }
 
   async goToDate(date: string): Promise<void> {

@@ -110,6 +110,10 @@ export class FakeCentre {
     };
   }
 
+  async addInstructorKey(name: string): Promise<string> {
+    return (await this.control<{ key: string }>('instructors', { name })).key;
+  }
+
   /** Schedules one class. Classes of the same name share a class type. */
   async addClass({
     name = 'Spin',

@@ -106,8 +106,9 @@ export function useAttendanceMarks(classId: string): AttendanceMarks {
   return {
     markOf,
     mark: (entry, status) => {
-      if (status === markOf(entry).status) return;
-      const expect = new Set([entry.status as Attendance, ...unconfirmedMarks(tapsOn(entry))]);
+      const unconfirmed = unconfirmedMarks(tapsOn(entry));
+      if (status === entry.status && unconfirmed.length === 0) return;
+      const expect = new Set([entry.status as Attendance, ...unconfirmed]);
       mutate({ bookingIds: [entry.id], status, expect: [...expect] });
     },
     markAll: (entries) => mutate({ bookingIds: entries.map(({ id }) => id), status: 'attended' }),

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { joinDetails } from '@/lib/format';
+import { useIsPhone } from '@/lib/layout';
 import { useIsDesk } from '@/stores/session';
 import { SessionTile, type Tile } from './SessionTile';
 import type { Selection } from './useSelection';
@@ -45,6 +46,7 @@ export function Week({ monday, today, path, tiles, hours, selection }: WeekProps
   const styles = useStyles();
   const columns = useWindowDimensions().width >= COLUMNS_FROM;
   const dates = Array.from({ length: 7 }, (_, day) => addDays(monday, day));
+  const isPhone = useIsPhone();
   const isDesk = useIsDesk();
   const tilesOn = (date: string): Tile[] =>
     tiles.filter(({ session }) => inDublin(session.startsAt).date === date);
@@ -94,7 +96,7 @@ export function Week({ monday, today, path, tiles, hours, selection }: WeekProps
                     toggle: () => selection.toggle([tile]),
                   }
                 }
-                style={!columns && styles.tile}
+                style={!columns && (isPhone ? styles.halfTile : styles.tile)}
               />
             ))}
           </View>
@@ -122,4 +124,5 @@ const useStyles = themed((palette) => ({
   tiles: { gap: space.sm },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: { width: 184 },
+  halfTile: { width: '48%' },
 }));

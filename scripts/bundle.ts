@@ -1,10 +1,12 @@
-import { readdir } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { copyFile, readdir } from 'node:fs/promises';
+import { basename, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
+/** The demo reads it from beside its own code. */
+const SAMPLE_EXPORT = 'sample-campus.osm';
 
 /** Each `*.worker.ts` is an entry point, since a thread starts from a file of its own. */
 async function workerEntries(): Promise<Record<string, string>> {
@@ -41,4 +43,8 @@ export async function bundleProgram(
     },
     logLevel: 'warning',
   });
+  await copyFile(
+    join(ROOT, 'backend/src/demo', SAMPLE_EXPORT),
+    resolve(ROOT, outdir, SAMPLE_EXPORT),
+  );
 }

@@ -32,9 +32,14 @@ function tagged(tags: Tags): string {
     .join('');
 }
 
-/** Builds a small export, one kilometre square, around the entrance. */
+/** Builds a small export, by default one kilometre square, around the entrance. */
 export class Sketch {
   private readonly elements: string[] = [];
+  private readonly radius: number;
+
+  constructor(radius = 500) {
+    this.radius = radius;
+  }
 
   node(tags: Tags, offset: Offset): this {
     const { lat, lng } = at(offset);
@@ -58,7 +63,7 @@ export class Sketch {
   }
 
   get xml(): string {
-    const [min, max] = [at([-500, 500]), at([500, -500])];
+    const [min, max] = [at([-this.radius, this.radius]), at([this.radius, -this.radius])];
     return [
       '<?xml version="1.0" encoding="UTF-8"?>',
       '<osm version="0.6">',

@@ -1,30 +1,25 @@
 import { QueryBoundary } from '@fitness/client/react';
+import { findRoom } from '@fitness/contract';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { JourneyPicker } from '@/components/centre/JourneyPicker';
+import { GettingHere } from '@/components/centre/GettingHere';
 import { NoCentreYet } from '@/components/centre/NoCentreYet';
-import { PlaceCard } from '@/components/centre/PlaceCard';
 import { FullMap } from '@/components/map/FullMap';
 import { DetailScreen } from '@/components/shell/DetailScreen';
-import { useCentreQuery, useEntrancePin } from '@/hooks/centre';
+import { useCentreQuery } from '@/hooks/centre';
+import { useDisplayedMap } from '@/hooks/map';
 
 export default function CentreMap(): ReactNode {
+  const { room = '' } = useLocalSearchParams();
   const query = useCentreQuery();
   const centre = query.data?.centre;
-  const pin = useEntrancePin(centre);
-  if (centre && pin) return <FullMap centre={centre} pin={pin} />;
+  const map = useDisplayedMap(centre);
+  if (centre && map)
+    return <FullMap centre={centre} map={map} room={findRoom(centre.rooms, String(room))} />;
   return (
     <DetailScreen parent="/centre" title="Find" accent="us" queries={[query]}>
       <QueryBoundary query={query}>
-        {() =>
-          centre ? (
-            <>
-              <PlaceCard centre={centre} />
-              <JourneyPicker centre={centre} />
-            </>
-          ) : (
-            <NoCentreYet />
-          )
-        }
+        {() => (centre ? <GettingHere centre={centre} /> : <NoCentreYet />)}
       </QueryBoundary>
     </DetailScreen>
   );

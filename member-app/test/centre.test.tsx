@@ -6,10 +6,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
-import { bundledMap } from '@/lib/bundled-map';
 import { CACHE_KEY } from '@/lib/offline-cache';
 import { useCopyFallback } from '@/stores/copy-fallback';
 import { useJourney } from '@/stores/journey';
+import bundledMap from '../assets/map/map.json';
 import { centre, closeApp, openApp, press } from './support/app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 interface MapOptions {
   at: Coordinates;
+  name?: string;
   out?: string;
   width: number;
 }
@@ -19,6 +20,9 @@ export const map = new Command('map')
   .description("Draw the app's map from an OpenStreetMap export")
   .argument('<FILE.osm>', 'an XML export of the area around the centre')
   .requiredOption('--at <LAT,LNG>', 'the main entrance', (typed) => checked(coordinatePair, typed))
+  .option('--name <NAME>', "the centre's name (default: what the export calls it)", (typed) =>
+    checked(fields.line(120), typed),
+  )
   .option('--out <DIR>', "where to write map.png and map.json (default: the checkout's app)")
   .option(
     '--width <METRES>',
@@ -26,13 +30,13 @@ export const map = new Command('map')
     (typed) => checked(fields.integer(200, 1500), Number(typed)),
     450,
   )
-  .action(async (file: string, { at, out, width }: MapOptions) => {
+  .action(async (file: string, { at, name, out, width }: MapOptions) => {
     const { readExport } = await import('../map/osm/read-file');
     const { appMapFolder, saveMap } = await import('../map/save-map');
     const folder = out ?? appMapFolder(process.cwd());
     const osm = await readExport(file);
-    const { makeMap } = await import('../map/make-map');
-    const rendered = makeMap(osm, at, width);
+    const { makeBundledMap } = await import('../map/bundled-map');
+    const rendered = makeBundledMap(osm, at, width, name);
     await saveMap(rendered, folder);
 
     const { details, png, notes } = rendered;

@@ -36,7 +36,7 @@ function startWorker(module: URL, input: unknown): Worker {
   const url = new URL(module.href + extension);
   if (extension === '.js') return new Worker(url, options);
   // From source, in development and tests. A worker does not inherit its parent's loader.
-  const load = `require('tsx/esm/api').register(); import(${JSON.stringify(url)})`;
+  const load = `import('tsx/esm/api').then((tsx) => tsx.register() && import(${JSON.stringify(url)}))`;
   return new Worker(load, { ...options, eval: true });
 }
 

@@ -112,9 +112,9 @@ test.each([
 });
 
 test.each([
-  ['-6.2588,53.3852', `look swapped: try --at ${AT}`],
-  ['53.3852,6.2588', `minus sign looks lost or misplaced: try --at ${AT}`],
-  ['6.2588,53.3852', `swapped, with a minus sign lost or misplaced: try --at ${AT}`],
+  ['-6.2588,53.3852', `look swapped: try ${AT}`],
+  ['53.3852,6.2588', `minus sign looks lost or misplaced: try ${AT}`],
+  ['6.2588,53.3852', `swapped, with a minus sign lost or misplaced: try ${AT}`],
   ['51.8935,-8.4920', /outside the export, which covers 53\.38.* Check the coordinates/],
   ['53.3852', 'a latitude and a longitude'],
 ])('says what is wrong with --at %s', async (point, cause) => {

@@ -3,62 +3,79 @@ import { mapWidthMetres } from '@fitness/map';
 import { geoMercator } from 'd3-geo';
 import { type Box, boxOf, type Point } from './geometry';
 
-/** Everything is drawn in points of the app's card, so a size here is the size that a member sees. */
-export const CANVAS: Box = { left: 0, top: 0, right: 360, bottom: 270 };
-
-/** Where the entrance may fall and still leave room for the app's pin. */
-const PIN_AREA: Box = { left: 22, top: 48, right: CANVAS.right - 22, bottom: CANVAS.bottom - 36 };
-const NARROWEST_METRES = 200;
-
+/** A projection onto a canvas, whose unit is a point of the app's screen. */
 export interface Frame {
+  canvas: Box;
   bounds: MapBounds;
   /** From longitude and latitude to the canvas. */
   project: (position: Point) => Point;
+  unproject: (point: Point) => Point;
   entrance: Point;
-  /** The part of the world that the export covers, on the canvas. */
-  covered: Box;
   pointsPerMetre: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-/** Centres the entrance, then narrows and slides the view to stay on what was exported. */
-export function frameAround({ lat, lng }: Coordinates, coverage: MapBounds, metres: number): Frame {
+/** `ground` is in metres east and south of the entrance. */
+function frameOf(
+  { lat, lng }: Coordinates,
+  ground: Box,
+  pointsPerMetre: number,
+  entrance: Point,
+): Frame {
   const metresPerRadian =
     (mapWidthMetres({ south: lat, north: lat, west: 0, east: 1 }) * 180) / Math.PI;
-  const projection = geoMercator().center([lng, lat]).translate([0, 0]).scale(metresPerRadian);
-  const project = (position: Point): Point => projection(position) as Point;
-  const coveredBox = (): Box =>
-    boxOf([project([coverage.west, coverage.north]), project([coverage.east, coverage.south])]);
-
-  const ground = coveredBox();
-  const widest = Math.min(
-    ground.right - ground.left,
-    ((ground.bottom - ground.top) * CANVAS.right) / CANVAS.bottom,
-  );
-  const pointsPerMetre = CANVAS.right / clamp(widest, NARROWEST_METRES, metres);
-  projection.scale(metresPerRadian * pointsPerMetre);
-
-  const reach = coveredBox();
-  const x = clamp(CANVAS.right / 2, CANVAS.right - reach.right, -reach.left);
-  const y = clamp(CANVAS.bottom / 2, CANVAS.bottom - reach.bottom, -reach.top);
-  const entrance: Point = [
-    clamp(x, PIN_AREA.left, PIN_AREA.right),
-    clamp(y, PIN_AREA.top, PIN_AREA.bottom),
-  ];
-  projection.translate(entrance);
-
-  const corner = (point: Point): Point =>
+  const projection = geoMercator()
+    .center([lng, lat])
+    .translate(entrance)
+    .scale(metresPerRadian * pointsPerMetre);
+  const unproject = (point: Point): Point =>
     projection.invert?.(point)?.map((degrees) => Number(degrees.toFixed(7))) as Point;
-  const [west, north] = corner([CANVAS.left, CANVAS.top]);
-  const [east, south] = corner([CANVAS.right, CANVAS.bottom]);
+  const [x, y] = entrance;
+  const canvas = {
+    left: x + ground.left * pointsPerMetre,
+    top: y + ground.top * pointsPerMetre,
+    right: x + ground.right * pointsPerMetre,
+    bottom: y + ground.bottom * pointsPerMetre,
+  };
+  const [west, north] = unproject([canvas.left, canvas.top]);
+  const [east, south] = unproject([canvas.right, canvas.bottom]);
   return {
+    canvas,
     bounds: { south, west, north, east },
-    project,
+    project: (position) => projection(position) as Point,
+    unproject,
     entrance,
-    covered: coveredBox(),
     pointsPerMetre,
   };
+}
+
+/** For measuring: its unit is the metre, and its origin is the entrance. */
+export function groundFrame(entrance: Coordinates, radius: number): Frame {
+  const ground = { left: -radius, top: -radius, right: radius, bottom: radius };
+  return frameOf(entrance, ground, 1, [0, 0]);
+}
+
+/** For drawing `ground`, a box of the ground frame. The canvas starts at its top left corner. */
+export function canvasFrame(entrance: Coordinates, ground: Box, pointsPerMetre: number): Frame {
+  const origin: Point = [-ground.left * pointsPerMetre, -ground.top * pointsPerMetre];
+  return frameOf(entrance, ground, pointsPerMetre, origin);
+}
+
+export function projectBounds({ project }: Frame, ...areas: MapBounds[]): Box {
+  return boxOf(
+    areas.flatMap(({ south, west, north, east }) => [
+      project([west, north]),
+      project([east, south]),
+    ]),
+  );
+}
+
+/** A box of this size around the origin, slid so that as much of it as can be is within `limits`. */
+export function slideWithin(limits: Box, width: number, height: number): Box {
+  const start = (length: number, min: number, max: number): number =>
+    length > max - min
+      ? (min + max - length) / 2
+      : Math.min(max - length, Math.max(min, -length / 2));
+  const left = start(width, limits.left, limits.right);
+  const top = start(height, limits.top, limits.bottom);
+  return { left, top, right: left + width, bottom: top + height };
 }

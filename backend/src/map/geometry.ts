@@ -2,6 +2,7 @@ import { polygonContains } from 'd3-polygon';
 
 export type Point = [x: number, y: number];
 export type Line = Point[];
+export type Segment = [Point, Point];
 
 export interface Box {
   left: number;
@@ -18,7 +19,7 @@ export function between(a: Point, b: Point, fraction: number): Point {
   return [a[0] + (b[0] - a[0]) * fraction, a[1] + (b[1] - a[1]) * fraction];
 }
 
-export function segments(line: Line): [Point, Point][] {
+export function segments(line: Line): Segment[] {
   return line.slice(1).map((end, index) => [line[index] as Point, end]);
 }
 
@@ -45,6 +46,23 @@ export function boxOf(points: Point[]): Box {
   return box;
 }
 
+export function inflate({ left, top, right, bottom }: Box, margin: number): Box {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
+export function cornersOfBox({ left, top, right, bottom }: Box): Line {
+  return [
+    [left, top],
+    [right, top],
+    [right, bottom],
+    [left, bottom],
+  ];
+}
+
+export function sizeOfBox({ left, top, right, bottom }: Box): { width: number; height: number } {
+  return { width: right - left, height: bottom - top };
+}
+
 export function overlap(a: Box, b: Box): boolean {
   return a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 }
@@ -58,14 +76,33 @@ export function ringsContain(rings: Line[], point: Point): boolean {
   return rings.filter((ring) => polygonContains(ring, point)).length % 2 === 1;
 }
 
+export function nearestOnSegment([a, b]: Segment, point: Point): Point {
+  const along = (point[0] - a[0]) * (b[0] - a[0]) + (point[1] - a[1]) * (b[1] - a[1]);
+  return between(a, b, Math.min(1, Math.max(0, along / (distance(a, b) ** 2 || 1))));
+}
+
 export function distanceToLines(lines: Line[], point: Point): number {
   let least = Infinity;
-  for (const [a, b] of lines.flatMap(segments)) {
-    const along = (point[0] - a[0]) * (b[0] - a[0]) + (point[1] - a[1]) * (b[1] - a[1]);
-    const fraction = Math.min(1, Math.max(0, along / (distance(a, b) ** 2 || 1)));
-    least = Math.min(least, distance(point, between(a, b, fraction)));
+  for (const segment of lines.flatMap(segments)) {
+    least = Math.min(least, distance(point, nearestOnSegment(segment, point)));
   }
   return least;
+}
+
+/** Positive where the point is to the right of someone going along the segment. */
+export function sideOf([a, b]: Segment, point: Point): number {
+  return (b[0] - a[0]) * (point[1] - a[1]) - (b[1] - a[1]) * (point[0] - a[0]);
+}
+
+/** Segments that only touch do not cross. */
+export function cross(one: Segment, other: Segment): boolean {
+  const straddles = (line: Segment, [a, b]: Segment): boolean =>
+    sideOf(line, a) * sideOf(line, b) < -1e-6;
+  return straddles(one, other) && straddles(other, one);
+}
+
+export function lengthOf(line: Line): number {
+  return segments(line).reduce((sum, segment) => sum + distance(...segment), 0);
 }
 
 /** Points at equal steps along a line. */

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { RenderedMap } from './make-map';
+import type { BundledMap } from './bundled-map';
 
 const APP_FOLDER = join('member-app', 'assets', 'map');
 
@@ -15,7 +15,7 @@ export function appMapFolder(folder: string): string {
 }
 
 /** Both files are written in full before either replaces its predecessor. */
-export async function saveMap({ png, details }: RenderedMap, folder: string): Promise<void> {
+export async function saveMap({ png, details }: BundledMap, folder: string): Promise<void> {
   const files = Object.entries({
     'map.png': png,
     'map.json': `${JSON.stringify(details, null, 2)}\n`,

@@ -1,6 +1,6 @@
 import { polygonArea } from 'd3-polygon';
-import { CANVAS, type Frame } from './frame';
-import { boxAround, boxOf, distance, isRing, type Line, overlap, type Point } from './geometry';
+import type { Frame } from './frame';
+import { boxOf, distance, inflate, isRing, type Line, overlap, type Point } from './geometry';
 import {
   type AreaKind,
   areaKind,
@@ -21,7 +21,7 @@ export interface Shape {
   lines: Line[];
 }
 
-export type Feature<Kind> = Shape & { kind: Kind };
+export type Feature<Kind> = Shape & { kind: Kind; key: string };
 
 /** What falls on the canvas, in the canvas's points. */
 export interface Scene {
@@ -32,16 +32,12 @@ export interface Scene {
 }
 
 // A wide road just off the canvas still shows its edge.
-const NEAR_CANVAS = boxAround(
-  [CANVAS.right / 2, CANVAS.bottom / 2],
-  CANVAS.right + 20,
-  CANVAS.bottom + 20,
-);
+const CANVAS_MARGIN = 10;
 
 /** In points, about 100 km. A node beyond it is a mapping error, and counts as missing. */
 const MAX_NODE_DISTANCE = 80_000;
 
-export function composeScene(osm: OsmExport, { project, entrance }: Frame): Scene {
+export function composeScene(osm: OsmExport, { project, entrance, canvas }: Frame): Scene {
   /** A way is broken where a node is missing, and not drawn straight across the gap. */
   function runs(nodeIds: string[]): Line[] {
     const found: Line[] = [[]];
@@ -57,21 +53,24 @@ export function composeScene(osm: OsmExport, { project, entrance }: Frame): Scen
   function linesOf({ type, tags, refs }: OsmElement): Line[] {
     if (type !== 'relation') return runs(refs);
     if (tags.type !== 'multipolygon') return [];
-    return ringsOf([...new Set(refs)].flatMap((id) => runs(osm.ways.get(id) ?? [])));
+    return ringsOf(
+      [...new Set(refs)].flatMap((id) => runs(osm.ways.get(id) ?? [])),
+      canvas,
+    );
   }
 
   const scene: Scene = { areas: [], ways: [], pois: [], sportsVenues: [] };
   for (const element of osm.tagged) {
-    const { tags, type } = element;
+    const { key, tags, type } = element;
     const [area, way, poi] = [areaKind(tags), lineKind(tags), poiKind(tags)];
     if (isHidden(tags) || !(area || way || poi || isForSport(tags))) continue;
     const lines = linesOf(element);
-    if (!overlap(boxOf(lines.flat()), NEAR_CANVAS)) continue;
+    if (!overlap(boxOf(lines.flat()), inflate(canvas, CANVAS_MARGIN))) continue;
 
     const enclosed = lines.every(isRing) && isSurface(tags);
-    if (area && enclosed) scene.areas.push({ kind: area, tags, lines });
-    else if (way && type === 'way') scene.ways.push({ kind: way, tags, lines });
-    if (poi) scene.pois.push({ kind: poi, tags, lines });
+    if (area && enclosed) scene.areas.push({ kind: area, key, tags, lines });
+    else if (way && type === 'way') scene.ways.push({ kind: way, key, tags, lines });
+    if (poi) scene.pois.push({ kind: poi, key, tags, lines });
     if (isForSport(tags)) scene.sportsVenues.push({ tags, lines });
   }
   return scene;

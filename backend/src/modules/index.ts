@@ -9,6 +9,7 @@ import { classMessages } from './class-messages/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
 import { live } from './live/routes';
+import { map } from './map/routes';
 import { members } from './members/routes';
 import { memberships } from './memberships/routes';
 import { news } from './news/routes';
@@ -45,6 +46,7 @@ export const centreModules: Module[] = [
   staffKeys,
   staffLog,
   centre,
+  map,
   activity,
   appLinks,
   live,

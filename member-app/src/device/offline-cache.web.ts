@@ -29,3 +29,6 @@ export async function cacheMapForOffline(urls: string[]): Promise<void> {
     if (!wanted.includes(saved.url)) await cache.delete(saved);
   }
 }
+
+/** The service worker responds from the saved copy. */
+export const offlineMapUri: typeof native.offlineMapUri = (url) => url;

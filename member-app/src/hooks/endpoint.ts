@@ -4,10 +4,11 @@ import {
   type IdempotentMutationOptions,
   useIdempotentMutation,
 } from '@fitness/client/react';
-import { type Endpoint, HttpError, type ResponseOf } from '@fitness/contract';
+import { type Endpoint, getMap, HttpError, type ResponseOf } from '@fitness/contract';
 import { queryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { call } from '@/lib/api';
+import { fetchMap } from '@/lib/map-cache';
 import { queryKeyOf } from '@/lib/query-keys';
 import { useOffline } from '@/stores/connection';
 import { useSignedIn } from '@/stores/token';
@@ -29,7 +30,10 @@ export type EndpointQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
 export function endpointOptions<E extends Endpoint>(endpoint: E, request?: RequestOf<E>) {
   return queryOptions({
     queryKey: queryKeyOf(endpoint, request),
-    queryFn: () => call<Endpoint>(endpoint, request) as Promise<ResponseOf<E>>,
+    queryFn: () =>
+      (endpoint.path === getMap.path ? fetchMap() : call<Endpoint>(endpoint, request)) as Promise<
+        ResponseOf<E>
+      >,
   });
 }
 

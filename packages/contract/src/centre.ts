@@ -3,6 +3,7 @@ import { checkCoordinates, degrees, eircode, email, listOf } from './centre-fiel
 import { endpoint } from './endpoint';
 import { blankable, errorText, httpsUrl, line, multiline, oneOf, version } from './fields';
 import { exceptionsInput, hoursException, openingHoursInput, openingPeriod } from './opening-hours';
+import { room, roomsInput } from './rooms';
 
 export const gettingHereMode = oneOf(['entrance', 'walk', 'cycle', 'transit', 'drive', 'access']);
 export type GettingHereMode = z.infer<typeof gettingHereMode>;
@@ -41,6 +42,7 @@ export const centre = z.object({
   openingHours: z.array(openingPeriod),
   exceptions: z.array(hoursException),
   facilities: z.array(z.string()),
+  rooms: z.array(room).default([]),
   /** The address of the centre's privacy policy. */
   privacyUrl: z.string().nullable().default(null),
   version,
@@ -79,6 +81,8 @@ export const centreInput = z
     openingHours: openingHoursInput,
     exceptions: exceptionsInput,
     facilities: listOf(line(200), 100),
+    /** Left out, the rooms stay as they are. */
+    rooms: roomsInput.optional(),
     privacyUrl: blankable(httpsUrl),
   })
   .superRefine(checkCoordinates);

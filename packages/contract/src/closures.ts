@@ -5,7 +5,7 @@ import { blankable, date, instant, line } from './fields';
 import { memberReach } from './member-reach';
 import { closingTime, exceptionsInput, openingHoursInput } from './opening-hours';
 import { marksLost } from './series';
-import { timeOfDay, typedTime } from './time-of-day';
+import { openingTime, typedTime } from './time-of-day';
 
 const MAX_CLOSURE_DAYS = 366;
 const DAY_MS = 86_400_000;
@@ -16,7 +16,7 @@ const closureInput = z
     from: date,
     to: date,
     reason: line(200),
-    open: blankable(timeOfDay),
+    open: blankable(openingTime),
     close: blankable(typedTime),
   })
   .transform(({ from, to, reason, open, close }, context) => {
@@ -31,7 +31,7 @@ const closureInput = z
       from,
       to,
       reason,
-      open: open ?? null,
+      open: open?.time ?? null,
       close: open && close ? closingTime(open, close, context) : null,
     };
   });

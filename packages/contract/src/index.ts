@@ -29,6 +29,7 @@ export * from './opening-reminders';
 export * from './overlaps';
 export * from './push';
 export * from './register';
+export { findRoom, type Room } from './rooms';
 export type { KeptSession, Overlaps, SeriesScope } from './series';
 export * from './service';
 export * from './staff-keys';

@@ -7,6 +7,7 @@ export const PUBLIC_RESOURCES = [
   'timetable',
   'swims',
   'centre',
+  'map',
   'news',
   'offers',
   'membershipTypes',

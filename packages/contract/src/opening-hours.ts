@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { listOf } from './centre-fields';
 import { blankable, date, errorText, integer, line } from './fields';
-import { type TypedTime, timeOfDay, typedTime } from './time-of-day';
+import { openingTime, type TypedTime, typedTime } from './time-of-day';
 
 /** Day 0 is Sunday. A `close` at or before `open` is on the next morning. */
 export const openingPeriod = z.object({ day: z.int(), open: z.string(), close: z.string() });
@@ -21,11 +21,20 @@ function addIssue(context: z.RefinementCtx, path: (string | number)[], message: 
   context.addIssue({ code: 'custom', path, message });
 }
 
-/** "9.00 to 5.30" would otherwise be stored as open all night. */
-export function closingTime(open: string, close: TypedTime, context: z.RefinementCtx): string {
-  const afternoon = `${Number(close.time.slice(0, 2)) + 12}${close.time.slice(2)}`;
-  if (close.assumedMorning && close.time <= open && afternoon > open) {
-    addIssue(context, ['close'], `Say ${afternoon}, or ${close.time} for the next morning`);
+/**
+ * "9.00 to 5.30" and "2pm to 10.00" would otherwise be stored as open all night. Two times in the
+ * stored form are taken as they are, so that what was read can be saved again.
+ */
+export function closingTime(open: TypedTime, close: TypedTime, context: z.RefinementCtx): string {
+  const later = `${Number(close.time.slice(0, 2)) + 12}${close.time.slice(2)}`;
+  const overnight = close.time <= open.time && later > open.time;
+  if (overnight && close.mayBeLater && !(open.isStoredForm && close.isStoredForm)) {
+    const asWritten = close.assumedMorning ? close.time : `${close.time}am`;
+    const choices =
+      close.time >= '12'
+        ? `${close.time}am or ${close.time}pm`
+        : `${later}, or ${asWritten} for the next morning`;
+    addIssue(context, ['close'], `Say ${choices}`);
   }
   return close.time === '24:00' ? '00:00' : close.time;
 }
@@ -40,11 +49,14 @@ function startsWithin(period: OpeningPeriod, other: OpeningPeriod): boolean {
 }
 
 const periodInput = z
-  .object({ day: integer(0, 6), open: timeOfDay, close: typedTime }, errorText('Must be a period'))
+  .object(
+    { day: integer(0, 6), open: openingTime, close: typedTime },
+    errorText('Must be a period'),
+  )
   .transform(
     ({ day, open, close }, context): OpeningPeriod => ({
       day,
-      open,
+      open: open.time,
       close: closingTime(open, close, context),
     }),
   );
@@ -63,7 +75,7 @@ const exceptionInput = z
       date,
       note: blankable(line(200)),
       closed: z.boolean(errorText('Must be true or false')),
-      open: blankable(timeOfDay),
+      open: blankable(openingTime),
       close: blankable(typedTime),
     },
     errorText('Must be an exception'),
@@ -80,7 +92,7 @@ const exceptionInput = z
       date,
       note: note ?? '',
       closed,
-      open: open ?? null,
+      open: open?.time ?? null,
       close: open && close ? closingTime(open, close, context) : null,
     };
   });

@@ -55,6 +55,7 @@ export const LOG_FIELDS = {
   exceptions: 'Holidays and exceptions',
   contacts: 'Other contacts',
   gettingHere: 'Getting here',
+  rooms: 'Rooms',
 } as const;
 export type LogField = keyof typeof LOG_FIELDS;
 

@@ -6,6 +6,10 @@ export interface TypedTime {
   time: string;
   /** Written like `5.30`: read as morning, though its writer may have meant the afternoon. */
   assumedMorning: boolean;
+  /** Written like `5.30` or `10.00`, which can be read on either clock. */
+  mayBeLater: boolean;
+  /** Written as responses give it. */
+  isStoredForm: boolean;
 }
 
 const WORDS = new Map([
@@ -33,7 +37,13 @@ function parse(typed: string): TypedTime | { problem: string } {
   const hour = half ? (written % 12) + (half === 'p' ? 12 : 0) : written;
   const time = `${String(hour).padStart(2, '0')}:${minutes ?? '00'}`;
   if (time > '24:00') return { problem: NOT_A_TIME };
-  return { time, assumedMorning: !half && onTwelveHourClock && digits.length === 1 };
+  const mayBeLater = !half && onTwelveHourClock && !digits.startsWith('0') && !WORDS.has(text);
+  return {
+    time,
+    mayBeLater,
+    assumedMorning: mayBeLater && digits.length === 1,
+    isStoredForm: text === time,
+  };
 }
 
 /** Any time as staff type it: `7am`, `7.30`, `0700`, `19:00`, `midnight`, `24:00`. */
@@ -47,10 +57,13 @@ export const typedTime = z
     return z.NEVER;
   });
 
+export const openingTime = typedTime.refine(
+  ({ time }) => time !== '24:00',
+  '24:00 ends a day. Start at 00:00 on the next',
+);
+
 /** The time at which something starts, as typed. It comes out as `HH:MM`. */
-export const timeOfDay = typedTime
-  .transform(({ time }) => time)
-  .refine((time) => time !== '24:00', '24:00 ends a day. Start at 00:00 on the next');
+export const timeOfDay = openingTime.transform(({ time }) => time);
 
 /** A session's start. No closing time stands beside it to settle `6.30`, so that is asked about. */
 export const startTime = typedTime

@@ -1,5 +1,4 @@
-/** The bundled map is one picture for light and dark, so it has one set of colours. */
-export const mapColours = {
+const light = {
   ground: '#F2EDE4',
   grass: '#DFE9D3',
   wood: '#C9DCC0',
@@ -33,4 +32,57 @@ export const mapColours = {
   transitBadge: '#1C1712',
   bikeBadge: '#17594F',
   parkingBadge: '#2F5D8A',
-} as const;
+  gateBadge: '#5A5147',
+  onBadge: '#FFFFFF',
+  pitchLine: '#FFFFFF',
+  unmapped: '#FAF8F4',
+  unmappedLine: '#E4DCCF',
+  walk: '#1B5FC4',
+};
+
+export type MapColours = typeof light;
+
+const dark: MapColours = {
+  ground: '#26221E',
+  grass: '#233126',
+  wood: '#1F3527',
+  tree: '#2D4733',
+  pitch: '#27432F',
+  track: '#4A3229',
+  water: '#1B3A4A',
+  waterEdge: '#2A5163',
+  carPark: '#2F2D2D',
+  carParkEdge: '#413E3C',
+  paving: '#4B453E',
+  pavingEdge: '#1D1A17',
+  road: '#5C5343',
+  mainRoad: '#725E38',
+  mainRoadEdge: '#1D1A17',
+  footpath: '#B3A389',
+  cycleway: '#6FB8AA',
+  railway: '#8D8172',
+  barrier: '#5E5548',
+  building: '#3B342D',
+  buildingEdge: '#50473D',
+  buildingShadow: '#151210',
+  centre: '#63301A',
+  centreEdge: '#F0713F',
+  centreText: '#FFD3BE',
+  text: '#F1E9DD',
+  streetText: '#DDD3C4',
+  greenText: '#9FDCCB',
+  waterText: '#9CD0E4',
+  halo: '#1A1613',
+  transitBadge: '#F1E9DD',
+  bikeBadge: '#8FD3C1',
+  parkingBadge: '#97C1EE',
+  gateBadge: '#CBC0B0',
+  onBadge: '#1A1613',
+  pitchLine: '#4F7559',
+  unmapped: '#1B1815',
+  unmappedLine: '#302A25',
+  walk: '#6DB1FF',
+};
+
+/** The server draws the pictures in these, and the apps draw what lies on top. */
+export const mapColours: Record<'light' | 'dark', MapColours> = { light, dark };

@@ -1,3 +1,4 @@
 export * from './colours';
 export * from './directions';
+export * from './distances';
 export * from './projection';

@@ -5,6 +5,7 @@ export * from './components/ConfirmSheet';
 export * from './components/DateStrip';
 export * from './components/Facts';
 export * from './components/Icon';
+export * from './components/map-marks';
 export * from './components/Pill';
 export * from './components/RoundButton';
 export * from './components/Row';

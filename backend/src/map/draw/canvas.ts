@@ -1,43 +1,38 @@
-import { mapColours as colours } from '@fitness/map';
-import { CANVAS, type Frame } from '../frame';
-import type { Box, Line } from '../geometry';
+import type { Frame } from '../frame';
+import { type Box, cornersOfBox } from '../geometry';
 import type { Scene, Shape } from '../scene';
 import { drawBuildings, drawGround, drawTrees } from './ground';
-import { element, path } from './svg';
+import { colours, element, path } from './svg';
+import { drawUnmapped } from './unmapped';
 import { drawWays } from './ways';
 
-function outline({ left, top, right, bottom }: Box): Line {
-  return [
-    [left, top],
-    [right, top],
-    [right, bottom],
-    [left, bottom],
-  ];
+interface Layers {
+  scene: Scene;
+  /** The building to pick out. */
+  centre: Shape | undefined;
+  /** The parts of the canvas that the export covers. */
+  covered: Box[];
+  labels: string[];
 }
 
-export function drawCanvas(
-  scene: Scene,
-  frame: Frame,
-  centre: Shape | undefined,
-  labels: string[],
-): string {
+export function drawCanvas({ canvas, pointsPerMetre }: Frame, layers: Layers): string {
+  const { scene, centre, covered, labels } = layers;
   return element(
     'svg',
     {
       xmlns: 'http://www.w3.org/2000/svg',
-      viewBox: `0 0 ${CANVAS.right} ${CANVAS.bottom}`,
+      viewBox: `0 0 ${canvas.right} ${canvas.bottom}`,
       fill: 'none',
       'fill-rule': 'evenodd',
       'stroke-linecap': 'round',
       'stroke-linejoin': 'round',
     },
-    path([outline(CANVAS)], { fill: colours.ground }),
+    path([cornersOfBox(canvas)], { fill: colours.ground }),
     drawGround(scene),
-    drawWays(scene, frame.pointsPerMetre),
-    drawTrees(scene, frame.pointsPerMetre),
+    drawUnmapped(canvas, covered),
+    drawWays(scene, pointsPerMetre),
+    drawTrees(scene, pointsPerMetre),
     drawBuildings(scene, centre),
-    // Ground beyond the export is faded, so that it is not taken for an empty field.
-    path([outline(CANVAS), outline(frame.covered)], { fill: colours.halo, 'fill-opacity': 0.6 }),
-    ...labels,
+    labels.join(''),
   );
 }

@@ -1,8 +1,7 @@
-import { mapColours as colours } from '@fitness/map';
 import { between, distance, distanceToLines, type Line, type Point } from '../geometry';
 import type { AreaKind } from '../osm/kinds';
 import { middleOf, ofKind, type Scene, type Shape, sizeOf } from '../scene';
-import { type Attributes, element, path, stroke } from './svg';
+import { type Attributes, colours, element, path, stroke } from './svg';
 
 const SURFACES = {
   grass: { fill: colours.grass },
@@ -33,7 +32,7 @@ function cornersOf(ring: Line): Line {
 /** Touchlines and a halfway line tell a pitch from a lawn without relying on colour. */
 function markings(pitch: Shape): string {
   const middle = middleOf(pitch);
-  const lineStyle = stroke(colours.paving, 0.5);
+  const lineStyle = stroke(colours.pitchLine, 0.5);
   const outline = cornersOf(pitch.lines[0] ?? []).map((corner) => between(middle, corner, 0.9));
   if (outline.length !== 4) return path(pitch.lines, lineStyle);
   const [a, b, c, d] = outline as [Point, Point, Point, Point];

@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import type { MapColours } from '@fitness/map';
 import { initWasm, Resvg } from '@resvg/resvg-wasm';
-import UPNG from 'upng-js';
+import { encode } from 'fast-png';
 import { FONT_FILES } from '../labels/text';
+import { toPalette } from './palette';
+import { applyColours } from './svg';
 
 export interface Picture {
   png: Uint8Array;
@@ -10,22 +13,23 @@ export interface Picture {
   height: number;
 }
 
-const MAX_BYTES = 600_000;
-/** Five or three pixels to the point. A crowded map gives up sharpness to stay small. */
-const WIDTHS = [1800, 1080];
-
 await initWasm(readFile(createRequire(import.meta.url).resolve('@resvg/resvg-wasm/index_bg.wasm')));
 
-export function rasterise(svg: string): Picture {
-  for (const value of WIDTHS) {
-    const fitTo = { mode: 'width', value } as const;
-    const image = new Resvg(svg, { fitTo, font: { fontBuffers: FONT_FILES } }).render();
-    const { pixels, width, height } = image;
-    // A palette makes the file a third of the size, and flat colours lose nothing by it.
-    const png = new Uint8Array(UPNG.encode([pixels.buffer as ArrayBuffer], width, height, 256));
-    if (png.length < MAX_BYTES) return { png, width, height };
-  }
-  throw new Error(
-    `The map is too crowded to fit in ${MAX_BYTES / 1000} KB. Try a smaller --width.`,
+export function rasterise(svg: string, scheme: MapColours, pixelsWide: number): Picture {
+  const renderer = new Resvg(applyColours(svg, scheme), {
+    fitTo: { mode: 'width', value: pixelsWide },
+    background: scheme.ground,
+    font: { fontBuffers: FONT_FILES },
+  });
+  const image = renderer.render();
+  const { pixels, width, height } = image;
+  image.free();
+  renderer.free();
+  // A palette makes the file a third of the size, and flat colours lose nothing by it.
+  const { palette, indexes } = toPalette(pixels);
+  const png = encode(
+    { width, height, channels: 1, palette, data: indexes },
+    { zlib: { level: 6 } },
   );
+  return { png, width, height };
 }

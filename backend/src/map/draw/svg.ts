@@ -1,6 +1,16 @@
+import { type MapColours, mapColours } from '@fitness/map';
 import { isRing, type Line } from '../geometry';
 
 export type Attributes = Record<string, string | number>;
+
+/** Placeholders, so that one drawing serves for light and dark. `applyColours` fills them in. */
+export const colours = Object.fromEntries(
+  Object.keys(mapColours.light).map((name) => [name, `var(--${name})`]),
+) as MapColours;
+
+export function applyColours(svg: string, scheme: MapColours): string {
+  return svg.replace(/"var\(--(\w+)\)"/g, (_, name: keyof MapColours) => `"${scheme[name]}"`);
+}
 
 export function escapeXml(text: string): string {
   return text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);

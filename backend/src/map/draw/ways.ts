@@ -1,8 +1,7 @@
-import { mapColours as colours } from '@fitness/map';
 import type { Line } from '../geometry';
 import type { LineKind } from '../osm/kinds';
 import { type Feature, ofKind, type Scene } from '../scene';
-import { path, stroke } from './svg';
+import { colours, path, stroke } from './svg';
 
 type Way = Feature<LineKind>;
 

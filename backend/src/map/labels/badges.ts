@@ -1,5 +1,4 @@
-import { mapColours as colours } from '@fitness/map';
-import { element, stroke } from '../draw/svg';
+import { colours, element, stroke } from '../draw/svg';
 import { type Box, boxAround, overlap, type Point } from '../geometry';
 import type { PoiKind } from '../osm/kinds';
 import type { Layout } from './layout';
@@ -31,15 +30,17 @@ const BADGES: Record<BadgeKind, { colour: string; glyph: string; weight: number 
     weight: 1.3,
   },
   gate: {
-    colour: colours.streetText,
+    colour: colours.gateBadge,
     glyph: 'M-3-3v6M3-3v6M-3-1.7h6M-3 1.8h6M-3 1.8l6-3.5',
     weight: 0.85,
   },
 };
 
 const SIZE = 13;
-/** A badge may step this far aside to stay clear of the pin or another badge. */
-const NUDGES: Point[] = [3, 6].flatMap((step): Point[] => [
+/** The app draws a larger marker over the badge at which the chosen walk starts. */
+export const START_SIZE = 19;
+/** A badge may step this far aside to stay clear of the pin, a road's name or another badge. */
+const NUDGES: Point[] = [3, 6, 9, 12].flatMap((step): Point[] => [
   [step, 0],
   [-step, 0],
   [0, step],
@@ -47,20 +48,24 @@ const NUDGES: Point[] = [3, 6].flatMap((step): Point[] => [
 ]);
 /** Rows of bike stands and strips of parking are mapped one by one; one badge serves them. */
 const CLUSTER_SIZE = 40;
-/** In a town centre, any more would leave no room for names. */
-const MAX_PER_KIND = 6;
+/** In square points. In a town centre, any more badges of a kind would leave no room for names. */
+const AREA_PER_BADGE = 16_000;
 
 /** Puts a badge at the first of the points that has room, and gives the room that it took. */
-export function placeBadge(layout: Layout, kind: BadgeKind, points: Point[]): Box | undefined {
+export function placeBadge(
+  layout: Layout,
+  kind: BadgeKind,
+  points: Point[],
+  size: number = SIZE,
+): Box | undefined {
+  const others = layout.find('badge', kind).flatMap(({ boxes }) => boxes);
+  const { right, bottom } = layout.canvas;
+  if (others.length >= Math.floor((right * bottom) / AREA_PER_BADGE)) return undefined;
   const at = [
     ...points,
     ...points.slice(0, 1).flatMap(([x, y]) => NUDGES.map(([dx, dy]): Point => [x + dx, y + dy])),
   ].find((point) => layout.isFree([boxAround(point, SIZE)]));
   if (!at) return undefined;
-  const others = layout.labels
-    .filter((label) => label.kind === 'badge' && label.text === kind)
-    .flatMap(({ boxes }) => boxes);
-  if (others.length >= MAX_PER_KIND) return undefined;
   const clustered = others.some((other) => overlap(other, boxAround(at, CLUSTER_SIZE)));
   // Stops on the two sides of a road are different buses.
   if (clustered && kind !== 'busStop') return undefined;
@@ -71,9 +76,9 @@ export function placeBadge(layout: Layout, kind: BadgeKind, points: Point[]): Bo
     'g',
     { transform: `translate(${at.join(' ')})` },
     element('rect', { ...plate, ...stroke(colours.halo, 0.8) }),
-    element('path', { d: glyph, ...stroke(colours.halo, weight) }),
+    element('path', { d: glyph, ...stroke(colours.onBadge, weight) }),
   );
-  const box = boxAround(at, SIZE);
+  const box = boxAround(at, size);
   layout.place({ kind: 'badge', text: kind, boxes: [box], svg });
   return box;
 }

@@ -1,11 +1,12 @@
-import { CANVAS, type Frame } from '../frame';
+import RBush from 'rbush';
+import type { Frame } from '../frame';
 import {
   type Box,
   boxAround,
   boxContains,
+  cornersOfBox,
+  inflate,
   type Line,
-  overlap,
-  type Point,
   resample,
 } from '../geometry';
 
@@ -18,58 +19,83 @@ export interface Label {
 }
 
 const MARGIN = 3;
-const WITHIN_MARGINS: Box = {
-  left: MARGIN,
-  top: MARGIN,
-  right: CANVAS.right - MARGIN,
-  bottom: CANVAS.bottom - MARGIN,
-};
 
-/** What the app lays over the picture: the pin, the full-screen button, and the scale bar. */
-function overlays([x, y]: Frame['entrance']): Box[] {
-  const { right, bottom } = CANVAS;
-  return [
-    boxAround([x, y - 18], 30, 42),
-    { left: right - 40, top: 0, right, bottom: 40 },
-    { left: 0, top: bottom - 34, right: 185, bottom },
-  ];
+class BoxIndex {
+  private readonly tree = new RBush();
+
+  constructor(boxes: Box[]) {
+    this.tree.load(boxes.map(toBBox));
+  }
+
+  add(box: Box): void {
+    this.tree.insert(toBBox(box));
+  }
+
+  count(box: Box): number {
+    return this.tree.search(toBBox(box)).length;
+  }
+}
+
+function toBBox({ left, top, right, bottom }: Box) {
+  return { minX: left, minY: top, maxX: right, maxY: bottom };
+}
+
+/** What labels should keep off where they can. */
+export interface Ground {
+  roads: Line[];
+  /** The app draws these over the picture. */
+  walks: Line[];
 }
 
 /** Hands out room on the canvas, first come first served. */
 export class Layout {
   readonly labels: Label[] = [];
-  private readonly taken: Box[];
-  private readonly roadPoints: Point[];
+  readonly canvas: Box;
+  private readonly taken: BoxIndex;
+  private readonly roads: BoxIndex;
+  private readonly walks: BoxIndex;
 
-  constructor({ entrance }: Frame, roads: Line[]) {
-    this.taken = overlays(entrance);
-    this.roadPoints = roads
-      .flatMap((road) => resample(road, 4))
-      .filter((at) => boxContains(CANVAS, at));
+  /** `reserved` is what the app lays over the picture, besides the pin. */
+  constructor({ canvas, entrance: [x, y] }: Frame, reserved: Box[], { roads, walks }: Ground) {
+    const dotsAlong = (lines: Line[]): BoxIndex =>
+      new BoxIndex(
+        lines
+          .flatMap((line) => resample(line, 4))
+          .filter((at) => boxContains(canvas, at))
+          .map((at) => boxAround(at, 6)),
+      );
+    this.canvas = canvas;
+    this.taken = new BoxIndex([boxAround([x, y - 18], 30, 42), ...reserved]);
+    this.roads = dotsAlong(roads);
+    this.walks = dotsAlong(walks);
   }
 
   /** How much road a box would hide, or crowd out its name from. */
-  roadUnder({ left, top, right, bottom }: Box): number {
-    const near = { left: left - 3, top: top - 3, right: right + 3, bottom: bottom + 3 };
-    return this.roadPoints.filter((at) => boxContains(near, at)).length;
+  roadUnder(box: Box): number {
+    return this.roads.count(box);
+  }
+
+  /** Whether a walk would be drawn over any of these. */
+  crossesWalk(boxes: Box[]): boolean {
+    return boxes.some((box) => this.walks.count(box) > 0);
   }
 
   isFree(boxes: Box[]): boolean {
+    const within = inflate(this.canvas, -MARGIN);
     return boxes.every(
       (box) =>
-        boxContains(WITHIN_MARGINS, [box.left, box.top]) &&
-        boxContains(WITHIN_MARGINS, [box.right, box.bottom]) &&
-        !this.taken.some((other) => overlap(box, other)),
+        cornersOfBox(box).every((corner) => boxContains(within, corner)) &&
+        this.taken.count(box) === 0,
     );
   }
 
   place(label: Label): void {
     this.labels.push(label);
-    this.taken.push(...label.boxes);
+    for (const box of label.boxes) this.taken.add(box);
   }
 
   /** By kind, since a bus stop often has the name of a street. */
-  has(kind: Label['kind'], text: string): boolean {
-    return this.labels.some((label) => label.kind === kind && label.text === text);
+  find(kind: Label['kind'], text: string): Label[] {
+    return this.labels.filter((label) => label.kind === kind && label.text === text);
   }
 }

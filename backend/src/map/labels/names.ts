@@ -1,5 +1,4 @@
 import { element, escapeXml } from '../draw/svg';
-import { CANVAS } from '../frame';
 import {
   type Box,
   boxAround,
@@ -20,6 +19,8 @@ const MAX_WORDS = 10;
 /** A name more than this many times the size of its area would bury it. */
 const MAX_OVERHANG = 2.5;
 const GRID_STEP = 3;
+const MAX_GRID_POINTS = 1500;
+const WALK_COST = 25;
 const SLIDES = [0, -0.35, 0.35, -0.7, 0.7, -1, 1];
 
 /** A name broken into rows. */
@@ -70,7 +71,13 @@ interface Option {
 
 function placeCheapest(layout: Layout, name: string, options: Option[]): boolean {
   const boxFor = ({ at, block }: Option): Box => boxAround(at, block.width, block.height);
-  const best = options.sort((a, b) => a.cost - b.cost).find((one) => layout.isFree([boxFor(one)]));
+  const [best] = options
+    .filter((one) => layout.isFree([boxFor(one)]))
+    .map((one) => ({
+      ...one,
+      cost: one.cost + (layout.crossesWalk([boxFor(one)]) ? WALK_COST : 0),
+    }))
+    .sort((a, b) => a.cost - b.cost);
   if (!best) return false;
   const { rows, style } = best.block;
   const texts = rows.map((row, index) => {
@@ -87,19 +94,27 @@ function placeCheapest(layout: Layout, name: string, options: Option[]): boolean
 }
 
 /** Points within the part of an area that is on the canvas, best first: deep inside and central. */
-export function innerPoints(shape: Shape): { at: Point; depth: number; score: number }[] {
+export function innerPoints(
+  shape: Shape,
+  canvas: Box,
+): { at: Point; depth: number; score: number }[] {
   const { left, top, right, bottom } = boxOf(shape.lines.flat());
   const middle = middleOf(shape);
   const points: Point[] = [middle];
-  for (let x = Math.max(left, 0); x < Math.min(right, CANVAS.right); x += GRID_STEP) {
-    for (let y = Math.max(top, 0); y < Math.min(bottom, CANVAS.bottom); y += GRID_STEP) {
+  const [width, height] = [
+    Math.min(right - left, canvas.right),
+    Math.min(bottom - top, canvas.bottom),
+  ];
+  const step = Math.max(GRID_STEP, Math.sqrt((width * height) / MAX_GRID_POINTS));
+  for (let x = Math.max(left, 0); x < Math.min(right, canvas.right); x += step) {
+    for (let y = Math.max(top, 0); y < Math.min(bottom, canvas.bottom); y += step) {
       points.push([x, y]);
     }
   }
   return points
     .filter((at) => ringsContain(shape.lines, at))
     .map((at) => {
-      const toCanvasEdge = Math.min(...at, CANVAS.right - at[0], CANVAS.bottom - at[1]);
+      const toCanvasEdge = Math.min(...at, canvas.right - at[0], canvas.bottom - at[1]);
       const depth = Math.min(distanceToLines(shape.lines, at), toCanvasEdge);
       return { at, depth, score: depth - distance(at, middle) / 8 };
     })
@@ -108,13 +123,11 @@ export function innerPoints(shape: Shape): { at: Point; depth: number; score: nu
 
 /** Writes a name on its area, well inside it, so that it is not read as the neighbour's. */
 export function nameWithin(layout: Layout, shape: Shape, name: string, style: TextStyle): boolean {
-  // Campus signs say "Computer Science", and the shorter name hides less of the paths around it.
-  const shortName = name.replace(/(?<=.{9}) Building$/, '');
-  const blocks = blocksOf(shortName, style).filter(
+  const blocks = blocksOf(name, style).filter(
     ({ width, height }) => width * height <= sizeOf(shape) * MAX_OVERHANG,
   );
   if (blocks.length === 0) return false;
-  const points = innerPoints(shape);
+  const points = innerPoints(shape, layout.canvas);
   const leastDepth = Math.max(2, Math.min((points[0]?.depth ?? 0) * 0.4, 10));
   const deepEnough = points.filter(({ depth }) => depth >= leastDepth);
   const { left, right } = boxOf(shape.lines.flat());
@@ -150,4 +163,17 @@ export function nameBeside(layout: Layout, box: Box, name: string, style: TextSt
     });
   });
   return placeCheapest(layout, name, options);
+}
+
+/** Writes a name against a box whatever its length, dropping its last words until it fits. */
+export function nameBesideShortened(
+  layout: Layout,
+  box: Box,
+  name: string,
+  style: TextStyle,
+): void {
+  let text = name;
+  while (text.length > 1 && !nameBeside(layout, box, text, style)) {
+    text = `${text.replace(/…$/, '').replace(/ \S*$|.$/u, '')}…`;
+  }
 }

@@ -1,9 +1,10 @@
 import { element, escapeXml, path } from '../draw/svg';
-import { CANVAS } from '../frame';
 import {
+  type Box,
   boxAround,
   boxContains,
   distance,
+  distanceToLines,
   ends,
   joinLines,
   type Line,
@@ -16,6 +17,8 @@ import type { Layout } from './layout';
 import { BASELINE_DROP, nameOf, type TextStyle, textGroup, textWidth } from './text';
 
 const STEP = 3;
+/** About the width of a phone. */
+const REPEAT_GAP = 380;
 const MAX_BEND_RADIANS = 0.75;
 const SHORT_FORMS = new Map([
   ['Avenue', 'Ave'],
@@ -49,32 +52,63 @@ function bendOf(line: Line): number {
     );
 }
 
+/** The same line, moved sideways. */
+function shifted(run: Line, offset: number): Line {
+  const [from, to] = ends(run);
+  const scale = offset / (distance(from, to) || 1);
+  return run.map(([x, y]) => [x + (from[1] - to[1]) * scale, y + (to[0] - from[0]) * scale]);
+}
+
+export interface StreetOptions {
+  /** Names go as near this as they can. */
+  near: Point;
+  /** Where badges have yet to go. */
+  avoid: Point[];
+}
+
 function nameAlong(
   layout: Layout,
   lines: Line[],
   text: string,
   style: TextStyle,
-  near: Point,
+  { near, avoid }: StreetOptions,
 ): boolean {
   const count = Math.ceil(textWidth(text, style) / STEP) + 2;
+  const middleOfRun = (run: Line): Point => run[count >> 1] as Point;
+  const earlier = layout.find('street', text).flatMap(({ boxes }) => boxes.slice(0, 1));
+  const boxesOf = (run: Line, size: number): Box[] => run.map((point) => boxAround(point, size));
   const [best] = lines
     .flatMap((line) =>
       line.flatMap((start, index) =>
-        boxContains(CANVAS, start) && index + count <= line.length
+        boxContains(layout.canvas, start) && index + count <= line.length
           ? [line.slice(index, index + count)]
           : [],
       ),
     )
-    .map((run) => ({
-      run,
-      bend: bendOf(run),
-      boxes: run.map((point) => boxAround(point, style.size)),
-      gap: distance(run[count >> 1] as Point, near),
-    }))
-    .filter(({ bend, boxes }) => bend <= MAX_BEND_RADIANS && layout.isFree(boxes))
-    .map(({ run, boxes, bend, gap }) => {
-      const hasMargin = layout.isFree(run.map((point) => boxAround(point, style.size * 2.5)));
-      return { run, boxes, cost: gap + bend * 150 + (hasMargin ? 0 : 100) };
+    .filter(([start]) =>
+      earlier.every(({ left, top }) => distance([left, top], start as Point) > REPEAT_GAP),
+    )
+    .map((run) => ({ run, bend: bendOf(run) }))
+    .filter(({ bend }) => bend <= MAX_BEND_RADIANS)
+    .flatMap(({ run, bend }) => {
+      // A walk is drawn along the street, so there the name goes beside it.
+      const offsets = layout.crossesWalk(boxesOf(run, style.size)) ? [0, -1.4, 1.4] : [0];
+      return offsets.map((offset) => ({
+        run: shifted(run, offset * style.size),
+        cost: distance(middleOfRun(run), near) + bend * 150 + Math.abs(offset) * 40,
+      }));
+    })
+    .map((option) => ({ ...option, boxes: boxesOf(option.run, style.size) }))
+    .filter(({ boxes }) => layout.isFree(boxes))
+    .map(({ run, boxes, cost }) => {
+      const crowded = !layout.isFree(boxesOf(run, style.size * 2.5));
+      const displaced = avoid.filter((at) => distanceToLines([ends(run)], at) < style.size * 2);
+      const hidden = layout.crossesWalk(boxes);
+      return {
+        run,
+        boxes,
+        cost: cost + (crowded ? 100 : 0) + displaced.length * 150 + (hidden ? 400 : 0),
+      };
     })
     .sort((a, b) => a.cost - b.cost);
   if (!best) return false;
@@ -92,8 +126,13 @@ function nameAlong(
   return true;
 }
 
-/** Names each street once, on a straight and free stretch near a point, shortened if need be. */
-export function nameStreets(layout: Layout, ways: Shape[], style: TextStyle, near: Point): void {
+/** Names each street on a straight and free stretch, shortened if need be, and a long one again. */
+export function nameStreets(
+  layout: Layout,
+  ways: Shape[],
+  style: TextStyle,
+  options: StreetOptions,
+): void {
   const streets = new Map<string, Line[]>();
   for (const { tags, lines } of ways) {
     const name = nameOf(tags);
@@ -101,8 +140,9 @@ export function nameStreets(layout: Layout, ways: Shape[], style: TextStyle, nea
   }
   for (const [name, pieces] of streets) {
     const forms = [name, name.replace(/(?<= )\S+/g, (word) => SHORT_FORMS.get(word) ?? word)];
-    if (forms.some((form) => layout.has('street', form))) continue;
+    if (forms.some((form) => layout.find('street', form).length > 0)) continue;
     const lines = joinLines(pieces).map((line) => smoothed(resample(line, STEP)));
-    forms.some((form) => nameAlong(layout, lines, form, style, near));
+    const placed = forms.find((form) => nameAlong(layout, lines, form, style, options));
+    if (placed) while (nameAlong(layout, lines, placed, style, options));
   }
 }

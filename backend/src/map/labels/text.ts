@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { mapColours as colours } from '@fitness/map';
 import { create, type Font } from 'fontkit';
-import { element, stroke } from '../draw/svg';
+import { colours, element, stroke } from '../draw/svg';
+import { namesOf } from '../osm/kinds';
 import type { Tags } from '../osm/parse';
 
 const { resolve } = createRequire(import.meta.url);
@@ -48,17 +48,18 @@ export function textWidth(text: string, { font, size }: TextStyle): number {
   return (metrics.layout(text).advanceWidth / metrics.unitsPerEm + spaces * WORD_SPACING) * size;
 }
 
+function hasGlyph(letter: string): boolean {
+  return FONTS.plain.metrics.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0);
+}
+
 /** The name on the sign, or the English one where the typeface lacks its letters. */
 export function nameOf(tags: Tags): string | undefined {
-  return [tags.name, tags['name:en']]
-    .map((name) => name?.normalize().replace(/\s+/g, ' ').trim())
-    .find(
-      (name) =>
-        name &&
-        [...name].every((letter) =>
-          FONTS.plain.metrics.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0),
-        ),
-    );
+  return namesOf(tags).find((name) => [...name].every(hasGlyph));
+}
+
+/** A name without the characters that the typeface lacks, such as emoji. */
+export function drawable(name: string): string {
+  return [...name.normalize()].filter(hasGlyph).join('').replace(/\s+/g, ' ').trim();
 }
 
 /** Sets `<text>` elements over a halo that keeps them legible on any ground. */

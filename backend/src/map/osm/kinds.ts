@@ -41,7 +41,7 @@ const POIS = {
   busStop: { highway: 'bus_stop', amenity: 'bus_station' },
   bikeParking: { amenity: 'bicycle_parking' },
   carParking: { amenity: 'parking', building: 'parking' },
-  gate: { barrier: 'gate lift_gate swing_gate' },
+  gate: { barrier: 'gate lift_gate swing_gate sliding_gate kissing_gate wicket_gate entrance' },
   tree: { natural: 'tree' },
 } satisfies TagRules;
 
@@ -83,4 +83,23 @@ export function isForSport({ leisure = '', building = '' }: Tags): boolean {
   return [leisure, building].some((use) =>
     /^(sports_centre|sports_hall|fitness_centre)$/.test(use),
   );
+}
+
+export function isPublic({ access }: Tags): boolean {
+  return access !== 'private' && access !== 'no';
+}
+
+const HOUSE_NUMBER = /^\d+ ?[a-z]?(\W+\d+ ?[a-z]?)*$/i;
+const MAX_NAME_LENGTH = 120;
+
+/** The name on the sign, then the English one. A house number entered as a name is not one. */
+export function namesOf(tags: Tags): string[] {
+  return [tags.name, tags['name:en']]
+    .map((name = '') =>
+      name
+        .normalize()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    )
+    .filter((name) => name !== '' && name.length <= MAX_NAME_LENGTH && !HOUSE_NUMBER.test(name));
 }

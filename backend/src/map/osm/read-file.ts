@@ -1,33 +1,38 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
-import { NOT_AN_EXPORT, type OsmExport, parseOsm } from './parse';
+import { MAX_EXPORT_MEGABYTES, MEGABYTE } from '@fitness/contract';
+import { ExportError, NOT_AN_EXPORT, type OsmExport, parseOsm } from './parse';
 
-const MEGABYTE = 1_000_000;
-const MAX_MEGABYTES = 50;
-const PACKED = /\.(pbf|gz|bz2|zip)$/i;
+/** How gzip, bzip2, zip and PBF files begin. */
+// biome-ignore lint/suspicious/noControlCharactersInRegex: these are bytes
+const COMPRESSED = /^(\x1f\x8b|BZh|PK\x03\x04|.{4,8}OSMHeader)/s;
 
-async function readChecked(file: string): Promise<OsmExport> {
-  const stats = await stat(file).catch(({ code }: NodeJS.ErrnoException) => {
-    throw new Error(code === 'ENOENT' ? 'does not exist.' : `cannot be read (${code}).`);
-  });
-  if (!stats.isFile()) throw new Error('is not a file.');
-  if (stats.size === 0) throw new Error('is empty. Export it again.');
-  if (PACKED.test(file)) throw new Error(`is compressed, so it ${NOT_AN_EXPORT}`);
-  if (stats.size > MAX_MEGABYTES * MEGABYTE) {
-    const size = Math.ceil(stats.size / MEGABYTE);
-    throw new Error(
-      `is ${size} MB, and the limit is ${MAX_MEGABYTES} MB. Export about 1 km around the centre.`,
-    );
+/** `name` is what an error calls the file. */
+export function decodeExport(name: string, bytes: Buffer): OsmExport {
+  try {
+    if (bytes.length === 0) throw new ExportError('is empty. Export it again.');
+    if (COMPRESSED.test(bytes.toString('latin1', 0, 20))) {
+      throw new ExportError(`is compressed, so it ${NOT_AN_EXPORT}`);
+    }
+    if (!isUtf8(bytes)) throw new ExportError(`is not UTF-8 text, so it ${NOT_AN_EXPORT}`);
+    return parseOsm(bytes.toString().trimStart());
+  } catch (error) {
+    throw error instanceof ExportError ? new ExportError(`${name} ${error.message}`) : error;
   }
-  const bytes = await readFile(file);
-  if (!isUtf8(bytes)) throw new Error(`is not UTF-8 text, so it ${NOT_AN_EXPORT}`);
-  return parseOsm(bytes.toString().trimStart());
 }
 
 export async function readExport(file: string): Promise<OsmExport> {
-  try {
-    return await readChecked(file);
-  } catch (cause) {
-    throw new Error(`${file} ${(cause as Error).message}`, { cause });
+  const unreadable = ({ code }: NodeJS.ErrnoException): never => {
+    const cause = code === 'ENOENT' ? 'does not exist' : `cannot be read (${code})`;
+    throw new ExportError(`${file} ${cause}.`);
+  };
+  const stats = await stat(file).catch(unreadable);
+  if (!stats.isFile()) throw new ExportError(`${file} is not a file.`);
+  const size = Math.ceil(stats.size / MEGABYTE);
+  if (size > MAX_EXPORT_MEGABYTES) {
+    throw new ExportError(
+      `${file} is ${size} MB, and the limit is ${MAX_EXPORT_MEGABYTES} MB. Export about 1 km around the centre.`,
+    );
   }
+  return decodeExport(file, await readFile(file).catch(unreadable));
 }

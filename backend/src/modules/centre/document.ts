@@ -28,6 +28,7 @@ export function toDocument(input: ParsedInput<typeof saveCentre, 'body'>): strin
     ...input,
     eircode: input.eircode ?? null,
     privacyUrl: input.privacyUrl ?? null,
+    rooms: input.rooms ?? [],
     phone: normalise('phone', input.phone),
     contacts: input.contacts.map(({ label, phone, email }, index) => ({
       label,
@@ -44,6 +45,7 @@ export function toCentre({ document, version }: { document: string; version: num
   return {
     ...stored,
     privacyUrl: stored.privacyUrl ?? null,
+    rooms: stored.rooms ?? [],
     phoneDisplay: displayPhone(stored.phone),
     contacts: stored.contacts.map((contact) => ({
       ...contact,

@@ -40,6 +40,7 @@ test('what staff type is stored in one form', async () => {
   expect(saved.body.centre).toEqual({
     ...typed,
     privacyUrl: null,
+    rooms: [],
     name: 'Spórt & Snámh',
     address: 'College Road\nDublin 9',
     eircode: 'D09V209',
@@ -100,6 +101,17 @@ test.each([
   ['lat', 'from -90 to 90', { lat: 533.852 }],
   ['openingHours.0.open', 'Say 7am or 7pm', hours(['7', '22:00'])],
   ['openingHours.0.close', 'Say 17:30, or 05:30', hours(['9.00', '5.30'])],
+  ['openingHours.0.close', 'Say 22:00, or 10:00am', hours(['2pm', '10.00'])],
+  ['openingHours.0.close', 'Say 22:00, or 10:00am', hours(['11.00', '10.00'])],
+  ['openingHours.0.close', 'Say 23:30, or 11:30am', hours(['2pm', '11:30'])],
+  ['openingHours.0.close', 'Say 12:00am or 12:00pm', hours(['6pm', '12.00'])],
+  ['rooms.0.note', 'Write a note', { rooms: [{ name: 'Pool' }] }],
+  ['rooms.0.pin.lng', 'negative', { rooms: [{ name: 'Pitch', pin: { lat: 53.38, lng: 6.25 } }] }],
+  [
+    'rooms.1.name',
+    'listed twice',
+    { rooms: ['Halla Mór', 'halla mor'].map((name) => ({ name, note: 'Upstairs' })) },
+  ],
   ['openingHours.1.open', 'Overlaps 07:00–14:00', hours(['7am', '2pm'], ['1pm', '9pm'])],
   ['openingHours.0.open', 'Overlaps 07:00–01:00', hours(['8pm', '9pm'], ['7am', '1am'])],
   ['exceptions.0.date', 'real date', exceptions({ date: '2027-02-29', closed: true })],
@@ -125,4 +137,20 @@ test('of two saves from the same copy, the second is refused', async () => {
     expect((await save('Second')).body.code).toBe('edit_conflict');
   }
   expect((await staff.get('/centre')).body.centre.name).toBe('First 1');
+});
+
+test('a period that runs late into the next morning can be saved again as it was read', async () => {
+  const { staff } = await openCentre();
+  const { centre } = (await staff.put('/admin/centre', { ...typed, ...hours(['2pm', '10am']) }))
+    .body;
+  expect(centre.openingHours).toMatchObject([{ open: '14:00', close: '10:00' }]);
+  expect((await staff.put('/admin/centre', centre)).status).toBe(200);
+});
+
+test('a save that leaves out the rooms keeps them', async () => {
+  const { staff } = await openCentre();
+  const rooms = [{ name: 'Pitch 1', note: '', pin: { lat: 53.386, lng: -6.257 } }];
+  await staff.put('/admin/centre', { ...typed, rooms });
+  expect((await staff.put('/admin/centre', typed)).body.centre.rooms).toEqual(rooms);
+  expect((await staff.put('/admin/centre', { ...typed, rooms: [] })).body.centre.rooms).toEqual([]);
 });

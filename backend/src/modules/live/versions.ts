@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import {
   type Endpoint,
   getCentre,
+  getMap,
   getMembershipTypes,
   getNews,
   getOffers,
@@ -16,6 +17,7 @@ const ENDPOINTS: Record<PublicResource, Endpoint> = {
   timetable: getTimetable,
   swims: getSwimTimes,
   centre: getCentre,
+  map: getMap,
   news: getNews,
   offers: getOffers,
   membershipTypes: getMembershipTypes,

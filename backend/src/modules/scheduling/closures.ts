@@ -201,7 +201,7 @@ export function closureRoutes(routes: Routes, { integrations }: Context): void {
     const before = await loadCentre(trx);
     // Version 0 lets the first save, too, refuse to overwrite a colleague's.
     const { version } = editable(before ?? { version: 0 });
-    const document = toDocument(body);
+    const document = toDocument({ ...body, rooms: body.rooms ?? before?.rooms });
     const cancellations = await planCancellations(trx, { before, after: body }, now);
     const affected = cancellations.classes.length + cancellations.swims.length > 0;
     const counts = countsLabel(cancellations);

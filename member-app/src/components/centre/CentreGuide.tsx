@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { Contacts } from './Contacts';
 import { Facilities } from './Facilities';
 import { GettingHere } from './GettingHere';
-import { JourneyPicker } from './JourneyPicker';
 import { OpeningHours } from './OpeningHours';
-import { PlaceCard } from './PlaceCard';
 import { QuickActions } from './QuickActions';
 import { StatusLine } from './StatusLine';
 
@@ -19,9 +17,7 @@ export function CentreGuide({ centre }: { centre: Centre }): ReactNode {
     <>
       <StatusLine status={status} hours={hours} />
       <QuickActions centre={centre} status={status} />
-      <PlaceCard centre={centre} />
-      <JourneyPicker centre={centre} />
-      <GettingHere notes={centre.gettingHere} />
+      <GettingHere centre={centre} />
       <Contacts centre={centre} status={status} />
       {hours}
       <Facilities facilities={centre.facilities} />

@@ -1,42 +1,37 @@
-import { type Centre, gettingHereMode } from '@fitness/contract';
-import { Icon, radius, Section, space, Text, themed, usePalette } from '@fitness/ui';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { TRAVEL_LABELS } from './travel-modes';
+import type { Centre } from '@fitness/contract';
+import { Card } from '@fitness/ui';
+import { type ReactNode, useMemo } from 'react';
+import { MapCredit } from '@/components/map/MapCredit';
+import { MapPreview } from '@/components/map/MapPreview';
+import { marksFor } from '@/components/map/marks';
+import { useDisplayedMap } from '@/hooks/map';
+import { useWalks } from '@/hooks/walks';
+import { AddressCard } from './AddressCard';
+import { DirectionsButton } from './DirectionsButton';
+import { TravelModes } from './TravelModes';
+import { noteFor, TravelNote } from './TravelNote';
+import { WalkGuide } from './WalkGuide';
 
-/** The staff's notes, under one heading for each way of arriving. */
-export function GettingHere({ notes }: { notes: Centre['gettingHere'] }): ReactNode {
-  const styles = useStyles();
-  const { neutral } = usePalette();
-  if (notes.length === 0) return null;
+/** The way of travelling, its walks on the map, the maps app and the address. */
+export function GettingHere({ centre }: { centre: Centre }): ReactNode {
+  const map = useDisplayedMap(centre);
+  const walks = useWalks(map);
+  const { chosen } = walks;
+  const marks = useMemo(() => map && marksFor(map, centre, { chosen }), [map, centre, chosen]);
   return (
-    <Section title="Getting here">
-      {gettingHereMode.options.map((mode) => {
-        const texts = notes.filter((note) => note.mode === mode).map(({ text }) => text);
-        return (
-          texts.length > 0 && (
-            <View key={mode} style={styles.note}>
-              <View style={styles.badge}>
-                <Icon glyph={TRAVEL_LABELS[mode].icon} size={18} color={neutral.text} />
-              </View>
-              <View style={styles.text}>
-                <Text variant="strong" level={3}>
-                  {TRAVEL_LABELS[mode].label}
-                </Text>
-                <Text selectable tone="secondary">
-                  {texts.join('\n')}
-                </Text>
-              </View>
-            </View>
-          )
-        );
-      })}
-    </Section>
+    <>
+      <TravelModes />
+      {!!(map ?? noteFor(centre, walks.mode)) && (
+        <Card flush>
+          {map && marks && <MapPreview map={map} marks={marks} />}
+          {map && <MapCredit map={map} />}
+          <WalkGuide centre={centre} walks={walks} />
+        </Card>
+      )}
+      <DirectionsButton centre={centre} />
+      <AddressCard centre={centre} />
+      <TravelNote centre={centre} mode="entrance" />
+      <TravelNote centre={centre} mode="access" />
+    </>
   );
 }
-
-const useStyles = themed((palette) => ({
-  note: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingBottom: space.xs },
-  badge: { padding: 9, borderRadius: radius.pill, backgroundColor: palette.neutral.tint },
-  text: { flex: 1 },
-}));

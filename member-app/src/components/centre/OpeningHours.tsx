@@ -35,13 +35,14 @@ function Day({ day, name, today }: { day: DayHours; name: string; today?: boolea
 /** The next seven days as they will really be, then the exceptions after those. */
 export function OpeningHours({ hours, now }: { hours: Hours; now: number }): ReactNode {
   const styles = useStyles();
-  const { week, later } = comingHours(hours, now);
+  const { overnight, week, later } = comingHours(hours, now);
   const today = inDublin(now).date;
   const dated = (date: string): string =>
     daysBetween(today, date) < 300 ? dayLabel(date) : `${dayLabel(date)} ${date.slice(0, 4)}`;
-  const list = (days: DayHours[]): ReactNode => (
+  const list = (days: DayHours[], first?: ReactNode): ReactNode => (
     <Card flush>
       <View role="list" style={styles.list}>
+        {first}
         {days.map((day) => (
           <Day
             key={day.date}
@@ -55,7 +56,9 @@ export function OpeningHours({ hours, now }: { hours: Hours; now: number }): Rea
   );
   return (
     <>
-      <Section title="Opening hours">{list(week)}</Section>
+      <Section title="Opening hours">
+        {list(week, overnight && <Day day={overnight} name="Since yesterday" />)}
+      </Section>
       {later.length > 0 && <Section title="Holidays and changes">{list(later)}</Section>}
     </>
   );

@@ -23,6 +23,7 @@ import { dial, openDirections, writeTo } from './contact-actions';
 interface ActionProps {
   icon: IconComponent;
   label: string;
+  /** For screen readers. Others see it in the status line just above. */
   detail?: string;
   main?: boolean;
   onPress: () => void;
@@ -43,11 +44,6 @@ function Action({ icon, label, detail, main, onPress }: ActionProps): ReactNode 
       <Text variant="smallStrong" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-      {!!detail && (
-        <Text variant="caption" tone="secondary" style={styles.detail}>
-          {detail}
-        </Text>
-      )}
     </Touchable>
   );
 }
@@ -68,7 +64,7 @@ export function QuickActions({
       <Action
         icon={Phone}
         label="Call"
-        detail={status.opens && `Opens\n${status.opens}`}
+        detail={status.opens && `Opens ${status.opens}`}
         onPress={() => dial(centre.phone, centre.phoneDisplay)}
       />
       <Action icon={Mail} label="E-mail" onPress={() => writeTo(centre.email, centre.name)} />
@@ -92,5 +88,4 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.accent.tint,
   },
   mainDisc: { backgroundColor: palette.accentFill },
-  detail: { textAlign: 'center' },
 }));

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const TONES: Record<OpeningStatus['state'], Tone> = {
+export const STATUS_TONES: Record<OpeningStatus['state'], Tone> = {
   open: 'good',
   closing: 'caution',
   closed: 'bad',
@@ -20,7 +20,7 @@ export function StatusLine({
   hours: ReactNode;
 }): ReactNode {
   const [showing, setShowing] = useState(false);
-  const tone = TONES[status.state];
+  const tone = STATUS_TONES[status.state];
   const { text } = usePalette()[tone];
   return (
     <>
@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginTop: -space.md,
     marginBottom: -space.sm,
     borderRadius: radius.field,
   },

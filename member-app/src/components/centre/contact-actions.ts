@@ -1,4 +1,4 @@
-import type { Centre } from '@fitness/contract';
+import type { Centre, Room } from '@fitness/contract';
 import { directionsLinks, mapsAppFor } from '@fitness/map';
 import { addressLine, dialLink, mailLink } from '@fitness/text';
 import { toast } from '@fitness/ui';
@@ -24,11 +24,12 @@ export async function writeTo(email: string, about: string): Promise<void> {
   await openOrCopy([mailLink(email, `Enquiry: ${about}`)], fallback);
 }
 
-/** To the main entrance, by the remembered mode and in the remembered app. */
-export async function openDirections(centre: Centre): Promise<void> {
+/** To a room's own pin or else the main entrance, by the remembered mode and in the remembered app. */
+export async function openDirections(centre: Centre, room?: Room): Promise<void> {
   const platform = linkPlatform();
   const { mode, app: preferred } = useJourney.getState();
   const app = mapsAppFor(platform.os, preferred, mode);
   const fallback = { title: 'No maps app opened', what: 'Address', value: addressLine(centre) };
-  await openOrCopy(directionsLinks(centre, { platform, app, mode }), fallback);
+  const destination = room?.pin ? { name: room.name, ...room.pin } : centre;
+  await openOrCopy(directionsLinks(destination, { platform, app, mode }), fallback);
 }

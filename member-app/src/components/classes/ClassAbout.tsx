@@ -49,7 +49,7 @@ export function ClassAbout({ session, classType, member, now }: ClassAboutProps)
         <AddToCalendar sessionId={session.id} />
       )}
       <OtherSessions session={session} member={member} now={now} />
-      <DirectionsRow />
+      <DirectionsRow roomName={session.room} />
       {!!classType.description && (
         <Section title="About this class">
           <Text>{classType.description}</Text>

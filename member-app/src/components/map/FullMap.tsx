@@ -1,65 +1,100 @@
-import type { Centre } from '@fitness/contract';
-import type { MapPosition } from '@fitness/map';
+import type { Centre, Room } from '@fitness/contract';
 import { addressLine } from '@fitness/text';
-import { Button, space, Text, themed } from '@fitness/ui';
+import { Button, COLUMN, space, Text, themed } from '@fitness/ui';
 import { Stack } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openDirections } from '@/components/centre/contact-actions';
+import { TravelModes } from '@/components/centre/TravelModes';
+import { WalkGuide } from '@/components/centre/WalkGuide';
 import { BackButton } from '@/components/shell/BackButton';
 import { Page } from '@/components/shell/Page';
-import { describeMap } from './describe-map';
+import type { DisplayedMap } from '@/hooks/map';
+import { useWalks } from '@/hooks/walks';
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
+import { marksFor } from './marks';
 import type { Size } from './viewport';
 
-export function FullMap({ centre, pin }: { centre: Centre; pin: MapPosition }): ReactNode {
+interface FullMapProps {
+  centre: Centre;
+  map: DisplayedMap;
+  /** Shows this room's pin in place of the walks. */
+  room: Room | undefined;
+}
+
+/** The map over a panel that scrolls, or beside it in a wide window. */
+export function FullMap({ centre, map, room }: FullMapProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const wide = width > COLUMN && width > height;
   const [frame, setFrame] = useState<Size>();
+  const walks = useWalks(map);
+  const chosen = room ? undefined : walks.chosen;
+  const marks = useMemo(() => marksFor(map, centre, { chosen, room }), [map, centre, chosen, room]);
+  // The panel keeps its height from one walk to the next, so that the map does not jump.
+  const panel = wide ? styles.side : map.walks.length > 0 && !room ? styles.tall : styles.short;
   return (
     <Page name="Map">
       {/* On an iPhone, dragging the map to the right would otherwise go back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <View style={[styles.back, { top: insets.top + space.md }]}>
+      <View style={[styles.back, { top: insets.top + space.sm }]}>
         <BackButton parent="/centre" />
       </View>
-      <GestureHandlerRootView
-        testID="map-frame"
-        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-        // The status bar stays on the page's colour: in dark mode it would vanish over the map.
-        style={[styles.frame, { marginTop: insets.top }]}
-      >
-        {!!frame?.width && (
-          <MapCanvas
-            key={[frame.width, frame.height, pin.x, pin.y].join()}
-            frame={frame}
-            pin={pin}
-            description={describeMap(centre)}
-          />
-        )}
-      </GestureHandlerRootView>
-      <MapCredit />
-      <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.lg) }]}>
-        <View>
-          <Text variant="heading" level={1} numberOfLines={2}>
-            {centre.name}
-          </Text>
-          <Text variant="small" tone="secondary" numberOfLines={2}>
-            {addressLine(centre)}
-          </Text>
-        </View>
-        <Button icon={Navigation} label="Directions" onPress={() => openDirections(centre)} />
+      {/* The status bar stays on the page's colour, so that it can be read. */}
+      <View style={[styles.screen, wide && styles.row, { marginTop: insets.top }]}>
+        <GestureHandlerRootView
+          testID="map-frame"
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+          style={styles.frame}
+        >
+          {frame && <MapCanvas map={map} marks={marks} frame={frame} />}
+        </GestureHandlerRootView>
+        <ScrollView
+          style={panel}
+          contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, space.lg) }}
+        >
+          <MapCredit map={map} />
+          {!room && map.walks.length > 0 && (
+            <>
+              <View style={styles.padded}>
+                <TravelModes />
+              </View>
+              <WalkGuide centre={centre} walks={walks} />
+            </>
+          )}
+          <View style={styles.padded}>
+            <View>
+              <Text variant="heading" level={1}>
+                {room?.name ?? centre.name}
+              </Text>
+              <Text variant="small" tone="secondary">
+                {room ? room.note || centre.name : addressLine(centre)}
+              </Text>
+            </View>
+            <Button
+              icon={Navigation}
+              label="Directions"
+              onPress={() => openDirections(centre, room)}
+            />
+          </View>
+        </ScrollView>
       </View>
     </Page>
   );
 }
 
 const useStyles = themed((palette) => ({
-  back: { position: 'absolute', zIndex: 1, left: space.gutter },
+  back: { position: 'absolute', zIndex: 1, left: space.sm },
+  screen: { flex: 1 },
+  row: { flexDirection: 'row' },
   frame: { flex: 1, backgroundColor: palette.well },
-  panel: { gap: space.md, paddingHorizontal: space.gutter },
+  side: { flexGrow: 0, flexShrink: 0, width: '42%', maxWidth: 380 },
+  tall: { flexGrow: 0, height: '44%' },
+  short: { flexGrow: 0, maxHeight: '44%' },
+  padded: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

@@ -1,17 +1,20 @@
-import type { MapPosition } from '@fitness/map';
-import { RoundButton, space } from '@fitness/ui';
-import { Image } from 'expo-image';
+import { RoundButton, space, TARGET } from '@fitness/ui';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { addWheelAndKeyListeners } from '@/device/wheel-and-keys';
-import { bundledMap } from '@/lib/bundled-map';
-import { Bearings, Pin } from './marks';
+import type { DisplayedMap } from '@/hooks/map';
+import { MapLayers } from './MapLayers';
+import { focusOf, type MapMarks } from './marks';
+import { SCALE_BAR_INSET, ScaleBar } from './ScaleBar';
 import { type MapCamera, useMapCamera } from './useMapCamera';
 import { type Size, zoomRange } from './viewport';
+
+/** A row of buttons along the top: Back, which the screen adds, and those here. */
+const INSETS = { top: TARGET + space.sm, right: 0, bottom: SCALE_BAR_INSET, left: 0 };
 
 function gesturesFor(camera: MapCamera): ComposedGesture {
   return Gesture.Simultaneous(
@@ -32,66 +35,59 @@ function gesturesFor(camera: MapCamera): ComposedGesture {
   );
 }
 
-/** Keeps a view's top left corner on a place on the map, at any zoom. */
-function stuckTo(place: MapPosition, { drawn }: MapCamera): Animated.WithAnimatedObject<ViewStyle> {
-  const down = (place.y * bundledMap.height) / bundledMap.width;
-  return {
-    position: 'absolute',
-    transform: [
-      { translateX: Animated.add(drawn.x, Animated.multiply(drawn.width, place.x)) },
-      { translateY: Animated.add(drawn.y, Animated.multiply(drawn.width, down)) },
-    ],
-  };
-}
-
 interface MapCanvasProps {
+  map: DisplayedMap;
+  marks: MapMarks;
   frame: Size;
-  pin: MapPosition;
-  description: string;
 }
 
 /** The map to pinch, drag and zoom. It fills its parent, whose size is `frame`. */
-export function MapCanvas({ frame, pin, description }: MapCanvasProps): ReactNode {
-  const [camera, width] = useMapCamera(frame, pin);
+export function MapCanvas({ map, marks, frame }: MapCanvasProps): ReactNode {
+  const viewport = useMemo(
+    () => ({ levels: map.levels, frame, insets: INSETS, focus: focusOf(marks) }),
+    [map.levels, frame, marks],
+  );
+  const [view, camera] = useMapCamera(viewport);
   const gestures = useMemo(() => gesturesFor(camera), [camera]);
   const surface = useRef<View>(null);
   useEffect(() => {
     if (surface.current) return addWheelAndKeyListeners(surface.current, camera);
   }, [camera]);
-  const { whole, max } = zoomRange(bundledMap, frame);
-  const scale = Animated.divide(camera.drawn.width, bundledMap.width);
+  const { min, max } = zoomRange(viewport);
   return (
     <>
       <View
         ref={surface}
         accessible
         role="img"
-        aria-label={description}
+        aria-label={marks.description}
         tabIndex={0}
         style={styles.surface}
       >
         <GestureDetector gesture={gestures}>
           <View aria-hidden collapsable={false} style={styles.surface}>
-            <Animated.View style={stuckTo({ x: 0.5, y: 0.5 }, camera)}>
-              <Animated.View style={[styles.picture, { transform: [{ scale }] }]}>
-                <Image testID="map-picture" source={bundledMap.image} style={styles.surface} />
-              </Animated.View>
-            </Animated.View>
-            <Animated.View testID="map-pin" style={stuckTo(pin, camera)}>
-              <Pin />
-            </Animated.View>
+            <MapLayers map={map} marks={marks} view={view} />
           </View>
         </GestureDetector>
       </View>
-      <Bearings width={width} />
+      <ScaleBar map={map} width={view.width} />
       <View style={styles.buttons}>
-        <RoundButton icon={LocateFixed} label="Show the entrance" onPress={camera.recentre} />
-        <RoundButton icon={Plus} label="Zoom in" disabled={width >= max} onPress={camera.zoomIn} />
         <RoundButton
           icon={Minus}
           label="Zoom out"
-          disabled={width <= whole}
+          disabled={view.width <= min}
           onPress={camera.zoomOut}
+        />
+        <RoundButton
+          icon={Plus}
+          label="Zoom in"
+          disabled={view.width >= max}
+          onPress={camera.zoomIn}
+        />
+        <RoundButton
+          icon={LocateFixed}
+          label={marks.walk ? 'Show the whole walk' : 'Show the entrance'}
+          onPress={camera.reset}
         />
       </View>
     </>
@@ -100,14 +96,11 @@ export function MapCanvas({ frame, pin, description }: MapCanvasProps): ReactNod
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden', outlineOffset: -2 },
-  // It is centred on its parent's corner, because a view is scaled about its centre.
-  picture: {
+  buttons: {
     position: 'absolute',
-    left: -bundledMap.width / 2,
-    top: -bundledMap.height / 2,
-    width: bundledMap.width,
-    height: bundledMap.height,
-    pointerEvents: 'none',
+    top: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    gap: space.sm,
   },
-  buttons: { position: 'absolute', right: space.md, bottom: space.md, gap: space.sm },
 });

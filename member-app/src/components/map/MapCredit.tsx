@@ -2,13 +2,13 @@ import { space, Text, Touchable } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { openFirst } from '@/device/links';
-import { bundledMap } from '@/lib/bundled-map';
+import type { DisplayedMap } from '@/hooks/map';
 
 const LICENCE = 'https://www.openstreetmap.org/copyright';
 
 /** OpenStreetMap asks that its credit link to its licence. The sample map holds none of its data. */
-export function MapCredit(): ReactNode {
-  const { attribution, sample } = bundledMap;
+export function MapCredit({ map }: { map: DisplayedMap }): ReactNode {
+  const { attribution, sample } = map;
   const text = (
     <Text variant="caption" tone="secondary" style={[styles.text, !sample && styles.underlined]}>
       {attribution}

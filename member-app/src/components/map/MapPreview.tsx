@@ -1,67 +1,60 @@
-import type { Centre } from '@fitness/contract';
-import { type MapPosition, mapColours } from '@fitness/map';
-import { Icon, radius, space, Touchable } from '@fitness/ui';
-import { Image } from 'expo-image';
+import { COLUMN, Icon, radius, space, Touchable } from '@fitness/ui';
 import { router } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { bundledMap } from '@/lib/bundled-map';
-import { describeMap } from './describe-map';
-import { Bearings, Pin } from './marks';
-import { middleOf, placeMap, pointInFrame, zoomRange } from './viewport';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { DisplayedMap } from '@/hooks/map';
+import { MapLayers } from './MapLayers';
+import { focusOf, type MapMarks } from './marks';
+import { SCALE_BAR_INSET, ScaleBar } from './ScaleBar';
+import { useMapCamera } from './useMapCamera';
 
-/** Any narrower, and the picture's labels are too small to read. */
-const LEGIBLE_WIDTH = 420;
-const HEIGHT = 264;
+const HEIGHT = 280;
+/** The scale bar and the expand button are both along the bottom. */
+const INSETS = { top: 0, right: 0, bottom: SCALE_BAR_INSET + space.xs, left: 0 };
 
-/** The part of the map around the entrance. A tap opens all of it. */
-export function MapPreview({ centre, pin }: { centre: Centre; pin: MapPosition }): ReactNode {
-  const [frame, setFrame] = useState({ width: 350, height: HEIGHT });
-  const width = Math.max(zoomRange(bundledMap, frame).fill, LEGIBLE_WIDTH);
-  const view = placeMap(bundledMap, frame, { width, anchor: pin, at: middleOf(frame) });
-  const tip = pointInFrame(view, pin);
+/** The part of the map that holds the entrance and the chosen walk. A tap opens all of it. */
+export function MapPreview({ map, marks }: { map: DisplayedMap; marks: MapMarks }): ReactNode {
+  const column = Math.min(COLUMN, useWindowDimensions().width);
+  const [width, setWidth] = useState(column - 2 * (space.gutter + 1));
+  const frame = useMemo(() => ({ width, height: HEIGHT }), [width]);
+  const viewport = useMemo(
+    () => ({ levels: map.levels, frame, insets: INSETS, focus: focusOf(marks) }),
+    [map.levels, frame, marks],
+  );
+  const [view] = useMapCamera(viewport);
   return (
-    <View>
-      <Touchable
-        role="link"
-        aria-label={`Open the map. ${describeMap(centre)}`}
-        onPress={() => router.push('/map')}
-        style={styles.corners}
+    <Touchable
+      role="link"
+      aria-label={`Open the map. ${marks.description}`}
+      onPress={() => router.push('/map')}
+      style={styles.corners}
+    >
+      <View
+        testID="map-frame"
+        aria-hidden
+        // A hidden tab is laid out with no width.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        style={[styles.frame, styles.corners]}
       >
-        <View
-          aria-hidden
-          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-          style={[styles.frame, styles.corners]}
-        >
-          <Image
-            testID="map-picture"
-            source={bundledMap.image}
-            style={[styles.placed, { left: view.x, top: view.y, width, height: view.height }]}
-          />
-          <View testID="map-pin" style={[styles.placed, { left: tip.x, top: tip.y }]}>
-            <Pin />
-          </View>
-          <View style={styles.expand}>
-            <Icon glyph={Maximize} size={16} color={mapColours.text} />
-          </View>
+        <MapLayers map={map} marks={marks} view={view} />
+        <ScaleBar map={map} width={view.width} />
+        <View style={[styles.expand, { backgroundColor: map.colours.halo }]}>
+          <Icon glyph={Maximize} size={16} color={map.colours.text} />
         </View>
-      </Touchable>
-      <Bearings width={width} />
-    </View>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   corners: { borderTopLeftRadius: radius.card - 1, borderTopRightRadius: radius.card - 1 },
-  frame: { height: HEIGHT, overflow: 'hidden', backgroundColor: mapColours.ground },
-  placed: { position: 'absolute' },
+  frame: { height: HEIGHT, overflow: 'hidden' },
   expand: {
     position: 'absolute',
-    top: space.sm,
+    bottom: space.sm,
     right: space.sm,
-    padding: space.sm,
+    padding: 7,
     borderRadius: radius.pill,
-    backgroundColor: mapColours.halo,
   },
 });

@@ -22,12 +22,23 @@ export function hoursOn({ openingHours, exceptions }: Hours, date: string): DayH
   return { date, exception, spans: spans.sort((a, b) => a.open.localeCompare(b.open)) };
 }
 
-/** Today and the next six days as they will really be, then each exception after those. */
-export function comingHours(hours: Hours, now: number): { week: DayHours[]; later: DayHours[] } {
-  const today = inDublin(now).date;
+interface ComingHours {
+  /** Yesterday's period, while it is still running. */
+  overnight: DayHours | undefined;
+  /** Today and the next six days as they will really be. */
+  week: DayHours[];
+  /** Each exception after those. */
+  later: DayHours[];
+}
+
+export function comingHours(hours: Hours, now: number): ComingHours {
+  const { date: today, time } = inDublin(now);
+  const yesterday = hoursOn(hours, addDays(today, -1));
+  const running = yesterday.spans.filter((span) => endsNextDay(span) && time < span.close);
   const lastDay = addDays(today, 6);
   const laterDates = hours.exceptions.map(({ date }) => date).filter((date) => date > lastDay);
   return {
+    overnight: running.length > 0 ? { ...yesterday, spans: running } : undefined,
     week: Array.from({ length: 7 }, (_, day) => hoursOn(hours, addDays(today, day))),
     later: laterDates.sort().map((date) => hoursOn(hours, date)),
   };

@@ -2,36 +2,32 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { Coordinates } from '@fitness/contract';
 import { mapColours, mapWidthMetres, positionOnMap } from '@fitness/map';
-import UPNG from 'upng-js';
+import { convertIndexedToRgb, decode } from 'fast-png';
 import { describe, expect, test } from 'vitest';
 import { at, block, ENTRANCE, line, Sketch } from '../../test/osm-sketch';
+import { type BundledMap, makeBundledMap } from './bundled-map';
 import { boxAround, overlap } from './geometry';
-import { makeMap, type RenderedMap } from './make-map';
 import { parseOsm } from './osm/parse';
 import { readExport } from './osm/read-file';
 
 /** Reads the picture at the place where the app would put a pin. */
-function lookAt({ png, details }: RenderedMap) {
-  const [pixels] = UPNG.toRGBA8(UPNG.decode(png.slice().buffer));
-  const rgba = Buffer.from(pixels);
+function lookAt({ png, details }: BundledMap) {
+  const rgb = convertIndexedToRgb(decode(png));
   return (point: Coordinates): string | undefined => {
     const { x, y } = positionOnMap(details.bounds, point) ?? expect.unreachable('off the map');
     const start =
-      4 * (Math.floor(y * details.height) * details.width + Math.floor(x * details.width));
-    // The palette may move a colour by a shade.
-    return Object.entries(mapColours).find(([, hex]) =>
-      Buffer.from(hex.slice(1), 'hex').every(
-        (part, index) => Math.abs(part - rgba[start + index]) <= 2,
-      ),
+      3 * (Math.floor(y * details.height) * details.width + Math.floor(x * details.width));
+    return Object.entries(mapColours.light).find(([, hex]) =>
+      Buffer.from(hex.slice(1), 'hex').every((part, index) => part === rgb[start + index]),
     )?.[0];
   };
 }
 
-function words({ labels }: RenderedMap): string[] {
+function words({ labels }: BundledMap): string[] {
   return labels.map(({ text }) => text);
 }
 
-function collisions({ labels, details }: RenderedMap, entrance: Coordinates): string[] {
+function collisions({ labels, details }: BundledMap, entrance: Coordinates): string[] {
   const { x, y } = positionOnMap(details.bounds, entrance);
   const pin = { text: 'pin', boxes: [boxAround([x * 360, y * 270 - 16], 24, 32)] };
   return [pin, ...labels].flatMap((one, index) =>
@@ -46,7 +42,7 @@ test('the picture is exactly its bounds, out to the corners', () => {
   const sketch = new Sketch()
     .way({ natural: 'water' }, block(-220, -160, -200, -140))
     .way({ leisure: 'park' }, block(200, 140, 220, 160));
-  const map = makeMap(sketch.osm, ENTRANCE, 450);
+  const map = makeBundledMap(sketch.osm, ENTRANCE, 450);
   const look = lookAt(map);
 
   expect(mapWidthMetres(map.details.bounds)).toBeCloseTo(450, 1);
@@ -78,7 +74,7 @@ test('draws each kind of thing as itself, and nothing that is out of sight', () 
     .way({}, block(100, -150, 200, -50), 'walls')
     .way({}, block(130, -120, 170, -80), 'courtyard')
     .multipolygon({ building: 'university' }, ['walls', 'courtyard']);
-  const look = lookAt(makeMap(sketch.osm, ENTRANCE, 450));
+  const look = lookAt(makeBundledMap(sketch.osm, ENTRANCE, 450));
 
   expect(line(0, 150, 0, 120, 0, 90, 0, 60).map(at).map(look)).toEqual([
     'mainRoad',
@@ -103,7 +99,7 @@ test.each([
     .way({}, line(-600, 50, 600, 50), 'near')
     .way({}, farBank, 'far')
     .multipolygon({ natural: 'water' }, ['near', 'absent', 'far']);
-  expect(lookAt(makeMap(sketch.osm, ENTRANCE, 450))(at([-100, 75]))).toBe(expected);
+  expect(lookAt(makeBundledMap(sketch.osm, ENTRANCE, 450))(at([-100, 75]))).toBe(expected);
 });
 
 test('picks out the sports building, though a kiosk is nearer the door', () => {
@@ -111,7 +107,7 @@ test('picks out the sports building, though a kiosk is nearer the door', () => {
     .way({ building: 'kiosk' }, block(2, 2, 12, 12))
     .way({ building: 'yes' }, block(-60, -60, -10, 20))
     .node({ leisure: 'sports_centre', name: 'Ionad Spóirt' }, [-30, -30]);
-  const map = makeMap(sketch.osm, ENTRANCE, 450);
+  const map = makeBundledMap(sketch.osm, ENTRANCE, 450);
 
   expect(line(-14, 16, 7, 7).map(at).map(lookAt(map))).toEqual(['centre', 'building']);
   expect(words(map)).toEqual(['Ionad Spóirt']);
@@ -127,7 +123,7 @@ test('writes names as they are, and falls back to English for letters that it ca
     .way({ highway: 'residential', name: 'Bóthar na Trá' }, line(50, 80, 0, 80))
     .node({ highway: 'bus_stop', name: 'Bóthar na Trá' }, [150, 80]);
 
-  expect(words(makeMap(sketch.osm, ENTRANCE, 450)).sort()).toEqual([
+  expect(words(makeBundledMap(sketch.osm, ENTRANCE, 450)).sort()).toEqual([
     'Bóthar na Trá',
     'Bóthar na Trá',
     'Institute',
@@ -142,7 +138,7 @@ test('draws the letters of every font style, which vanish silently without their
     .way({ building: 'yes', name: 'HHHH' }, block(-60, -100, 60, 0))
     .way({ leisure: 'park', name: 'MMMM' }, block(-200, 40, -100, 100))
     .way({ highway: 'residential', name: 'NNNN' }, line(50, 80, 200, 80));
-  const look = lookAt(makeMap(sketch.osm, ENTRANCE, 450));
+  const look = lookAt(makeBundledMap(sketch.osm, ENTRANCE, 450));
   const seen = new Set();
   for (let east = -200; east < 200; east += 2) {
     for (let south = -100; south < 100; south += 2) seen.add(look(at([east, south])));
@@ -156,7 +152,7 @@ test('gives a row of bike stands one badge, and keeps to the six nearest stops',
   for (const east of [-200, -160, -120, -80, -40, 10, 40, 80]) {
     sketch.node({ highway: 'bus_stop' }, [east, 70]);
   }
-  const { labels } = makeMap(sketch.osm, ENTRANCE, 450);
+  const { labels } = makeBundledMap(sketch.osm, ENTRANCE, 450);
   const metresEast = (kind: string) =>
     labels
       .filter(({ text }) => text === kind)
@@ -169,7 +165,7 @@ test('gives a row of bike stands one badge, and keeps to the six nearest stops',
 
 test('slides the view to stay on the export, and says that the entrance is near its edge', () => {
   const sketch = new Sketch().way({ building: 'yes' }, block(420, -420, 460, -380));
-  const { details, notes } = makeMap(sketch.osm, at([450, -400]), 450);
+  const { details, notes } = makeBundledMap(sketch.osm, at([450, -400]), 450);
 
   expect(details.bounds.east).toBeCloseTo(at([500, 0]).lng, 6);
   expect(details.bounds.north).toBeCloseTo(at([0, -500]).lat, 6);
@@ -182,7 +178,7 @@ test('a stray node at the pole breaks only its own stretch of road', () => {
     line(-200, 80, 200, 80, 200, 0),
   );
   const stray = xml.replace(/(id="200,0" lat=")[^"]+/, '$1-90');
-  expect(words(makeMap(parseOsm(stray), ENTRANCE, 450))).toEqual(['Long Road']);
+  expect(words(makeBundledMap(parseOsm(stray), ENTRANCE, 450))).toEqual(['Long Road']);
 });
 
 const EXPORTS = fileURLToPath(new URL('../../../../shared/osm/', import.meta.url));
@@ -200,7 +196,7 @@ describe.skipIf(!existsSync(EXPORTS))('real exports', () => {
       named: ['Terenure Badminton Centre', 'Whitehall Road', 'Poddle', 'busStop', 'bikeParking'],
     },
   ])('$file', async ({ file, entrance, named }) => {
-    const map = makeMap(await readExport(EXPORTS + file), entrance, 450);
+    const map = makeBundledMap(await readExport(EXPORTS + file), entrance, 450);
 
     expect(lookAt(map)(entrance)).toBe('centre');
     expect(words(map)).toEqual(expect.arrayContaining(named));
@@ -211,8 +207,10 @@ describe.skipIf(!existsSync(EXPORTS))('real exports', () => {
 });
 
 test('the sample campus shows what the demo’s notes mention, and claims no credit', async () => {
-  const osm = await readExport(fileURLToPath(new URL('sample-campus.osm', import.meta.url)));
-  const map = makeMap(osm, ENTRANCE, 450);
+  const osm = await readExport(
+    fileURLToPath(new URL('../demo/sample-campus.osm', import.meta.url)),
+  );
+  const map = makeBundledMap(osm, ENTRANCE, 450);
 
   expect(words(map)).toEqual(
     expect.arrayContaining([

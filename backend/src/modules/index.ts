@@ -8,6 +8,7 @@ import { centre } from './centre/routes';
 import { classMessages } from './class-messages/routes';
 import { classTypes } from './class-types/routes';
 import { classes } from './classes/routes';
+import { imports } from './imports/routes';
 import { live } from './live/routes';
 import { map } from './map/routes';
 import { members } from './members/routes';
@@ -43,6 +44,7 @@ export const centreModules: Module[] = [
   swim,
   push,
   members,
+  imports,
   staffKeys,
   staffLog,
   centre,

@@ -1,4 +1,4 @@
-import { findMembers, getMember, recordPayment } from '@fitness/contract';
+import { addMember, editMember, findMembers, getMember, recordPayment } from '@fitness/contract';
 import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
 import { type EndpointQuery, useEndpointQuery } from './endpoint';
@@ -14,4 +14,12 @@ export function useMemberQuery(id: string): EndpointQuery<typeof getMember> {
 export function submitPayment(membershipId: string): SubmitFn<typeof recordPayment> {
   return ({ body }, idempotencyKey) =>
     api(recordPayment, { params: { id: membershipId }, body, idempotencyKey });
+}
+
+export const submitNewMember: SubmitFn<typeof addMember> = ({ body }, idempotencyKey) =>
+  api(addMember, { body, idempotencyKey });
+
+export function submitMemberEdit(id: string): SubmitFn<typeof editMember> {
+  return ({ changes }, idempotencyKey) =>
+    api(editMember, { params: { id }, body: changes, idempotencyKey });
 }

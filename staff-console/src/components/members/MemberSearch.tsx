@@ -1,6 +1,6 @@
 import { QueryBoundary } from '@fitness/client/react';
 import { MAX_SEARCH_LENGTH } from '@fitness/contract';
-import { EmptyView, Row, RowGroup, Section, Text, TextField } from '@fitness/ui';
+import { Button, EmptyView, Row, RowGroup, Section, Text, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
@@ -12,7 +12,7 @@ import { MembershipPill } from './MembershipPill';
 const NOBODY_FOUND = {
   title: 'Nobody found',
   detail:
-    'Try the start of a first name or a surname. A member must sign in to the app once to be found.',
+    'Try the start of a first name or a surname. Someone who has never signed in and was not imported can be added.',
 };
 const NONE_PENDING = {
   title: 'No payment is pending',
@@ -25,10 +25,15 @@ export function MemberSearch(): ReactNode {
   const q = typed.trim();
   const query = useMemberSearchQuery(q);
   return (
-    <Page narrow label="Reception" title="Members">
+    <Page
+      narrow
+      label="Reception"
+      title="Members"
+      actions={<Button label="Add member" compact onPress={() => router.push('/members/new')} />}
+    >
       <TextField
         label="Find a member"
-        hint="A name, an e-mail address or a phone number. Fadas and capitals do not matter"
+        hint="A name, student number, e-mail address or phone number. Fadas and capitals do not matter"
         inputMode="search"
         autoComplete="off"
         maxLength={MAX_SEARCH_LENGTH}
@@ -42,11 +47,11 @@ export function MemberSearch(): ReactNode {
           ) : (
             <Section title={q ? 'Found' : 'Waiting to pay'}>
               <RowGroup>
-                {members.map(({ id, name, email, phoneDisplay, membership }) => (
+                {members.map(({ id, name, studentNumber, email, phoneDisplay, membership }) => (
                   <Row
                     key={id}
                     title={name ?? NO_NAME}
-                    detail={joinDetails(email, phoneDisplay, membership?.name)}
+                    detail={joinDetails(studentNumber, email, phoneDisplay, membership?.name)}
                     end={<MembershipPill membership={membership} />}
                     onPress={() => router.push(`/members/${id}`)}
                   />

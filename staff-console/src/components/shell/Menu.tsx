@@ -19,6 +19,7 @@ const MAIN_SECTIONS = [
 const DESK_SECTIONS = [
   { path: '/swim', title: 'Swim' },
   { path: '/members', title: 'Members' },
+  { path: '/import', title: 'Import' },
   ...CATALOGUES,
   { path: '/push', title: 'Push message' },
   { path: '/closure', title: 'Close a day' },

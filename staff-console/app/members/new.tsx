@@ -1,0 +1,1 @@
+export { NewMember as default } from '@/components/members/MemberEditor';

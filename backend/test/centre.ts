@@ -76,13 +76,17 @@ export async function openCentre({ now = MONDAY, env = {}, url, ...parts } = {})
     };
   }
 
+  /** Adds a class type, or returns the one that has this name. */
   async function addClassType(name = 'Spin') {
     const { body } = await staff.post('/admin/class-types', {
       name,
       category: 'cardio',
       description: '',
     });
-    return body.classType;
+    if (body.classType) return body.classType;
+    return (await staff.get('/admin/class-types')).body.classTypes.find(
+      (type) => type.name === name,
+    );
   }
 
   let usualType;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { BookingProblems } from '@/components/booking/BookingProblem';
 import { ClosureCallout } from '@/components/centre/ClosureCallout';
+import { CentreStatus } from '@/components/home/CentreStatus';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';
 import { NextClass } from '@/components/home/NextClass';
 import { UnreadNotices } from '@/components/notices/UnreadNotices';
@@ -34,6 +35,7 @@ export default function Home(): ReactNode {
       queries={[news, offers, ownBookings, notices]}
       onRefresh={refresh}
     >
+      <CentreStatus now={now} />
       <BookingProblems />
       <ClosureCallout from={today} to={addDays(today, CLOSURE_WARNING_DAYS)} now={now} />
       <UnreadNotices

@@ -1,5 +1,5 @@
 import { COLUMN, themed, usePalette } from '@fitness/ui';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,6 +17,12 @@ function BookingWatchers(): ReactNode {
   return <WaitlistPushPrompt />;
 }
 
+/** Only the map takes the whole of a wide window. */
+function Column({ children }: { children: ReactNode }): ReactNode {
+  const { column } = useStyles();
+  return <View style={[column, usePathname() === '/map' && { maxWidth: '100%' }]}>{children}</View>;
+}
+
 /** The stack of screens, in a centred column. What runs for the app's whole life is hooked in here. */
 export function RootStack(): ReactNode {
   const styles = useStyles();
@@ -27,9 +33,9 @@ export function RootStack(): ReactNode {
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.window}>
       <StatusBar style="auto" />
-      <View style={styles.column}>
+      <Column>
         <Stack screenOptions={{ headerShown: false, contentStyle }} />
-      </View>
+      </Column>
       <CopyFallbackSheet />
       <BookingWatchers />
     </SafeAreaView>

@@ -1,6 +1,7 @@
 import { Button, Callout, Text } from '@fitness/ui';
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { Actions } from '@/components/shell/Actions';
 import { Page } from '@/components/shell/Page';
 import type { Values } from '@/forms/fields';
@@ -30,6 +31,8 @@ interface EditorProps<Body, Data> extends EditorOptions<Body, Data> {
   review?: (props: ReviewProps<Body>) => ReactNode;
   /** Buttons beside the title. */
   actions?: ReactNode;
+  /** Shown over the Save button. Like `children`, it can reach the form with `useFormContext`. */
+  warning?: ReactNode;
   /** Shown over the fields. */
   children?: ReactNode;
 }
@@ -58,6 +61,7 @@ export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>
           record={record}
         />
       )}
+      {props.warning}
       <ErrorSummary control={form.control} fields={fields} failure={editor.failure} />
       <Actions>
         <Button label={saveLabel} compact busy={busy} onPress={editor.submit} />
@@ -75,21 +79,23 @@ export function Editor<Body extends Values, Data>(props: EditorProps<Body, Data>
   );
 
   return (
-    <Page narrow label={label} title={title} actions={props.actions} footer={footer}>
-      {!!note && <Text tone="secondary">{note}</Text>}
-      {editor.resumed && <Callout title="This is what you typed earlier. It is not saved yet" />}
-      {children}
-      {/* Enter only opens the review, so that a stray key cannot publish or push. */}
-      <Fields
-        control={form.control}
-        fields={fields}
-        onEnter={review && !props.reviewOn ? editor.submit : undefined}
-      />
-      {submission &&
-        review?.({ submission, busy, onConfirm: editor.save, onClose: editor.closeReview })}
-      {confirming && (
-        <DiscardDialog what={title} onDiscard={discard} onClose={() => setConfirming(false)} />
-      )}
-    </Page>
+    <FormProvider {...form}>
+      <Page narrow label={label} title={title} actions={props.actions} footer={footer}>
+        {!!note && <Text tone="secondary">{note}</Text>}
+        {editor.resumed && <Callout title="This is what you typed earlier. It is not saved yet" />}
+        {children}
+        {/* Enter only opens the review, so that a stray key cannot publish or push. */}
+        <Fields
+          control={form.control}
+          fields={fields}
+          onEnter={review && !props.reviewOn ? editor.submit : undefined}
+        />
+        {submission &&
+          review?.({ submission, busy, onConfirm: editor.save, onClose: editor.closeReview })}
+        {confirming && (
+          <DiscardDialog what={title} onDiscard={discard} onClose={() => setConfirming(false)} />
+        )}
+      </Page>
+    </FormProvider>
   );
 }

@@ -74,8 +74,13 @@ function overlap(one: BookingWrite, other: BookingWrite): boolean {
   return one.sessionIds.some((id) => other.sessionIds.includes(id));
 }
 
-function openClass({ request }: BookingWrite): () => void {
-  return () => router.navigate(`/class/${request.sessionId}`);
+function openClass(sessionId: string | undefined): void {
+  router.navigate(`/class/${sessionId}`);
+}
+
+/** Opens the class from which a write can be tried again. A change starts from the old booking's. */
+export function openToRetry({ request, sessionIds }: BookingWrite): void {
+  openClass(request.action === 'change' ? sessionIds.at(-1) : request.sessionId);
 }
 
 function succeed(id: string, bookings: readonly OwnBooking[]): void {
@@ -90,7 +95,7 @@ function succeed(id: string, bookings: readonly OwnBooking[]): void {
   toast.success(
     successTitle(request, bookings, serverNow()),
     write.subject,
-    inView ? undefined : openClass(write),
+    inView ? undefined : () => openClass(request.sessionId),
   );
 }
 
@@ -98,7 +103,7 @@ function fail(id: string, change: Partial<BookingWrite>): void {
   updateWrite(id, change);
   const write = findWrite(id);
   const problem = write && !write.inView && problemOf(write);
-  if (problem) toast.error(problem.title, problem.detail, openClass(write));
+  if (problem) toast.error(problem.title, problem.detail, () => openToRetry(write));
 }
 
 /** Thousands of phones get these at once in a rush, and they say nothing of the member's own data. */
@@ -139,7 +144,7 @@ async function carryOut(write: BookingWrite, isRetry: boolean): Promise<void> {
       await patchBookings(outcome);
       return succeed(write.id, cachedBookings());
     }
-    // A reused key may bring back a stored response, for a booking that has changed since.
+    // If the first try was committed and then undone elsewhere, the reused key did nothing.
     void invalidate(getTimetable, getClass);
     const bookings = await refetchBookings();
     if (tookEffect(write.request, bookings)) return succeed(write.id, bookings);

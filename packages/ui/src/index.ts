@@ -16,6 +16,7 @@ export * from './components/Text';
 export * from './components/Title';
 export * from './components/Touchable';
 export { toast } from './components/toasts';
+export * from './components/useTapGuard';
 export * from './forms/controlled-fields';
 export * from './forms/PickerField';
 export * from './forms/Select';

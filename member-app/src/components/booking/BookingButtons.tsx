@@ -1,5 +1,5 @@
 import { type ClassAction, swapCandidates } from '@fitness/rules';
-import { Button, type ButtonKind, ConfirmSheet, space, Text } from '@fitness/ui';
+import { Button, type ButtonKind, ConfirmSheet, space, Text, useTapGuard } from '@fitness/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,6 @@ import { ConfirmMove } from './ConfirmMove';
 import { clashOf } from './class-advice';
 import type { Situation } from './situation';
 import { UndoMove } from './UndoMove';
-import { useTapGuard } from './useTapGuard';
 
 const SECONDARY: ClassAction[] = ['cancel', 'leave', 'change', 'link', 'unlink'];
 

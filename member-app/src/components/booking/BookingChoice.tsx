@@ -1,4 +1,5 @@
 import type { ClassType, OwnBooking } from '@fitness/contract';
+import { cancelsLate } from '@fitness/rules';
 import { Callout, Icon, radius, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -26,7 +27,8 @@ export function BookingChoice(props: BookingChoiceProps): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <Text variant="smallStrong">{label}</Text>
-      {bookings.map(({ id, session }) => {
+      {bookings.map((booking) => {
+        const { id, session } = booking;
         const checked = id === value;
         return (
           <Touchable
@@ -45,6 +47,11 @@ export function BookingChoice(props: BookingChoiceProps): ReactNode {
               <Text variant="small" tone="secondary">
                 {whenLabel(session, now)}
               </Text>
+              {cancelsLate(booking, session, now) && (
+                <Text variant="small" tone="caution">
+                  Would be marked late
+                </Text>
+              )}
             </View>
           </Touchable>
         );

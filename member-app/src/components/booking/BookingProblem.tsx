@@ -1,7 +1,7 @@
 import { Button, Callout, type CalloutProps, space } from '@fitness/ui';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openToRetry } from '@/hooks/booking-mutation';
 import { problemOf } from '@/lib/booking-messages';
 import { type BookingWrite, removeWrites, useBookingWrites } from '@/stores/booking-writes';
 
@@ -12,12 +12,7 @@ function BookingProblem({ write, linked }: { write: BookingWrite; linked?: boole
   const actions = (linked || dismissable) && (
     <View style={styles.actions}>
       {linked && (
-        <Button
-          compact
-          kind="secondary"
-          label="See the class"
-          onPress={() => router.push(`/class/${write.request.sessionId}`)}
-        />
+        <Button compact kind="secondary" label="See the class" onPress={() => openToRetry(write)} />
       )}
       {dismissable && (
         <Button

@@ -1,6 +1,8 @@
 import { openingReminderAt, type Viewer } from '@fitness/rules';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ClassDetails } from '@/hooks/classes';
+import { problemOf } from '@/lib/booking-messages';
 import { BookingButtons } from './BookingButtons';
 import { BookingStatus } from './BookingProblem';
 import { classAdvice } from './class-advice';
@@ -18,13 +20,22 @@ interface ClassActionsProps extends ClassDetails {
 export function ClassActions(props: ClassActionsProps): ReactNode {
   const { session, classType, member, now, stale } = props;
   const situation = useSituation(session, classType.name, member, now);
+  const { write } = situation;
+  const advice = classAdvice(situation);
   const canRemind =
     session.status === 'scheduled' && !situation.held && now < openingReminderAt(session);
   return (
     <>
-      <BookingStatus write={situation.write} advice={classAdvice(situation)} />
+      {/* With large text it scrolls, so that the buttons stay on the screen. */}
+      {(advice || (write && problemOf(write))) && (
+        <ScrollView style={styles.status}>
+          <BookingStatus write={write} advice={advice} />
+        </ScrollView>
+      )}
       {canRemind && <OpeningReminder session={session} />}
       <BookingButtons situation={situation} stale={stale} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ status: { flexGrow: 0 } });

@@ -11,7 +11,13 @@ import { Callout, ConfirmSheet, Row, RowGroup, Text } from '@fitness/ui';
 import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { type ReactNode, useState } from 'react';
-import { clashLabel, classNameOf, subjectLabel, whenLabel } from '@/components/classes/labels';
+import {
+  bookingLabel,
+  clashLabel,
+  classNameOf,
+  subjectLabel,
+  whenLabel,
+} from '@/components/classes/labels';
 import { submitBooking } from '@/hooks/booking-mutation';
 import { useBookingsQuery } from '@/hooks/bookings';
 import { BookingChoice } from './BookingChoice';
@@ -40,8 +46,6 @@ interface ConfirmMoveProps {
 function Consequences(props: ConfirmMoveProps & { booking: OwnBooking }): ReactNode {
   const { action, booking, to, member, now } = props;
   const classTypes = useBookingsQuery().data?.classTypes ?? [];
-  const labelOf = ({ session }: OwnBooking): string =>
-    subjectLabel(classNameOf(session, classTypes), session);
   // A change also gives up any booking that its waitlist entries are linked to.
   const change = action === 'change' ? decideChange(member, { booking, to }, now) : undefined;
   const givesUp = change?.action === 'change' ? change.givesUp : [booking];
@@ -59,12 +63,16 @@ function Consequences(props: ConfirmMoveProps & { booking: OwnBooking }): ReactN
       )}
       {action === 'link' && earlier && earlier.sessionId !== to.id && (
         <Callout
-          title={`This replaces your move to ${labelOf(earlier)}`}
+          title={`This replaces your move to ${bookingLabel(earlier, classTypes)}`}
           detail="You stay on that waitlist, for an extra booking."
         />
       )}
       {givesUp.slice(1).map((other) => (
-        <Callout key={other.id} tone="caution" title={`You also give up ${labelOf(other)}`} />
+        <Callout
+          key={other.id}
+          tone="caution"
+          title={`You also give up ${bookingLabel(other, classTypes)}`}
+        />
       ))}
       {cancelsLate(booking, booking.session, now) && (
         <Callout tone="caution" title="Your old booking will be marked as a late cancellation" />

@@ -1,7 +1,7 @@
 import type { ClassSession } from '@fitness/contract';
 import { openingReminderAt } from '@fitness/rules';
 import { momentLabel } from '@fitness/time';
-import { Button, Callout } from '@fitness/ui';
+import { Button, Callout, useTapGuard } from '@fitness/ui';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
@@ -9,7 +9,6 @@ import { useOpeningReminderMutation, useOpeningRemindersQuery } from '@/hooks/op
 import { usePushPermission } from '@/hooks/push';
 import { openSignIn } from '@/lib/navigation';
 import { useSignedIn } from '@/stores/token';
-import { useTapGuard } from './useTapGuard';
 
 /** For a class that is not open yet: asks for a push five minutes before it opens. */
 export function OpeningReminder({ session }: { session: ClassSession }): ReactNode {

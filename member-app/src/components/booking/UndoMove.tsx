@@ -1,7 +1,7 @@
 import { spacesLeft } from '@fitness/rules';
 import { Button, Sheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { classNameOf, subjectLabel } from '@/components/classes/labels';
+import { bookingLabel } from '@/components/classes/labels';
 import { submitBooking } from '@/hooks/booking-mutation';
 import type { BookingRequest } from '@/lib/booking-request';
 import type { Situation } from './situation';
@@ -24,9 +24,7 @@ export function UndoMove({ situation, offline, onClose }: UndoMoveProps): ReactN
   }
   const { entry, booking } = link;
   const { sessionId } = entry;
-  const [kept, wanted] = [booking, entry].map(({ session }) =>
-    subjectLabel(classNameOf(session, classTypes), session),
-  ) as [string, string];
+  const wanted = bookingLabel(entry, classTypes);
   const submit = (request: BookingRequest): void => {
     onClose();
     submitBooking(request, wanted);
@@ -55,7 +53,7 @@ export function UndoMove({ situation, offline, onClose }: UndoMoveProps): ReactN
         </>
       }
     >
-      <Text variant="strong">{`You keep ${kept}.`}</Text>
+      <Text variant="strong">{`You keep ${bookingLabel(booking, classTypes)}.`}</Text>
       <Text tone="secondary">
         {`You are number ${entry.waitlistPosition} on the waitlist for ${wanted}.`}
         {canStay && ' If you keep waiting, a space there would be an extra booking.'}

@@ -11,7 +11,7 @@ import {
 } from '@fitness/rules';
 import type { CalloutProps } from '@fitness/ui';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import { clashLabel, classNameOf, deadlineLabel, subjectLabel } from '@/components/classes/labels';
+import { bookingLabel, clashLabel, deadlineLabel } from '@/components/classes/labels';
 import type { Situation } from './situation';
 
 const AT_LIMIT = `You already hold ${BOOKING_LIMIT} bookings`;
@@ -31,10 +31,6 @@ function offers({ buttons }: Situation, action: ClassAction): boolean {
   return buttons.some((button) => button.action === action);
 }
 
-function labelOf({ session }: OwnBooking, { classTypes }: Situation): string {
-  return subjectLabel(classNameOf(session, classTypes), session);
-}
-
 /** The member's other classes at the same time, by name, or empty. One that they give up is none. */
 export function clashOf({ session, member, link, classTypes }: Situation): string {
   const kept = member.bookings.filter((booking) => link?.lapsed || booking !== link?.booking);
@@ -48,19 +44,19 @@ export function moveDeadline(from: OwnBooking, toLateFrom: string, now: number):
 }
 
 /** What a swap's link means for this class, or that it has lapsed. */
-function linkNote(situation: Situation): string | undefined {
-  const { link, held, obstacle, now } = situation;
+function linkNote({ link, held, member, classTypes, now }: Situation): string | undefined {
   if (!link || hasStarted(link.entry.session, now)) return undefined;
   const { entry } = link;
   const isEntry = held === entry;
   if (link.lapsed) {
-    if (!isEntry)
-      return `It starts soon, so you won’t be moved to ${labelOf(entry, situation)}. You are still on that waitlist.`;
-    const old = link.booking ? labelOf(link.booking, situation) : 'The booking to give up';
+    if (!isEntry) {
+      return `It starts soon, so you won’t be moved to ${bookingLabel(entry, classTypes)}. You are still on that waitlist.`;
+    }
+    const old = link.booking ? bookingLabel(link.booking, classTypes) : 'The booking to give up';
     return `${old} ${LAPSES[link.lapsed]}. This is now an ordinary waitlist place.`;
   }
-  const other = labelOf(isEntry ? link.booking : entry, situation);
-  if (obstacle || isShortNotice(entry.session, now)) {
+  const other = bookingLabel(isEntry ? link.booking : entry, classTypes);
+  if (!member.paidUp || isShortNotice(entry.session, now)) {
     return isEntry
       ? `Taking a space here gives up ${other}.`
       : `Taking a space in ${other} gives up this booking.`;
@@ -76,8 +72,9 @@ function sentences(...parts: (string | false | undefined)[]): string {
 }
 
 function waitlistOutlook({ session, obstacle, link, now }: Situation): string | undefined {
-  if (windowErrorCode(session, now) === 'booking_closed')
+  if (windowErrorCode(session, now) === 'booking_closed') {
     return 'Booking has closed for this class.';
+  }
   if (obstacle) return PASSED_OVER[obstacle];
   if (isShortNotice(session, now)) {
     return 'This close to the start, a free space goes to whoever takes it first.';

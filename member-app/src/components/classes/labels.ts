@@ -37,6 +37,10 @@ export function subjectLabel(name: string, session: ClassSession): string {
   return `${name}, ${momentLabel(session.startsAt)}`;
 }
 
+export function bookingLabel({ session }: OwnBooking, classTypes: readonly ClassType[]): string {
+  return subjectLabel(classNameOf(session, classTypes), session);
+}
+
 /** The member did not give it up themselves, though the centre may have cancelled its class. */
 export function wasInPlans(booking: Booking): boolean {
   return isLive(booking) || booking.cancelledFrom !== null;

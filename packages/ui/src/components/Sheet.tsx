@@ -14,6 +14,7 @@ import { themed } from '../theme/themed';
 import { COLUMN, radius, space } from '../theme/tokens';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
+import { useTapGuard } from './useTapGuard';
 
 export interface SheetProps {
   title: string;
@@ -32,6 +33,8 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width > COLUMN;
+  // A bottom sheet's buttons can appear under the finger that opened it.
+  const guarded = useTapGuard(false, { onMount: !wide });
   return (
     <Modal
       transparent
@@ -58,7 +61,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, guarded && styles.guarded]}>{footer}</View>}
         </View>
         {/* Last, so that the focus starts inside the sheet. */}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
@@ -84,5 +87,6 @@ const useStyles = themed((palette) => ({
   header: { flexDirection: 'row', gap: space.md, padding: space.gutter, paddingBottom: space.sm },
   title: { flex: 1, alignSelf: 'center' },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  guarded: { pointerEvents: 'none' },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.lg },
 }));

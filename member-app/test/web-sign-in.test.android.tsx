@@ -10,18 +10,15 @@ jest.mock('@/lib/settings', () => ({ apiUrl: `${process.env.REAL_SERVER_URL}/api
 
 const browser = jest.mocked(openAuthSessionAsync);
 
-/** Submits the first form on the stand-in's page, and returns the link that the server redirects to. */
+/** Submits the first form on the stand-in's page, and returns the link on the server's page. */
 async function agreeAt(url: string): Promise<string> {
   const [form = ''] = (await axios.get<string>(url)).data.split('</form>');
   const fields = [...form.matchAll(/name="(\w+)" value="(.*?)"/g)].map(
     ([, name, value = '']) => `${name}=${encodeURIComponent(value.replaceAll('&quot;', '"'))}`,
   );
   const action = /action="(.*?)"/.exec(form)?.[1] ?? '';
-  const answer = await axios.post(action, fields.join('&'), {
-    maxRedirects: 0,
-    validateStatus: null,
-  });
-  return answer.headers.location;
+  const page = (await axios.post<string>(action, fields.join('&'))).data;
+  return /<a href="(.*?)">Open the app/.exec(page)?.[1]?.replaceAll('&amp;', '&') ?? '';
 }
 
 test('closing the browser leaves a visitor, and a second try signs in', async () => {

@@ -6,9 +6,9 @@ import {
   WEB_SIGN_IN_EXPIRED,
   type WebSignInReturn,
 } from '@fitness/contract';
-import { Button } from '@fitness/ui';
 import { call } from '@/lib/api';
 import { newNonce, SignInCancelled } from '@/lib/sign-in';
+import { AppleButton } from './AppleButton';
 import type { AppleSignIn } from './apple-sign-in.types';
 import { signInBrowser } from './sign-in-browser';
 
@@ -30,5 +30,5 @@ export const appleSignIn: AppleSignIn = {
     return finish(await signInBrowser.visit(page));
   },
   finish,
-  Button: (props) => <Button kind="secondary" label="Sign in with Apple" {...props} />,
+  Button: AppleButton,
 };

@@ -14,13 +14,18 @@ const finish = ({ visitor }, code, nonce = NONCE) =>
 
 /** Posts as Apple's page does, and says where the browser is sent. */
 async function callBack({ visitor }, form) {
-  const { status, headers } = await visitor.post(
+  const { status, headers, body } = await visitor.post(
     '/auth/apple/web/callback',
     String(new URLSearchParams(form)),
     { 'content-type': 'application/x-www-form-urlencoded' },
   );
-  expect(status).toBe(303);
-  const [to, query] = headers.location.split('?');
+  const isPhone = form.state?.startsWith('phone_');
+  expect(status).toBe(isPhone ? 200 : 303);
+  // A phone gets a page, which goes to the same link by itself and by its button.
+  const link = isPhone
+    ? /content="0; url=([^"]+)".*<a href="\1">/s.exec(body)[1].replaceAll('&amp;', '&')
+    : headers.location;
+  const [to, query] = link.split('?');
   return { to, ...Object.fromEntries(new URLSearchParams(query)) };
 }
 

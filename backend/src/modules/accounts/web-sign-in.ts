@@ -17,6 +17,7 @@ import {
   encryptIdentity,
   identityIn,
 } from './apple-callback';
+import { sendReturnPage } from './return-page';
 import { signIn } from './sign-in';
 
 /** Long enough to find another device for Apple's second factor, or to reset a password. */
@@ -26,9 +27,11 @@ const CALLBACK = '/auth/apple/web/callback';
 
 const callbackUrl = ({ publicUrl }: Context): string => `${publicUrl()}/api${CALLBACK}`;
 
+const isFromPhone = (state: string): boolean => state.startsWith('phone_');
+
 /** One of the app's two own addresses. The state names it, so that an expired one still returns to the app. */
 function returnUrl({ settings, publicUrl }: Context, state: string): string {
-  return state.startsWith('phone_') ? `${settings.APP_SCHEME}://sign-in` : `${publicUrl()}/sign-in`;
+  return isFromPhone(state) ? `${settings.APP_SCHEME}://sign-in` : `${publicUrl()}/sign-in`;
 }
 
 /** Uses up the state. If Apple sent an identity, it is stored under a one-time code. */
@@ -116,7 +119,8 @@ export function webSignInRoutes(routes: Routes, context: Context): void {
       const form = appleForm.parse(request.body);
       const { state = '' } = form;
       const query = new URLSearchParams(await handleCallback(context, state, form));
-      return reply.redirect(`${returnUrl(context, state)}?${query}`, 303);
+      const link = `${returnUrl(context, state)}?${query}`;
+      return isFromPhone(state) ? sendReturnPage(reply, link) : reply.redirect(link, 303);
     });
   });
 

@@ -51,6 +51,11 @@ async function sendTap(classId: string, { bookingIds, status, expect }: Tap): Pr
   return [(await api(markAttendance, { params, body: { status, expect } })).booking];
 }
 
+/** A tap that got no response may still have been saved. */
+function failureOf(error: Error): string {
+  return `${error instanceof NoResponseError ? 'Not confirmed' : 'Not saved'}. ${errorMessage(error)}`;
+}
+
 /** The marks that these taps may have left on the server since the last one that it confirmed. */
 function unconfirmedMarks(taps: TapState[]): Attendance[] {
   return taps
@@ -84,7 +89,7 @@ export function useAttendanceMarks(classId: string): AttendanceMarks {
           },
       );
     },
-    onError: (error) => toast.error('A mark was not saved', errorMessage(error)),
+    onError: (error) => toast.error('Check the register', failureOf(error)),
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
   const taps = useMutationState({ filters: { mutationKey } }) as TapState[];
@@ -99,7 +104,7 @@ export function useAttendanceMarks(classId: string): AttendanceMarks {
     return {
       status: saving ? tapped : stored,
       saving,
-      error: error && tapped !== stored ? errorMessage(error) : undefined,
+      error: error && tapped !== stored ? failureOf(error) : undefined,
     };
   }
 

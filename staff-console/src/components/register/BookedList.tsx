@@ -53,7 +53,7 @@ export function BookedList({ session, booked, onMore }: BookedListProps): ReactN
             />
             {error && (
               <Text variant="small" tone="bad">
-                Not saved. {error}
+                {error}
               </Text>
             )}
           </>

@@ -32,3 +32,12 @@ export function mapWidthMetres({ south, west, north, east }: MapBounds): number 
     Math.sqrt(1 - ECCENTRICITY_SQUARED * Math.sin(middle) ** 2);
   return (east - west) * RADIANS * parallelRadius;
 }
+
+/** The point that a position on the map shows. */
+export function coordinatesAt(
+  { south, west, north, east }: MapBounds,
+  { x, y }: MapPosition,
+): Coordinates {
+  const down = northing(north) - y * (northing(north) - northing(south));
+  return { lat: Math.atan(Math.sinh(down)) / RADIANS, lng: west + x * (east - west) };
+}

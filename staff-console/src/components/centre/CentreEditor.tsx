@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { HoursReview } from '@/components/closures/HoursReview';
 import { Editor } from '@/components/editor/Editor';
+import { MapSection } from '@/components/map/MapSection';
+import { PinWarning } from '@/components/map/PinWarning';
 import type { Editable } from '@/forms/useDraft';
 import { submitCentre } from '@/hooks/centre';
 import { CENTRE_FIELDS, MONDAY_FIRST } from './centre-fields';
@@ -33,7 +35,9 @@ export function CentreEditor({ centre }: { centre: Centre | null }): ReactNode {
       label="In the app"
       title="Centre"
       note={
-        centre ? undefined : 'Members see no contacts, directions or hours until this is saved.'
+        centre
+          ? undefined
+          : 'Members see no contacts, directions or hours until this is saved. Then you can add the map.'
       }
       saveLabel="Save"
       fields={CENTRE_FIELDS}
@@ -41,8 +45,11 @@ export function CentreEditor({ centre }: { centre: Centre | null }): ReactNode {
       record={centre ? toRecord(centre) : {}}
       reviewOn="sessions_affected"
       review={(review) => <HoursReview {...review} />}
+      warning={centre && <PinWarning centre={centre} />}
       mutationFn={submitCentre}
       afterSave={(saved) => ({ message: 'Centre saved', record: toRecord(saved.centre) })}
-    />
+    >
+      {centre && <MapSection centre={centre} />}
+    </Editor>
   );
 }

@@ -20,7 +20,7 @@ export const CENTRE_FIELDS: Field[] = [
     name: 'entrance',
     kind: 'coordinates',
     label: 'Entrance coordinates',
-    hint: 'Drop a pin on the main door in a maps app, copy its coordinates and paste them here',
+    hint: 'Drop a pin on the main door in a maps app and paste its coordinates here, or tap the map once there is one',
     width: 'half',
     errorPaths: ['lat', 'lng'],
   },
@@ -79,5 +79,28 @@ export const CENTRE_FIELDS: Field[] = [
       { name: 'text', kind: 'multiline', label: 'Directions' },
     ],
     next: () => ({ mode: 'entrance' }),
+  },
+  {
+    name: 'rooms',
+    kind: 'rows',
+    label: 'Rooms',
+    noun: 'room',
+    hint: 'A class in one of these rooms shows its note. Give a pitch or another building its own pin, and the class’s Directions go there.',
+    fields: [
+      { name: 'name', kind: 'text', label: 'Room', hint: 'As on the timetable', width: 'half' },
+      {
+        name: 'pin',
+        kind: 'coordinates',
+        label: 'Its own pin',
+        hint: 'Optional. Paste coordinates, or tap the map above',
+        width: 'half',
+      },
+      {
+        name: 'note',
+        kind: 'text',
+        label: 'How to find it',
+        hint: 'Such as “First floor, left of reception”',
+      },
+    ],
   },
 ];

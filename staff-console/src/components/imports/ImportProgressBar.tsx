@@ -1,6 +1,5 @@
-import { radius, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ProgressBar } from '@/components/shell/ProgressBar';
 import type { Progress } from '@/hooks/imports';
 
 /** Each stage's words, and the part of the bar that it fills. */
@@ -20,29 +19,9 @@ export function ImportProgressBar({
   progress: Progress;
   dryRun: boolean;
 }): ReactNode {
-  const styles = useStyles();
   const [label, from, to] = STAGES[progress.stage];
   const percent = Math.round(
     (from + (to - from) * progress.done) * (dryRun ? 100 / PREVIEW_END : 1),
   );
-  return (
-    <>
-      <Text variant="small" tone="secondary" role="status">
-        {label}…
-      </Text>
-      <View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
-    </>
-  );
+  return <ProgressBar label={label} percent={percent} />;
 }
-
-const useStyles = themed((palette) => ({
-  track: {
-    height: 8,
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-    backgroundColor: palette.border,
-  },
-  fill: { height: '100%', backgroundColor: palette.accentFill },
-}));

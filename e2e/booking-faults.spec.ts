@@ -150,6 +150,23 @@ test('a late response is not shown to the next member to sign in', async ({ page
   await expect(words(page, /Booked|You’re booked/)).toBeHidden();
 });
 
+test('a late response does not undo a promotion that came after it', async ({ page, centre }) => {
+  const spin = await centre.addClass({ startsAt: TONIGHT, capacity: 1 });
+  const first = await centre.addMember('Tomás');
+  const booking = await first.book(spin);
+  await openAs(page, await centre.addMember(), `/class/${spin.id}`);
+  await centre.fail({ path: BOOKINGS, fault: 'late-answer', times: 1 });
+  await send(page, 'Join waitlist');
+  await expect.poll(async () => (await centre.reread(spin)).waitlistCount).toBe(1);
+  await first.cancel(booking);
+  await expect(words(page, 'You have a space')).toBeVisible();
+
+  await page.route('**/api/me/bookings', () => {});
+  await centre.mend();
+  await expect(button(page, 'Cancel')).toBeEnabled();
+  await expect(words(page, /on the waitlist$/)).toBeHidden();
+});
+
 test('a failed Leave’s message goes when the member is promoted', async ({ page, centre }) => {
   const spin = await centre.addClass({ startsAt: TONIGHT, capacity: 1 });
   const [first, second] = [await centre.addMember('Tomás'), await centre.addMember()];

@@ -92,11 +92,9 @@ function succeed(id: string, bookings: readonly OwnBooking[]): void {
   // The screen that sent a plain Book shows its result.
   const isPlain = ['book', 'wait', 'take'].includes(request.action);
   if (isPlain && inView && status === 'sending') return;
-  toast.success(
-    successTitle(request, bookings, serverNow()),
-    write.subject,
-    inView ? undefined : () => openClass(request.sessionId),
-  );
+  const title = successTitle(request, bookings, serverNow());
+  const open = inView ? undefined : () => openClass(request.sessionId);
+  if (title) toast.success(title, write.subject, open);
 }
 
 function fail(id: string, change: Partial<BookingWrite>): void {
@@ -139,15 +137,10 @@ async function handleError(write: BookingWrite, error: unknown): Promise<void> {
 
 async function carryOut(write: BookingWrite, isRetry: boolean): Promise<void> {
   try {
-    const outcome = await send(write);
-    if (!isRetry) {
-      await patchBookings(outcome);
-      return succeed(write.id, cachedBookings());
-    }
-    // If the first try was committed and then undone elsewhere, the reused key did nothing.
-    void invalidate(getTimetable, getClass);
-    const bookings = await refetchBookings();
-    if (tookEffect(write.request, bookings)) return succeed(write.id, bookings);
+    await patchBookings(await send(write));
+    const bookings = cachedBookings();
+    if (!isRetry || tookEffect(write.request, bookings)) return succeed(write.id, bookings);
+    // The first try was committed and then undone elsewhere, so its key did nothing this time.
     const idempotencyKey = randomUUID();
     updateWrite(write.id, { idempotencyKey });
     if (findWrite(write.id)) await carryOut({ ...write, idempotencyKey }, false);

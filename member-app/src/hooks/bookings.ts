@@ -1,4 +1,6 @@
+import { serverNow } from '@fitness/client/react';
 import {
+  type Booking,
   type BookingOutcome,
   getClass,
   getOwnBookings,
@@ -6,15 +8,20 @@ import {
   type OwnBooking,
   type ResponseOf,
 } from '@fitness/contract';
-import { isPaidUp, VISITOR, type Viewer } from '@fitness/rules';
+import { hasStarted, isPaidUp, VISITOR, type Viewer } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
-import { type UseInfiniteQueryResult, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  type Query,
+  type UseInfiniteQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import { queryClient } from '@/lib/query-client';
 import { queryKeyOf } from '@/lib/query-keys';
 import { useSignedIn } from '@/stores/token';
 import { useAccountQuery } from './account';
-import { cachedClassType, patchSessions } from './classes';
+import { cachedClassType, newerSession, patchSessions } from './classes';
 import { type EndpointQuery, endpointOptions, useEndpointQuery } from './endpoint';
 
 export type BookingsPage = ResponseOf<typeof getOwnBookings>;
@@ -27,6 +34,13 @@ export function useBookingsQuery(): EndpointQuery<typeof getOwnBookings> {
 /** The same, for a component that is outside every screen. */
 export function useRootBookingsQuery(): EndpointQuery<typeof getOwnBookings> {
   return useQuery({ ...endpointOptions(getOwnBookings), enabled: useSignedIn() });
+}
+
+/** The member is on the waitlist of a class that is still to come. It works outside every screen. */
+export function useIsWaiting(): boolean {
+  return !!useRootBookingsQuery().data?.bookings.some(
+    ({ status, session }) => status === 'waitlisted' && !hasStarted(session, serverNow()),
+  );
 }
 
 /** The past bookings from the cursor `from` back. Nothing is fetched until `fetchNextPage`. */
@@ -64,26 +78,40 @@ export async function refetchBookings(): Promise<OwnBooking[]> {
   return (await queryClient.fetchQuery({ ...options, staleTime: 0 })).bookings;
 }
 
-/** Writes a mutation's response into the cache, so that all screens agree after one round trip. */
-export async function patchBookings({ booking, related, sessions }: BookingOutcome): Promise<void> {
-  // A fetch that began before the mutation may bring back what was true before it.
-  await Promise.all(
-    [getTimetable, getClass, getOwnBookings].map((endpoint) =>
-      queryClient.cancelQueries({ queryKey: queryKeyOf(endpoint) }),
-    ),
-  );
-  patchSessions(sessions);
-  queryClient.setQueryData(endpointOptions(getOwnBookings).queryKey, (old) => {
-    if (!old) return undefined;
-    const known = [...old.bookings.map(({ session }) => session), ...sessions];
-    const sessionsById = new Map(known.map((session) => [session.id, session]));
-    const latest = new Map([...old.bookings, booking, ...related].map((each) => [each.id, each]));
-    const bookings = [...latest.values()].flatMap((each) => {
-      const session = sessionsById.get(each.sessionId);
-      return session ? { ...each, session } : [];
-    });
-    const types = [...old.classTypes, ...sessions.flatMap((each) => cachedClassType(each) ?? [])];
-    const classTypes = [...new Map(types.map((type) => [type.id, type])).values()];
-    return { ...old, bookings, classTypes };
+/** A late response does not undo a change that was fetched while it was on its way. */
+function withOutcome(page: BookingsPage, outcome: BookingOutcome): BookingsPage {
+  const latest = new Map<string, Booking>(page.bookings.map((booking) => [booking.id, booking]));
+  for (const booking of [outcome.booking, ...outcome.related]) {
+    const cached = latest.get(booking.id) ?? booking;
+    if (Date.parse(cached.updatedAt) <= Date.parse(booking.updatedAt))
+      latest.set(booking.id, booking);
+  }
+  const known = [...page.bookings.map(({ session }) => session), ...outcome.sessions];
+  const bookings = [...latest.values()].flatMap((booking) => {
+    const session = known.find(({ id }) => id === booking.sessionId);
+    return session ? { ...booking, session: newerSession(session, outcome.sessions) } : [];
   });
+  const types = [
+    ...page.classTypes,
+    ...outcome.sessions.flatMap((each) => cachedClassType(each) ?? []),
+  ];
+  return {
+    ...page,
+    bookings,
+    classTypes: [...new Map(types.map((type) => [type.id, type])).values()],
+  };
+}
+
+/** Writes a mutation's response into the cache, so that all screens agree after one round trip. */
+export async function patchBookings(outcome: BookingOutcome): Promise<void> {
+  // A fetch that began before the mutation may bring back what was true before it, so it starts again.
+  const awaited = [getTimetable, getClass, getOwnBookings]
+    .flatMap((endpoint) => queryClient.getQueryCache().findAll({ queryKey: queryKeyOf(endpoint) }))
+    .filter(({ state }) => state.isInvalidated || state.fetchStatus !== 'idle');
+  const predicate = (query: Query): boolean => awaited.includes(query);
+  await queryClient.cancelQueries({ predicate });
+  patchSessions(outcome.sessions);
+  const { queryKey } = endpointOptions(getOwnBookings);
+  queryClient.setQueryData(queryKey, (page) => page && withOutcome(page, outcome));
+  void queryClient.invalidateQueries({ predicate });
 }

@@ -51,20 +51,29 @@ export function useClassQuery(id: string): UseQueryResult<ClassDetails> {
   return { ...single, ...newest } as UseQueryResult<ClassDetails>;
 }
 
+/** A cached session's copy in a response, unless staff have edited the class since that was sent. */
+export function newerSession(
+  cached: ClassSession,
+  received: readonly ClassSession[],
+): ClassSession {
+  return (
+    received.find(({ id, version }) => id === cached.id && version >= cached.version) ?? cached
+  );
+}
+
 /** Writes these sessions over their copies in the cached timetable and classes. */
 export function patchSessions(sessions: readonly ClassSession[]): void {
-  const byId = new Map(sessions.map((session) => [session.id, session]));
   const { queryKey } = endpointOptions(getTimetable);
   queryClient.setQueryData(
     queryKey,
-    (old) => old && { ...old, sessions: old.sessions.map((each) => byId.get(each.id) ?? each) },
+    (old) => old && { ...old, sessions: old.sessions.map((each) => newerSession(each, sessions)) },
     // Only these classes are fresh, so the timetable keeps its age.
     { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
   );
   for (const session of sessions) {
     queryClient.setQueryData(
       endpointOptions(getClass, { params: { id: session.id } }).queryKey,
-      (old) => old && { ...old, session },
+      (old) => old && { ...old, session: newerSession(old.session, sessions) },
     );
   }
 }

@@ -1,4 +1,3 @@
-import { serverNow } from '@fitness/client/react';
 import {
   getClass,
   getConfig,
@@ -10,7 +9,6 @@ import {
   type ServerConfig,
   type Topic,
 } from '@fitness/contract';
-import { hasStarted } from '@fitness/rules';
 import { toast } from '@fitness/ui';
 import { skipToken, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -26,7 +24,6 @@ import { sendRevocations } from '@/lib/revocations';
 import { createSerialQueue } from '@/lib/serial-queue';
 import { usePushChoices } from '@/stores/push-choices';
 import { useToken } from '@/stores/token';
-import { useRootBookingsQuery } from './bookings';
 import { useRootConfigQuery } from './config';
 import { endpointOptions } from './endpoint';
 import { useSyncQuery } from './sync';
@@ -118,13 +115,10 @@ interface WaitlistPushPrompt {
 }
 
 /** Asks for permission the first time that the member is on a waitlist, on whichever screen. */
-export function useWaitlistPushPrompt(): WaitlistPushPrompt {
+export function useWaitlistPushPrompt(waiting: boolean): WaitlistPushPrompt {
   const service = usePushService();
   const mustInstall = useMustInstallForPushes();
   const [step, setStep] = useState<WaitlistPushPrompt['step']>();
-  const waiting = useRootBookingsQuery().data?.bookings.some(
-    ({ status, session }) => status === 'waitlisted' && !hasStarted(session, serverNow()),
-  );
   useEffect(() => {
     if (!waiting || !(service || mustInstall) || usePushChoices.getState().askedForWaitlist) return;
     usePushChoices.setState({ askedForWaitlist: true });

@@ -29,17 +29,21 @@ const PURPOSES: Record<BookingAction, string> = {
   unlink: 'undo the move to',
 };
 
-/** It is worded from the bookings, since a request for a space can end on the waitlist. */
+/**
+ * It is worded from the bookings, since a request for a space can end on the waitlist. There is none
+ * if the booking was cancelled before the response arrived.
+ */
 export function successTitle(
   request: BookingRequest,
   bookings: readonly OwnBooking[],
   now: number,
-): string {
+): string | undefined {
   if (request.action === 'cancel') return 'Booking cancelled';
   if (request.action === 'leave') return 'You left the waitlist';
-  if (request.action === 'change') return 'Booking moved';
   const held = heldOn(bookings, request.sessionId);
-  if (held?.status !== 'waitlisted') {
+  if (!held) return undefined;
+  if (request.action === 'change') return 'Booking moved';
+  if (held.status !== 'waitlisted') {
     if (request.action === 'unlink') return 'A space came first, and you have it';
     return gaveUp(request, bookings) ? 'Booking swapped' : 'You’re booked';
   }

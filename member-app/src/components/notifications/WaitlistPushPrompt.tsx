@@ -1,13 +1,14 @@
 import { ConfirmSheet, Sheet, Text } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { InstallSteps } from '@/components/account/InstallSteps';
+import { useIsWaiting } from '@/hooks/bookings';
 import { useWaitlistPushPrompt } from '@/hooks/push';
 
 const TITLE = 'Hear when you get a space';
 
 /** A phone shows its own prompt. A browser prompts only after a tap, so it is offered this first. */
 export function WaitlistPushPrompt(): ReactNode {
-  const { step, allow, close } = useWaitlistPushPrompt();
+  const { step, allow, close } = useWaitlistPushPrompt(useIsWaiting());
   if (step === 'install') {
     return (
       <Sheet title={TITLE} onClose={close}>

@@ -5,6 +5,7 @@ import { type DatabaseKind, MIGRATIONS, type Migration, migrate } from './migrat
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
 import type { Tables, Transaction } from './tables';
+import { transactionOn } from './transaction';
 
 const LOCK_WAIT_MS = 3000;
 const START_UP_LOCK_WAIT_MS = 60_000;
@@ -63,17 +64,20 @@ export class Database {
     for (;;) {
       let holdsLock = false;
       try {
-        return await this.db.connection().execute(async (trx) => {
+        return await this.db.getExecutor().provideConnection(async (connection) => {
           const run = (statement: string): Promise<unknown> =>
-            trx.executeQuery(CompiledQuery.raw(statement));
+            connection.executeQuery(CompiledQuery.raw(statement));
+          const { trx, end } = transactionOn(connection, this.engine);
           try {
             await run(this.engine.begin);
             holdsLock = true;
-            const result = await work(trx as Transaction);
+            const result = await work(trx);
+            await end();
             await run('commit');
             return result;
           } catch (error) {
-            // It fails where the transaction is already gone; the first error is the one to report.
+            // These fail where the transaction is already gone; the first error is the one to report.
+            await end().catch(() => {});
             await run('rollback').catch(() => {});
             throw error;
           }

@@ -6,6 +6,8 @@ export type EngineName = 'sqlite' | 'postgres';
 export interface Engine {
   name: EngineName;
   dialect: Dialect;
+  /** A connection takes more statements while it works on the first. */
+  pipelines: boolean;
   /** Opens a transaction under the centre-wide lock. */
   begin: string;
   /** Another process holds the lock, and `begin` is worth trying again. */

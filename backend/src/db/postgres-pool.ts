@@ -20,6 +20,7 @@ export class ConnectionPool implements PostgresPool {
       connectionString: url,
       connectionTimeoutMillis: 3000,
       keepAlive: true,
+      pipeline: true,
     });
     // A dropped connection fails its own query. Unheard, the event would end the process.
     const ignore = (): void => {};

@@ -1,5 +1,6 @@
 import { type Kysely, PostgresDialect, sql } from 'kysely';
 import { codeOf, type Engine } from './engine';
+import { PostgresCompiler } from './json-lists';
 import { ConnectionPool, SILENCE_LIMIT_MS } from './postgres-pool';
 
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -45,7 +46,10 @@ export function postgresEngine(url: string, queryTimeoutMs?: number): Engine {
   const pool = new ConnectionPool(url, queryTimeoutMs);
   return {
     name: 'postgres',
-    dialect: new PostgresDialect({ pool }),
+    dialect: Object.assign(new PostgresDialect({ pool }), {
+      createQueryCompiler: () => new PostgresCompiler(),
+    }),
+    pipelines: true,
     begin: BEGIN,
     isBusy: (error) => codeOf(error) === LOCK_NOT_AVAILABLE,
     isOutage: (error) =>

@@ -1,8 +1,10 @@
 import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SqliteDialect, sql } from 'kysely';
+import { type SqliteDatabase, SqliteDialect, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { codeOf, type Engine } from './engine';
+import { SqliteCompiler } from './json-lists';
 
 function openOwnerOnly(path: string): Sqlite.Database {
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
@@ -12,6 +14,27 @@ function openOwnerOnly(path: string): Sqlite.Database {
     chmodSync(file, 0o600);
   }
   return database;
+}
+
+/** A long statement lists its rows, and will hardly come again. */
+const LONGEST_KEPT = 4000;
+
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const prepared = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (text) => database.prepare(text),
+  });
+  return {
+    // A pragma can act when it is prepared.
+    prepare: (text) =>
+      text.length > LONGEST_KEPT || text.startsWith('pragma')
+        ? database.prepare(text)
+        : prepared.memo(text),
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
 }
 
 export function sqliteEngine(path: string): Engine {
@@ -26,7 +49,11 @@ export function sqliteEngine(path: string): Engine {
   };
   return {
     name: 'sqlite',
-    dialect: new SqliteDialect({ database, onCreateConnection }),
+    dialect: Object.assign(
+      new SqliteDialect({ database: keepingStatements(database), onCreateConnection }),
+      { createQueryCompiler: () => new SqliteCompiler() },
+    ),
+    pipelines: false,
     begin: 'begin immediate',
     isBusy: (error) => codeOf(error).startsWith('SQLITE_BUSY'),
     isOutage: (error) => /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)/.test(codeOf(error)),

@@ -1,14 +1,20 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import type { FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import type { FastifyInstance, FastifySerializerCompiler } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../../../package.json';
 import type { Context, Module } from './context';
 import { routesOn } from './routes';
+
+/** Checks a response and strips what its schema does not name. Each schema is compiled when first used. */
+const serializerCompiler: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  let compiled: z.ZodType | undefined;
+  return (response) => {
+    compiled ??= z.compile(schema);
+    return JSON.stringify(compiled.parse(response));
+  };
+};
 
 /** Everything under `/api`. */
 export async function mountApi(

@@ -13,7 +13,7 @@ export interface IdempotentRequest {
   owner: string;
   /** The header's value under its owner's id, so that two callers' keys never meet. */
   key: string;
-  /** A digest of what was asked. */
+  /** A digest of what was content. */
   request: string;
 }
 
@@ -24,15 +24,15 @@ export function idempotentRequestOf(request: FastifyRequest): IdempotentRequest 
     throw invalid({ 'Idempotency-Key': `At most ${MAX_KEY_LENGTH} characters` });
   }
   const { method, url, body } = request;
-  const asked = `${method} ${url} ${Buffer.isBuffer(body) ? sha256(body) : JSON.stringify(body)}`;
+  const content = `${method} ${url} ${Buffer.isBuffer(body) ? sha256(body) : JSON.stringify(body)}`;
   const owner = request.caller.id;
-  return { owner, key: `${owner} ${key}`, request: sha256(asked) };
+  return { owner, key: `${owner} ${key}`, request: sha256(content) };
 }
 
 type Stored = IdempotentRequest & { answer: string };
 
-/** What some intents were answered before, and what they are answered in this transaction. */
-export class IdempotencyStore<Answer> {
+/** The responses that some requests got before, and those that they get in this transaction. */
+export class IdempotencyStore<Response> {
   private readonly known: Map<string, Stored>;
   private readonly fresh: Stored[] = [];
 
@@ -40,32 +40,32 @@ export class IdempotencyStore<Answer> {
     this.known = new Map(rows.map((row) => [row.key, row]));
   }
 
-  static async load<Answer>(
+  static async load<Response>(
     trx: Transaction,
-    intents: (IdempotentRequest | undefined)[],
-  ): Promise<IdempotencyStore<Answer>> {
-    const keys = intents.flatMap((intent) => intent?.key ?? []);
+    requests: (IdempotentRequest | undefined)[],
+  ): Promise<IdempotencyStore<Response>> {
+    const keys = requests.flatMap((request) => request?.key ?? []);
     if (keys.length === 0) return new IdempotencyStore([]);
     return new IdempotencyStore(
       await trx.selectFrom('idempotency').selectAll().where('key', 'in', keys).execute(),
     );
   }
 
-  all(): Answer[] {
+  all(): Response[] {
     return [...this.known.values()].map(({ answer }) => JSON.parse(answer));
   }
 
-  earlier(intent: IdempotentRequest | undefined): Answer | undefined {
-    const stored = intent && this.known.get(intent.key);
+  earlier(request: IdempotentRequest | undefined): Response | undefined {
+    const stored = request && this.known.get(request.key);
     if (!stored) return undefined;
-    if (stored.request !== intent.request) throw new HttpError('idempotency_mismatch');
+    if (stored.request !== request.request) throw new HttpError('idempotency_mismatch');
     return JSON.parse(stored.answer);
   }
 
-  record(intent: IdempotentRequest | undefined, answer: Answer): void {
-    if (!intent) return;
-    const stored = { ...intent, answer: JSON.stringify(answer ?? null) };
-    this.known.set(intent.key, stored);
+  record(request: IdempotentRequest | undefined, response: Response): void {
+    if (!request) return;
+    const stored = { ...request, answer: JSON.stringify(response ?? null) };
+    this.known.set(request.key, stored);
     this.fresh.push(stored);
   }
 

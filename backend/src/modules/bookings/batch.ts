@@ -2,8 +2,8 @@ import { type BookingOutcome, HttpError } from '@fitness/contract';
 import { applyCommand, type Ledger, type MemberCommand } from '@fitness/rules';
 import type { Batch } from '../../db/writer';
 import { IdempotencyStore, type IdempotentRequest } from '../../server/idempotency';
-import { scopeOf } from './ledger-load';
-import { withLedger } from './ledger-store';
+import { loadLedger, scopeOf } from './ledger-load';
+import { saveLedger } from './ledger-store';
 
 export interface BookingRequest {
   command: MemberCommand;
@@ -49,16 +49,15 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
     scope.sessions.push(...sessionIds);
   }
 
-  const results = await withLedger(trx, now, scope, (ledger) =>
-    requests.map((request) => {
-      try {
-        return decide(ledger, idempotency, request);
-      } catch (error) {
-        if (error instanceof HttpError) return error;
-        throw error;
-      }
-    }),
-  );
-  await idempotency.save(trx, now);
+  const ledger = await loadLedger(trx, now, scope);
+  const results = requests.map((request) => {
+    try {
+      return decide(ledger, idempotency, request);
+    } catch (error) {
+      if (error instanceof HttpError) return error;
+      throw error;
+    }
+  });
+  await Promise.all([saveLedger(trx, ledger), idempotency.save(trx, now)]);
   return results;
 };

@@ -85,9 +85,12 @@ class Loader {
   async addMembers(ids: string[]): Promise<void> {
     const fresh = [...new Set(ids)].filter((id) => !this.members.has(id));
     for (const id of fresh) this.members.add(id);
-    await this.addBookings('userId', fresh, 'future');
+    await Promise.all([this.addBookings('userId', fresh, 'future'), this.addPaidUp(fresh)]);
+  }
+
+  private async addPaidUp(userIds: string[]): Promise<void> {
     const today = inDublin(this.now).date;
-    for (const some of chunks(fresh)) {
+    for (const some of chunks(userIds)) {
       const rows = await this.trx
         .selectFrom('memberships')
         .select(['userId', 'status', 'startDate', 'endDate'])
@@ -143,8 +146,11 @@ export async function loadLedger(
     ...(await loader.addBookings('id', bookings, 'all')),
     ...(await loader.addBookings('sessionId', wholeSessions, 'all')),
   ];
-  await loader.addMembers([...members, ...leavers, ...named.map(({ userId }) => userId)]);
-  await loader.addSessions([...sessions, ...wholeSessions]);
+  await Promise.all([
+    loader.addMembers([...members, ...leavers, ...named.map(({ userId }) => userId)]),
+    loader.addSessions([...sessions, ...wholeSessions]),
+  ]);
+  await loader.addSessions([]);
 
   const leaving = [...loader.bookings.values()].filter(({ userId }) => leavers.includes(userId));
   const freeing = new Set([...named, ...leaving].map(({ sessionId }) => sessionId));

@@ -34,7 +34,7 @@ async function recordForLive(trx: Transaction, ledger: Ledger): Promise<void> {
   await recordChange(trx, change, now);
 }
 
-async function save(trx: Transaction, ledger: Ledger): Promise<void> {
+async function saveSessions(trx: Transaction, ledger: Ledger): Promise<void> {
   const sessions = [...ledger.changedSessions].map(
     ({ opensAt, closesAt, lateFrom, ...row }) => row,
   );
@@ -48,7 +48,9 @@ async function save(trx: Transaction, ledger: Ledger): Promise<void> {
       .onConflict((conflict) => conflict.column('id').doUpdateSet(sessionChanges))
       .execute();
   }
+}
 
+async function saveBookings(trx: Transaction, ledger: Ledger): Promise<void> {
   const bookings = [...ledger.changedBookings].map((booking) => ({
     ...booking,
     startsAt: ledger.session(booking.sessionId).startsAt,
@@ -63,11 +65,18 @@ async function save(trx: Transaction, ledger: Ledger): Promise<void> {
       .onConflict((conflict) => conflict.column('id').doUpdateSet(BOOKING_CHANGES))
       .execute();
   }
+}
 
-  await recordForLive(trx, ledger);
+/** Stores what the rules changed, and the notices that tell of it. */
+export async function saveLedger(trx: Transaction, ledger: Ledger): Promise<void> {
+  await Promise.all([
+    saveSessions(trx, ledger),
+    saveBookings(trx, ledger),
+    recordForLive(trx, ledger),
+  ]);
 
   // A reminder still in the outbox would now be wrong.
-  const outdated = bookings.filter(
+  const outdated = [...ledger.changedBookings].filter(
     ({ status, lateWaived }) => status === 'cancelled' || lateWaived,
   );
   await recallPushes(
@@ -87,7 +96,7 @@ export async function withLedger<T>(
 ): Promise<T> {
   const ledger = await loadLedger(trx, now, scope);
   const result = decide(ledger);
-  await save(trx, ledger);
+  await saveLedger(trx, ledger);
   return result;
 }
 

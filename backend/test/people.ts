@@ -21,7 +21,6 @@ async function grantMembership(trx, userId, now, days = 365) {
       status: 'active',
       startDate,
       endDate: addDays(startDate, days),
-      paymentRef: 'test',
     })
     .execute();
 }

@@ -11,6 +11,7 @@ import { createMap } from './migrations/map';
 import { extendMemberships } from './migrations/membership-periods';
 import { createNotices } from './migrations/notices';
 import { createOpeningReminders } from './migrations/opening-reminders';
+import { createPayments } from './migrations/payments';
 import { createPeople } from './migrations/people';
 import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
@@ -42,6 +43,7 @@ export const MIGRATIONS: Migration[] = [
   createChanges,
   extendDevices,
   createImports,
+  createPayments,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

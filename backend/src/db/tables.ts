@@ -144,16 +144,31 @@ export interface Tables {
     endedOn: string | null;
     /** The end date that the member has been told is near. */
     notifiedFor: Generated<string>;
-    paymentRef: string | null;
     /** The type's period and fixed last day on the day of joining. */
     period: Generated<Period>;
     termEnd: string | null;
-    /** When the gateway was asked for the money. Null for a payment at reception. */
-    chargedAt: string | null;
-    /** When to ask the gateway again. Null once it has given its last word. */
-    checkAt: string | null;
-    paymentUrl: string | null;
     declineReason: string | null;
+  };
+  payments: {
+    /** An online payment has its membership's id, which is the gateway's order id too. */
+    id: string;
+    membershipId: string;
+    method: 'online' | 'reception';
+    status: 'pending' | 'paid' | 'declined';
+    amountCents: number;
+    reference: string | null;
+    paidOn: string | null;
+    /** When the gateway was asked for the money. */
+    chargedAt: string | null;
+    /** When to ask the gateway again. Null once it has given a final outcome. */
+    checkAt: string | null;
+    /** The gateway's page on which to pay. */
+    url: string | null;
+    /** The gateway knew of the order when it was last asked. */
+    confirmed: Generated<Flag>;
+    /** Why it bought nothing. It is a refund due until `refundedOn` is set. */
+    refundReason: string | null;
+    refundedOn: string | null;
   };
   activityWeeks: {
     userId: string;

@@ -21,6 +21,7 @@ import { push } from './push/routes';
 import { register } from './register/routes';
 import { scheduling } from './scheduling/routes';
 import { service } from './service/routes';
+import { signInCodes } from './sign-in-codes/routes';
 import { site } from './site/routes';
 import { staffKeys } from './staff-keys/routes';
 import { staffLog } from './staff-log/routes';
@@ -29,6 +30,7 @@ import { swim } from './swim/routes';
 export const centreModules: Module[] = [
   service,
   accounts,
+  signInCodes,
   memberships,
   classTypes,
   classes,

@@ -3,6 +3,7 @@ import { toInstant } from '@fitness/time';
 import DataLoader from 'dataloader';
 import { MEMBER_PREFIX, STAFF_PREFIX, sha256 } from '../lib/secrets';
 import type { Context } from './context';
+import { extendSignIns } from './sign-in-expiry';
 
 export interface Member {
   id: string;
@@ -28,18 +29,20 @@ export type Identify = (
   authorization: string | undefined,
 ) => Promise<Member | Staff | undefined>;
 
-export function identifier({ read }: Context): Identify {
+export function identifier(context: Context): Identify {
+  const { read } = context;
   // One query for all the requests of an event-loop turn. Nothing is cached, so revoking is instant.
   const members = new DataLoader<string, Member | undefined>(
     async (hashes) => {
       const rows = await read((db, now) =>
         db
           .selectFrom('signIns')
-          .select(['userId as id', 'tokenHash'])
+          .select(['userId as id', 'tokenHash', 'expiresAt'])
           .where('tokenHash', 'in', hashes)
           .where('expiresAt', '>', toInstant(now))
           .execute(),
       );
+      extendSignIns(context, rows);
       const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
       return hashes.map((hash) => byHash.get(hash));
     },

@@ -36,6 +36,8 @@ export const membership = z.object({
   terms: membershipType.pick({ period: true, endDate: true }).nullable().default(null),
   /** Set where staff stopped it. Its status is then `expired`. */
   endedAs: z.enum(['ended', 'refunded']).nullable().default(null),
+  /** An online payment for it was begun, and may yet complete. */
+  payingOnline: z.boolean().default(false),
 });
 export type Membership = z.infer<typeof membership>;
 
@@ -63,8 +65,8 @@ export const payment = z.object({
 });
 export type Payment = z.infer<typeof payment>;
 
-const joinResponse = z.object({ membership, payment });
-export type MembershipWithPayment = z.infer<typeof joinResponse>;
+const membershipWithPayment = z.object({ membership, payment });
+export type MembershipWithPayment = z.infer<typeof membershipWithPayment>;
 
 export const testCard = oneOf(['approves', 'declines']);
 export type TestCard = z.infer<typeof testCard>;
@@ -78,13 +80,21 @@ export const personalDetails = z.object({
 
 const priceCents = integer(0, 10_000_000);
 
-const joinInput = personalDetails.extend({
+/** A type, and what the payer was shown of it. If they would now get less, nothing is charged. */
+export const membershipChoice = z.object({
   membershipTypeId: id,
-  /** The price that the member was shown. If it has changed since, nothing is charged. */
   priceCents: priceCents.optional(),
+  endDate: date.optional(),
+});
+export type MembershipChoice = z.infer<typeof membershipChoice>;
+
+const renewInput = membershipChoice.extend({
   /** Only the demo has test cards. With none named, it approves. */
   testCard: testCard.optional(),
 });
+export type RenewRequest = z.infer<typeof renewInput>;
+
+const joinInput = personalDetails.extend(renewInput.shape);
 export type JoinRequest = z.infer<typeof joinInput>;
 
 export const joinMembership = endpoint({
@@ -93,7 +103,23 @@ export const joinMembership = endpoint({
   summary: 'Join a membership and pay for it',
   access: 'member',
   body: joinInput,
-  response: joinResponse,
+  response: membershipWithPayment,
+});
+
+export const renewMembership = endpoint({
+  method: 'POST',
+  path: '/memberships/renew',
+  summary: 'Buy the period that follows a membership in its last 14 days',
+  access: 'member',
+  body: renewInput,
+  response: membershipWithPayment,
+});
+
+export const withdrawMembership = endpoint({
+  method: 'DELETE',
+  path: '/me/memberships/:id',
+  summary: 'Withdraw a membership or renewal that is not paid for',
+  access: 'member',
 });
 
 export const checkPayment = endpoint({
@@ -101,7 +127,7 @@ export const checkPayment = endpoint({
   path: '/me/memberships/:id/check',
   summary: 'Say how a payment stands, asking the gateway if it is still pending',
   access: 'member',
-  response: joinResponse,
+  response: membershipWithPayment,
 });
 
 export const membershipTypeInput = z.object({
@@ -138,18 +164,4 @@ export const editMembershipType = endpoint({
   access: 'staff',
   body: membershipTypeInput.partial(),
   response: z.object({ membershipType }),
-});
-
-export const recordPayment = endpoint({
-  method: 'POST',
-  path: '/admin/memberships/:id/payment',
-  summary: 'Record or fail a payment made at reception',
-  access: 'staff',
-  body: z
-    .object({ outcome: oneOf(['paid', 'failed']), paymentRef: blankable(line(200)) })
-    .refine(({ outcome, paymentRef }) => outcome === 'failed' || paymentRef, {
-      path: ['paymentRef'],
-      error: 'Required',
-    }),
-  response: z.object({ membership }),
 });

@@ -1,14 +1,16 @@
 import type { CurrentMemberships, Membership, MembershipType, Period } from '@fitness/contract';
-import { addMonths } from '@fitness/time';
+import { addDays, addMonths, dateLabel, daysBetween } from '@fitness/time';
 
+export const RENEWAL_DAYS = 14;
+const MIN_AGE = 5;
 const MONTHS_IN: Record<Period, number> = { month: 1, term: 4, year: 12 };
 
 type Terms = Pick<MembershipType, 'period' | 'endDate'>;
 /** A membership as the API returns it or as it is stored. */
 type Dated = Pick<Membership, 'startDate' | 'endDate'> & { status: string };
 
-/** The inclusive last day of a membership that is paid for on `startDate`. */
-export function membershipEnd({ period, endDate }: Terms, startDate: string): string {
+/** The inclusive last day of a membership that starts on `startDate`. */
+function membershipEnd({ period, endDate }: Terms, startDate: string): string {
   return period === 'term' && endDate ? endDate : addMonths(startDate, MONTHS_IN[period]);
 }
 
@@ -50,8 +52,66 @@ export function currentOf(all: readonly Membership[], today: string): CurrentMem
   return { membership, renewal };
 }
 
+/** Whether the membership or its renewal covers a date. */
+export function isCovered({ membership, renewal }: CurrentMemberships, date: string): boolean {
+  return isPaidUp(membership, date) || isPaidUp(renewal, date);
+}
+
+/** The last day that is paid for, unless it has passed. */
+export function paidUntil(held: CurrentMemberships, today: string): string | undefined {
+  const last = [held.renewal, held.membership].find(
+    (each) => each && membershipStatus(each, today) === 'active',
+  );
+  return last?.endDate ?? undefined;
+}
+
+export interface PeriodDates {
+  startDate: string;
+  endDate: string;
+}
+
+/** What paying today buys: it follows what is already paid for. Nothing, if it would add no day. */
+export function nextPeriod(
+  terms: Terms,
+  held: CurrentMemberships,
+  today: string,
+): PeriodDates | undefined {
+  const lastDay = paidUntil(held, today);
+  const startDate = lastDay ? addDays(lastDay, 1) : today;
+  const endDate = membershipEnd(terms, startDate);
+  return endDate >= startDate ? { startDate, endDate } : undefined;
+}
+
+/** The first day on which a membership with this end date can be renewed. */
+export function renewalOpens(endDate: string): string {
+  return addDays(endDate, 1 - RENEWAL_DAYS);
+}
+
+/** Why the member cannot renew today, whatever the type. */
+export function renewalProblem(held: CurrentMemberships, today: string): string | undefined {
+  const { membership, renewal } = held;
+  if (!membership?.endDate || !isPaidUp(membership, today)) {
+    return 'There is no active membership to renew';
+  }
+  if (renewal?.status === 'pending') return 'A renewal is already waiting to be paid for';
+  if (renewal?.status === 'active') return 'This membership is already renewed';
+  const opens = renewalOpens(membership.endDate);
+  return today < opens ? `This membership can be renewed from ${dateLabel(opens)}` : undefined;
+}
+
+export function canRenew(held: CurrentMemberships, today: string): boolean {
+  return renewalProblem(held, today) === undefined;
+}
+
+/** "today", "tomorrow" or "on 11 February 2027" */
+export function endDayLabel(endDate: string, today: string): string {
+  return ['today', 'tomorrow'][daysBetween(today, endDate)] ?? `on ${dateLabel(endDate)}`;
+}
+
 export function birthDateProblem(dateOfBirth: string, today: string): string | undefined {
-  return dateOfBirth < today ? undefined : 'Must be in the past. Check the year';
+  return dateOfBirth <= addMonths(today, -12 * MIN_AGE)
+    ? undefined
+    : `Must be at least ${MIN_AGE} years ago. Check the year`;
 }
 
 /** "€25", "€25.50", "€1,200" or "Free" */

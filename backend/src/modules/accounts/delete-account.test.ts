@@ -47,8 +47,8 @@ test('afterwards the person is in no table, and their payment reference remains'
 
   expect(await tablesMentioning(db, traces)).toEqual([]);
   expect(apple.grants.size).toBe(0);
-  expect(await db.selectFrom('memberships').select(['userId', 'paymentRef']).execute()).toEqual([
-    { userId: null, paymentRef: 'till 42' },
+  expect(await db.selectFrom('payments').select('reference').execute()).toEqual([
+    { reference: 'till 42' },
   ]);
   expect((await leaver.get('/me')).status).toBe(401);
   expect((await centre.settle(membership)).status).toBe(404);

@@ -21,17 +21,23 @@ async function cancelBookings(trx: Transaction, userId: string, now: number): Pr
   });
 }
 
-/** A membership stays only for its payment reference, or while the gateway may yet give it one. */
+/** A membership stays only for a payment that has a reference, or that the gateway may yet give one. */
 async function anonymisePayments(trx: Transaction, userId: string): Promise<void> {
+  const own = trx.selectFrom('memberships').select('id').where('userId', '=', userId);
+  const kept = trx
+    .selectFrom('payments')
+    .select('membershipId')
+    .where('membershipId', 'in', own)
+    .where((eb) => eb('reference', 'is not', null).or('checkAt', 'is not', null));
   await trx
     .deleteFrom('memberships')
     .where('userId', '=', userId)
-    .where('paymentRef', 'is', null)
-    .where('checkAt', 'is', null)
+    .where('id', 'not in', kept)
     .execute();
+  await trx.updateTable('payments').set({ url: null }).where('membershipId', 'in', own).execute();
   await trx
     .updateTable('memberships')
-    .set({ userId: null, paymentUrl: null, declineReason: null })
+    .set({ userId: null, declineReason: null })
     .where('userId', '=', userId)
     .execute();
 }

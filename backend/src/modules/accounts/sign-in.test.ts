@@ -1,6 +1,6 @@
 import { DAY } from '@fitness/time';
 import { generateKeyPair, UnsecuredJWT } from 'jose';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { errorOf } from '../../../test/bookings';
 import { MONDAY, openCentre } from '../../../test/centre';
 import { scratchDatabase } from '../../../test/databases';
@@ -115,20 +115,31 @@ test('signing out revokes that token alone, and unlinks only its device', async 
   ]);
 });
 
-test('a token is stored only as its hash, lasts 365 days, and is then forgotten', async () => {
+test('a token is stored only as its hash, and lapses after a year unused', async () => {
   const { member, clock, db, context } = await openCentre();
   const aoife = await member();
   expect(await tablesMentioning(db, [aoife.token])).toEqual([]);
 
   clock.now += 365 * DAY - 1;
   await purgeExpiredSignIns.run(context);
-  expect((await aoife.get('/me')).status).toBe(200);
   expect(await tablesMentioning(db, [sha256(aoife.token)])).toEqual(['signIns']);
 
   clock.now += 1;
   expect((await aoife.get('/me')).status).toBe(401);
   await purgeExpiredSignIns.run(context);
   expect(await tablesMentioning(db, [sha256(aoife.token)])).toEqual([]);
+});
+
+test('a token in use does not expire, and using it seldom writes', async () => {
+  const { member, clock, context } = await openCentre();
+  const aoife = await member();
+  const writes = vi.spyOn(context.writer, 'submit');
+  for (const days of [29, 335, 1, 360]) {
+    clock.now += days * DAY;
+    expect((await aoife.get('/me')).status).toBe(200);
+    await context.writer.idle();
+  }
+  expect(writes).toHaveBeenCalledTimes(2);
 });
 
 test('`serve` logs no token and nothing about the person, even at its most talkative', async () => {

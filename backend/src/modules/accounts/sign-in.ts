@@ -1,13 +1,11 @@
 import { type AppleCredential, HttpError, type SignedIn } from '@fitness/contract';
-import { DAY, HOUR, toInstant } from '@fitness/time';
+import { HOUR, toInstant } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { newId } from '../../lib/ids';
-import { MEMBER_PREFIX, newSecret, sha256 } from '../../lib/secrets';
 import type { Context, Job } from '../../server/context';
 import { indexMembers } from '../member-index/terms';
 import { obtainGrant, saveGrant } from './apple-grants';
-
-const SIGN_IN_TTL = 365 * DAY;
+import { createSignIn } from './tokens';
 
 export interface AppleUser {
   appleSub: string;
@@ -23,7 +21,7 @@ export async function signInAppleUser(
 ): Promise<SignedIn> {
   const user = await trx
     .insertInto('users')
-    .values({ id: newId(), ...appleUser, createdAt: toInstant(now), firstSignInAt: toInstant(now) })
+    .values({ id: newId(), ...appleUser, createdAt: toInstant(now) })
     .onConflict((conflict) =>
       // What the member or the centre has given outranks what Apple sends.
       conflict.column('appleSub').doUpdateSet(({ fn }) => ({
@@ -34,19 +32,10 @@ export async function signInAppleUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   await indexMembers(trx, [user]);
-  const token = newSecret(MEMBER_PREFIX);
-  await trx
-    .insertInto('signIns')
-    .values({
-      tokenHash: sha256(token),
-      userId: user.id,
-      expiresAt: toInstant(now + SIGN_IN_TTL),
-    })
-    .execute();
-  return { token, user };
+  return createSignIn(trx, user.id, now);
 }
 
-/** Every way of signing in ends here. `redirectUri` is the one that a web sign-in gave to Apple. */
+/** `redirectUri` is the one that a web sign-in gave to Apple. */
 export async function signIn(
   context: Context,
   { identityToken, nonce, authorizationCode, name }: AppleCredential,
@@ -70,7 +59,7 @@ export const purgeExpiredSignIns: Job = {
   everyMs: HOUR,
   run: ({ writer }) =>
     writer.run(async (trx, now) => {
-      for (const table of ['signIns', 'webSignIns'] as const) {
+      for (const table of ['signIns', 'webSignIns', 'signInCodes'] as const) {
         await trx.deleteFrom(table).where('expiresAt', '<=', toInstant(now)).execute();
       }
     }),

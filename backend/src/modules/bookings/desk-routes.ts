@@ -8,21 +8,14 @@ import {
 } from '@fitness/contract';
 import type { DeskCommand } from '@fitness/rules';
 import type { Reader } from '../../db/tables';
-import { found } from '../../lib/records';
 import type { Routes } from '../../server/routes';
 import type { StaffTransaction, StaffWriteResult } from '../../server/staff-write';
 import { classLogTarget } from '../classes/log';
 import { sessionById } from '../classes/queries';
+import { memberById } from '../member-index/lookup';
 import { runDeskCommand } from './ledger-store';
 import { ownBookings } from './own-bookings';
 import { BOOKING_COLUMNS, toBooking } from './rows';
-
-async function requireMember(db: Reader, id: string): Promise<void> {
-  found(
-    await db.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst(),
-    'There is no such member',
-  );
-}
 
 /** The booking that a command starts from. For a Book, it is any that the member holds in the class. */
 async function bookingBefore(db: Reader, command: DeskCommand): Promise<Booking | undefined> {
@@ -90,7 +83,7 @@ async function runAndLog(
 export function deskBookingRoutes(routes: Routes): void {
   routes.staffWrite(bookForMember, async (write) => {
     const { trx, body } = write;
-    await requireMember(trx, body.userId);
+    await memberById(trx, body.userId);
     const releasedBefore = await countReleased(trx, body.sessionId);
     const result = await runAndLog(write, { kind: 'book', ...body });
     if ((await countReleased(trx, body.sessionId)) > releasedBefore)
@@ -112,7 +105,7 @@ export function deskBookingRoutes(routes: Routes): void {
   );
 
   routes.add(getMemberBookings, async ({ db, now, params, query }) => {
-    await requireMember(db, params.id);
+    await memberById(db, params.id);
     const counts = await db
       .selectFrom('bookings')
       .select(({ fn }) => [

@@ -126,20 +126,65 @@ test('a server killed in the middle of a charge finds the payment after a restar
 });
 
 test.each([
-  ['reception failed it', ({ settle }, membership) => settle(membership, 'failed', null)],
-  ['the account was deleted', ({ joiner }) => joiner.delete('/me')],
-  ['the term ended', ({ wait }) => wait(10 * DAY)],
-])('money that arrives after %s is reported once, for a refund', async (_, overtake) => {
+  ['It had been paid for at reception', ({ settle }, membership) => settle(membership)],
+  ['Reception had recorded it as failed', ({ settle }, held) => settle(held, 'failed', null)],
+  [
+    'The member had withdrawn this choice',
+    ({ joiner }, { id }) => joiner.delete(`/me/memberships/${id}`),
+  ],
+  ['The account had been deleted', ({ joiner }) => joiner.delete('/me')],
+  ['The term had ended, or was already covered', ({ wait }) => wait(10 * DAY)],
+])('money that buys nothing is a refund due: %s', async (reason, overtake) => {
   const centre = await openWithGateway({ type: { period: 'term', endDate: '2027-01-20' } });
-  const errors = vi.spyOn(centre.context.log, 'error');
+  const { staff, joiner } = centre;
   const { membership } = (await centre.join()).body;
   await overtake(centre, membership);
   const order = centre.checkout.checkouts.get(membership.id);
   order.state = 'complete';
 
   await centre.wait(DAY);
-  expect((await centre.wait(DAY))?.status).not.toBe('active');
-  expect(errors.mock.calls).toEqual([
-    [{ membershipId: membership.id, paymentRef: order.receipt }, expect.stringContaining('refund')],
+  expect((await centre.wait(DAY))?.paymentRef).not.toBe(order.receipt);
+  const isDeleted = reason.includes('deleted');
+  expect((await staff.get('/admin/refunds')).body.refunds).toMatchObject([
+    {
+      reason,
+      amountCents: 2500,
+      reference: order.receipt,
+      member: isDeleted ? null : { id: joiner.id },
+    },
   ]);
+  const { notices = [] } = (await joiner.get('/me/notices')).body;
+  expect(notices.filter(({ title }) => title.includes('refund'))).toHaveLength(isDeleted ? 0 : 1);
+
+  await staff.post(`/admin/payments/${membership.id}/refund`);
+  expect((await staff.get('/admin/refunds')).body.refunds).toEqual([]);
+});
+
+test('the desk is warned of an online payment under way', async () => {
+  const { join, staff, joiner } = await openWithGateway();
+  const { id } = (await join()).body.membership;
+  const { member } = (await staff.get(`/admin/members/${joiner.id}`)).body;
+  expect(member.membership.payingOnline).toBe(true);
+  const paid = { outcome: 'paid', paymentRef: 'R1', warn: true };
+  expect((await staff.post(`/admin/memberships/${id}/payment`, paid)).body).toMatchObject({
+    code: 'payment_warning',
+    message: expect.stringContaining('began paying online'),
+  });
+});
+
+test('a choice that turns out to be paid for is not withdrawn', async () => {
+  const { join, joiner, checkout } = await openWithGateway();
+  const { id } = (await join()).body.membership;
+  checkout.checkouts.get(id).state = 'complete';
+  expect(errorOf(await joiner.delete(`/me/memberships/${id}`))).toBe('409 payment_settled');
+  expect((await joiner.get('/me')).body.membership.status).toBe('active');
+});
+
+test('while the gateway is down the member is told only what is known', async () => {
+  const { join, check, checkout } = await openWithGateway();
+  const { membership, payment } = (await join()).body;
+  checkout.service.fault = 'down';
+  expect((await check(membership)).body.payment.message).toMatch(/can’t tell yet.*Reception/);
+  checkout.service.fault = undefined;
+  expect((await check(membership)).body.payment).toEqual(payment);
 });

@@ -1,18 +1,18 @@
-import type {
-  CurrentMemberships,
-  Membership,
-  MembershipType,
-  MembershipWithPayment,
-  Payment,
-} from '@fitness/contract';
-import { currentOf, membershipStatus, priceLabel } from '@fitness/rules';
+import type { CurrentMemberships, Membership, MembershipType } from '@fitness/contract';
+import { currentOf, membershipStatus } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
+import { recordChange } from '../../db/changes';
 import type { Reader, Tables, Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { found, withActive } from '../../lib/records';
 
-export type MembershipRow = Selectable<Tables['memberships']>;
+export type MembershipRow = Selectable<Tables['memberships']> & {
+  /** Of the payment that bought it, or else of an attempt. */
+  paymentRef: string | null;
+  /** Not null while an online payment for it is open. */
+  payingOnline: string | null;
+};
 
 export function toMembershipType(row: Selectable<Tables['membershipTypes']>): MembershipType {
   return { ...withActive(row), currency: 'EUR', benefits: JSON.parse(row.benefits) };
@@ -46,31 +46,31 @@ export function toMembership(row: MembershipRow, now: number): Membership {
     paymentRef,
     terms: status === 'pending' ? { period, endDate: row.termEnd } : null,
     endedAs,
+    payingOnline: row.payingOnline !== null,
   };
 }
 
-function pendingMessage({ chargedAt, paymentUrl, priceCents }: MembershipRow): string {
-  if (!chargedAt) return `Pay ${priceLabel(priceCents)} by card at reception to start it`;
-  return paymentUrl
-    ? 'Finish paying on the card payment page'
-    : 'Your payment is being confirmed. There is no need to pay again';
-}
-
-function toPayment(row: MembershipRow): Payment {
-  if (row.status === 'pending') {
-    return { status: 'pending', message: pendingMessage(row), url: row.paymentUrl };
-  }
-  return row.status === 'active'
-    ? { status: 'paid', message: 'Your membership is paid for', url: null }
-    : { status: 'declined', message: row.declineReason ?? 'The payment was declined', url: null };
-}
-
-export function toMembershipWithPayment(row: MembershipRow, now: number): MembershipWithPayment {
-  return { membership: toMembership(row, now), payment: toPayment(row) };
+function selectMemberships(db: Reader) {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .select(({ selectFrom }) => {
+      const payments = selectFrom('payments').whereRef('membershipId', '=', 'memberships.id');
+      return [
+        payments
+          .select('reference')
+          .where('reference', 'is not', null)
+          .where('refundReason', 'is', null)
+          .orderBy(sql`payments.status = 'paid'`, 'desc')
+          .limit(1)
+          .as('paymentRef'),
+        payments.select('checkAt').where('checkAt', 'is not', null).as('payingOnline'),
+      ];
+    });
 }
 
 export function membershipById(db: Reader, id: string): Promise<MembershipRow | undefined> {
-  return db.selectFrom('memberships').selectAll().where('id', '=', id).executeTakeFirst();
+  return selectMemberships(db).where('id', '=', id).executeTakeFirst();
 }
 
 /** Loads these members' memberships, and returns a function that gives what one of them holds. */
@@ -81,9 +81,7 @@ export async function loadCurrentMemberships(
 ): Promise<(userId: string) => CurrentMemberships> {
   const byUser = new Map<string, Membership[]>(userIds.map((id) => [id, []]));
   for (const some of chunks([...byUser.keys()])) {
-    const rows = await db
-      .selectFrom('memberships')
-      .selectAll()
+    const rows = await selectMemberships(db)
       .where('userId', 'in', some)
       .where('status', '<>', 'withdrawn')
       .orderBy('id')
@@ -102,17 +100,14 @@ export async function currentMembershipsOf(
   return (await loadCurrentMemberships(db, [userId], now))(userId);
 }
 
-export function updateMembership(
+export async function updateMembership(
   trx: Transaction,
-  id: string,
-  change: Partial<MembershipRow>,
-): Promise<MembershipRow> {
-  return trx
-    .updateTable('memberships')
-    .set(change)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  now: number,
+  { id, userId }: MembershipRow,
+  change: Updateable<Tables['memberships']>,
+): Promise<void> {
+  await trx.updateTable('memberships').set(change).where('id', '=', id).execute();
+  if (userId) await recordChange(trx, { account: [userId] }, now);
 }
 
 export async function membershipTypeById(

@@ -83,7 +83,7 @@ test('a second Join is blocked while one is pending or active, through its last 
 });
 
 test('a membership that starts promotes its member, who had been passed over', async () => {
-  const { member, addClass, clock, join, settle, queued } = await openForJoining();
+  const { member, addClass, clock, join, settle } = await openForJoining();
   const [holder, lapsing] = [await member(), await member({ days: 0 })];
   const session = await addClass({ inHours: 72, capacity: 1 });
   const { booking } = (await holder.book(session)).body;
@@ -96,7 +96,8 @@ test('a membership that starts promotes its member, who had been passed over', a
 
   await settle(membership);
   expect(await status()).toBe('booked');
-  expect((await queued()).filter(({ userId }) => userId === lapsing.id)).toHaveLength(1);
+  const { notices } = (await lapsing.get('/me/notices')).body;
+  expect(notices.map(({ kind }) => kind)).toEqual(['promoted', 'membership', 'passed-over']);
 });
 
 test('a term with an end date ends then, and is neither sold nor paid for afterwards', async () => {
@@ -139,11 +140,11 @@ test.each([
 
 test('a 400 names the date of birth and the phone, and stores nothing', async () => {
   const { join, joiner } = await openForJoining();
-  const { status, body } = await join({ dateOfBirth: '4 March 2027', phone: '07911 123456' });
+  const { status, body } = await join({ dateOfBirth: '10 January 2027', phone: '07911 123456' });
   expect([status, body.fields]).toEqual([
     400,
     {
-      dateOfBirth: 'Must be in the past. Check the year',
+      dateOfBirth: 'Must be at least 5 years ago. Check the year',
       phone: 'Not a valid number. Check its digits; outside Ireland, start with +',
     },
   ]);

@@ -1,44 +1,58 @@
-import { checkPayment, joinMembership, recordPayment } from '@fitness/contract';
+import {
+  checkPayment,
+  joinMembership,
+  renewMembership,
+  withdrawMembership,
+} from '@fitness/contract';
 import { found } from '../../lib/records';
 import type { Module } from '../../server/context';
 import { idempotentRequestOf } from '../../server/idempotency';
-import { join } from './join';
+import { deskMembershipRoutes } from './desk-routes';
+import { notifyOfEndings } from './end-notice';
 import { lookUp, pollPendingPayments } from './online-payment';
-import { membershipById, toMembership, toMembershipWithPayment } from './queries';
-import { settleAtReception } from './settle';
+import { membershipWithPayment } from './payment-status';
+import { checkJoin, checkRenewal, purchase, withdraw } from './purchase';
+import { membershipById } from './queries';
 import { membershipTypeRoutes } from './type-routes';
 
 export const memberships: Module = {
   routes(routes, context) {
     membershipTypeRoutes(routes);
+    deskMembershipRoutes(routes);
 
-    routes.add(joinMembership, ({ request, caller, body }) =>
-      join(context, caller.id, body, idempotentRequestOf(request)),
+    async function assertOwn(id: string, userId: string): Promise<void> {
+      const row = await context.read((db) => membershipById(db, id));
+      found(row?.userId === userId ? row : undefined);
+    }
+
+    routes.add(joinMembership, ({ request, caller: { id: userId }, body }) =>
+      purchase(context, {
+        userId,
+        idempotent: idempotentRequestOf(request),
+        testCard: body.testCard,
+        check: (trx, now) => checkJoin(trx, now, userId, body),
+      }),
     );
 
-    routes.add(checkPayment, async ({ caller, params }) => {
-      const row = await context.read((db) => membershipById(db, params.id));
-      const own = found(row?.userId === caller.id ? row : undefined);
-      return toMembershipWithPayment(await lookUp(context, own), context.clock());
+    routes.add(renewMembership, ({ request, caller: { id: userId }, body }) =>
+      purchase(context, {
+        userId,
+        idempotent: idempotentRequestOf(request),
+        testCard: body.testCard,
+        check: (trx, now) => checkRenewal(trx, now, userId, body),
+      }),
+    );
+
+    routes.add(checkPayment, async ({ caller, params: { id } }) => {
+      await assertOwn(id, caller.id);
+      await lookUp(context, id);
+      return context.read((db, now) => membershipWithPayment(db, now, id));
     });
 
-    routes.staffWrite(recordPayment, async ({ trx, now, params, body }) => {
-      const before = found(await membershipById(trx, params.id));
-      const row = await settleAtReception(trx, now, before, {
-        paid: body.outcome === 'paid',
-        paymentRef: body.paymentRef ?? null,
-      });
-      return {
-        response: { membership: toMembership(row, now) },
-        log: {
-          action: body.outcome === 'paid' ? 'Recorded a payment' : 'Recorded a failed payment',
-          target: row.name,
-          userId: row.userId,
-          before,
-          after: row,
-        },
-      };
+    routes.add(withdrawMembership, async ({ caller, params: { id } }) => {
+      await assertOwn(id, caller.id);
+      await withdraw(context, id);
     });
   },
-  jobs: [pollPendingPayments],
+  jobs: [pollPendingPayments, notifyOfEndings],
 };

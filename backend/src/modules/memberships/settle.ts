@@ -1,15 +1,9 @@
-import { HttpError } from '@fitness/contract';
-import { membershipEnd, promoteMember } from '@fitness/rules';
-import { inDublin } from '@fitness/time';
-import type { Transaction } from '../../db/tables';
+import { nextPeriod, type PeriodDates, promoteMember } from '@fitness/rules';
+import { dateLabel, inDublin } from '@fitness/time';
+import type { Reader, Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
-import { type MembershipRow, updateMembership } from './queries';
-
-type Settlement = { paid: boolean; paymentRef: string | null; reason?: string | null };
-
-export function hasTermEnded({ termEnd }: MembershipRow, now: number): boolean {
-  return termEnd !== null && termEnd < inDublin(now).date;
-}
+import { notifyMembers } from '../notices/notify';
+import { currentMembershipsOf, type MembershipRow, updateMembership } from './queries';
 
 /** Call when memberships start or are extended: it promotes the members where they were passed over. */
 export async function promoteMembers(
@@ -22,47 +16,49 @@ export async function promoteMembers(
   });
 }
 
-/** Ends a pending payment. */
-export async function settle(
-  trx: Transaction,
+/** The dates that paying for a pending membership now would buy, if any. */
+export async function periodBoughtBy(
+  db: Reader,
   now: number,
-  { id, userId, period, termEnd }: MembershipRow,
-  { paid, paymentRef, reason = null }: Settlement,
-): Promise<MembershipRow> {
-  const closed = { paymentRef, paymentUrl: null };
-  if (!paid) {
-    return updateMembership(trx, id, { ...closed, status: 'failed', declineReason: reason });
-  }
-  const startDate = inDublin(now).date;
-  const endDate = membershipEnd({ period, endDate: termEnd }, startDate);
-  const row = await updateMembership(trx, id, { ...closed, status: 'active', startDate, endDate });
-  if (userId) await promoteMembers(trx, now, [userId]);
-  return row;
+  { userId, period, termEnd }: MembershipRow,
+): Promise<PeriodDates | undefined> {
+  if (!userId) return undefined;
+  const held = await currentMembershipsOf(db, userId, now);
+  return nextPeriod({ period, endDate: termEnd }, held, inDublin(now).date);
 }
 
-/** A repeat is harmless. Contradicting a settled payment is refused. */
-export async function settleAtReception(
+export async function activate(
   trx: Transaction,
   now: number,
   row: MembershipRow,
-  { paid, paymentRef }: Settlement,
-): Promise<MembershipRow> {
-  if (row.status !== 'pending') {
-    const agrees = paid
-      ? row.status === 'active' && row.paymentRef === paymentRef
-      : row.status === 'failed';
-    if (agrees) return row;
-    throw new HttpError('payment_settled');
-  }
-  if (paid && hasTermEnded(row, now)) {
-    throw new HttpError(
-      'invalid',
-      'This term has ended. Mark the payment failed, so that the member can choose again',
-    );
-  }
-  return settle(trx, now, row, {
-    paid,
-    paymentRef: paymentRef ?? row.paymentRef,
-    reason: 'Reception recorded that the payment did not go through',
+  dates: PeriodDates,
+): Promise<void> {
+  await updateMembership(trx, now, row, { status: 'active', ...dates });
+  if (row.userId) await promoteMembers(trx, now, [row.userId]);
+}
+
+/** For a change that the member did not make themselves. A deleted account is told nothing. */
+export async function notifyHolder(
+  trx: Transaction,
+  now: number,
+  { userId }: MembershipRow,
+  text: { title: string; body: string },
+): Promise<void> {
+  if (!userId) return;
+  await notifyMembers(trx, [{ userId, kind: 'membership', path: '/memberships', ...text }], now);
+}
+
+/** Starts a membership that the member is not watching, and tells them before any promotion. */
+export async function activateAndNotify(
+  trx: Transaction,
+  now: number,
+  row: MembershipRow,
+  dates: PeriodDates,
+): Promise<void> {
+  const startsLater = dates.startDate > inDublin(now).date;
+  await notifyHolder(trx, now, row, {
+    title: startsLater ? 'Your membership is renewed' : 'Your membership has started',
+    body: `${row.name} runs from ${dateLabel(dates.startDate)} to ${dateLabel(dates.endDate)}.`,
   });
+  await activate(trx, now, row, dates);
 }

@@ -7,6 +7,7 @@ export * from './components/Facts';
 export * from './components/Icon';
 export * from './components/map-marks';
 export * from './components/Pill';
+export * from './components/QrCode';
 export * from './components/RoundButton';
 export * from './components/Row';
 export * from './components/Segmented';

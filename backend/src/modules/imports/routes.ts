@@ -5,6 +5,7 @@ import {
   importClasses,
   importMembers,
   readImportLayout,
+  rowProblems,
 } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
@@ -40,6 +41,7 @@ export const imports: Module = {
     ): Promise<SpreadsheetResults[Task]> {
       // The console drops a preview when staff change a column, and the next waits behind it.
       if (request.socket.destroyed) throw new HttpError('invalid', 'The request was abandoned');
+      if (bytes.length === 0) throw rowProblems([{ row: 1, message: 'The file is empty' }]);
       report('reading');
       const input: SpreadsheetTask = {
         task,
@@ -81,6 +83,7 @@ export const imports: Module = {
           };
           return { response: plan.result, log };
         });
+        report('finishing');
         // The import has committed, so a failure here is left to the job, and is not the caller's.
         await runFollowUps(context, {
           onBatch: (count) => {

@@ -1,12 +1,12 @@
 import { type editMember, invalid, type ParsedInput } from '@fitness/contract';
 import { birthDateProblem } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
-import { type Insertable, sql } from 'kysely';
+import type { Insertable } from 'kysely';
 import { recordChange } from '../../db/changes';
 import type { Tables, Transaction } from '../../db/tables';
 import { readPhone } from '../../lib/phone';
 import { indexMembers } from '../member-index/terms';
-import { emailKey, numberKey } from './identity';
+import { emailKey, numberKey, storedEmailKey, storedNumberKey } from './identity';
 
 type UserRow = Insertable<Tables['users']>;
 type Details = ParsedInput<typeof editMember, 'body'>;
@@ -18,14 +18,13 @@ async function duplicateProblems(
   details: Details,
 ): Promise<Record<string, string>> {
   const others = trx.selectFrom('users').select('name').where('id', '<>', member.id);
-  const [number, email] = [numberKey(member), emailKey(member)];
+  const [number, email] = [numberKey(member) ?? '', emailKey(member) ?? ''];
   const sameNumber =
-    details.studentNumber &&
-    (await others.where(sql`ltrim("studentNumber", '0')`, '=', number).executeTakeFirst());
+    details.studentNumber && (await others.where(storedNumberKey, '=', number).executeTakeFirst());
   const sameEmail =
     details.email &&
     (await others
-      .where(sql`lower(email)`, '=', email)
+      .where(storedEmailKey, '=', email)
       .$if(!!number, (query) => query.where('studentNumber', 'is', null))
       .executeTakeFirst());
   const holder = ({ name }: { name: string | null }): string => name ?? 'Another member';

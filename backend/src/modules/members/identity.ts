@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { fold } from '../../lib/fold';
 
 // How two records are told to be of one person.
@@ -10,9 +11,13 @@ interface Person {
 
 /** Spreadsheets drop leading zeros, so they do not tell two numbers apart. */
 export const numberKey = ({ studentNumber }: Person): string | undefined =>
-  studentNumber?.replace(/^0+(?=.)/, '');
+  studentNumber?.replace(/^0+/, '');
 
 export const emailKey = ({ email }: Person): string | undefined => email?.toLowerCase();
+
+/** The same two keys of a stored member. Each has an index. */
+export const storedNumberKey = sql<string>`ltrim("studentNumber", '0')`;
+export const storedEmailKey = sql<string>`lower(email)`;
 
 /** The same for "Seán O’Brien" and "OBrien, Sean". */
 export const nameKey = ({ name }: Person): string | undefined =>

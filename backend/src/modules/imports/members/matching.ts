@@ -97,8 +97,8 @@ function mayBeOnePerson(a: Person, b: Person): boolean {
 
 /** Rows that look like a stored member whom no row matches, and rows that look like someone else. */
 export function likelyMatches(matches: Match[], members: StoredMember[]): RowMessage[] {
-  const matched = new Set(matches.map(({ member }) => member));
-  const others = members.filter((member) => !matched.has(member));
+  const matched = new Set(matches.map(({ member }) => member?.id));
+  const others = members.filter((member) => !matched.has(member.id));
   const indexes = LIKENESSES.map(([what, key]) => ({ what, key, alike: groupBy(others, key) }));
   return matches.flatMap(({ entry, member }) => {
     const row = entry.row;

@@ -4,14 +4,14 @@ import type { Insertable } from 'kysely';
 import { upsertAll } from '../../../db/bulk';
 import type { Reader, Tables, Transaction } from '../../../db/tables';
 import { fold } from '../../../lib/fold';
-import { groupBy } from '../../../lib/group-by';
 import { newId } from '../../../lib/ids';
 import { displayPhone } from '../../../lib/phone';
 import type { Parsed } from '../files/row';
 import { Tally } from '../tally';
 import { likelyMatches, type Match, matchMembers, type StoredMember } from './matching';
-import { decidePeriod, PERIOD_COLUMNS, type StoredPeriod } from './periods';
+import { decidePeriod, type StoredPeriod } from './periods';
 import type { MemberEntry } from './rows';
+import { DETAILS, loadCandidates, loadEveryone, loadPeriods } from './stored';
 
 export interface MemberPlan {
   result: ImportResult;
@@ -19,8 +19,6 @@ export interface MemberPlan {
   periods: StoredPeriod[];
   followUps: Tables['importFollowUps'][];
 }
-
-const DETAILS = ['studentNumber', 'name', 'email', 'phone', 'dateOfBirth'] as const;
 
 /** A blank erases nothing, and a number keeps the leading zeros that a spreadsheet has dropped. */
 function detailsAfter({ entry, member }: Match): Omit<StoredMember, 'id'> {
@@ -48,21 +46,6 @@ function describe(entry: MemberEntry): string {
     .join(' · ');
 }
 
-/** The periods that these rows could bear on, by member. */
-async function loadPeriods(
-  db: Reader,
-  entries: MemberEntry[],
-  today: string,
-): Promise<Map<unknown, StoredPeriod[]>> {
-  const [since] = [...new Set(entries.map(({ endDate = today }) => endDate)), today].sort();
-  const periods = await db
-    .selectFrom('memberships')
-    .select(PERIOD_COLUMNS)
-    .where((eb) => eb('endDate', '>=', since ?? today).or('status', '=', 'pending'))
-    .execute();
-  return groupBy(periods, ({ userId }) => userId);
-}
-
 /** What the file would do to the members as they are now. It throws if any row has a problem. */
 export async function planMembers(
   db: Reader,
@@ -71,11 +54,8 @@ export async function planMembers(
   { isPreview }: { isPreview: boolean },
 ): Promise<MemberPlan> {
   const today = inDublin(now).date;
-  const members = await db
-    .selectFrom('users')
-    .select(['id', ...DETAILS])
-    .execute();
-  const periodsOf = await loadPeriods(db, parsed.entries, today);
+  const members = await loadCandidates(db, parsed.entries);
+  const periodsOf = await loadPeriods(db, members);
   const types = await db.selectFrom('membershipTypes').selectAll().orderBy('active').execute();
   // Of two types with one name, the one on sale comes last, and is kept.
   const typeNamed = new Map(types.map((type) => [fold(type.name), type]));
@@ -85,7 +65,7 @@ export async function planMembers(
   const { matches, problems } = matchMembers(parsed.entries, members);
   for (const { row, message } of problems) tally.problem(row, message);
   // Only staff read these, and comparing names would hold the write lock for longer.
-  for (const { row, message } of isPreview ? likelyMatches(matches, members) : []) {
+  for (const { row, message } of isPreview ? likelyMatches(matches, await loadEveryone(db)) : []) {
     tally.warn(row, message);
   }
 

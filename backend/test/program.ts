@@ -4,14 +4,15 @@ import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 
 /** `entry` names one of the bundles that bundle-program.ts makes. */
-function launch(args, { env, cwd, entry = 'fitness-booking' } = {}) {
+export function launch(args, { env, cwd, stdout = 'pipe', entry = 'fitness-booking' } = {}) {
   const child = spawn(process.execPath, [join(inject('programFolder'), `${entry}.js`), ...args], {
     cwd,
+    stdio: ['pipe', stdout, 'pipe'],
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
   const printed = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr']) {
-    child[stream].setEncoding('utf8').on('data', (text) => {
+    child[stream]?.setEncoding('utf8').on('data', (text) => {
       printed[stream] += text;
     });
   }

@@ -1,6 +1,6 @@
 import { getNews, getOffers, getSwimTimes, getTimetable } from '@fitness/contract';
 import type { Page } from '@playwright/test';
-import { CENTRE_DETAILS, DESKTOP, StaffConsole } from './support/console';
+import { CENTRE_DETAILS, DESKTOP, PHONE, StaffConsole } from './support/console';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test.use(DESKTOP);
@@ -18,7 +18,7 @@ async function expectLoadedAndAccessible(page: Page): Promise<void> {
 
 const SCREENS = {
   'a monitor': { viewport: DESKTOP.viewport },
-  'a tablet in the dark': { viewport: { width: 820, height: 1180 }, colorScheme: 'dark' as const },
+  'a phone in the dark': { viewport: PHONE.viewport, colorScheme: 'dark' as const },
 };
 
 for (const [screen, options] of Object.entries(SCREENS)) {
@@ -39,6 +39,7 @@ for (const [screen, options] of Object.entries(SCREENS)) {
       };
       const firstOn = (day: string): Promise<void> => desk.tile(day).first().click();
 
+      await section('Today');
       await section('Classes');
       await firstOn('Tuesday 2 March');
       await check('Spin');
@@ -67,6 +68,7 @@ for (const [screen, options] of Object.entries(SCREENS)) {
         await check(/^Edit “/);
       }
       await section('Push message');
+      await section('Attendance');
       await section('Centre');
       await desk.fill({ Name: 'Renamed' });
       await desk.press('Save');

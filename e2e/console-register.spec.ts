@@ -7,6 +7,33 @@ test.use(DESKTOP);
 const TONIGHT = '2027-03-01T18:00:00Z';
 const MARKS = { method: 'PATCH', path: '/api/admin/bookings' };
 
+test('the register shows who is booked, waiting and late, and keeps its marks', async ({
+  page,
+  centre,
+}) => {
+  const session = await centre.addClass({ startsAt: '2027-03-01T10:30:00Z', capacity: 2 });
+  const leaver = await centre.addMember('Late Leaver');
+  await leaver.cancel(await leaver.book(session));
+  await centre.fill(session, 3);
+
+  const desk = await StaffConsole.open(page, centre.staffKey, `/classes/${session.id}`);
+  await expect(desk.main).toContainText(
+    /Booked: 2 of 2.*Member 1Member 2Waiting: 1Member 3Position 1Cancelled late: 1Late Leaver/,
+  );
+  await expect(desk.main.getByRole('tab')).toHaveCount(0);
+
+  await centre.setClock('2027-03-01T10:31:00Z');
+  await page.reload();
+  await desk.mark('Member 1', 'Attended').click();
+  await desk.mark('Member 2', 'No-show').click();
+  const marked = desk.main.getByRole('tab', { selected: true });
+  await expect(marked).toHaveText(['Attended', 'No-show']);
+  await expect(desk.main).not.toContainText('Saving…');
+  await page.reload();
+  await desk.mark('Member 2', 'Unmarked').click();
+  await expect(marked).toHaveText(['Attended', 'Unmarked']);
+});
+
 test('the last tap wins on a bad link, and a stale page undoes no colleague’s mark', async ({
   page,
   context,

@@ -38,3 +38,4 @@ export * from './staff-keys';
 export * from './staff-log';
 export * from './swim';
 export { startTime, timeOfDay } from './time-of-day';
+export * from './weekday-list';

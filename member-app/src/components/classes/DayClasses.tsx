@@ -41,7 +41,9 @@ export function DayClasses(props: DayClassesProps): ReactNode {
   const rowsDrawn = useDeferredValue(date, '') === date ? undefined : FIRST_ROWS;
   const ahead = ofDay.filter((session) => endOf(session) > now);
   const finished = ofDay.length - ahead.length;
-  const next = ahead.length === 0 && matching.find((session) => dateOf(session) > date);
+  const next =
+    ahead.length === 0 &&
+    matching.find((session) => session.status === 'scheduled' && dateOf(session) > date);
   const kind = category ? `${CATEGORIES[category].label.toLowerCase()} classes` : 'classes';
   const advice = category ? 'Try another day or category.' : 'Try another day.';
 

@@ -1,4 +1,5 @@
 import type { SwimSession } from '@fitness/contract';
+import { closuresBetween } from '@fitness/rules';
 import { inDublin, nearDayLabel, spanLabel } from '@fitness/time';
 import { Facts, Pill, Text } from '@fitness/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -9,13 +10,16 @@ import { useCentreQuery } from '@/hooks/centre';
 import { swimBadge } from './labels';
 
 export function SwimAbout({ session, now }: { session: SwimSession; now: number }): ReactNode {
-  const badge = swimBadge(session, useCentreQuery().data?.centre, now);
+  const centre = useCentreQuery().data?.centre;
+  const badge = swimBadge(session, centre, now);
   const { date } = inDublin(session.startsAt);
   const day = nearDayLabel(date, now);
+  const [closure] = closuresBetween(centre, date, date);
+  const reason = session.cancelReason !== closure?.reason && session.cancelReason;
   return (
     <>
       {badge && <Pill {...badge} />}
-      {!!session.cancelReason && <Text variant="strong">{session.cancelReason}</Text>}
+      {!!reason && <Text variant="strong">{reason}</Text>}
       <SessionClosure session={session} now={now} />
       <Facts
         facts={[

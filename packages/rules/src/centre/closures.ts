@@ -72,11 +72,11 @@ export function closuresBetween(
   return closures.filter(({ from, to }) => from <= last && to >= first);
 }
 
-/** "Centre closed today", or "Centre open 10:00–16:00, Mon 1 Feb to Wed 3 Feb" */
+/** "Centre closed today", or "Centre open 10:00–16:00, from Mon 1 Feb to Wed 3 Feb" */
 export function closureLabel({ from, to, open, close }: Closure, now: number): string {
   const today = inDublin(now).date;
   const day = (date: string): string => (date === today ? 'today' : dayLabel(date));
-  const dates = from === to ? day(from) : `${day(from)} to ${day(to)}`;
+  const dates = from === to ? day(from) : `from ${day(from)} to ${day(to)}`;
   if (!open || !close) return `Centre closed ${dates}`;
   return `Centre open ${openSpanLabel({ open, close }).replace('Open ', '')}, ${dates}`;
 }

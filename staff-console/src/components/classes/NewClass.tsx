@@ -12,17 +12,18 @@ import { Button, EmptyView, SwitchRow } from '@fitness/ui';
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { type ReactNode, useState } from 'react';
+import type { z } from 'zod';
 import { Editor, type ReviewProps } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
-import { REPEAT, weekOf, withWeekdays } from '@/components/timetable/scheduling';
+import { ALSO_ON, REPEAT, weekOf } from '@/components/timetable/scheduling';
 import { useCentreQuery } from '@/hooks/centre';
 import { submitNewClasses, useNewClassOverlapsQuery } from '@/hooks/classes';
 import { CLASS_FIELDS } from './class-fields';
 import { OverlapWarning } from './OverlapWarning';
 
-const SCHEMA = withWeekdays(scheduleClasses.body);
+const SCHEMA = scheduleClasses.body.extend(ALSO_ON);
 
-type NewClasses = ParsedInput<typeof scheduleClasses, 'body'>;
+type NewClasses = z.output<typeof SCHEMA>;
 
 function NewClassReview({
   classTypes,

@@ -5,13 +5,13 @@ import { pluralise } from '@fitness/text';
 import type { ReactNode } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { SeriesReview } from '@/components/timetable/SeriesReview';
-import { REPEAT, weekOf, withWeekdays } from '@/components/timetable/scheduling';
+import { ALSO_ON, REPEAT, weekOf } from '@/components/timetable/scheduling';
 import { useCentreQuery } from '@/hooks/centre';
 import { submitNewSwims } from '@/hooks/swim';
 import { SWIM_FIELDS } from './swim-fields';
 
 const FIELDS = [...SWIM_FIELDS, ...REPEAT];
-const SCHEMA = withWeekdays(scheduleSwims.body);
+const SCHEMA = scheduleSwims.body.extend(ALSO_ON);
 
 export function NewSwim({ date }: { date: string | undefined }): ReactNode {
   const centre = useCentreQuery().data?.centre;

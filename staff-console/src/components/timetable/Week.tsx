@@ -1,12 +1,11 @@
 import { type Hours, hoursOn, openSpanLabel } from '@fitness/rules';
 import { addDays, dayLabel, fullDayLabel, inDublin } from '@fitness/time';
-import { Pill, RoundButton, space, Text, themed } from '@fitness/ui';
+import { Pill, RoundButton, space, Text, type Tone, themed } from '@fitness/ui';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { joinDetails } from '@/lib/format';
 import { useIsPhone } from '@/lib/layout';
 import { useIsDesk } from '@/stores/session';
 import { SessionTile, type Tile } from './SessionTile';
@@ -31,14 +30,17 @@ function DayMark({ hours, date }: { hours: Hours; date: string }): ReactNode {
     spans: [span],
     exception,
   } = hoursOn(hours, date);
-  if (!span)
-    return (
-      <Pill label={joinDetails('Closed', exception?.note)} tone={exception ? 'bad' : 'neutral'} />
-    );
+  if (span && !exception?.open) return null;
+  const closed: Tone = exception?.closed ? 'bad' : 'neutral';
   return (
-    exception?.open && (
-      <Pill label={joinDetails(openSpanLabel(span), exception.note)} tone="caution" />
-    )
+    <>
+      <Pill label={span ? openSpanLabel(span) : 'Closed'} tone={span ? 'caution' : closed} />
+      {!!exception?.note && (
+        <Text variant="small" tone="secondary" numberOfLines={3}>
+          {exception.note}
+        </Text>
+      )}
+    </>
   );
 }
 

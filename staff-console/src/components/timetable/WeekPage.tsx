@@ -97,10 +97,10 @@ export function WeekPage<Data>({
         <Callout
           tone="caution"
           title={`${pluralise(flagged.length, kind.noun)} scheduled while the centre is closed`}
-          detail="Members see them as going ahead."
+          detail="Members see a session as going ahead until it is cancelled."
         >
           <Button
-            label="Select them"
+            label={flagged.length > 1 ? 'Select them' : 'Select it'}
             kind="secondary"
             compact
             onPress={() => (selection?.add ?? beginSelection)(flagged)}

@@ -1,9 +1,8 @@
 import { serverNow } from '@fitness/client/react';
+import { fields, weekdayList } from '@fitness/contract';
 import { movedStart } from '@fitness/rules';
 import { inDublin, WEEKDAYS, weekdayOf } from '@fitness/time';
-import { z } from 'zod';
-import { MONDAY_FIRST } from '@/components/centre/centre-fields';
-import type { Field, Values } from '@/forms/fields';
+import type { Field } from '@/forms/fields';
 import { formatDay } from '@/lib/format';
 
 // What the forms for classes and for swim sessions share.
@@ -27,27 +26,20 @@ export const REPEAT: Field[] = [
     name: 'repeatWeeklyUntil',
     kind: 'date',
     label: 'Repeat weekly until',
-    hint: 'The last date, included. Leave it empty for one week only',
+    hint: 'The last date, included. Empty for one week only',
+    width: 'half',
   },
-  ...MONDAY_FIRST.map(
-    (day): Field => ({
-      name: `alsoOn${day}`,
-      kind: 'switch',
-      label: `Also ${WEEKDAYS[day]?.slice(0, 3)}`,
-    }),
-  ),
+  {
+    name: 'alsoOn',
+    kind: 'text',
+    label: 'Also on',
+    hint: 'Other weekdays, such as Wed, Fri or Mon-Fri',
+    width: 'half',
+  },
 ];
 
-/** The form has a switch for each weekday of what the request has as `alsoOn`. */
-export function withWeekdays<Body>(schema: z.ZodType<Body>): z.ZodType<Body> {
-  return z.preprocess(
-    (values: Values) => ({
-      ...values,
-      alsoOn: MONDAY_FIRST.filter((day) => values[`alsoOn${day}`]),
-    }),
-    schema,
-  );
-}
+/** The form has as text what the request has as a list. */
+export const ALSO_ON = { alsoOn: fields.blankable(weekdayList).transform((days) => days ?? []) };
 
 /** "Tuesdays, 18:00–18:45, from Tue 12 Jan 2027 to Tue 2 Feb 2027" */
 export function seriesLabel(starts: string[], time: string): string {

@@ -1,5 +1,4 @@
 import { CATEGORY_NAMES, type Category, classFields } from '@fitness/contract';
-import { WEEKDAYS } from '@fitness/time';
 import { z } from 'zod';
 import { fold } from '../../../lib/fold';
 
@@ -14,42 +13,6 @@ function reader<T>(read: (text: string) => T | undefined, problem: string) {
     return z.NEVER;
   });
 }
-
-const IRISH_WEEKDAYS = 'domhnach luan mairt ceadaoin deardaoin aoine satharn'.split(' ');
-const DAY_GROUPS: [RegExp, string][] = [
-  [/weekdays?/, 'mon-fri'],
-  [/weekends?/, 'sat-sun'],
-  [/daily|every ?day/, 'mon-sun'],
-];
-
-/** A name may be cut to two letters, or be a plural such as "Weds". */
-function weekdayNamed(word: string): number {
-  const stem = word.length > 2 ? word.replace(/s$/, '') : word;
-  if (stem.length < 2) return -1;
-  return WEEKDAYS.findIndex(
-    (name, day) => fold(name).startsWith(stem) || IRISH_WEEKDAYS[day] === word,
-  );
-}
-
-function readWeekdays(text: string): number[] | undefined {
-  const ranges = DAY_GROUPS.reduce((days, [group, range]) => days.replace(group, range), text)
-    .replace(/\./g, '')
-    .replace(/\s*(\p{Pd}|\bto\b)\s*/gu, '-')
-    .split(/\band\b|\bevery\b|[\s,;/&+]+/)
-    .filter(Boolean)
-    .map((range) => range.split('-').map(weekdayNamed));
-  if (ranges.length === 0 || ranges.flat().includes(-1)) return undefined;
-  const days = ranges.flatMap((named) => {
-    const [first = 0, last = first] = named;
-    // "Mon-Wed-Fri" is a list.
-    if (named.length > 2) return named;
-    return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, step) => (first + step) % 7);
-  });
-  return [...new Set(days)];
-}
-
-/** "Monday", "Mon/Wed", "Tues & Thurs", "Mon-Fri". 0 is Sunday. */
-export const weekdaysCell = reader(readWeekdays, 'Must be weekdays, such as Monday or Mon/Wed');
 
 const CLOCK_LENGTH = /^(\d\d?):([0-5]\d)(?::00)?$/;
 const WORDED_LENGTH =

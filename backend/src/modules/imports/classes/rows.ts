@@ -6,12 +6,13 @@ import {
   type ImportField,
   startTime,
   timeOfDay,
+  weekdayList,
 } from '@fitness/contract';
 import { WEEKDAYS, weekdayOf } from '@fitness/time';
 import type { z } from 'zod';
 import { dateText, type Parsed, parseRows, type Row } from '../files/row';
 import type { Table } from '../files/table';
-import { capacityCell, categoryCell, durationCell, weekdaysCell } from './cells';
+import { capacityCell, categoryCell, durationCell } from './cells';
 
 /** One row of a timetable: a class on one date, or every week on some weekdays. */
 export interface ClassEntry {
@@ -64,13 +65,13 @@ function timeReader(rows: Row[]): (text: string) => z.ZodType<string> {
 function whenOf(row: Row, date: string): ClassEntry['when'] | undefined {
   if (!date) {
     const weekdays = row.text('day')
-      ? row.required('day', weekdaysCell)
+      ? row.required('day', weekdayList)
       : void row.problems.push('It needs a day or a date');
     return weekdays && { weekdays };
   }
   const read = row.required('date', dateInput, date);
   if (!read) return undefined;
-  const weekdays = row.optional('day', weekdaysCell);
+  const weekdays = row.optional('day', weekdayList);
   if (!weekdays || weekdays.includes(weekdayOf(read))) return { date: read };
   return row.refuse('date', `It is a ${WEEKDAYS[weekdayOf(read)]}, but Day is ${row.text('day')}`);
 }

@@ -56,10 +56,17 @@ test('a staff key works until it is revoked, and is never stored, listed or logg
     stderr: expect.stringContaining('already a key named "Síle at the desk"'),
   });
 
+  const added = await runProgram(['staff-key', 'add', 'Niamh', '--role', 'instructor'], options);
+  const instructorKey = added.stdout.trim().split('\n').at(-1);
+  expect((await server.send(instructorKey, 'GET', '/admin/key')).status).toBe(200);
+  expect((await server.send(instructorKey, 'GET', '/admin/class-types')).status).toBe(403);
+
   expect((await runProgram(['staff-key', 'revoke', 'Síle at the desk'], options)).code).toBe(0);
   expect(await ask()).toBe(401);
   const { stdout: list } = await runProgram(['staff-key', 'list'], options);
-  expect(list).toMatch(/^Síle at the desk\tadded \S+\trevoked \S+\n$/);
+  expect(list).toMatch(
+    /^Síle at the desk\tadded \S+\trevoked \S+\nNiamh\tadded \S+\tinstructor\n$/,
+  );
 
   const { db } = await openCentre({ url: options.env.DATABASE_URL });
   const stored = JSON.stringify(await db.selectFrom('staffKeys').selectAll().execute());

@@ -47,7 +47,8 @@ export function ConfirmBooking(props: ConfirmBookingProps): ReactNode {
   const allowed = plan && 'waits' in plan ? plan : undefined;
   return (
     <BookingConfirmSheet
-      mutation={book}
+      // Once the facts are read again, the obstacle says more than the failure does.
+      mutation={{ isPending: book.isPending, error: allowed ? book.error : null }}
       title={allowed?.waits ? `Put ${name} on the waitlist?` : `Book ${name}?`}
       confirmLabel={allowed?.waits ? 'Add to waitlist' : 'Book'}
       keepLabel="Go back"

@@ -114,6 +114,14 @@ export function birthDateProblem(dateOfBirth: string, today: string): string | u
     : `Must be at least ${MIN_AGE} years ago. Check the year`;
 }
 
+const MAX_YEARS_AHEAD = 10;
+
+/** For an end date that staff give. */
+export function farEndProblem(endDate: string, today: string): string | undefined {
+  const isTooFar = endDate > addMonths(today, 12 * MAX_YEARS_AHEAD);
+  return isTooFar ? `At most ${MAX_YEARS_AHEAD} years ahead. Check the year` : undefined;
+}
+
 /** "€25", "€25.50", "€1,200" or "Free" */
 export function priceLabel(priceCents: number): string {
   if (priceCents === 0) return 'Free';

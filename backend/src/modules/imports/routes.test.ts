@@ -47,7 +47,7 @@ test('a booking is made, and progress told, while an import is under way', async
   const [member, session] = [await centre.member(), await centre.addClass()];
   const progress = async () =>
     (await centre.staff.get('/admin/imports/progress/run-1')).body.progress;
-  const lines = Array.from({ length: 600 }, (_, n) => `${n + 1},Member ${n}`);
+  const lines = Array.from({ length: 2100 }, (_, n) => `${n + 1},Member ${n}`);
 
   // Between the import's transactions, the test takes a turn.
   const seen = [];
@@ -59,7 +59,7 @@ test('a booking is made, and progress told, while an import is under way', async
   });
   const { body } = await send(centre, 'members?progress=run-1', csv('ID,Name', ...lines));
 
-  expect(body.added).toBe(600);
+  expect(body.added).toBe(2100);
   expect(seen.map(({ stage }) => stage)).toEqual(['saving', 'finishing', 'finishing', 'finishing']);
   expect(seen[3].done).toBeGreaterThan(seen[2].done);
   expect(await progress()).toBeNull();

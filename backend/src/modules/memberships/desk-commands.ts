@@ -1,6 +1,6 @@
 import { type grantMembership, HttpError, invalid, type ParsedInput } from '@fitness/contract';
-import { nextPeriod, paidUntil } from '@fitness/rules';
-import { addMonths, dateLabel, inDublin } from '@fitness/time';
+import { farEndProblem, nextPeriod, paidUntil } from '@fitness/rules';
+import { dateLabel, inDublin } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { found } from '../../lib/records';
 import { insertPending } from './purchase';
@@ -13,13 +13,10 @@ import {
 import { storeReceptionPayment } from './reception-payment';
 import { activateAndNotify, notifyHolder, promoteMembers } from './settle';
 
-const MAX_YEARS_AHEAD = 10;
-
 function checkEndDate(endDate: string, today: string): void {
   if (endDate < today) throw invalid({ endDate: 'Must not be in the past' });
-  if (endDate > addMonths(today, 12 * MAX_YEARS_AHEAD)) {
-    throw invalid({ endDate: `At most ${MAX_YEARS_AHEAD} years ahead. Check the year` });
-  }
+  const problem = farEndProblem(endDate, today);
+  if (problem) throw invalid({ endDate: problem });
 }
 
 /** Gives a member a period of any type, after what they hold. Returns its id. */

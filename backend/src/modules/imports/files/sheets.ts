@@ -25,7 +25,7 @@ const NOT_A_SPREADSHEET =
 /** Also undoes the two ways in which exports keep a leading zero: `="007"` and `'007`. */
 const tidy = (cell: string): string =>
   cell
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?![\u200C\u200D])\p{Cf}/gu, '')
     .trim()
     .replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
 

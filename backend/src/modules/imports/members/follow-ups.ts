@@ -9,7 +9,8 @@ import { notifyMembers } from '../../notices/notify';
 // What follows from an import is most of its writing: the search index, notices and promotions.
 // The import commits a list of it, which is worked off in short transactions between bookings.
 
-const BATCH = 250;
+/** Each commit rewrites pages all over the search index, so smaller batches take far longer in all. */
+const BATCH = 1000;
 
 async function afterDetails(trx: Transaction, userIds: string[], now: number): Promise<void> {
   const members = await trx.selectFrom('users').selectAll().where('id', 'in', userIds).execute();

@@ -40,16 +40,24 @@ const lastToEnd = (periods: StoredPeriod[]): StoredPeriod | undefined =>
 
 const typeColumns = ({ id, name, period }: GrantedType) => ({ membershipTypeId: id, name, period });
 
-function amend(own: StoredPeriod, { type, endDate = endOf(own) }: Wanted): PeriodDecision {
+function amend(
+  own: StoredPeriod,
+  { type, endDate = endOf(own) }: Wanted,
+  other: StoredPeriod | undefined,
+): PeriodDecision {
   const isSameType = !type || type.id === own.membershipTypeId;
   if (isSameType && endDate === own.endDate) return {};
   const startDate = earlier(own.startDate ?? endDate, endDate);
-  return {
-    save: { ...own, ...(type && typeColumns(type)), startDate, endDate },
-    ...(endDate < endOf(own) && {
+  const save = { ...own, ...(type && typeColumns(type)), startDate, endDate };
+  if (endDate < endOf(own)) {
+    return {
+      save,
       warning: `It shortens their membership, from ${dateLabel(endOf(own))} to ${dateLabel(endDate)}`,
-    }),
-  };
+    };
+  }
+  const overlapsRenewal = other && endOf(other) > endOf(own) && endDate > endOf(own);
+  if (!overlapsRenewal) return { save };
+  return { save, warning: 'They have already renewed, and this covers some of the same days' };
 }
 
 export function decidePeriod(wanted: Wanted, held: StoredPeriod[], today: string): PeriodDecision {
@@ -57,9 +65,9 @@ export function decidePeriod(wanted: Wanted, held: StoredPeriod[], today: string
   if (!type && !wanted.endDate) return {};
   const running = held.filter((each) => each.status === 'active' && endOf(each) >= today);
   const own = lastToEnd(running.filter(({ source }) => source === 'import'));
-  if (own) return amend(own, wanted);
+  const other = lastToEnd(running.filter(({ source }) => source !== 'import'));
+  if (own) return amend(own, wanted, other);
 
-  const other = lastToEnd(running);
   const endDate = wanted.endDate ?? type?.endDate;
   if (other && (!endDate || endDate <= endOf(other))) {
     if (!wanted.endDate || wanted.endDate === other.endDate) return {};

@@ -84,6 +84,7 @@ test.each([
   [{ 4: '123 4567' }, /^2: Phone “123 4567”: Start with the area code/],
   [{ 5: '04/03/05' }, /^2: Date of birth “04\/03\/05”: Write the year in full/],
   [{ 5: '04/03/2028' }, /^2: Date of birth “04\/03\/2028”: /],
+  [{ 7: '31/08/2072' }, /^2: End date “31\/08\/2072”: At most 10 years ahead/],
   [{ 7: '08/31/2027' }, /^2: End date “08\/31\/2027”: There is no month 31/],
   [{ 2: 'Byrne, Jr' }, /^2: It has more cells than there are headings/],
 ])('the cells %j are a problem that names its cause', (changes, problem) => {

@@ -1,5 +1,5 @@
 import { dateInput, fields, memberFields } from '@fitness/contract';
-import { birthDateProblem } from '@fitness/rules';
+import { birthDateProblem, farEndProblem } from '@fitness/rules';
 import { readPhone } from '../../../lib/phone';
 import { dateText, type Parsed, parseRows, type Row } from '../files/row';
 import type { Table } from '../files/table';
@@ -37,11 +37,16 @@ function phoneOf(row: Row): string | undefined {
   return 'phone' in read ? read.phone : row.refuse('phone', read.problem);
 }
 
-function birthDateOf(row: Row, today: string): string | undefined {
-  const text = dateText(row.text('dateOfBirth'));
-  const date = row.optional('dateOfBirth', memberFields.dateOfBirth, text);
-  const problem = date && birthDateProblem(date, today);
-  return problem ? row.refuse('dateOfBirth', problem) : date;
+const DATES = {
+  dateOfBirth: [memberFields.dateOfBirth, birthDateProblem],
+  endDate: [dateInput, farEndProblem],
+} as const;
+
+function dateOf(row: Row, field: keyof typeof DATES, today: string): string | undefined {
+  const [schema, problemOf] = DATES[field];
+  const date = row.optional(field, schema, dateText(row.text(field)));
+  const problem = date && problemOf(date, today);
+  return problem ? row.refuse(field, problem) : date;
 }
 
 export function readMembers(
@@ -67,10 +72,11 @@ export function readMembers(
         isHalfName: !row.text('name') && !parts.every(Boolean),
         email: row.optional('email', memberFields.email),
         phone: phoneOf(row),
-        dateOfBirth: birthDateOf(row, today),
+        dateOfBirth: dateOf(row, 'dateOfBirth', today),
         membership: row.optional('membership', typeName),
-        endDate: row.optional('endDate', dateInput, dateText(row.text('endDate'))),
+        endDate: dateOf(row, 'endDate', today),
       };
+      if (entry.name && entry.isHalfName) row.warnings.push('It has only one of the two names');
       if (!row.text('studentNumber') && !row.text('email')) {
         row.problems.push('It has no student number and no e-mail address. One is needed');
       }

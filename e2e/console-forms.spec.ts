@@ -106,11 +106,40 @@ test('a double click publishes once, and so does a second try after a lost respo
   await desk.fill({ Title: 'Tried twice' });
   await desk.press('Publish');
   await expect(desk.main).toContainText('took too long');
+  await desk.menu('Members');
+  await desk.menu('Unsaved: Add news or event');
   await desk.press('Publish');
   await desk.shows('News and events');
 
   const titles = async () => (await centre.staff(getNews)).news.map(({ title }) => title);
   await expect.poll(titles).toEqual(['Tried twice', 'Clicked twice']);
+});
+
+test('after a lost response, one’s own save is not blamed on someone else or repeated', async ({
+  page,
+  centre,
+}) => {
+  const { id } = await anOffer(centre);
+  const lose = (method: string) =>
+    centre.fail({ method, path: '/api/admin/offers', fault: 'lost-answer', times: 1 });
+  const desk = await StaffConsole.open(page, centre.staffKey, `/offers/${id}`);
+  await lose('PATCH');
+  await desk.fill({ 'Last day': '9/4/27' });
+  await desk.press('Save');
+  await desk.shows('Offers');
+
+  await lose('POST');
+  await desk.press('Add offer');
+  await desk.fill({ Title: 'Frist', 'First day': '1/3/27', 'Last day': '7/3/27' });
+  await desk.press('Publish');
+  await expect(desk.main).toContainText('took too long');
+  await desk.fill({ Title: 'First' });
+  await desk.press('Publish');
+  await expect(desk.main).toContainText('What you sent earlier did go through');
+  expect((await centre.staff(listOffers)).offers).toMatchObject([
+    { title: 'Frist' },
+    { validTo: '2027-04-09', version: 2 },
+  ]);
 });
 
 test('a slow double click on Withdraw does not restore', async ({ page, centre }) => {
@@ -137,12 +166,13 @@ test('two people editing one record lose neither’s work, and the second is tol
   await desk.fill({ Title: 'Mine', Text: 'My text' });
   await centre.staff(editOffer, {
     params: { id },
-    body: { title: 'Theirs', validTo: '2027-04-30' },
+    body: { title: 'Theirs', validTo: '2027-04-30', active: false },
   });
   const stored = async () => (await centre.staff(listOffers)).offers;
 
   await desk.press('Save');
   await expect(desk.main).toContainText('They set Title to “Theirs”');
+  await expect(desk.main).toContainText('It is now withdrawn');
   await expect(desk.field('Title')).toHaveValue('Mine');
   await expect(desk.field('Last day')).toHaveValue('30/04/2027');
   expect(await stored()).toMatchObject([{ title: 'Theirs', body: 'In March' }]);

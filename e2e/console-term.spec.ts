@@ -61,7 +61,7 @@ test('staff run a term through the console alone, on the real program', async ({
     await desk.menu('Centre');
     await desk.fill(CENTRE_DETAILS);
     await desk.press('Add period');
-    await desk.fill({ Opens: '7am', Closes: '10pm' }, 'period 1');
+    await desk.fill({ Day: 'Tuesday', Opens: '7am', Closes: '10pm' }, 'period 1');
     await desk.press('Save');
     await expect(desk.field('Closes')).toHaveValue('22:00');
 
@@ -158,7 +158,7 @@ test('staff run a term through the console alone, on the real program', async ({
     await desk.tile(fullDayLabel(soon)).click();
     await expect(desk.main).toContainText('Booked: 1 of 12Róisín Ní Bhriain');
     await desk.press('Cancel class');
-    await expect(desk.dialog).toContainText('1 member will be told');
+    await expect(desk.dialog).toContainText('of 1 member');
     await desk.confirm('Cancel class');
     await expect(desk.main).toContainText('This class was cancelled');
 

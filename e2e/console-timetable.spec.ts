@@ -25,7 +25,7 @@ test('moving the rest of a series says who is told and what overlaps, and change
   await desk.press('Edit or move');
   await desk.fill({ 'Start time': '7pm' });
   await desk.press('Continue');
-  await expect(desk.dialog).toContainText('2 members will be toldThis moves 1 class.');
+  await expect(desk.dialog).toContainText('This moves 1 class.A push reaches 0 of 2 members');
   await expect(desk.dialog).toContainText('No other class is in the room then');
   await desk.dialog.getByRole('tab', { name: 'This and the following' }).click();
   await expect(desk.dialog).toContainText('This moves 5 classes.');
@@ -49,14 +49,14 @@ test('moving the rest of a series says who is told and what overlaps, and change
 
   await desk.press('Cancel class');
   await desk.dialog.getByRole('tab', { name: 'This and the following' }).click();
-  await expect(desk.dialog).toContainText('2 members will be toldThis cancels 5 classes.');
+  await expect(desk.dialog).toContainText('This cancels 5 classes.A push reaches 0 of 2 members');
   await desk.confirm('Cancel class');
   await desk.menu('Classes');
   await desk.goToDate('30 March 2027');
   await expect(desk.tile('Tuesday 30 March')).toHaveText([/Spin.*Cancelled/s, /Yoga.*0 of 5/s]);
 });
 
-test('a move into the past and too small a capacity are refused at their fields', async ({
+test('a move into the past and too small a capacity are refused, with the reason', async ({
   page,
   centre,
 }) => {
@@ -69,9 +69,9 @@ test('a move into the past and too small a capacity are refused at their fields'
 
   await desk.fill({ Date: '2/3/27' });
   await desk.press('Continue');
-  await expect(desk.dialog).toContainText('No member will be told');
-  await desk.confirm('Save');
-  await expect(desk.field('Capacity')).toHaveAccessibleDescription(/^3 members are booked/);
+  await expect(desk.dialog).toContainText('3 members are booked');
+  await expect(desk.button('Save', desk.dialog)).toBeDisabled();
+  await desk.confirm('Go back');
   await expect(desk.field('Capacity')).toHaveValue('2');
 });
 

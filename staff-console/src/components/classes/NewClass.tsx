@@ -1,10 +1,5 @@
 import { serverNow } from '@fitness/client/react';
-import {
-  type ClassSession,
-  type ClassType,
-  type ParsedInput,
-  scheduleClasses,
-} from '@fitness/contract';
+import { type ClassSession, type ClassType, scheduleClasses } from '@fitness/contract';
 import { seriesStarts } from '@fitness/rules';
 import { pluralise } from '@fitness/text';
 import { inDublin } from '@fitness/time';

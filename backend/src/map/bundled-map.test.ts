@@ -113,6 +113,38 @@ test('picks out the sports building, though a kiosk is nearer the door', () => {
   expect(words(map)).toEqual(['Ionad Spóirt']);
 });
 
+test('a gym inside a host building has its own name, and the host is not picked out', () => {
+  const sketch = new Sketch()
+    .way({ building: 'yes', name: 'Student Centre' }, block(-50, -90, 50, 0))
+    .node({ leisure: 'fitness_centre', name: 'Campus Gym' }, [0, -10]);
+  const map = makeBundledMap(sketch.osm, ENTRANCE, 450);
+
+  expect(words(map)).toEqual(['Campus Gym', 'Student Centre']);
+  expect(lookAt(map)(at([-45, -85]))).toBe('building');
+});
+
+test('one huge building is not picked out, and the given name goes at the entrance', () => {
+  const sketch = new Sketch().way({ building: 'yes' }, block(-220, -160, 220, 0));
+  const map = makeBundledMap(sketch.osm, ENTRANCE, 450, 'Ionad Spóirt 🏊');
+  const [{ text, boxes }] = map.labels;
+
+  expect(text).toBe('Ionad Spóirt');
+  expect(overlap(boxes[0], boxAround([180, 135], 60))).toBe(true);
+  expect(lookAt(map)(at([-200, -140]))).toBe('building');
+});
+
+test('a main road lined with badges is still named, and house numbers are not', () => {
+  const sketch = new Sketch()
+    .way({ highway: 'primary', name: 'College Road' }, line(-130, 40, 130, 40))
+    .way({ building: 'house', name: '12a' }, block(60, 80, 120, 120));
+  for (const east of [-110, -65, -20, 25, 70, 115])
+    sketch.node({ highway: 'bus_stop' }, [east, 42]);
+  const drawn = words(makeBundledMap(sketch.osm, ENTRANCE, 450));
+
+  expect(drawn.filter((text) => text !== 'busStop')).toEqual(['College Road']);
+  expect(drawn).toContain('busStop');
+});
+
 test('writes names as they are, and falls back to English for letters that it cannot draw', () => {
   const sketch = new Sketch()
     .way({ building: 'yes', name: 'Ó Sé &amp; &lt;b&gt;' }, block(-200, -150, -100, -80))

@@ -1,4 +1,4 @@
-import type { CentreMap, Coordinates, MapBounds, MapLevel } from '@fitness/contract';
+import type { CentreMap, Coordinates, MapLevel } from '@fitness/contract';
 import { mapColours } from '@fitness/map';
 import { rasterise } from './draw/png';
 import { attributionOf, type Drawing, drawMap, NEAR_EDGE_NOTE, siteNote } from './draw-map';
@@ -11,6 +11,7 @@ import {
   cornersOfBox,
   inflate,
   type Line,
+  type Point,
   sizeOfBox,
 } from './geometry';
 import { coverageOf } from './osm/coverage';
@@ -79,7 +80,7 @@ function levelScales(ground: Box): number[] {
 }
 
 export function makeServedMap(osm: OsmExport, centre: CentrePlace): ServedMap {
-  const coverage: MapBounds[] = coverageOf(osm, centre);
+  const coverage = coverageOf(osm, centre);
   const { walks, notes } = findWalks(osm, centre);
   const routes = walks.flatMap(({ startKey, walk }) =>
     [walk, walk.avoidingSteps].flatMap((route) => (route ? [{ startKey, path: route.path }] : [])),
@@ -105,6 +106,15 @@ export function makeServedMap(osm: OsmExport, centre: CentrePlace): ServedMap {
       ...sizeOfBox(canvas),
       light: rasterise(svg, mapColours.light, pixels).png,
       dark: rasterise(svg, mapColours.dark, pixels).png,
+      badges: labels
+        .filter(({ kind }) => kind === 'badge')
+        .flatMap(({ boxes }) => boxes)
+        .map(
+          ({ left, top, right, bottom }): Point => [
+            Math.round((left + right) * 5) / 10,
+            Math.round((top + bottom) * 5) / 10,
+          ],
+        ),
       labels: labels.map(({ boxes }): MapLevel['labels'][number] => {
         const { left, top, right, bottom } = boxOf(boxes.flatMap(cornersOfBox));
         return [Math.floor(left), Math.floor(top), Math.ceil(right), Math.ceil(bottom)];

@@ -27,7 +27,7 @@ const BUNDLED_WIDTH = 360;
 /** The served map or the bundled one, ready to draw. */
 export interface DisplayedMap
   extends Pick<CentreMap, 'bounds' | 'attribution' | 'sample' | 'walks'> {
-  levels: (Pick<MapLevel, 'width' | 'height' | 'labels'> & { source: ImageSource | number })[];
+  levels: (Omit<MapLevel, 'light' | 'dark'> & { source: ImageSource | number })[];
   colours: MapColours;
   entrance: MapPosition;
 }
@@ -63,6 +63,7 @@ function displayBundled(centre: Coordinates, demo: boolean): DisplayedMap | null
     width: BUNDLED_WIDTH,
     height: (BUNDLED_WIDTH * bundled.height) / bundled.width,
     labels: [],
+    badges: [],
     source: require('../../assets/map/map.png'),
   };
   return (

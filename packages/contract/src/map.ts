@@ -49,8 +49,10 @@ const mapLevel = z.object({
   /** Ids for `GET /map/images/:id`. */
   light: z.string(),
   dark: z.string(),
-  /** Each label's left, top, right and bottom, in those points. */
+  /** Each label's left, top, right and bottom, in those points. The centre's name is first. */
   labels: z.array(z.tuple([z.number(), z.number(), z.number(), z.number()])),
+  /** The middle of each badge, which is 12 points square. */
+  badges: z.array(z.tuple([z.number(), z.number()])),
 });
 export type MapLevel = z.infer<typeof mapLevel>;
 

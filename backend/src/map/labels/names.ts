@@ -20,7 +20,7 @@ const MAX_WORDS = 10;
 const MAX_OVERHANG = 2.5;
 const GRID_STEP = 3;
 const MAX_GRID_POINTS = 1500;
-const WALK_COST = 25;
+const WALK_COST = 60;
 const SLIDES = [0, -0.35, 0.35, -0.7, 0.7, -1, 1];
 
 /** A name broken into rows. */

@@ -40,7 +40,7 @@ export function WalkDirections({ walk, route }: ChosenWalk): ReactNode {
             <Text variant="caption" tone="neutral" style={styles.number}>
               {index + 1}
             </Text>
-            <Text style={styles.sentence}>{sentence}</Text>
+            <Text style={styles.sentence}>{sentence.replace(/(\d) (k?m)\b/g, '$1\u00a0$2')}</Text>
           </View>
         ))}
       </View>

@@ -1,6 +1,6 @@
 import type { Centre, Room } from '@fitness/contract';
 import { addressLine } from '@fitness/text';
-import { Button, COLUMN, space, Text, themed } from '@fitness/ui';
+import { Button, COLUMN, space, TARGET, Text, themed } from '@fitness/ui';
 import { Stack } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -36,8 +36,9 @@ export function FullMap({ centre, map, room }: FullMapProps): ReactNode {
   const walks = useWalks(map);
   const chosen = room ? undefined : walks.chosen;
   const marks = useMemo(() => marksFor(map, centre, { chosen, room }), [map, centre, chosen, room]);
+  const hasWalks = walks.hasAny && !room;
   // The panel keeps its height from one walk to the next, so that the map does not jump.
-  const panel = wide ? styles.side : map.walks.length > 0 && !room ? styles.tall : styles.short;
+  const panel = wide ? styles.side : hasWalks ? styles.tall : styles.short;
   return (
     <Page name="Map">
       {/* On an iPhone, dragging the map to the right would otherwise go back. */}
@@ -54,35 +55,34 @@ export function FullMap({ centre, map, room }: FullMapProps): ReactNode {
         >
           {frame && <MapCanvas map={map} marks={marks} frame={frame} />}
         </GestureHandlerRootView>
-        <ScrollView
-          style={panel}
-          contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, space.lg) }}
-        >
-          <MapCredit map={map} />
-          {!room && map.walks.length > 0 && (
-            <>
-              <View style={styles.padded}>
-                <TravelModes />
-              </View>
-              <WalkGuide centre={centre} walks={walks} />
-            </>
-          )}
-          <View style={styles.padded}>
-            <View>
-              <Text variant="heading" level={1}>
-                {room?.name ?? centre.name}
-              </Text>
-              <Text variant="small" tone="secondary">
-                {room ? room.note || centre.name : addressLine(centre)}
-              </Text>
+        <View style={panel}>
+          <View style={styles.header}>
+            <Text variant="strong" level={1} numberOfLines={2} style={styles.title}>
+              {room?.name ?? centre.name}
+            </Text>
+            <View style={styles.credit}>
+              <MapCredit map={map} />
             </View>
-            <Button
-              icon={Navigation}
-              label="Directions"
-              onPress={() => openDirections(centre, room)}
-            />
           </View>
-        </ScrollView>
+          <ScrollView contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, space.lg) }}>
+            {hasWalks && (
+              <>
+                <View style={styles.padded}>
+                  <TravelModes />
+                </View>
+                <WalkGuide centre={centre} walks={walks} />
+              </>
+            )}
+            <View style={styles.padded}>
+              <Text tone="secondary">{room ? room.note || centre.name : addressLine(centre)}</Text>
+              <Button
+                icon={Navigation}
+                label="Directions"
+                onPress={() => openDirections(centre, room)}
+              />
+            </View>
+          </ScrollView>
+        </View>
       </View>
     </Page>
   );
@@ -93,8 +93,11 @@ const useStyles = themed((palette) => ({
   screen: { flex: 1 },
   row: { flexDirection: 'row' },
   frame: { flex: 1, backgroundColor: palette.well },
-  side: { flexGrow: 0, flexShrink: 0, width: '42%', maxWidth: 380 },
-  tall: { flexGrow: 0, height: '44%' },
-  short: { flexGrow: 0, maxHeight: '44%' },
+  side: { width: '42%', maxWidth: 380 },
+  tall: { height: '44%' },
+  short: { maxHeight: '44%' },
+  header: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  credit: { maxWidth: '56%' },
+  title: { flex: 1, paddingVertical: space.xs },
   padded: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

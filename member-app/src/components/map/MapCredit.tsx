@@ -1,6 +1,6 @@
-import { space, Text, Touchable } from '@fitness/ui';
+import { space, TARGET, Text, Touchable } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openFirst } from '@/device/links';
 import type { DisplayedMap } from '@/hooks/map';
 
@@ -14,16 +14,16 @@ export function MapCredit({ map }: { map: DisplayedMap }): ReactNode {
       {attribution}
     </Text>
   );
-  if (sample) return text;
+  if (sample) return <View style={styles.credit}>{text}</View>;
   return (
-    <Touchable role="link" onPress={() => openFirst([LICENCE])} style={styles.link}>
+    <Touchable role="link" onPress={() => openFirst([LICENCE])} style={styles.credit}>
       {text}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-end', justifyContent: 'center' },
+  credit: { alignSelf: 'flex-end', justifyContent: 'center', minHeight: TARGET, flexShrink: 1 },
   text: { paddingHorizontal: space.lg, paddingVertical: space.sm, textAlign: 'right' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -8,6 +8,7 @@ import { START_ICONS } from './start-icons';
 import { levelAt, type MapView, pointInFrame } from './viewport';
 
 const START_SIZE = 24;
+const BADGE_SIZE = 12;
 
 interface MapLayersProps {
   map: DisplayedMap;
@@ -21,6 +22,13 @@ export function MapLayers({ map: { levels, colours }, marks, view }: MapLayersPr
   const shown = levelAt(levels, view.width);
   const points = walk?.points.map((position) => pointInFrame(view, position));
   const [start] = points ?? [];
+  const { width: levelWidth = 1, badges = [] } = levels[shown] ?? {};
+  const scale = view.width / levelWidth;
+  const gaps = badges.map(([x, y]) => ({
+    x: view.x + x * scale,
+    y: view.y + y * scale,
+    size: BADGE_SIZE * scale,
+  }));
   return (
     <View aria-hidden style={[styles.layers, { backgroundColor: colours.unmapped }]}>
       {/* Every level stays loaded, at a fixed size, so that zooming never waits for a picture. */}
@@ -45,7 +53,7 @@ export function MapLayers({ map: { levels, colours }, marks, view }: MapLayersPr
           </View>
         );
       })}
-      {points && <WalkLine points={points} colours={colours} />}
+      {points && <WalkLine points={points} colours={colours} gaps={gaps} />}
       {walk && start && (
         <View
           testID="walk-start"

@@ -40,7 +40,7 @@ export interface Viewport {
 /** A level is not shrunk below this, or its labels would be too small to read. */
 const LEGIBLE_SCALE = 0.88;
 /** As multiples of the most detailed level's own size. */
-const ZOOM = { usual: 1.1, closestFit: 1.5, max: 2.6 };
+const ZOOM = { usual: 1.1, closestFit: 1.5, max: 2.4 };
 
 const AXES = {
   x: { length: 'width', before: 'left', after: 'right' },
@@ -133,20 +133,24 @@ export function placeMap(
   };
 }
 
-/** How many labels the frame's edge cuts through. */
-function cutLabels({ levels, frame }: Viewport, view: MapView): number {
+/** A label that the frame or its controls cut counts one. The centre's name counts more, even out of view. */
+function labelCost({ levels, frame, insets }: Viewport, view: MapView): number {
   const level = levels[levelAt(levels, view.width)];
   const scale = view.width / (level?.width ?? 1);
-  return (level?.labels ?? []).filter(([l, t, r, b]) => {
+  return (level?.labels ?? []).reduce((cost, [l, t, r, b], index) => {
     const [left, right] = [view.x + l * scale, view.x + r * scale];
     const [top, bottom] = [view.y + t * scale, view.y + b * scale];
+    const cut = left < 0 || top < 0 || right > frame.width || bottom > frame.height;
+    const covered = top < insets.top || bottom > frame.height - insets.bottom;
+    if (index === 0) return cut || covered ? CENTRE_NAME_COST : 0;
     const shows = right > 0 && left < frame.width && bottom > 0 && top < frame.height;
-    return shows && (left < 0 || top < 0 || right > frame.width || bottom > frame.height);
-  }).length;
+    return cost + (shows ? Number(cut) || Number(covered) / 4 : 0);
+  }, 0);
 }
 
-const SHIFTS = [0, -8, 8, -16, 16, -24, 24, -32, 32, -44, 44];
-const SHRINKS = [1, 0.95, 0.9];
+const CENTRE_NAME_COST = 6;
+const SHIFTS = [0, -8, 8, -16, 16, -26, 26, -38, 38, -54, 54];
+const SHRINKS = [1, 0.94, 0.88, 0.8, 0.72];
 
 /** The view that frames the focus clear of the controls, shifted a little if that cuts fewer labels. */
 export function fitFocus(viewport: Viewport): MapView {
@@ -169,7 +173,7 @@ export function fitFocus(viewport: Viewport): MapView {
         const view = { ...size, x: x.start, y: y.start };
         return {
           view,
-          cost: cutLabels(viewport, view) + (x.shift + y.shift) / 50 + (1 - shrink) * 10,
+          cost: labelCost(viewport, view) + (x.shift + y.shift) / 50 + (1 - shrink) * 10,
         };
       }),
     );

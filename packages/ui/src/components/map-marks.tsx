@@ -1,7 +1,7 @@
 import type { MapColours } from '@fitness/map';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
 
 // What both apps draw over the map's picture, in that picture's colours.
 
@@ -39,14 +39,36 @@ export function MapPin({ at, colours, kind }: MapPinProps): ReactNode {
   );
 }
 
+interface WalkLineProps {
+  points: Point[];
+  colours: MapColours;
+  /** Squares of the picture that the line passes under, by their middles. */
+  gaps?: (Point & { size: number })[];
+}
+
 /** A walk through these points. It fills its parent. */
-export function WalkLine({ points, colours }: { points: Point[]; colours: MapColours }): ReactNode {
+export function WalkLine({ points, colours, gaps = [] }: WalkLineProps): ReactNode {
+  const id = useId().replace(/\W/g, '');
   const d = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  const clip = [{ x: 0, y: 0, size: 20_000 }, ...gaps]
+    .map(({ x, y, size }) => `M${x - size / 2} ${y - size / 2}h${size}v${size}h${-size}z`)
+    .join('');
   return (
     <View testID="walk-line" style={[styles.mark, StyleSheet.absoluteFill]}>
       <Svg width="100%" height="100%">
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path d={d} stroke={colours.halo} strokeWidth={7.5} />
+        <Defs>
+          <ClipPath id={id}>
+            <Path d={clip} clipRule="evenodd" />
+          </ClipPath>
+        </Defs>
+        <G
+          clipPath={`url(#${id})`}
+          clipRule="evenodd"
+          fill="none"
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Path d={d} stroke={colours.halo} strokeWidth={7} />
           <Path d={d} stroke={colours.walk} strokeWidth={4.5} />
         </G>
       </Svg>

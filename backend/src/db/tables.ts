@@ -278,7 +278,6 @@ export interface Tables {
     problem: string | null;
     /** JSON: the ids of the walks that staff have hidden. */
     hiddenWalks: Generated<string>;
-    version: Generated<number>;
     /** JSON: the levels, walks and notes. */
     drawing: string | null;
   };

@@ -10,7 +10,6 @@ export async function createMap({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('drawnFor', 'text')
     .addColumn('problem', 'text')
     .addColumn('hiddenWalks', 'text', startingAt('[]'))
-    .addColumn('version', 'integer', startingAt(1))
     .addColumn('drawing', 'text')
     .execute();
   await schema

@@ -24,13 +24,13 @@ export default function DeleteAccount(): ReactNode {
       title="Delete"
       accent="account"
       queries={[account]}
-      footer={account.data && <DeleteButton membership={account.data.membership} />}
+      footer={account.data && <DeleteButton />}
     >
       <SignInFirst to="delete your account">
         <QueryBoundary query={account}>
-          {({ membership }) => (
+          {() => (
             <>
-              <DeletionWarning membership={membership} />
+              <DeletionWarning />
               <Section title="What is removed">
                 <BulletList items={REMOVED} icon={X} tone="bad" />
               </Section>

@@ -16,7 +16,7 @@ export default function Account(): ReactNode {
     <TabScreen label="Membership" title="Your" accent="account" queries={[account]}>
       {signedIn ? (
         <QueryBoundary query={account} skeleton={<Skeleton rows={1} height={150} />}>
-          {(data) => <MemberCard {...data} />}
+          {({ user }) => <MemberCard user={user} />}
         </QueryBoundary>
       ) : (
         <VisitorCard />

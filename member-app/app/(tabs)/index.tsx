@@ -7,6 +7,7 @@ import { ClosureCallout } from '@/components/centre/ClosureCallout';
 import { CentreStatus } from '@/components/home/CentreStatus';
 import { NewsAndOffers } from '@/components/home/NewsAndOffers';
 import { NextClass } from '@/components/home/NextClass';
+import { MembershipEnding } from '@/components/membership/MembershipEnding';
 import { UnreadNotices } from '@/components/notices/UnreadNotices';
 import { unreadOf } from '@/components/notices/unread';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -43,6 +44,7 @@ export default function Home(): ReactNode {
         now={now}
       />
       <NextClass ownBookings={ownBookings.data} now={now} />
+      <MembershipEnding />
       {linked && Array.isArray(reading.data) && <ActivityCard weeks={reading.data} now={now} />}
       <NewsAndOffers news={news} offers={offers} now={now} />
     </TabScreen>

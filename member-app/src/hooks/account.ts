@@ -23,11 +23,15 @@ export function useAccountQuery(): EndpointQuery<typeof getAccount> {
 }
 
 /** The phone forgets the member at once, whether or not the server can be told. */
-export async function signOutNow(): Promise<void> {
+export async function forgetSignIn(): Promise<void> {
   const { token } = useToken.getState();
   if (!token) return;
   await Promise.allSettled([queueRevocation(token), suspendPushes()]);
   await clearToken();
+}
+
+export async function signOutNow(): Promise<void> {
+  await forgetSignIn();
   toast.success('Signed out');
 }
 

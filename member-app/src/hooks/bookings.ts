@@ -8,7 +8,7 @@ import {
   type OwnBooking,
   type ResponseOf,
 } from '@fitness/contract';
-import { hasStarted, isPaidUp, VISITOR, type Viewer } from '@fitness/rules';
+import { hasStarted, isCovered, paidUntil, VISITOR, type Viewer } from '@fitness/rules';
 import { inDublin } from '@fitness/time';
 import {
   type Query,
@@ -63,8 +63,15 @@ export function useMember(now: number): Viewer | undefined {
   if (!signedIn) return VISITOR;
   if (!bookings || !(account.data || account.errorUpdateCount > 0)) return undefined;
   // If the account cannot be fetched, the server is left to say whether they may book.
-  const paidUp = !account.data || isPaidUp(account.data.membership, inDublin(now).date);
-  return { paidUp, bookings, awaitingPayment: account.data?.membership?.status === 'pending' };
+  if (!account.data) return { paidUp: true, bookings };
+  const today = inDublin(now).date;
+  const { membership, renewal } = account.data;
+  return {
+    bookings,
+    paidUp: isCovered(account.data, today),
+    paidUntil: paidUntil(account.data, today),
+    awaitingPayment: (renewal ?? membership)?.status === 'pending',
+  };
 }
 
 export function cachedBookings(): OwnBooking[] {

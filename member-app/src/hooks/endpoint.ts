@@ -15,9 +15,6 @@ import { useSignedIn } from '@/stores/token';
 
 const RETRY_MS = 5000;
 
-/** For spaces and bookings, which change while they are on screen. */
-export const POLLED = { pollMs: 4000 };
-
 /** A query's `params` and `query`, which can be left out where the endpoint needs none. */
 type RequestOf<E extends Endpoint> = Omit<
   RequestOptions<E>,
@@ -39,8 +36,6 @@ export function endpointOptions<E extends Endpoint>(endpoint: E, request?: Reque
 
 interface EndpointQueryOptions {
   enabled?: boolean;
-  /** Refetch this often while the screen is in view. */
-  pollMs?: number;
   staleTime?: number;
 }
 
@@ -51,7 +46,7 @@ interface EndpointQueryOptions {
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   request?: RequestOf<E>,
-  { enabled = true, pollMs, ...rest }: EndpointQueryOptions = {},
+  { enabled = true, ...rest }: EndpointQueryOptions = {},
 ): EndpointQuery<E> {
   const signedIn = useSignedIn();
   return useQuery({
@@ -59,7 +54,7 @@ export function useEndpointQuery<E extends Endpoint>(
     ...rest,
     enabled: enabled && (signedIn || endpoint.access !== 'member'),
     subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => (state.error instanceof NoResponseError ? RETRY_MS : pollMs),
+    refetchInterval: ({ state }) => state.error instanceof NoResponseError && RETRY_MS,
   });
 }
 

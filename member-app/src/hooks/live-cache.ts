@@ -2,6 +2,7 @@ import { refetchDelay } from '@fitness/client';
 import {
   bookingStamp,
   type ClassSession,
+  checkPayment,
   type Endpoint,
   getAccount,
   getCentre,
@@ -40,7 +41,7 @@ const ENDPOINTS: Record<LiveResource, [Endpoint, ...Endpoint[]]> = {
   offers: [getOffers, getOffer],
   membershipTypes: [getMembershipTypes],
   bookings: [getOwnBookings],
-  account: [getAccount],
+  account: [getAccount, checkPayment],
   // A notice tells of a change to one of the other two.
   notices: [getNotices, getOwnBookings, getAccount],
 };

@@ -12,6 +12,15 @@ export function openSignIn(): void {
   router.navigate('/sign-in');
 }
 
+/** The query that brings a member back to a class once they have joined or renewed. */
+export function returnQuery(classPath: string | undefined): string {
+  return classPath ? `?then=${encodeURIComponent(classPath)}` : '';
+}
+
+export function openMemberships(classPath?: string): void {
+  router.push(`/memberships${returnQuery(classPath)}`);
+}
+
 /** A link's parameter, if it names one of the app's own screens. */
 export function ownPath(parameter: unknown): string | undefined {
   return screenPath.safeParse(parameter).data;

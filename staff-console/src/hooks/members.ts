@@ -1,4 +1,4 @@
-import { addMember, editMember, findMembers, getMember, recordPayment } from '@fitness/contract';
+import { addMember, editMember, findMembers, getMember } from '@fitness/contract';
 import type { SubmitFn } from '@/forms/submission';
 import { api } from '@/lib/api';
 import { type EndpointQuery, useEndpointQuery } from './endpoint';
@@ -8,12 +8,7 @@ export function useMemberSearchQuery(q: string): EndpointQuery<typeof findMember
 }
 
 export function useMemberQuery(id: string): EndpointQuery<typeof getMember> {
-  return useEndpointQuery(getMember, { params: { id } });
-}
-
-export function submitPayment(membershipId: string): SubmitFn<typeof recordPayment> {
-  return ({ body }, idempotencyKey) =>
-    api(recordPayment, { params: { id: membershipId }, body, idempotencyKey });
+  return useEndpointQuery(getMember, { params: { id } }, { poll: true });
 }
 
 export const submitNewMember: SubmitFn<typeof addMember> = ({ body }, idempotencyKey) =>

@@ -2,6 +2,7 @@ import type { TestCard } from '@fitness/contract';
 import { priceLabel } from '@fitness/rules';
 import { HOUR, inDublin, MINUTE, toInstant } from '@fitness/time';
 import type { Selectable, Updateable } from 'kysely';
+import { recordChange } from '../../db/changes';
 import { flag, type Reader, type Tables, type Transaction } from '../../db/tables';
 import type { Order, Outcome, PaymentGateway } from '../../integrations/payment';
 import { found } from '../../lib/records';
@@ -110,7 +111,11 @@ async function saveOutcome(
 
   if (!outcome || outcome.status === 'pending') {
     change.checkAt = nextCheckAt(now, ageOf(payment, now));
-    if (row.userId) change.url = outcome?.url ?? payment.url;
+    if (row.userId) {
+      change.url = outcome?.url ?? payment.url;
+      const isNews = change.url !== payment.url || change.confirmed !== payment.confirmed;
+      if (isNews) await recordChange(trx, { account: [row.userId] }, now);
+    }
   } else if (outcome.status === 'paid') {
     change.paidOn = inDublin(now).date;
     change.refundReason = await applyPayment(trx, now, row, isWatched);

@@ -7,15 +7,16 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
-import LogOut from 'lucide-react-native/icons/log-out';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { unreadOf } from '@/components/notices/unread';
-import { signOutNow } from '@/hooks/account';
 import { useBookingsQuery } from '@/hooks/bookings';
 import { useNoticesQuery } from '@/hooks/notices';
 import { useSignedIn } from '@/stores/token';
 import { InstallRow } from './InstallRow';
+import { SignOutRow } from './SignOutRow';
 
 const opens = (path: string) => (): void => router.push(path);
 
@@ -46,7 +47,13 @@ export function AccountLinks(): ReactNode {
       <InstallRow />
       {signedIn && (
         <RowGroup>
-          <Row icon={LogOut} title="Sign out" role="button" onPress={signOutNow} />
+          <Row
+            icon={MonitorSmartphone}
+            title="Sign in another device"
+            onPress={opens('/another-device')}
+          />
+          <Row icon={KeyRound} title="Enter a code" onPress={opens('/code')} />
+          <SignOutRow />
           <Row danger icon={UserRoundX} title="Delete account" onPress={opens('/delete-account')} />
         </RowGroup>
       )}

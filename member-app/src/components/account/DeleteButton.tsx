@@ -1,11 +1,10 @@
 import { errorMessage } from '@fitness/client/react';
-import type { Membership } from '@fitness/contract';
 import { Button, Callout, ConfirmSheet, Text } from '@fitness/ui';
 import { type ReactNode, useState } from 'react';
 import { useDeleteAccountMutation } from '@/hooks/account';
 import { DeletionWarning } from './DeletionWarning';
 
-export function DeleteButton({ membership }: { membership: Membership | null }): ReactNode {
+export function DeleteButton(): ReactNode {
   const [asking, setAsking] = useState(false);
   const { mutate: run, reset, isPending: busy, error, offline } = useDeleteAccountMutation();
   const ask = (): void => {
@@ -27,7 +26,7 @@ export function DeleteButton({ membership }: { membership: Membership | null }):
           onClose={() => busy || setAsking(false)}
         >
           <Text tone="secondary">This cannot be undone.</Text>
-          <DeletionWarning membership={membership} />
+          <DeletionWarning />
           {error && (
             <Callout
               tone="bad"

@@ -1,12 +1,13 @@
-import { useNow } from '@fitness/client/react';
-import type { Membership } from '@fitness/contract';
+import type { Membership, User } from '@fitness/contract';
 import { membershipStatus } from '@fitness/rules';
-import { dateLabel, inDublin } from '@fitness/time';
+import { dateLabel } from '@fitness/time';
 import { Button, Card, Pill, type PillProps, space, Text } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Account } from '@/hooks/account';
+import { MembershipEnding } from '@/components/membership/MembershipEnding';
+import { useHeldMemberships } from '@/hooks/memberships';
+import { openMemberships } from '@/lib/navigation';
 
 interface CardText {
   pill?: PillProps;
@@ -14,17 +15,27 @@ interface CardText {
   action?: string;
 }
 
+const ENDINGS = { expired: 'Expired', ended: 'Ended', refunded: 'Refunded' };
+
 function textFor(membership: Membership | null, today: string): CardText {
   if (!membership) return { line: 'Join a membership to book classes.', action: 'See memberships' };
-  const end = membership.endDate && dateLabel(membership.endDate);
+  const { startDate, endDate, endedAs } = membership;
+  const end = endDate && dateLabel(endDate);
   const texts: Record<Membership['status'], CardText> = {
-    active: { pill: { label: 'Active', tone: 'good' }, line: `Valid until ${end}` },
+    active:
+      startDate && startDate > today
+        ? { pill: { label: 'Yet to start' }, line: `From ${dateLabel(startDate)} until ${end}` }
+        : { pill: { label: 'Active', tone: 'good' }, line: `Valid until ${end}` },
     pending: {
       pill: { label: 'Awaiting payment', tone: 'caution' },
       line: 'You can book classes once it is paid for.',
       action: 'See how to pay',
     },
-    expired: { pill: { label: 'Expired' }, line: `Ended on ${end}`, action: 'Join again' },
+    expired: {
+      pill: { label: ENDINGS[endedAs ?? 'expired'] },
+      line: `Ended on ${end}`,
+      action: 'Join again',
+    },
     failed: {
       pill: { label: 'Payment failed', tone: 'bad' },
       line: 'This membership did not start.',
@@ -34,8 +45,11 @@ function textFor(membership: Membership | null, today: string): CardText {
   return texts[membershipStatus(membership, today)];
 }
 
-export function MemberCard({ user, membership }: Account): ReactNode {
-  const { pill, line, action } = textFor(membership, inDublin(useNow()).date);
+export function MemberCard({ user }: { user: User }): ReactNode {
+  const held = useHeldMemberships();
+  if (!held) return null;
+  const { membership, renewal, today } = held;
+  const { pill, line, action } = textFor(membership, today);
   return (
     <Card style={styles.card}>
       <View>
@@ -56,8 +70,21 @@ export function MemberCard({ user, membership }: Account): ReactNode {
         <Text variant="small" tone="secondary">
           {line}
         </Text>
+        {renewal?.status === 'active' && renewal.endDate && (
+          <Text variant="small" tone="secondary">
+            Renewed: {renewal.name} follows, until {dateLabel(renewal.endDate)}
+          </Text>
+        )}
       </View>
-      {action && <Button label={action} onPress={() => router.push('/memberships')} />}
+      <MembershipEnding />
+      {action && <Button label={action} onPress={() => openMemberships()} />}
+      {!membership && !!user.appleSub && (
+        <Button
+          kind="quiet"
+          label="Already a member? Enter your code"
+          onPress={() => router.push('/code')}
+        />
+      )}
     </Card>
   );
 }

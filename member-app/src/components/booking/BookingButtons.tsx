@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { subjectLabel } from '@/components/classes/labels';
 import { submitBooking, useBookingOffline } from '@/hooks/booking-mutation';
-import { openSignIn } from '@/lib/navigation';
+import { openMemberships, openSignIn } from '@/lib/navigation';
 import { useSignedIn } from '@/stores/token';
 import { ConfirmCancel } from './ConfirmCancel';
 import { ConfirmMove } from './ConfirmMove';
@@ -84,7 +84,7 @@ export function BookingButtons({ situation, about, stale }: BookingButtonsProps)
     if (!signedIn) openSignIn();
     else if (action === 'change') router.push(`/change/${held?.id}`);
     else if (action === 'join' || action === 'pay') {
-      router.push(`/memberships?then=${encodeURIComponent(`/class/${session.id}`)}`);
+      openMemberships(`/class/${session.id}`);
     } else if (asksForSpace && !clashOf(situation)) {
       submitBooking({ action, sessionId: session.id }, subjectLabel(name, session));
     } else setSheet(action);

@@ -5,7 +5,7 @@ import {
   decideChange,
   entryReplacing,
   isShortNotice,
-  type Member,
+  type Viewer,
 } from '@fitness/rules';
 import { Callout, ConfirmSheet, Row, RowGroup, Text } from '@fitness/ui';
 import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
@@ -36,7 +36,7 @@ interface ConfirmMoveProps {
   to: ClassSession;
   /** The name of the class to move to. */
   name: string;
-  member: Member;
+  member: Viewer;
   now: number;
   offline: boolean;
   onClose: () => void;
@@ -58,7 +58,7 @@ function Consequences(props: ConfirmMoveProps & { booking: OwnBooking }): ReactN
         <Text variant="small" tone="secondary">
           {isShortNotice(to, now)
             ? 'This close to the start, nobody is moved automatically. You are told when a space is free, and taking it makes the move.'
-            : `You keep your space while you wait. If your turn comes by ${moveDeadline(booking, to.lateFrom, now)}, you are moved automatically.`}
+            : `You keep your space while you wait. If your turn comes by ${moveDeadline(member, booking, to.lateFrom, now)}, you are moved automatically.`}
         </Text>
       )}
       {action === 'link' && earlier && earlier.sessionId !== to.id && (

@@ -7,8 +7,10 @@ import {
   hasStarted,
   isShortNotice,
   type SwapLapse,
+  type Viewer,
   windowErrorCode,
 } from '@fitness/rules';
+import { dayLabel, inDublin } from '@fitness/time';
 import type { CalloutProps } from '@fitness/ui';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { bookingLabel, clashLabel, deadlineLabel } from '@/components/classes/labels';
@@ -37,10 +39,23 @@ export function clashOf({ session, member, link, classTypes }: Situation): strin
   return clashLabel(clashesWith(session, kept), classTypes);
 }
 
-/** When a promotion can no longer move the member: two hours before the earlier class. */
-export function moveDeadline(from: OwnBooking, toLateFrom: string, now: number): string {
+/** When the member can no longer be promoted: at `lateFrom`, or as their membership ends. */
+function promotionDeadline({ paidUntil }: Viewer, lateFrom: string, now: number): string {
+  return paidUntil && paidUntil < inDublin(lateFrom).date
+    ? `the end of ${dayLabel(paidUntil)}, when your membership ends`
+    : deadlineLabel(lateFrom, now);
+}
+
+/** The same for a move, which stops two hours before the earlier class. */
+export function moveDeadline(
+  member: Viewer,
+  from: OwnBooking,
+  toLateFrom: string,
+  now: number,
+): string {
   const { lateFrom } = from.session;
-  return deadlineLabel(Date.parse(lateFrom) < Date.parse(toLateFrom) ? lateFrom : toLateFrom, now);
+  const earlier = Date.parse(lateFrom) < Date.parse(toLateFrom) ? lateFrom : toLateFrom;
+  return promotionDeadline(member, earlier, now);
 }
 
 /** What a swap's link means for this class, or that it has lapsed. */
@@ -61,7 +76,7 @@ function linkNote({ link, held, member, classTypes, now }: Situation): string | 
       ? `Taking a space here gives up ${other}.`
       : `Taking a space in ${other} gives up this booking.`;
   }
-  const when = `If your turn comes by ${moveDeadline(link.booking, entry.session.lateFrom, now)}`;
+  const when = `If your turn comes by ${moveDeadline(member, link.booking, entry.session.lateFrom, now)}`;
   return isEntry
     ? `${when}, you move here from ${other}.`
     : `${when}, you move from here to ${other}.`;
@@ -71,7 +86,7 @@ function sentences(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
-function waitlistOutlook({ session, obstacle, link, now }: Situation): string | undefined {
+function waitlistOutlook({ session, member, obstacle, link, now }: Situation): string | undefined {
   if (windowErrorCode(session, now) === 'booking_closed') {
     return 'Booking has closed for this class.';
   }
@@ -80,7 +95,7 @@ function waitlistOutlook({ session, obstacle, link, now }: Situation): string | 
     return 'This close to the start, a free space goes to whoever takes it first.';
   }
   if (link && !link.lapsed) return undefined;
-  return `If your turn comes by ${deadlineLabel(session.lateFrom, now)}, you’re booked in automatically.`;
+  return `If your turn comes by ${promotionDeadline(member, session.lateFrom, now)}, you’re booked in automatically.`;
 }
 
 function bookedAdvice(held: OwnBooking, situation: Situation): CalloutProps {

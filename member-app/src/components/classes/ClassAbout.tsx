@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { AddToCalendar } from '@/components/calendar/AddToCalendar';
 import { SessionClosure } from '@/components/centre/ClosureCallout';
 import { DirectionsRow } from '@/components/centre/DirectionsRow';
+import { MembershipEnding } from '@/components/membership/MembershipEnding';
 import type { ClassDetails } from '@/hooks/classes';
 import { BookingTimes } from './BookingTimes';
 import { OtherSessions } from './OtherSessions';
@@ -27,6 +28,15 @@ export function ClassAbout({ session, classType, member, now }: ClassAboutProps)
         {`${fullDayLabel(inDublin(session.startsAt).date)}, ${spanLabel(session)}`}
       </Text>
       <SessionClosure session={session} now={now} />
+      {!cancelled && !hasStarted(session, now) && (
+        <MembershipEnding
+          forClass={{
+            date: inDublin(session.startsAt).date,
+            path: `/class/${session.id}`,
+            isHeld: !!held,
+          }}
+        />
+      )}
       {cancelled ? (
         <Callout
           tone="bad"

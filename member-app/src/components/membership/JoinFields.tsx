@@ -2,7 +2,7 @@ import { personalDetails } from '@fitness/contract';
 import { dateLabel } from '@fitness/time';
 import { FormText } from '@fitness/ui';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { TestCards } from './TestCards';
 import type { JoinControl } from './useJoinForm';
@@ -20,6 +20,7 @@ export function JoinFields({ control, hasTestCards, onSubmit }: JoinFieldsProps)
   const born = personalDetails.shape.dateOfBirth.safeParse(
     useWatch({ control, name: 'dateOfBirth' }),
   );
+  const testCard = useController({ control, name: 'testCard' }).field;
   return (
     <>
       <FormText
@@ -50,7 +51,7 @@ export function JoinFields({ control, hasTestCards, onSubmit }: JoinFieldsProps)
         inputMode="tel"
         onSubmitEditing={onSubmit}
       />
-      {hasTestCards && <TestCards control={control} />}
+      {hasTestCards && <TestCards value={testCard.value} onChange={testCard.onChange} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { usePaymentStatusQuery } from '@/hooks/memberships';
 
 /** Why a membership has not started, and what the member can do about it. */
 export function PaymentNotice({ membership }: { membership: Membership }): ReactNode {
-  const { data, error } = usePaymentStatusQuery(membership);
+  const { data, error, refetch } = usePaymentStatusQuery(membership);
   const { status, message, url } = data?.payment ?? {};
 
   if (membership.status === 'failed') {
@@ -14,7 +14,10 @@ export function PaymentNotice({ membership }: { membership: Membership }): React
     return <Callout tone="bad" title="Payment failed. You can try again" detail={reason} />;
   }
   const open = (page: string): void => {
-    openBrowserAsync(page).catch(() => toast.error('Couldn’t open the payment page'));
+    openBrowserAsync(page).then(
+      () => refetch(),
+      () => toast.error('Couldn’t open the payment page'),
+    );
   };
   const unknown = error ? 'Couldn’t check on the payment. Trying again…' : 'Checking the payment…';
   return (

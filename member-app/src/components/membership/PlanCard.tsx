@@ -1,5 +1,5 @@
 import type { MembershipType } from '@fitness/contract';
-import { Button, Card, space, Text } from '@fitness/ui';
+import { Button, type ButtonProps, Card, space, Text } from '@fitness/ui';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +8,11 @@ import { Price } from './Price';
 
 interface PlanCardProps {
   type: MembershipType;
-  /** Absent where the member cannot join another. */
-  onJoin?: () => void;
+  /** Absent where the member can neither join nor renew with it. */
+  action?: Pick<ButtonProps, 'label' | 'aria-label' | 'onPress'>;
 }
 
-export function PlanCard({ type, onJoin }: PlanCardProps): ReactNode {
+export function PlanCard({ type, action }: PlanCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View>
@@ -22,7 +22,7 @@ export function PlanCard({ type, onJoin }: PlanCardProps): ReactNode {
         <Price type={type} />
       </View>
       {type.benefits.length > 0 && <BulletList items={type.benefits} icon={Check} tone="good" />}
-      {onJoin && <Button label="Join" aria-label={`Join ${type.name}`} onPress={onJoin} />}
+      {action && <Button {...action} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type MembershipType, personalDetails, testCard, type User } from '@fitness/contract';
+import { type MembershipChoice, personalDetails, testCard, type User } from '@fitness/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { type Control, useForm } from 'react-hook-form';
@@ -29,7 +29,7 @@ function defaultValuesFor({ id, name, dateOfBirth, phone }: User): Typed {
   };
 }
 
-export function useJoinForm({ id, priceCents }: MembershipType, user: User): JoinFormState {
+export function useJoinForm(choice: MembershipChoice, user: User): JoinFormState {
   const { control, handleSubmit, setError, subscribe } = useForm({
     resolver: zodResolver(schema),
     defaultValues: defaultValuesFor(user),
@@ -52,8 +52,7 @@ export function useJoinForm({ id, priceCents }: MembershipType, user: User): Joi
     }
   });
   const submit = handleSubmit(
-    (details) =>
-      mutation.offline || mutation.mutate({ ...details, membershipTypeId: id, priceCents }),
+    (details) => mutation.offline || mutation.mutate({ ...details, ...choice }),
   );
   return { control, mutation, submit: () => void submit() };
 }

@@ -1,6 +1,7 @@
 import { errorMessage } from '@fitness/client/react';
 import { HttpError, type ServerConfig } from '@fitness/contract';
-import { Button, Callout } from '@fitness/ui';
+import { Button, Callout, Text } from '@fitness/ui';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { appleSignIn } from '@/device/apple-sign-in';
 import { useAppleSignIn, useSignInMutation } from '@/hooks/sign-in';
@@ -25,18 +26,11 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
   const mutation = useSignInMutation();
   const { error, variables: input } = mutation;
   const startApple = useAppleSignIn(mutation);
+  const hasApple = config.demo || config.signIn[appleSignIn.needs];
 
   const choices = (): ReactNode => {
     if (config.demo) return <SampleMembers mutation={mutation} />;
-    if (config.signIn[appleSignIn.needs]) {
-      return <appleSignIn.Button busy={mutation.isPending} onPress={startApple} />;
-    }
-    return (
-      <Callout
-        title="Sign-in isn’t set up for this device"
-        detail="You can still browse the timetables. Ask at reception about booking."
-      />
-    );
+    return hasApple && <appleSignIn.Button busy={mutation.isPending} onPress={startApple} />;
   };
   return (
     <>
@@ -44,6 +38,15 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
         <Failure error={error} onRetry={config.demo ? () => mutation.mutate(input) : startApple} />
       )}
       {choices()}
+      <Button
+        label="I have a code"
+        kind={hasApple ? 'secondary' : 'primary'}
+        onPress={() => router.push('/code')}
+      />
+      <Text variant="small" tone="secondary">
+        Already a member of the centre{hasApple && ', or no Apple account'}? Use the link that the
+        centre sent you, or ask reception for a code.
+      </Text>
     </>
   );
 }

@@ -24,6 +24,8 @@ import {
 export interface Viewer extends Member {
   /** They have chosen a membership, and it is not yet paid for. */
   awaitingPayment?: boolean;
+  /** Their membership's last day, after which a free space passes them by. */
+  paidUntil?: string;
 }
 
 /** A visitor is offered what a new member would be, and signs in on the way. */

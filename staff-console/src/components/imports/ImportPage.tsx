@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Actions } from '@/components/shell/Actions';
 import { Page } from '@/components/shell/Page';
+import { SignInLinks } from '@/components/sign-in-codes/SignInLinks';
 import { toOptions } from '@/forms/fields';
 import { ClassChoices } from './ClassChoices';
 import { ColumnChoices } from './ColumnChoices';
@@ -107,6 +108,7 @@ export function ImportPage({ kind }: { kind: ImportKind }): ReactNode {
       )}
       {error && <ImportFailure error={error} dryRun={dryRun} />}
       {result && <ImportSummary result={result} dryRun={dryRun} />}
+      {isDone && kind === 'members' && <SignInLinks />}
     </Page>
   );
 }

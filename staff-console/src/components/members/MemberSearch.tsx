@@ -1,9 +1,10 @@
 import { QueryBoundary } from '@fitness/client/react';
-import { MAX_SEARCH_LENGTH } from '@fitness/contract';
+import { type CurrentMemberships, MAX_SEARCH_LENGTH, type Membership } from '@fitness/contract';
 import { Button, EmptyView, Row, RowGroup, Section, Text, TextField } from '@fitness/ui';
 import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
+import { RefundsDue } from '@/components/memberships/RefundsDue';
 import { Page } from '@/components/shell/Page';
 import { useMemberSearchQuery } from '@/hooks/members';
 import { joinDetails, NO_NAME } from '@/lib/format';
@@ -16,8 +17,13 @@ const NOBODY_FOUND = {
 };
 const NONE_PENDING = {
   title: 'No payment is pending',
-  detail: 'A member who joins in the app appears here until they have paid.',
+  detail: 'A member who joins or renews in the app appears here until they have paid.',
 };
+
+/** A renewal that is waiting to be paid for is why its member is at the desk. */
+function shownOf({ membership, renewal }: CurrentMemberships): Membership | null {
+  return renewal?.status === 'pending' ? renewal : membership;
+}
 
 export function MemberSearch(): ReactNode {
   // Not in the address, so that a shared desk's history holds nobody's name.
@@ -47,12 +53,12 @@ export function MemberSearch(): ReactNode {
           ) : (
             <Section title={q ? 'Found' : 'Waiting to pay'}>
               <RowGroup>
-                {members.map(({ id, name, studentNumber, email, phoneDisplay, membership }) => (
+                {members.map(({ id, name, studentNumber, email, phoneDisplay, ...held }) => (
                   <Row
                     key={id}
                     title={name ?? NO_NAME}
-                    detail={joinDetails(studentNumber, email, phoneDisplay, membership?.name)}
-                    end={<MembershipPill membership={membership} />}
+                    detail={joinDetails(studentNumber, email, phoneDisplay, shownOf(held)?.name)}
+                    end={<MembershipPill membership={shownOf(held)} />}
                     onPress={() => router.push(`/members/${id}`)}
                   />
                 ))}
@@ -64,6 +70,7 @@ export function MemberSearch(): ReactNode {
           )
         }
       </QueryBoundary>
+      {!q && <RefundsDue />}
     </Page>
   );
 }

@@ -20,6 +20,7 @@ const DESK_SECTIONS = [
   { path: '/swim', title: 'Swim' },
   { path: '/members', title: 'Members' },
   { path: '/import', title: 'Import' },
+  { path: '/sign-in-codes', title: 'Sign-in codes' },
   ...CATALOGUES,
   { path: '/push', title: 'Push message' },
   { path: '/closure', title: 'Close a day' },

@@ -22,7 +22,13 @@ export const membershipTypes: Catalogue<typeof listMembershipTypes> = {
     'What members can join. A new price or a withdrawal does not touch those who already have.',
   fields: [
     { name: 'name', kind: 'text', label: 'Name' },
-    { name: 'priceCents', kind: 'euro', label: 'Price in euro', width: 'half' },
+    {
+      name: 'priceCents',
+      kind: 'euro',
+      label: 'Price in euro',
+      hint: 'At 0 and on sale, anyone who signs in can join it at once',
+      width: 'half',
+    },
     { name: 'period', kind: 'select', label: 'Lasts', width: 'half', options: toOptions(PERIODS) },
     {
       name: 'endDate',
@@ -32,8 +38,14 @@ export const membershipTypes: Catalogue<typeof listMembershipTypes> = {
       when: ({ period }) => period === 'term',
     },
     { name: 'benefits', kind: 'lines', label: 'Benefits', hint: 'One on each line' },
+    {
+      name: 'active',
+      kind: 'switch',
+      label: 'On sale in the app',
+      hint: 'Staff can grant it either way',
+    },
   ],
-  blank: { period: 'month' },
+  blank: { period: 'month', active: true },
   list: listMembershipTypes,
   toEntries: (data, now) =>
     data.membershipTypes.map((record) => ({

@@ -72,7 +72,7 @@ test('a Move that is refused after Back is told, and stays on Home', async ({ pa
 
 test('a Move that succeeds on another tab is only a toast', async ({ page, centre }) => {
   await openBooked(page, centre);
-  await centre.fail({ path: BOOKINGS, fault: 'late-answer' });
+  await centre.fail({ path: BOOKINGS, fault: 'delay' });
   await moveAndLeave(page);
   await openTab(page, 'Swim');
 

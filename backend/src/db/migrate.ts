@@ -17,6 +17,7 @@ import { createPublishing } from './migrations/publishing';
 import { createPush } from './migrations/push';
 import { addSeriesValues } from './migrations/series';
 import { createSignInCodes } from './migrations/sign-in-codes';
+import { addSignInTimes } from './migrations/sign-in-times';
 import { addStaffRolesAndLog } from './migrations/staff';
 import type { Transaction } from './tables';
 import { requestVacuum } from './vacuum';
@@ -44,6 +45,7 @@ export const MIGRATIONS: Migration[] = [
   extendDevices,
   createImports,
   createPayments,
+  addSignInTimes,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

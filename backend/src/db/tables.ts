@@ -66,7 +66,13 @@ export interface Tables {
   importFollowUps: { userId: string; task: 'details' | 'membership' };
   /** The start, name and room that an imported class had in its file. */
   importedClasses: { slot: string; sessionId: string };
-  signIns: { tokenHash: string; userId: string; expiresAt: string };
+  signIns: {
+    tokenHash: string;
+    userId: string;
+    expiresAt: string;
+    /** Empty for one made by 0.1.0. */
+    createdAt: string;
+  };
   signInCodes: {
     codeHash: string;
     userId: string;

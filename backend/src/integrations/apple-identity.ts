@@ -29,7 +29,12 @@ function invalidToken(): HttpError {
   return new HttpError('unauthorized', 'Apple’s sign-in could not be verified. Try again');
 }
 
-export function appleVerifier(keys: JWTVerifyGetKey, clientIds: string[]): AppleVerifier {
+/** Returns a function that checks what Apple has signed for this centre, and gives its claims. */
+function claimsVerifier(
+  keys: JWTVerifyGetKey,
+  clientIds: string[],
+  requiredClaim: string,
+): (token: string, now: number) => Promise<unknown> {
   const keyFor: JWTVerifyGetKey = async (header, token) => {
     try {
       return await keys(header, token);
@@ -42,18 +47,57 @@ export function appleVerifier(keys: JWTVerifyGetKey, clientIds: string[]): Apple
     }
   };
 
-  return async (identityToken, nonce, now) => {
-    const { payload } = await jwtVerify(identityToken, keyFor, {
+  return async (token, now) => {
+    const { payload } = await jwtVerify(token, keyFor, {
       algorithms: ['RS256'],
       issuer: APPLE_ISSUER,
       audience: clientIds,
-      requiredClaims: ['exp'],
+      requiredClaims: [requiredClaim],
       currentDate: new Date(now),
     }).catch((error: unknown) => {
       throw error instanceof HttpError ? error : invalidToken();
     });
-    const identity = claims.safeParse(payload).data;
+    return payload;
+  };
+}
+
+export function appleVerifier(keys: JWTVerifyGetKey, clientIds: string[]): AppleVerifier {
+  const verify = claimsVerifier(keys, clientIds, 'exp');
+  return async (identityToken, nonce, now) => {
+    const identity = claims.safeParse(await verify(identityToken, now)).data;
     if (identity?.nonce !== sha256(nonce)) throw invalidToken();
     return { sub: identity.sub, email: identity.email ?? null, clientId: identity.aud };
+  };
+}
+
+/** From a server-to-server notification. */
+export interface AppleEvent {
+  type: string;
+  sub: string;
+  sentAt: number;
+}
+
+export type AppleEventVerifier = (payload: string, now: number) => Promise<AppleEvent>;
+
+/** The claim may be an object, or that object as JSON in a string. */
+function parseEvents(events: unknown): unknown {
+  try {
+    return typeof events === 'string' ? JSON.parse(events) : events;
+  } catch {
+    return undefined;
+  }
+}
+
+const eventClaims = z.object({
+  iat: z.number(),
+  events: z.preprocess(parseEvents, z.object({ type: z.string(), sub: z.string().min(1) })),
+});
+
+export function appleEventVerifier(keys: JWTVerifyGetKey, clientIds: string[]): AppleEventVerifier {
+  const verify = claimsVerifier(keys, clientIds, 'iat');
+  return async (payload, now) => {
+    const notification = eventClaims.safeParse(await verify(payload, now)).data;
+    if (!notification) throw invalidToken();
+    return { ...notification.events, sentAt: notification.iat * 1000 };
   };
 }

@@ -2,10 +2,16 @@ import { readFile } from 'node:fs/promises';
 import { createRemoteJWKSet, importPKCS8 } from 'jose';
 import type { Settings } from '../settings';
 import { type AppleGrants, appleGrants } from './apple-grants';
-import { type AppleVerifier, appleVerifier } from './apple-identity';
+import {
+  type AppleEventVerifier,
+  type AppleVerifier,
+  appleEventVerifier,
+  appleVerifier,
+} from './apple-identity';
 
 export interface Apple {
   verifyApple?: AppleVerifier;
+  verifyAppleEvent?: AppleEventVerifier;
   /** Apple's sign-in page, and the Services ID that it knows this centre by. */
   appleWeb?: { url: string; clientId: string };
   appleGrants?: AppleGrants;
@@ -21,8 +27,10 @@ export async function connectApple(settings: Settings, featuresOff: string[]): P
   }
 
   const keys = createRemoteJWKSet(new URL(settings.APPLE_JWKS_URL));
+  const clientIds = APPLE_CLIENT_IDS.concat(APPLE_SERVICES_ID ?? []);
   const apple: Apple = {
-    verifyApple: appleVerifier(keys, APPLE_CLIENT_IDS.concat(APPLE_SERVICES_ID ?? [])),
+    verifyApple: appleVerifier(keys, clientIds),
+    verifyAppleEvent: appleEventVerifier(keys, clientIds),
   };
 
   if (APPLE_SERVICES_ID) {

@@ -42,6 +42,14 @@ export const signInWithApple = endpoint({
   response: signedIn,
 });
 
+export const receiveAppleNotification = endpoint({
+  method: 'POST',
+  path: '/auth/apple/notifications',
+  summary: 'For Apple to say that a member revoked their sign-in, or deleted their Apple account',
+  access: 'public',
+  body: z.object({ payload: line(8000) }),
+});
+
 /** A screen of the app. It can never be read as another site's address. */
 export const screenPath = z
   .string(errorText('Must be text'))

@@ -1,7 +1,15 @@
-import { deleteAccount, getAccount, HttpError, signInWithApple, signOut } from '@fitness/contract';
+import {
+  deleteAccount,
+  getAccount,
+  HttpError,
+  receiveAppleNotification,
+  signInWithApple,
+  signOut,
+} from '@fitness/contract';
 import type { Module } from '../../server/context';
 import { currentMembershipsOf } from '../memberships/queries';
 import { revokeGrants } from './apple-grants';
+import { handleAppleNotification } from './apple-notifications';
 import { deleteMember } from './delete-account';
 import { purgeExpiredSignIns, signIn } from './sign-in';
 import { webSignInRoutes } from './web-sign-in';
@@ -13,6 +21,10 @@ export const accounts: Module = {
     routes.add(signInWithApple, ({ body }) => signIn(context, body));
 
     webSignInRoutes(routes, context);
+
+    routes.add(receiveAppleNotification, ({ body }) =>
+      handleAppleNotification(context, body.payload),
+    );
 
     routes.add(signOut, ({ caller: { id, tokenHash } }) =>
       writer.run(async (trx) => {

@@ -14,7 +14,12 @@ export async function createSignIn(
   const token = newSecret(MEMBER_PREFIX);
   await trx
     .insertInto('signIns')
-    .values({ tokenHash: sha256(token), userId, expiresAt: signInExpiry(now) })
+    .values({
+      tokenHash: sha256(token),
+      userId,
+      createdAt: toInstant(now),
+      expiresAt: signInExpiry(now),
+    })
     .execute();
   const user = await trx
     .updateTable('users')

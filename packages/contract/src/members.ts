@@ -42,7 +42,7 @@ export const memberFields = {
   studentNumber: line(40)
     .overwrite((typed) => typed.replaceAll(' ', '').toUpperCase())
     .regex(
-      /^(?=.*[1-9])[A-Z\d][A-Z\d/_-]*$/,
+      /^(?=.*\d)[A-Z\d][A-Z\d/_-]*$/,
       'Must be digits, or letters and digits, such as 21398877',
     ),
   email,

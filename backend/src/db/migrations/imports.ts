@@ -5,7 +5,7 @@ export async function createImports({ schema }: Kysely<unknown>): Promise<void> 
   await schema
     .createIndex('usersByNumber')
     .on('users')
-    .expression(sql`ltrim("studentNumber", '0')`)
+    .expression(sql`ltrim("studentNumber" || '#', '0')`)
     .execute();
   await schema.createIndex('usersByEmail').on('users').expression(sql`lower(email)`).execute();
 

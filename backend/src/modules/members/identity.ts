@@ -9,14 +9,14 @@ interface Person {
   email?: string | null;
 }
 
-/** Spreadsheets drop leading zeros, so they do not tell two numbers apart. */
+/** Without leading zeros, which spreadsheets drop. The mark keeps the key of 000 from being empty. */
 export const numberKey = ({ studentNumber }: Person): string | undefined =>
-  studentNumber?.replace(/^0+/, '');
+  studentNumber ? `${studentNumber}#`.replace(/^0+/, '') : undefined;
 
 export const emailKey = ({ email }: Person): string | undefined => email?.toLowerCase();
 
 /** The same two keys of a stored member. Each has an index. */
-export const storedNumberKey = sql<string>`ltrim("studentNumber", '0')`;
+export const storedNumberKey = sql<string>`ltrim("studentNumber" || '#', '0')`;
 export const storedEmailKey = sql<string>`lower(email)`;
 
 /** The same for "Seán O’Brien" and "OBrien, Sean". */

@@ -52,7 +52,7 @@ const ANN = '007,Ann Lee,ann@example.com,087 123 4567,04/03/2005,levy,31/08/2027
 
 test('a repeat changes nothing, next term’s file updates, and a blank or an absence erases nothing', async () => {
   const { run, users, periods } = await openImports();
-  const file = [ANN, ',Bea Day,Bea@example.com,,,Levy,31/08/2027', '9,Cat Orr,,,,,'];
+  const file = [ANN, ',Bea Day,Bea@example.com,,,Levy,31/08/2027', '000,Cat Orr,,,,,'];
   expect(await run(...file)).toMatchObject({ added: 3, updated: 0, unchanged: 0, warnings: [] });
   const before = [await users(), await periods()];
   expect(await run(...file)).toMatchObject({ added: 0, updated: 0, unchanged: 3, warnings: [] });

@@ -127,7 +127,7 @@ test('staff run a term through the console alone, on the real program', async ({
     await page.goto(`/class/${classId}`);
     for (const name of ['Book', 'Sign in with Apple', 'Continue']) await button(page, name).click();
 
-    async function joinAndPay(typed: Record<string, string>, answer: string): Promise<void> {
+    async function join(): Promise<void> {
       await button(page, 'Join a membership to book').click();
       await button(page, 'Join Term').click();
       await page.getByRole('textbox', { name: 'Full name' }).fill('Róisín Ní Bhriain');
@@ -138,14 +138,16 @@ test('staff run a term through the console alone, on the real program', async ({
       await desk.menu('Members');
       await desk.fill({ 'Find a member': 'roisin ni' });
       await desk.main.getByRole('link', { name: /Róisín Ní Bhriain.*Payment pending/ }).click();
-      await desk.fill(typed);
-      await desk.press('Record payment');
-      await desk.confirm(answer);
       await page.goto(`/class/${classId}`);
     }
-    await joinAndPay({ 'Payment at reception': 'Failed' }, 'Record as failed');
-    await expect(desk.main).toContainText('Payment failed');
-    await joinAndPay({ 'Receipt reference': 'Till 4471' }, 'Record as paid');
+    await join();
+    await desk.press('Payment failed');
+    await desk.confirm('Record as failed');
+    await expect(desk.button('Record payment')).toBeHidden();
+    await join();
+    await desk.press('Record payment');
+    await desk.dialog.getByLabel('Receipt reference').fill('Till 4471');
+    await desk.confirm('Record as paid');
     await expect(desk.main).toContainText('Reference Till 4471Active');
 
     await button(page, 'Book').click();

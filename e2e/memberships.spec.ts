@@ -1,4 +1,9 @@
-import { addMembershipType, editMembershipType, getAccount } from '@fitness/contract';
+import {
+  addMembershipType,
+  editMembershipType,
+  getAccount,
+  grantMembership,
+} from '@fitness/contract';
 import type { FakeCentre } from '@fitness/fake-centre';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, openAs, test } from './support/fixtures';
@@ -115,6 +120,34 @@ test('a price that has risen is shown before anything is charged', async ({ page
   await expect(shown(page, 'The price is now €27.50. Nothing was charged')).toBeVisible();
   await expect(button(page, 'Pay €27.50')).toBeVisible();
   expect((await member.call(getAccount)).membership).toBeNull();
+});
+
+test('a waitlist promises nothing past the membership’s end, until the member renews', async ({
+  page,
+  centre,
+}) => {
+  const { member, type } = await newcomer(centre);
+  await centre.staff(grantMembership, {
+    params: member.user,
+    body: { membershipTypeId: type.id, endDate: '2027-03-03' },
+  });
+  const session = await centre.addClass({ startsAt: '2027-03-05T18:00:00Z', capacity: 1 });
+  await centre.fill(session, 1);
+  await member.book(session);
+
+  await openAs(page, member, `/class/${session.id}`);
+  await expect(shown(page, 'ends on 3 March 2027, before this class')).toBeVisible();
+  await expect(shown(page, 'by the end of Wed 3 Mar, when your membership ends')).toBeVisible();
+  await button(page, 'Renew').click();
+  await button(page, 'Renew with Monthly').click();
+  await expect(shown(page, '4 April 2027')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Pay €25').click();
+  await expect(shown(page, 'Starts on 4 March 2027')).toBeVisible();
+
+  await button(page, 'Back to the class').click();
+  await expect(shown(page, 'you’re booked in automatically')).not.toContainText('membership ends');
+  await expect(button(page, 'Renew')).toBeHidden();
 });
 
 test('a link cannot make the way back lead to another site', async ({ page, centre }) => {

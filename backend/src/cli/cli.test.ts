@@ -32,7 +32,9 @@ test.skipIf(onPostgres)(
   async () => {
     const cwd = emptyFolder();
     const server = await startProgram(['serve'], { cwd });
-    expect(server.printed.stdout).toContain('Sign-in is off: set APPLE_CLIENT_IDS');
+    expect(server.printed.stdout).toContain(
+      'Sign in with Apple is off, so members use codes from staff: set APPLE_CLIENT_IDS',
+    );
     expect(existsSync(join(cwd, 'data/centre.sqlite'))).toBe(true);
     expect((await server.send(null, 'GET', '/classes')).body).toEqual({
       sessions: [],

@@ -22,7 +22,9 @@ export async function connectApple(settings: Settings, featuresOff: string[]): P
   const { APPLE_CLIENT_IDS, APPLE_SERVICES_ID, APPLE_URL } = settings;
   const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_KEY_FILE: keyFile } = settings;
   if (APPLE_CLIENT_IDS.length === 0) {
-    featuresOff.push('Sign-in is off: set APPLE_CLIENT_IDS');
+    featuresOff.push(
+      'Sign in with Apple is off, so members use codes from staff: set APPLE_CLIENT_IDS',
+    );
     return {};
   }
 

@@ -86,7 +86,9 @@ test('with no client IDs, sign-in is off and says so', async () => {
   const { signIn, visitor, featuresOff } = await openWithApple({ APPLE_CLIENT_IDS: '' });
   expect((await signIn()).body.message).toBe('This centre has not set up sign-in yet');
   expect((await visitor.get('/config')).body.signIn).toEqual({ native: false, web: false });
-  expect(featuresOff).toContain('Sign-in is off: set APPLE_CLIENT_IDS');
+  expect(featuresOff).toContain(
+    'Sign in with Apple is off, so members use codes from staff: set APPLE_CLIENT_IDS',
+  );
 });
 
 test('a key file that is not a key stops the server, naming the setting', async () => {

@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { IssuedCode } from '@fitness/contract';
 import { DAY, MINUTE, toInstant } from '@fitness/time';
+import type { FastifyRequest } from 'fastify';
 import type { Selectable } from 'kysely';
 import type { Reader, Tables, Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { excludedColumns } from '../../lib/records';
 import { sha256 } from '../../lib/secrets';
+import type { Context } from '../../server/context';
 
 export type CodeRow = Selectable<Tables['signInCodes']>;
 type Kind = CodeRow['kind'];
@@ -34,12 +36,18 @@ export function hashCode(typed: string): string {
 interface Issuer {
   trx: Transaction;
   now: number;
-  publicUrl: string;
+  /** Where the links start. */
+  baseUrl: string;
+}
+
+/** Without `PUBLIC_URL`, the server's own address may be one that only its proxy can reach. */
+export function linkBase({ settings, publicUrl }: Context, { headers }: FastifyRequest): string {
+  return !settings.PUBLIC_URL && headers.origin?.startsWith('http') ? headers.origin : publicUrl();
 }
 
 /** Gives each member a new code, which voids their last of that kind. */
 export async function issueCodes<Member extends { id: string }>(
-  { trx, now, publicUrl }: Issuer,
+  { trx, now, baseUrl }: Issuer,
   members: Member[],
   kind: Kind,
 ): Promise<(Member & IssuedCode)[]> {
@@ -48,7 +56,7 @@ export async function issueCodes<Member extends { id: string }>(
   const issued = members.map((member) => {
     const code = newCode();
     // A browser never sends the fragment, so no proxy or web server can log it.
-    return { ...member, code, link: `${publicUrl}/code#${code}`, expiresAt };
+    return { ...member, code, link: `${baseUrl}/code#${code}`, expiresAt };
   });
   for (const some of chunks(issued)) {
     await trx

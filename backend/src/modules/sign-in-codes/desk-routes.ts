@@ -15,7 +15,7 @@ import type { Routes } from '../../server/routes';
 import { endAllSignIns } from '../accounts/tokens';
 import { memberById } from '../member-index/lookup';
 import { notifyMembers } from '../notices/notify';
-import { issueCode, issueCodes } from './codes';
+import { issueCode, issueCodes, linkBase } from './codes';
 
 function unusedStaffCodes(db: Reader, now: number) {
   return db
@@ -38,7 +38,7 @@ async function countOutstanding(db: Reader, now: number): Promise<number> {
   return Number(count);
 }
 
-export function deskSignInRoutes(routes: Routes, { publicUrl }: Context): void {
+export function deskSignInRoutes(routes: Routes, context: Context): void {
   routes.add(getSignIns, async ({ db, now, params }) => {
     const { id, appleSub, firstSignInAt } = await memberById(db, params.id);
     const signIns = await db
@@ -55,7 +55,7 @@ export function deskSignInRoutes(routes: Routes, { publicUrl }: Context): void {
     return { signIns: signIns.length, hasApple: appleSub !== null, firstSignInAt, codeExpiresAt };
   });
 
-  routes.staffWrite(issueSignInCode, async ({ trx, now, params }) => {
+  routes.staffWrite(issueSignInCode, async ({ request, trx, now, params }) => {
     const { id: userId, firstSignInAt } = await memberById(trx, params.id);
     if (firstSignInAt) {
       const title = 'Reception issued a sign-in code for your account';
@@ -63,7 +63,7 @@ export function deskSignInRoutes(routes: Routes, { publicUrl }: Context): void {
       await notifyMembers(trx, [{ userId, kind: 'account', title, body }], now);
     }
     return {
-      response: await issueCode({ trx, now, publicUrl: publicUrl() }, userId, 'staff'),
+      response: await issueCode({ trx, now, baseUrl: linkBase(context, request) }, userId, 'staff'),
       log: { action: 'Issued a sign-in code', userId },
       secret: true,
     };
@@ -82,7 +82,7 @@ export function deskSignInRoutes(routes: Routes, { publicUrl }: Context): void {
     return { members: Number(count), outstanding: await countOutstanding(db, now) };
   });
 
-  routes.staffWrite(issueSignInLinks, async ({ trx, now, body }) => {
+  routes.staffWrite(issueSignInLinks, async ({ request, trx, now, body }) => {
     const outstanding = await countOutstanding(trx, now);
     if (outstanding > 0 && !body.replace) {
       const message = `${pluralise(outstanding, 'link')} already issued would stop working`;
@@ -92,7 +92,11 @@ export function deskSignInRoutes(routes: Routes, { publicUrl }: Context): void {
       .select(['id', 'studentNumber', 'name', 'email'])
       .orderBy('id')
       .execute();
-    const issued = await issueCodes({ trx, now, publicUrl: publicUrl() }, members, 'staff');
+    const issued = await issueCodes(
+      { trx, now, baseUrl: linkBase(context, request) },
+      members,
+      'staff',
+    );
     const expires = dateLabel(inDublin(issued[0]?.expiresAt ?? now).date);
     const csv = toCsv([
       ['Student number', 'Name', 'Email', 'Link', 'Code', 'Expires'],

@@ -9,7 +9,7 @@ import { deleteMember } from '../accounts/delete-account';
 import { indexMembers } from '../member-index/terms';
 import { grant } from '../memberships/desk-commands';
 import { currentMembershipsOf } from '../memberships/queries';
-import { issueCode } from './codes';
+import { issueCode, linkBase } from './codes';
 
 // The app stores' reviewers need a code that works again and again. Only this one account has one.
 
@@ -48,14 +48,18 @@ async function ensureMembership(trx: Transaction, now: number, userId: string): 
   await grant(trx, now, userId, { membershipTypeId: type.id, endDate: addMonths(today, 12) });
 }
 
-export function reviewerRoutes(routes: Routes, { publicUrl }: Context): void {
+export function reviewerRoutes(routes: Routes, context: Context): void {
   routes.add(getReviewer, async ({ db }) => ({ userId: (await reviewerId(db)) ?? null }));
 
-  routes.staffWrite(issueReviewerCode, async ({ trx, now }) => {
+  routes.staffWrite(issueReviewerCode, async ({ request, trx, now }) => {
     const userId = (await reviewerId(trx)) ?? (await createReviewer(trx, now));
     await ensureMembership(trx, now, userId);
     return {
-      response: await issueCode({ trx, now, publicUrl: publicUrl() }, userId, 'reviewer'),
+      response: await issueCode(
+        { trx, now, baseUrl: linkBase(context, request) },
+        userId,
+        'reviewer',
+      ),
       log: { action: 'Issued the store reviewers’ code' },
       secret: true,
     };

@@ -63,6 +63,13 @@ test.each([
   expect((await enter(typed(issued))).status).toBe(200);
 });
 
+test('with no PUBLIC_URL, a link starts where the console is open', async () => {
+  const { staff, joiner } = await openWithApple({ PUBLIC_URL: '' });
+  const origin = 'https://desk.example.ie';
+  const { body } = await staff.post(`/admin/members/${joiner.id}/sign-in-code`, {}, { origin });
+  expect(body.link).toBe(`${origin}/code#${body.code}`);
+});
+
 test('only the device that used a code can retry it, and only for ten minutes', async () => {
   const { issue, enter, clock } = await openWithRecord();
   const { code } = await issue();

@@ -11,7 +11,7 @@ import type { Reader } from '../../db/tables';
 import { sha256 } from '../../lib/secrets';
 import type { Module } from '../../server/context';
 import { minuteCounter } from '../../server/rate-limits';
-import { type CodeRow, hashCode, issueCode, usableCode } from './codes';
+import { type CodeRow, hashCode, issueCode, linkBase, usableCode } from './codes';
 import { deskSignInRoutes } from './desk-routes';
 import { linkIdentity, preview } from './link-identity';
 import { redeemCodes } from './redeem';
@@ -22,7 +22,7 @@ const WRONG_CODES_A_MINUTE = 100;
 
 export const signInCodes: Module = {
   routes(routes, context) {
-    const { read, writer, publicUrl } = context;
+    const { read, writer } = context;
     const countWrongCode = minuteCounter();
 
     /** Only wrong codes are counted and refused, so a guesser cannot lock out those who share an address. */
@@ -71,9 +71,9 @@ export const signInCodes: Module = {
       }),
     );
 
-    routes.add(createDeviceCode, ({ caller }) =>
+    routes.add(createDeviceCode, ({ request, caller }) =>
       writer.run((trx, now) =>
-        issueCode({ trx, now, publicUrl: publicUrl() }, caller.id, 'device'),
+        issueCode({ trx, now, baseUrl: linkBase(context, request) }, caller.id, 'device'),
       ),
     );
 

@@ -75,6 +75,15 @@ const opening = fc.oneof(
     .map((lists) => lists.map((commands) => ({ commands, minutes: 0 }))),
 );
 
+/** Commands sent at once land in any order, so one run reaches the rarest states a step at a time. */
+const RARE_STATES = [
+  ...[0, 3, 6, 1].map((target, index) => ({ kind: 'book', member: 2 + index, session: target })),
+  ...[0, 3, 6].map((target, index) => ({ kind: 'swap', space: 1 + index, session: target })),
+  { kind: 'cancel', space: 0, minutes: 245 },
+  { kind: 'mark', space: 0, status: 'noShow' },
+  { kind: 'deskBook', member: 0, session: 0 },
+].map(({ minutes = 0, ...step }) => ({ commands: [step], minutes }));
+
 async function play(rounds, seen) {
   const centre = await openCentre({ now: '2027-01-11T17:00:00Z' });
   const sessions = [];
@@ -176,6 +185,8 @@ async function play(rounds, seen) {
 
 test('the invariants hold over random commands and clock moves', { timeout: 600_000 }, async () => {
   const seen = new Set();
+  await play(RARE_STATES, seen);
+  expect([...seen]).toEqual(expect.arrayContaining(['a chain of three', 'Space given away: Spin']));
   await fc.assert(
     fc.asyncProperty(opening, fc.array(round, { minLength: 20, maxLength: 40 }), (first, rounds) =>
       play([...first, ...rounds], seen),
@@ -196,9 +207,7 @@ test('the invariants hold over random commands and clock moves', { timeout: 600_
       'A space is free: Spin',
       'Passed over: Spin',
       'You’ve moved to Spin',
-      'Space given away: Spin',
       'swapped at once',
-      'a chain of three',
     ]),
   );
 });

@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GettingHere } from '@/components/centre/GettingHere';
 import { NoCentreYet } from '@/components/centre/NoCentreYet';
-import { FullMap } from '@/components/map/FullMap';
 import { DetailScreen } from '@/components/shell/DetailScreen';
+import { FullMap } from '@/device/full-map';
 import { useCentreQuery } from '@/hooks/centre';
 import { useDisplayedMap } from '@/hooks/map';
 

@@ -38,7 +38,6 @@ export function DayClasses(props: DayClassesProps): ReactNode {
     () => matching.filter((session) => dateOf(session) === date),
     [matching, date],
   );
-  const rowsDrawn = useDeferredValue(date, '') === date ? undefined : FIRST_ROWS;
   const ahead = ofDay.filter((session) => endOf(session) > now);
   const finished = ofDay.length - ahead.length;
   const next =
@@ -46,6 +45,21 @@ export function DayClasses(props: DayClassesProps): ReactNode {
     matching.find((session) => session.status === 'scheduled' && dateOf(session) > date);
   const kind = category ? `${CATEGORIES[category].label.toLowerCase()} classes` : 'classes';
   const advice = category ? 'Try another day or category.' : 'Try another day.';
+  const rows = (showFinished ? ofDay : ahead).map((session, index) => {
+    const held = heldOn(bookings, session.id);
+    return (
+      <ClassRow
+        // By position, so that another day reuses these rows.
+        key={index}
+        session={session}
+        title={classNameOf(session, timetable.classTypes)}
+        badges={classBadges(session, held, now)}
+        mine={held?.status === 'booked'}
+        onPress={() => router.push(`/class/${session.id}`)}
+      />
+    );
+  });
+  const laterRows = useDeferredValue(rows.slice(FIRST_ROWS), []);
 
   return (
     <View style={styles.list}>
@@ -58,19 +72,8 @@ export function DayClasses(props: DayClassesProps): ReactNode {
           style={styles.fold}
         />
       )}
-      {(showFinished ? ofDay : ahead).slice(0, rowsDrawn).map((session) => {
-        const held = heldOn(bookings, session.id);
-        return (
-          <ClassRow
-            key={session.id}
-            session={session}
-            title={classNameOf(session, timetable.classTypes)}
-            badges={classBadges(session, held, now)}
-            mine={held?.status === 'booked'}
-            onPress={() => router.push(`/class/${session.id}`)}
-          />
-        );
-      })}
+      {rows.slice(0, FIRST_ROWS)}
+      {laterRows}
       {ahead.length === 0 && (
         <EmptyView
           icon={CalendarOff}

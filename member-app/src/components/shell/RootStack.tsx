@@ -1,11 +1,12 @@
 import { COLUMN, themed, usePalette } from '@fitness/ui';
 import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CopyFallbackSheet } from '@/components/centre/CopyFallbackSheet';
 import { WaitlistPushPrompt } from '@/components/notifications/WaitlistPushPrompt';
+import { preloadFullMap } from '@/device/full-map';
 import { useRevocations } from '@/hooks/account';
 import { useBookingWriteWatcher } from '@/hooks/booking-mutation';
 import { useLiveUpdates } from '@/hooks/live';
@@ -27,6 +28,7 @@ function Column({ children }: { children: ReactNode }): ReactNode {
 export function RootStack(): ReactNode {
   const styles = useStyles();
   const contentStyle = { backgroundColor: usePalette().page };
+  useEffect(preloadFullMap, []);
   useLiveUpdates();
   useRevocations();
   usePushRegistration();

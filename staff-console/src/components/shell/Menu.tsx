@@ -62,7 +62,7 @@ function SignedInKey(): ReactNode {
   };
   return (
     <View style={styles.key}>
-      <Text variant="small" tone="secondary" numberOfLines={2}>
+      <Text variant="small" tone="secondary" numberOfLines={3} style={styles.keyName}>
         Signed in as {keyName}
       </Text>
       <Button
@@ -82,19 +82,19 @@ export function SideMenu(): ReactNode {
   const styles = useStyles();
   const isDesk = useIsDesk();
   return (
-    <ScrollView
-      role="navigation"
-      aria-label="Menu"
-      style={styles.side}
-      contentContainerStyle={styles.links}
-    >
-      <Text variant="headline" style={styles.name}>
-        Staff console
-      </Text>
-      <Links sections={isDesk ? [...MAIN_SECTIONS, ...DESK_SECTIONS] : MAIN_SECTIONS} />
-      <UnsavedLinks />
-      <SignedInKey />
-    </ScrollView>
+    <View role="navigation" aria-label="Menu" style={styles.side}>
+      <ScrollView contentContainerStyle={styles.links}>
+        <Text variant="headline" style={styles.name}>
+          Staff console
+        </Text>
+        <Links sections={isDesk ? [...MAIN_SECTIONS, ...DESK_SECTIONS] : MAIN_SECTIONS} />
+      </ScrollView>
+      {/* It stays in view on a screen that is too short for the whole menu. */}
+      <ScrollView style={styles.foot} contentContainerStyle={styles.links}>
+        <UnsavedLinks />
+        <SignedInKey />
+      </ScrollView>
+    </View>
   );
 }
 
@@ -130,10 +130,24 @@ export function TopMenu(): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  side: { width: 216, flexGrow: 0, flexShrink: 0, backgroundColor: palette.well },
-  links: { flexGrow: 1, padding: space.md },
+  side: { width: 216, backgroundColor: palette.well },
+  links: { paddingHorizontal: space.md },
+  foot: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
   name: { padding: space.md },
-  key: { gap: space.sm, marginTop: 'auto', padding: space.md },
+  key: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+  },
+  keyName: { flex: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -150,7 +150,9 @@ test('a slow double click on Withdraw does not restore', async ({ page, centre }
   await page.mouse.down({ clickCount: 2 });
   await page.mouse.up({ clickCount: 2 });
   await desk.menu('Changes');
-  await expect(desk.main.getByRole('link')).toHaveText([/Edited or withdrew an offer/]);
+  await expect(desk.main.getByRole('group', { name: /^(Withdrew|Restored)/ })).toHaveText([
+    /^Withdrew an offer/,
+  ]);
 
   await desk.menu('Offers');
   await desk.press('Restore Half price');

@@ -154,6 +154,16 @@ test('the review of more capacity counts those whom it lets in', async () => {
   expect(body.members).toBe(2);
 });
 
+test('the review of cancelling a class in progress counts the marks that it loses', async () => {
+  const centre = await openCentre();
+  const session = await centre.addClass();
+  const [booking] = await bookAll(await centre.members(2), session);
+  centre.clock.now = Date.parse(session.startsAt);
+  await centre.staff.patch(`/admin/bookings/${booking.id}`, { status: 'attended' });
+  const { body } = await centre.staff.get(`/admin/classes/${session.id}/reach`);
+  expect(body).toMatchObject({ members: 2, marked: 1 });
+});
+
 test('in 0.1.0’s data, a cancellation or an unusual value counts as set by itself', async () => {
   const { url, drop } = await storedDatabase('0.1.0');
   onTestFinished(drop);

@@ -109,18 +109,6 @@ export function changing<Step extends { edit: object }>(steps: Step[]): Step[] {
   return steps.filter(({ edit }) => Object.keys(edit).length > 0);
 }
 
-export async function storeSeriesValues(
-  trx: Transaction,
-  table: SessionTable,
-  steps: EditStep<SeriesSession, unknown>[],
-): Promise<void> {
-  for (const { session, seriesValues } of steps) {
-    const json = JSON.stringify(seriesValues);
-    if (json === JSON.stringify(session.seriesValues)) continue;
-    await trx.updateTable(table).set({ seriesValues: json }).where('id', '=', session.id).execute();
-  }
-}
-
 /** The ids of this session and, with scope `following`, of the later ones of its series. */
 export async function idsInScope(
   db: Reader,

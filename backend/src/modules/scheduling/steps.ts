@@ -1,16 +1,46 @@
 import type { ClassEdit, MemberReach, SwimEdit } from '@fitness/contract';
-import { type EditStep, editSessions, type Ledger } from '@fitness/rules';
+import { type EditStep, editSessions, type Ledger, type SeriesSession } from '@fitness/rules';
 import type { Transaction } from '../../db/tables';
 import type { Integrations } from '../../integrations';
+import { chunks } from '../../lib/chunks';
 import type { LedgerScope } from '../bookings/ledger-load';
 import { previewLedger, withLedger } from '../bookings/ledger-store';
 import { memberReachOf } from '../push/member-reach';
-import { changing, type Stored, storeSeriesValues } from './series';
+import { changing, type Stored } from './series';
 
 // Carries out planned edits, whether of one session, a series, a selection or a closure.
 
 export type ClassStep = EditStep<Stored<'classSessions'>, ClassEdit>;
 export type SwimStep = EditStep<Stored<'swimSessions'>, SwimEdit>;
+
+/** Sessions that get the same values share a statement, since a long closure changes thousands. */
+async function updateAll(
+  trx: Transaction,
+  table: 'classSessions' | 'swimSessions',
+  updates: [id: string, values: object][],
+): Promise<void> {
+  const idsByValues = new Map<string, string[]>();
+  for (const [id, values] of updates) {
+    const json = JSON.stringify(values);
+    const ids = idsByValues.get(json) ?? [];
+    idsByValues.set(json, ids);
+    ids.push(id);
+  }
+  for (const [json, ids] of idsByValues) {
+    for (const some of chunks(ids)) {
+      await trx.updateTable(table).set(JSON.parse(json)).where('id', 'in', some).execute();
+    }
+  }
+}
+
+function seriesUpdates(steps: EditStep<SeriesSession, unknown>[]): [string, object][] {
+  return steps.flatMap(({ session, seriesValues }) => {
+    const json = JSON.stringify(seriesValues);
+    return json === JSON.stringify(session.seriesValues)
+      ? []
+      : [[session.id, { seriesValues: json }]];
+  });
+}
 
 function ledgerWork(steps: ClassStep[]): [LedgerScope, (ledger: Ledger) => void] {
   const edits = changing(steps).map(({ session, edit }) => ({ sessionId: session.id, edit }));
@@ -53,18 +83,17 @@ export async function applyClassSteps(
   now: number,
   steps: ClassStep[],
 ): Promise<void> {
-  await storeSeriesValues(trx, 'classSessions', steps);
+  await updateAll(trx, 'classSessions', seriesUpdates(steps));
   await withLedger(trx, now, ...ledgerWork(steps));
 }
 
 export async function applySwimSteps(trx: Transaction, steps: SwimStep[]): Promise<void> {
-  await storeSeriesValues(trx, 'swimSessions', steps);
-  for (const { session, edit } of changing(steps)) {
+  const edits = changing(steps).map(({ session, edit }): [string, object] => {
     const cancelled = (edit.status ?? session.status) === 'cancelled';
-    await trx
-      .updateTable('swimSessions')
-      .set({ ...edit, ...(!cancelled && { cancelReason: null }), version: session.version + 1 })
-      .where('id', '=', session.id)
-      .execute();
-  }
+    return [
+      session.id,
+      { ...edit, ...(!cancelled && { cancelReason: null }), version: session.version + 1 },
+    ];
+  });
+  await updateAll(trx, 'swimSessions', [...seriesUpdates(steps), ...edits]);
 }

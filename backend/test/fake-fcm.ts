@@ -62,6 +62,7 @@ export async function fakeFcm({ clock = Date.now, ...options } = {}) {
 
   async function send(request, sent) {
     const isEarly = clock() < blockedUntil;
+    if (isEarly) service.earlyRequests += 1;
     const failure = isEarly ? { status: 429 } : await decide(request, sent);
     if (failure?.status === 429 && !failure.headers) blockedUntil = clock() + 60_000;
     if (!failure) return [200, { name: `projects/${PROJECT}/messages/${randomUUID()}` }];
@@ -95,6 +96,7 @@ export async function fakeFcm({ clock = Date.now, ...options } = {}) {
     token_uri: `${url}/token`,
   };
   return Object.assign(service, {
+    earlyRequests: 0,
     accessTokens,
     account,
     env: { FCM_URL: url, FCM_KEY_FILE: scratchFile(JSON.stringify(account), options) },

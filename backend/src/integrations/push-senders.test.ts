@@ -194,7 +194,7 @@ test('FCM: after a bare 429 nothing is sent for a minute, and the retries are sp
   expect(waits[0]).not.toBe(waits[1]);
 
   now += waits[0];
-  expect(await sender.send(push, now)).toEqual({ outcome: 'sent' });
+  expect([await sender.send(push, now), fcm.earlyRequests]).toEqual([{ outcome: 'sent' }, 0]);
 });
 
 test('no text takes a payload past 4,096 bytes', () => {

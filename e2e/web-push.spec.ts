@@ -77,6 +77,7 @@ test('a waiting member allows pushes with a tap, is promoted, and the push opens
   await page.getByRole('button', { name: 'Back' }).click();
   await centre.fail({ path: '/api', fault: 'offline' });
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect(await page.evaluate(() => localStorage.subscription)).toBeUndefined();
 });

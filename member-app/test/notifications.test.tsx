@@ -7,8 +7,7 @@ import {
   getConfig,
   getPushReach,
 } from '@fitness/contract';
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
-import { focusManager } from '@tanstack/react-query';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
@@ -22,11 +21,11 @@ import { phone } from './support/notifications';
 const TOMORROW = '2027-03-02T18:00:00Z';
 
 beforeEach(() => phone.reset());
-afterEach(() => focusManager.setFocused(undefined));
 
 /** The app takes the fake for a real centre, so that it uses the phone's own notifications. */
 const openOnPhone: typeof openApp = async (...options) => {
-  const config = { ...(await centre.staff(getConfig)), demo: false };
+  const signIn = { native: true, web: true };
+  const config = { ...(await centre.staff(getConfig)), demo: false, signIn };
   queryClient.setQueryData(queryKeyOf(getConfig), config, { updatedAt: Date.now() + 3_600_000 });
   await openApp(...options);
 };
@@ -187,8 +186,8 @@ test('a push that arrives refreshes the bookings, and opens nothing', async () =
   await openOnPhone('/bookings', member);
   await screen.findByText('Nothing booked');
   await waitFor(() => expect(phone.isHeard()).toBe(true));
-  // Polling stops while the app is not focused, so only the push can refresh the list.
-  focusManager.setFocused(false);
+  // With /live refused, only the push can refresh the list.
+  await centre.fail({ path: '/api/live', fault: '409' });
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   const spin = await centre.addClass({ startsAt: TOMORROW });
   await member.book(spin);

@@ -66,6 +66,7 @@ test('signing out offline stops the member’s pushes at once, and revokes on re
   await centre.fail({ path: '/api', fault: 'offline' });
   router.navigate('/account');
   await press('Sign out');
+  await press('Sign out anyway');
   await screen.findByRole('button', { name: 'Sign in' });
   expect([phone.shows('bookings'), phone.shows('reminders')]).toEqual([false, false]);
 

@@ -25,7 +25,7 @@ test('a class that cannot be booked says why', async ({ page, centre }) => {
   const cases = {
     'Waitlist full': packed,
     Cancelled: calledOff,
-    'Opens Tue 18:00': await centre.addClass({ startsAt: '2027-03-09T18:00:00Z' }),
+    'Opens Tue 2 Mar 18:00': await centre.addClass({ startsAt: '2027-03-09T18:00:00Z' }),
     'Booking closed': await centre.addClass({ startsAt: '2027-03-01T09:25:00Z' }),
   };
   const member = await centre.addMember();
@@ -52,7 +52,7 @@ test.describe('on a phone set to New York', () => {
     await expect(words(page, 'Saturday 27 March')).toBeVisible();
     await expect(row(page, 'Early Spin')).toContainText('07:00');
     await openTab(page, 'Sat 3 April');
-    await expect(row(page, 'Circuits')).toHaveText(/18:00.*Opens Sat 18:00/);
+    await expect(row(page, 'Circuits')).toHaveText(/18:00.*Opens Sat 27 Mar 18:00/);
     await openTab(page, 'Mon 29 March');
     await row(page, 'Night Yoga').click();
     await expect(words(page, 'Monday 29 March, 00:30–01:15')).toBeVisible();

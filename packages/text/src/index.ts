@@ -1,3 +1,4 @@
 export * from './contact';
 export * from './pluralise';
+export * from './sentences';
 export * from './summary';

@@ -1,5 +1,6 @@
 import type { ClassSession } from '@fitness/contract';
 import { BOOKING_LIMIT, endOf, type LedgerEvent } from '@fitness/rules';
+import { sentences } from '@fitness/text';
 import { inDublin, momentLabel, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { classNameLookup } from '../class-types/queries';
@@ -12,9 +13,6 @@ type NameOf = (session: ClassSession) => string;
 type EventOf<Kind> = Extract<LedgerEvent, { kind: Kind }>;
 
 const LATE = 'It counts as a late cancellation.';
-
-const sentences = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' ');
 
 /** "Spin on Tue 12 Jan 18:00 and Yoga on Wed 13 Jan 07:00" */
 function listOf(sessions: ClassSession[], nameOf: NameOf): string {

@@ -81,7 +81,8 @@ test('a promotion reaches each of the member’s phones over APNs and FCM, whate
   await release();
   await centre.deliver();
 
-  const push = { title: 'You’re in: Spin', path: `/class/${session.id}` };
+  // The stand-ins report the collapse key as `id`.
+  const push = { id: session.id, title: 'You’re in: Spin', path: `/class/${session.id}` };
   expect(apns.accepted).toMatchObject([{ token: deviceToken('iphone'), ...push }]);
   expect(fcm.accepted).toMatchObject([{ token: deviceToken('pixel'), ...push }]);
   expect(await centre.queued()).toEqual([]);

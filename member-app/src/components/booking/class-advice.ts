@@ -10,6 +10,7 @@ import {
   type Viewer,
   windowErrorCode,
 } from '@fitness/rules';
+import { sentences } from '@fitness/text';
 import { dayLabel, inDublin } from '@fitness/time';
 import type { CalloutProps } from '@fitness/ui';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
@@ -80,10 +81,6 @@ function linkNote({ link, held, member, classTypes, now }: Situation): string | 
   return isEntry
     ? `${when}, you move here from ${other}.`
     : `${when}, you move from here to ${other}.`;
-}
-
-function sentences(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' ');
 }
 
 function waitlistOutlook({ session, member, obstacle, link, now }: Situation): string | undefined {

@@ -1,6 +1,6 @@
 import { openingReminderAt, type Viewer } from '@fitness/rules';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { ClassDetails } from '@/hooks/classes';
 import { problemOf } from '@/lib/booking-messages';
 import { BookingButtons } from './BookingButtons';
@@ -21,6 +21,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
   const { session, classType, member, now, stale } = props;
   const situation = useSituation(session, classType.name, member, now);
   const { write } = situation;
+  const { height } = useWindowDimensions();
   const advice = classAdvice(situation);
   const canRemind =
     session.status === 'scheduled' && !situation.held && now < openingReminderAt(session);
@@ -28,7 +29,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
     <>
       {/* With large text it scrolls, so that the buttons stay on the screen. */}
       {(advice || (write && problemOf(write))) && (
-        <ScrollView style={styles.status}>
+        <ScrollView style={{ maxHeight: height / 4 }}>
           <BookingStatus write={write} advice={advice} />
         </ScrollView>
       )}
@@ -37,5 +38,3 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ status: { flexGrow: 0 } });

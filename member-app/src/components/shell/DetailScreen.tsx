@@ -99,7 +99,6 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.page,
   },
   footer: {
-    maxHeight: '60%',
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingTop: space.md,

@@ -24,9 +24,14 @@ const boxOf = (page: Page, id: string) =>
     .getByTestId(id)
     .evaluate((element): DOMRect => element.getBoundingClientRect().toJSON());
 
+async function pinTip(page: Page) {
+  const { x, y, width } = await boxOf(page, 'entrance-pin');
+  return { x: x + width / 2, y: y + 40 };
+}
+
 async function expectPinAt(page: Page, x: number, y: number) {
   await expect(async () => {
-    const [picture, tip] = [await boxOf(page, 'map-picture'), await boxOf(page, 'map-pin')];
+    const [picture, tip] = [await boxOf(page, 'map-picture'), await pinTip(page)];
     expect((tip.x - picture.x) / picture.width).toBeCloseTo(x, 2);
     expect((tip.y - picture.y) / picture.height).toBeCloseTo(y, 2);
   }).toPass();
@@ -79,11 +84,12 @@ for (const [width, colorScheme] of [
 }
 
 test('the tab and its map are there offline, though never opened before', async ({ page }) => {
-  const fetchedAhead = [/\/api\/centre$/, /\/map\.\w+\.png$/].map(async (url) =>
+  const fetchedAhead = [/\/api\/centre$/, /\/api\/map$/].map(async (url) =>
     (await page.waitForResponse(url)).finished(),
   );
   await page.goto('/account');
   await Promise.all([...fetchedAhead, expect(page.getByText('Sample centre')).toBeVisible()]);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
 
   await page.getByRole('tab', { name: 'Centre' }).click();
@@ -129,7 +135,7 @@ test('a real centre is never shown the sample map', async ({ page }) => {
 test.describe('the full-screen map', () => {
   test.use({ hasTouch: true });
   const widthOf = async (page: Page) => (await boxOf(page, 'map-picture')).width;
-  const pinX = async (page: Page) => (await boxOf(page, 'map-pin')).x;
+  const pinX = async (page: Page) => (await pinTip(page)).x;
 
   test.beforeEach(async ({ page }) => {
     await page.goto('/map');
@@ -151,6 +157,23 @@ test.describe('the full-screen map', () => {
     await page.mouse.wheel(0, 5000);
     await expect.poll(() => widthOf(page)).toBeCloseTo(390, 0);
     await expect(button(page, 'Zoom out')).toBeDisabled();
+  });
+
+  test('keeps a pin in the map’s corner in view as it zooms, in landscape too', async ({
+    page,
+    centre,
+  }) => {
+    await editCentre(centre, pointAt(0.99, 0.01));
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.reload();
+    for (let taps = 0; taps < 2; taps += 1) {
+      const before = await widthOf(page);
+      await expect(page.getByTestId('entrance-pin')).toBeInViewport({ ratio: 1 });
+      await button(page, 'Zoom in').click();
+      await expect.poll(() => widthOf(page)).toBeGreaterThan(before * 1.2);
+    }
+    await expectPinAt(page, 0.99, 0.01);
+    expect((await boxOf(page, 'entrance-pin')).top).toBeGreaterThanOrEqual(52);
   });
 
   test('moves by drag and arrow key, and comes back to the entrance', async ({ page }) => {

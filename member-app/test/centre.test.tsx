@@ -109,7 +109,10 @@ describe('once the centre is entered', () => {
     await press('Google Maps');
     await press('Cycle', 'radio');
     await closeApp();
+    // Resetting the store saves it, which a relaunch does not.
+    const saved = await AsyncStorage.getItem('journey');
     useJourney.setState(useJourney.getInitialState());
+    await AsyncStorage.setItem('journey', saved ?? '');
 
     await openApp('/centre');
     await expectLinks('Directions', [google('bicycling')]);
@@ -211,9 +214,27 @@ describe('once the centre is entered', () => {
     fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout } });
     expect(screen.getByRole('img', { name: /^Map of the area around Pool & Gym/ })).toBeTruthy();
     await press('Zoom out');
-    expect(screen.getByRole('button', { name: 'Zoom out' }).props.accessibilityState.disabled).toBe(
-      true,
+    expect(await screen.findByRole('button', { name: 'Zoom out', disabled: true })).toBeTruthy();
+  });
+
+  test('a class shows its room’s note, and its Directions go to the room’s own pin', async () => {
+    await save({
+      rooms: [{ name: 'pitch 1', note: 'Behind the hall', pin: { lat: 53.39, lng: -6.25 } }],
+    });
+    const session = await centre.addClass({ startsAt: '2027-03-02T18:00:00Z', room: 'Pitch 1' });
+    await openApp(`/class/${session.id}`);
+    expect(await screen.findByText('Behind the hall')).toBeTruthy();
+    await press(/^Directions/, 'link');
+    await waitFor(() =>
+      expect(open.mock.calls).toEqual([[OWN_WALK.replace('53.3852,-6.2588', '53.39,-6.25')]]),
     );
+  });
+
+  test('Home has the centre’s name and status', async () => {
+    await openApp('/');
+    expect(await screen.findByText(details.name)).toBeTruthy();
+    await press('Open until 22:00', 'link');
+    expect(await screen.findByRole('button', { name: 'Get directions' })).toBeTruthy();
   });
 
   test('Class detail and My bookings open directions in one tap', async () => {

@@ -4,6 +4,7 @@ import {
   type Booking,
   bookClass,
   type Category,
+  type CentreMap,
   type ClassSession,
   cancelBooking,
   type ErrorCode,
@@ -12,6 +13,7 @@ import {
   type RequestInput,
   type SignedIn,
   scheduleClasses,
+  uploadMap,
 } from '@fitness/contract';
 import axios from 'axios';
 
@@ -131,6 +133,13 @@ export class FakeCentre {
     const [session] = (await this.staff(scheduleClasses, { body })).sessions;
     if (!session) throw new Error('No class was scheduled');
     return session;
+  }
+
+  async uploadMap(file: Buffer): Promise<CentreMap> {
+    // Jest's Blob is not one that Node can send, and a Buffer is.
+    const { map } = await this.staff(uploadMap, { file: file as unknown as Blob });
+    if (!map) throw new Error('No map was drawn');
+    return map;
   }
 
   /** New members book the class in turn; once it is full, they join its waitlist. */

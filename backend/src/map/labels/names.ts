@@ -122,7 +122,13 @@ export function innerPoints(
 }
 
 /** Writes a name on its area, well inside it, so that it is not read as the neighbour's. */
-export function nameWithin(layout: Layout, shape: Shape, name: string, style: TextStyle): boolean {
+export function nameWithin(
+  layout: Layout,
+  shape: Shape,
+  name: string,
+  style: TextStyle,
+  { clearOfWalks = false } = {},
+): boolean {
   const blocks = blocksOf(name, style).filter(
     ({ width, height }) => width * height <= sizeOf(shape) * MAX_OVERHANG,
   );
@@ -141,7 +147,9 @@ export function nameWithin(layout: Layout, shape: Shape, name: string, style: Te
       return { block, at, cost: spills * 3 + block.rows.length * 2 + overhang / 3 - score };
     }),
   );
-  return placeCheapest(layout, name, options);
+  const clear = ({ at, block }: Option): boolean =>
+    !layout.crossesWalk([boxAround(at, block.width, block.height)]);
+  return placeCheapest(layout, name, clearOfWalks ? options.filter(clear) : options);
 }
 
 /** Writes a name against a side of a box: squarely if it can, and clear of the roads. */

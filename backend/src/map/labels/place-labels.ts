@@ -46,7 +46,11 @@ export function placeLabels(
 
   function nameCentre(): void {
     const text = drawable(name ?? site.mappedName ?? '');
-    if (site.building && text && nameWithin(layout, site.building, text, TEXT_STYLES.centre))
+    if (
+      site.building &&
+      text &&
+      nameWithin(layout, site.building, text, TEXT_STYLES.centre, { clearOfWalks: true })
+    )
       return;
     const pin = boxAround([entrance[0], entrance[1] - 18], 32, 44);
     nameBesideShortened(layout, pin, text, TEXT_STYLES.centre);

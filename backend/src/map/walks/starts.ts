@@ -31,10 +31,10 @@ const MOST_MEASURED = 40;
 /** A station is mapped in the middle of its tracks. */
 const STATION_REACH_METRES = 60;
 const LANDMARK_METRES = 60;
-const RESTRICTIONS: Partial<Record<string, string>> = {
-  customers: 'For customers',
-  permit: 'Permit holders only',
-};
+const RESTRICTIONS = new Map([
+  ['customers', 'For customers'],
+  ['permit', 'Permit holders only'],
+]);
 
 /** "Car park by Library", "Bus stop on College Road" */
 function describePlace(scene: Scene, kind: StartKind, at: Point): string {
@@ -99,7 +99,7 @@ export function addStarts(scene: Scene, network: PathNetwork): Start[] {
             kind,
             node,
             name: nameStart(scene, kind, tags, at),
-            restriction: (kind !== 'gate' && RESTRICTIONS[tags.access ?? '']) || null,
+            restriction: (kind !== 'gate' && RESTRICTIONS.get(tags.access ?? '')) || null,
             mayBeDomestic: kind === 'gate' && mayBeDomestic(network, node),
           },
         ];

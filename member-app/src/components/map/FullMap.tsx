@@ -58,7 +58,7 @@ export function FullMap({ centre, map, room }: FullMapProps): ReactNode {
         <View style={panel}>
           <View style={styles.header}>
             <Text variant="strong" level={1} numberOfLines={2} style={styles.title}>
-              {room?.name ?? centre.name}
+              {room?.name ?? 'Getting here'}
             </Text>
             <View style={styles.credit}>
               <MapCredit map={map} />
@@ -74,7 +74,7 @@ export function FullMap({ centre, map, room }: FullMapProps): ReactNode {
               </>
             )}
             <View style={styles.padded}>
-              <Text tone="secondary">{room ? room.note || centre.name : addressLine(centre)}</Text>
+              <Text tone="secondary">{room?.note || `${centre.name}, ${addressLine(centre)}`}</Text>
               <Button
                 icon={Navigation}
                 label="Directions"
@@ -97,7 +97,7 @@ const useStyles = themed((palette) => ({
   tall: { height: '44%' },
   short: { maxHeight: '44%' },
   header: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
-  credit: { maxWidth: '56%' },
+  credit: { maxWidth: '62%' },
   title: { flex: 1, paddingVertical: space.xs },
   padded: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

@@ -24,26 +24,28 @@ export function MapPreview({ map, marks }: { map: DisplayedMap; marks: MapMarks 
   );
   const [view] = useMapCamera(viewport);
   return (
-    <Touchable
-      role="link"
-      aria-label={`Open the map. ${marks.description}`}
-      onPress={() => router.push('/map')}
-      style={styles.corners}
-    >
-      <View
-        testID="map-frame"
-        aria-hidden
-        // A hidden tab is laid out with no width.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        style={[styles.frame, styles.corners]}
+    <View>
+      <Touchable
+        role="link"
+        aria-label={`Open the map. ${marks.description}`}
+        onPress={() => router.push('/map')}
+        style={styles.corners}
       >
-        <MapLayers map={map} marks={marks} view={view} />
-        <ScaleBar map={map} width={view.width} />
-        <View style={[styles.expand, { backgroundColor: map.colours.halo }]}>
-          <Icon glyph={Maximize} size={16} color={map.colours.text} />
+        <View
+          testID="map-frame"
+          aria-hidden
+          // A hidden tab is laid out with no width.
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+          style={[styles.frame, styles.corners]}
+        >
+          <MapLayers map={map} marks={marks} view={view} />
+          <View style={[styles.expand, { backgroundColor: map.colours.halo }]}>
+            <Icon glyph={Maximize} size={16} color={map.colours.text} />
+          </View>
         </View>
-      </View>
-    </Touchable>
+      </Touchable>
+      <ScaleBar map={map} width={view.width} />
+    </View>
   );
 }
 

@@ -15,7 +15,7 @@ export interface MapMarks {
 }
 
 const GAP = 8;
-const PIN_MARGIN = { top: MAP_PIN.tip + GAP, right: 28, bottom: 14, left: 28 };
+const PIN_MARGIN = { top: MAP_PIN.tip + GAP, right: 40, bottom: 14, left: 40 };
 const LINE_MARGIN = { top: 20, right: 20, bottom: 14, left: 20 };
 
 export function marksFor(

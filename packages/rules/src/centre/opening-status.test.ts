@@ -167,3 +167,11 @@ test('past exceptions are left out', () => {
   const { week, later } = comingHours(centre, Date.parse('2027-12-27T00:00:00Z'));
   expect([...week, ...later].filter((day) => day.exception)).toEqual([]);
 });
+
+test('after midnight, the period that is still running is listed before a closed day', () => {
+  const hours = { openingHours: [{ day: 5, open: '07:00', close: '02:00' }], exceptions: [] };
+  const at = (time: string) => comingHours(hours, Date.parse(`2027-01-09T${time}:00Z`));
+  expect(at('00:30').overnight).toMatchObject({ date: '2027-01-08', spans: [{ close: '02:00' }] });
+  expect(at('00:30').week[0]?.spans).toEqual([]);
+  expect(at('02:00').overnight).toBeUndefined();
+});

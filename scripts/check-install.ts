@@ -7,6 +7,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const folder = mkdtempSync(join(tmpdir(), 'fitness-install-'));
 const program = join(folder, 'node_modules/.bin/fitness-booking');
@@ -26,6 +27,16 @@ async function checkPage(url: string): Promise<void> {
   assert.match(answer.headers.get('content-type') ?? '', /javascript/);
 }
 
+/** The demo draws its map in a worker thread, which starts from a file of its own. */
+async function checkSampleMap(site: string): Promise<void> {
+  for (let seconds = 0; seconds < 120; seconds += 1) {
+    const { map } = (await (await fetch(`${site}api/map`)).json()) as { map: unknown };
+    if (map) return;
+    await sleep(1000);
+  }
+  throw new Error('The demo did not draw its map');
+}
+
 /** Returns how many classes the server's timetable has. */
 async function checkServer(command: string): Promise<number> {
   const server = spawn(program, [command], { ...inFolder, stdio: ['ignore', 'pipe', 'inherit'] });
@@ -36,6 +47,7 @@ async function checkServer(command: string): Promise<number> {
       if (!site) continue;
       await checkPage(site);
       await checkPage(`${site}staff`);
+      if (command === 'demo') await checkSampleMap(site);
       const timetable = (await (await fetch(`${site}api/classes`)).json()) as {
         sessions: unknown[];
       };
@@ -60,7 +72,7 @@ try {
 
   assert((await checkServer('demo')) > 0, 'the demo has no classes');
   assert.equal(await checkServer('serve'), 0);
-  const campus = resolve('backend/src/map/sample-campus.osm');
+  const campus = resolve('backend/src/demo/sample-campus.osm');
   execFileSync(program, ['map', campus, '--at', '53.3852,-6.2588', '--out', 'map'], inFolder);
   execFileSync(program, ['backup', 'copy.sqlite'], inFolder);
   assert(existsSync(join(folder, 'map/map.png')) && existsSync(join(folder, 'copy.sqlite')));

@@ -27,6 +27,10 @@ const LANDMARKS_PER_LEG = 2;
 
 const list = new Intl.ListFormat('en-GB');
 
+function isNegligible({ line }: Leg): boolean {
+  return lengthOf(line) < 1;
+}
+
 function turnWords(degrees: number): string | undefined {
   const side = degrees > 0 ? 'right' : 'left';
   if (Math.abs(degrees) < TURN) return undefined;
@@ -62,16 +66,19 @@ export class Directions {
 
   /** A sentence for each leg of a walk along these nodes, and one for the arrival. */
   describe(nodes: string[]): string[] {
-    const legs = legsOf(this.graph, nodes, (line) => this.roadBeside(line));
-    const link = legs.length > 1 && !legs.at(-1)?.way ? legs.pop() : undefined;
+    const legs = legsOf(this.graph, nodes, (line) => this.roadBeside(line)).filter(
+      (leg) => leg.gate || leg.surface === 'steps' || !isNegligible(leg),
+    );
+    const last = legs.at(-1);
+    const link = legs.length > 1 && !last?.way && !last?.gate ? legs.pop() : undefined;
     const mentioned = new Set<string>();
     const sentences = legs.map((leg, index) => {
-      const gate = leg.gate
-        ? `go ${leg.gate === 'the stile' ? 'over' : 'through'} ${leg.gate}, then `
-        : '';
+      const gate = leg.gate && `go ${leg.gate === 'the stile' ? 'over' : 'through'} ${leg.gate}`;
+      const move =
+        !(gate && leg.surface !== 'steps' && isNegligible(leg)) && movement(leg, legs[index - 1]);
       const crossings = [...new Set(leg.crossings)].filter((road) => road !== leg.way);
       const clauses = [
-        gate + movement(leg, legs[index - 1]),
+        [gate, move].filter(Boolean).join(', then '),
         crossings.length > 0 && `crossing ${list.format(crossings)}`,
         this.passing(leg.line, mentioned),
       ];

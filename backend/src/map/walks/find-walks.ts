@@ -65,7 +65,9 @@ export function findWalks(osm: OsmExport, entrance: Coordinates): FoundWalks {
       path: line
         .filter(
           (point, index) =>
-            index === line.length - 1 || distance(point, line[index + 1] ?? point) > 0.05,
+            index === 0 ||
+            index === line.length - 1 ||
+            [line[index - 1], line.at(-1)].every((other) => other && distance(point, other) > 0.05),
         )
         .map((point) => frame.unproject(point).toReversed() as [number, number]),
       directions: directions.describe(nodes),

@@ -1,34 +1,12 @@
 import type { Timetable } from '@fitness/contract';
 import { addDays, fullDayLabel, inDublin, weekdayOf } from '@fitness/time';
-import { fakeApple } from '../backend/test/fake-apple';
-import { runProgram, startProgram } from '../bench/src/program';
 import { button, words } from './support/booking';
 import { CENTRE_DETAILS, DESKTOP, StaffConsole } from './support/console';
-import { test as base, expect } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { giveDetails } from './support/joining';
+import { test } from './support/program';
 
-interface Program {
-  origin: string;
-  /** Runs another of its commands on the same database, and returns the last line printed. */
-  run: (...args: string[]) => Promise<string>;
-}
-
-/** The built `fitness-booking serve` on an empty database, with a local stand-in for Apple. */
-const test = base.extend<{ program: Program }>({
-  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
-  program: async ({}, use, info) => {
-    const apple = await fakeApple(Date.now);
-    const env = { ...apple.env, DATABASE_URL: `file:${info.outputPath('centre.sqlite')}` };
-    const { origin, stop } = await startProgram('serve', env, info.outputPath('serve.log'));
-    await use({
-      origin,
-      run: async (...args) => (await runProgram(args, env)).trim().replace(/.*\n/s, ''),
-    });
-    await stop();
-    apple.close();
-  },
-  baseURL: ({ program }, use) => use(program.origin),
-});
+test.use({ withApple: true });
 
 /** The last Sunday of March or October, far enough off for a class in the week before it. */
 function nextClockChange(today: string): string {

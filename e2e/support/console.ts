@@ -73,6 +73,13 @@ export class StaffConsole {
     }
   }
 
+  /** Presses a button that opens the file dialog, and gives it a file. */
+  async chooseFile(button: string, name: string, buffer: Buffer): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press(button);
+    await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  }
+
   /** A session on the week's timetable, by its day, such as "Tuesday 2 March". */
   tile(day: string): Locator {
     return this.main.getByRole('group', { name: day, exact: true }).getByRole('link');

@@ -47,7 +47,13 @@ export function ImportPage({ kind }: { kind: ImportKind }): ReactNode {
           <Button label="Import" compact busy={isPending} onPress={() => flow.send(false)} />
         )}
         {showsColumns && (
-          <Button label="Preview" compact busy={isPending} onPress={() => flow.send(true)} />
+          <Button
+            label="Preview"
+            compact
+            disabled={reading.isPending}
+            busy={isPending}
+            onPress={() => flow.send(true)}
+          />
         )}
         {!showsColumns && !isPending && (
           <Button label="Back to columns" kind="secondary" compact onPress={mutation.reset} />
@@ -72,7 +78,14 @@ export function ImportPage({ kind }: { kind: ImportKind }): ReactNode {
   };
 
   return (
-    <Page narrow label="From a spreadsheet" title={`Import ${kind}`} footer={footer}>
+    // Each step is a new page, so that it starts at its top.
+    <Page
+      key={showsColumns ? 'columns' : 'outcome'}
+      narrow
+      label="From a spreadsheet"
+      title={`Import ${kind}`}
+      footer={footer}
+    >
       {(!table || isDone) && (
         <Segmented
           label="What to import"

@@ -8,7 +8,7 @@ const STAGES: Record<Progress['stage'], [label: string, from: number, to: number
   waiting: ['Waiting for another import', 10, 10],
   reading: ['Reading the rows', 10, 40],
   saving: ['Saving', 40, 50],
-  finishing: ['Saved. Adding members to the search', 50, 100],
+  finishing: ['Saved. Updating the search and members’ notices', 50, 100],
 };
 const PREVIEW_END = STAGES.reading[2];
 

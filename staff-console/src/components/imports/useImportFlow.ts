@@ -54,7 +54,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
   }
 
   function send(dryRun: boolean): void {
-    if (!table || reading.isPending) return;
+    if (!table) return;
     const { query, errors: found } = toQuery(kind, table.layout, choices);
     setErrors(found);
     if (Object.keys(found).length > 0) return;

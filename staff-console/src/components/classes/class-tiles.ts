@@ -5,8 +5,10 @@ import type { Tile } from '@/components/timetable/SessionTile';
 
 export function occupancy(session: ClassSession): PillProps {
   const { bookedCount, capacity, waitlistCount } = session;
-  if (spacesLeft(session) > 0) return { label: `${bookedCount} of ${capacity}` };
-  return { label: waitlistCount > 0 ? `Full +${waitlistCount}` : 'Full', tone: 'caution' };
+  const full = spacesLeft(session) <= 0;
+  const label = full ? 'Full' : `${bookedCount} of ${capacity}`;
+  if (waitlistCount > 0) return { label: `${label} +${waitlistCount}`, tone: 'caution' };
+  return { label, tone: full ? 'caution' : 'neutral' };
 }
 
 export function classNameOf({ classTypeId }: ClassSession, classTypes: ClassType[]): string {

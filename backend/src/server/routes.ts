@@ -84,6 +84,8 @@ export interface Routes {
       input: RouteRequest<E> & StaffTransaction,
     ) => Promise<StaffWriteResult<ResponseOf<E>>>,
   ): void;
+  /** A staff write too long for one transaction. The handler makes its own, and logs in the first. */
+  staffBulkWrite<E extends StaffWrite>(endpoint: E, handler: Handler<E>): void;
   /** A staff write whose body is a file. It is read only once the key has been accepted. */
   staffUpload<E extends StaffWrite & Required<Pick<Endpoint, 'upload'>>>(
     endpoint: E,
@@ -248,6 +250,8 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
           handler({ ...routeRequest<typeof endpoint>(request), ...transaction }),
         ),
       ),
+    staffBulkWrite: (endpoint, handler) =>
+      mount(endpoint, (request) => handler(routeRequest(request))),
     staffUpload: (endpoint, handler) =>
       void api.register(async (scope) => {
         acceptFiles(scope, endpoint.upload.maxMegabytes);

@@ -4,6 +4,8 @@ import { endpoint } from './endpoint';
 import { blankable, date, errorText, id, line, oneOf } from './fields';
 import { membership, membershipChoice } from './memberships';
 
+const MAX_REFERENCE_LENGTH = 200;
+
 function passesLuhn(digits: string): boolean {
   const values = [...digits].reverse().map((digit, at) => Number(digit) * (1 + (at % 2)));
   return values.reduce((sum, value) => sum + (value > 9 ? value - 9 : value), 0) % 10 === 0;
@@ -25,8 +27,8 @@ function holdsCardNumber(text: string): boolean {
 }
 
 /** The reference on a till's or a card terminal's receipt. */
-export const receiptReference = line(200).refine(
-  (text) => !holdsCardNumber(text),
+export const receiptReference = line(MAX_REFERENCE_LENGTH).refine(
+  (text) => text.length > MAX_REFERENCE_LENGTH || !holdsCardNumber(text),
   'This looks like a card number, which is never stored. Use the receipt’s number or authorisation code',
 );
 

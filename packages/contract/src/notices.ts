@@ -18,6 +18,7 @@ const noticeKind = z.enum([
   'desk-cancelled',
   'message',
   'membership',
+  'membership-ending',
   'account',
 ]);
 export type NoticeKind = z.infer<typeof noticeKind>;

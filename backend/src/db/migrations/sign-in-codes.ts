@@ -34,6 +34,12 @@ export async function createSignInCodes(db: Kysely<unknown>, engine: EngineName)
     .execute();
   await users.addColumn('firstSignInAt', 'text').execute();
   await sql`update users set "firstSignInAt" = "createdAt"`.execute(db);
+  await db.schema
+    .createIndex('usersYetToSignIn')
+    .on('users')
+    .column('id')
+    .where(sql.ref('firstSignInAt'), 'is', null)
+    .execute();
 
   await db.schema
     .createTable('signInCodes')
@@ -44,4 +50,5 @@ export async function createSignInCodes(db: Kysely<unknown>, engine: EngineName)
     .addColumn('usedBy', 'text')
     .addUniqueConstraint('oneCodeOfEachKind', ['userId', 'kind'])
     .execute();
+  await db.schema.createIndex('codesByKind').on('signInCodes').column('kind').execute();
 }

@@ -3,6 +3,7 @@ import { farEndProblem, nextPeriod, paidUntil } from '@fitness/rules';
 import { dateLabel, inDublin } from '@fitness/time';
 import type { Transaction } from '../../db/tables';
 import { found } from '../../lib/records';
+import { retireEndNotices } from './end-notice';
 import { insertPending } from './purchase';
 import {
   currentMembershipsOf,
@@ -103,10 +104,9 @@ export async function end(
       .where('refundReason', 'is', null)
       .execute();
   }
-  const lastDay = paidUntil(
-    await currentMembershipsOf(trx, found(row.userId ?? undefined), now),
-    today,
-  );
+  const userId = found(row.userId ?? undefined);
+  await retireEndNotices(trx, now, [userId]);
+  const lastDay = paidUntil(await currentMembershipsOf(trx, userId, now), today);
   const after = lastDay
     ? `Your other membership runs until ${dateLabel(lastDay)}.`
     : 'Classes that you have booked are kept, but you need a membership to book more.';

@@ -1,10 +1,12 @@
 import { endDayLabel, paidUntil } from '@fitness/rules';
 import { addDays, inDublin, startOfDay } from '@fitness/time';
 import { sql } from 'kysely';
+import { recordChange } from '../../db/changes';
 import type { Reader, Transaction } from '../../db/tables';
 import type { Job } from '../../server/context';
 import { type NewNotice, notifyMembers } from '../notices/notify';
 import { MORNING_PUSH } from '../push/announce';
+import { recallPushes } from '../push/outbox';
 import { loadCurrentMemberships } from './queries';
 
 const DAYS_BEFORE = 7;
@@ -49,7 +51,7 @@ async function notifyBatch(trx: Transaction, now: number): Promise<void> {
     .map(
       ({ userId, name, endDate }): NewNotice => ({
         userId,
-        kind: 'membership',
+        kind: 'membership-ending',
         title: `Your membership ends ${endDayLabel(endDate, today)}`,
         body: `${name} does not renew by itself. Renew it to keep booking classes.`,
         path: '/memberships',
@@ -66,6 +68,29 @@ async function notifyBatch(trx: Transaction, now: number): Promise<void> {
       ending.map(({ id }) => id),
     )
     .execute();
+}
+
+/** The end that these members were warned of has moved, so the warning leaves Home and the outbox. */
+export async function retireEndNotices(
+  trx: Transaction,
+  now: number,
+  members: string[],
+): Promise<void> {
+  if (members.length === 0) return;
+  const retired = await trx
+    .updateTable('notices')
+    .set({ read: 1 })
+    .where('userId', 'in', members)
+    .where('kind', '=', 'membership-ending')
+    .where('read', '=', 0)
+    .returning(['id', 'userId'])
+    .execute();
+  if (retired.length === 0) return;
+  await recordChange(trx, { notices: retired.map(({ userId }) => userId) }, now);
+  await recallPushes(
+    trx,
+    retired.map(({ id }) => id),
+  );
 }
 
 /** Tells each member once for each end date, unless a renewal is already paid for. */

@@ -125,6 +125,17 @@ test('one notice comes on the morning seven days before the end, and another aft
   expect((await runAfter(10 * DAY)).at(-1)).toBe('Your membership ends on 30 January 2027');
 });
 
+test('renewing takes the warning of the end off Home, and recalls its push', async () => {
+  const { context, holder, renew, queued } = await openForRenewal(await sampleCentre());
+  await notifyOfEndings.run(context);
+  expect(await queued()).toHaveLength(1);
+  await renew();
+  expect((await holder.get('/me/notices')).body.notices).toMatchObject([
+    { kind: 'membership-ending', read: true },
+  ]);
+  expect(await queued()).toEqual([]);
+});
+
 test('the desk renews and takes the money in one step, and then no ending is told of', async () => {
   const { staff, holder, type, context, notices, me } = await openForRenewal();
   const renew = (body) =>

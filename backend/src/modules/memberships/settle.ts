@@ -3,6 +3,7 @@ import { dateLabel, inDublin } from '@fitness/time';
 import type { Reader, Transaction } from '../../db/tables';
 import { withLedger } from '../bookings/ledger-store';
 import { notifyMembers } from '../notices/notify';
+import { retireEndNotices } from './end-notice';
 import { currentMembershipsOf, type MembershipRow, updateMembership } from './queries';
 
 /** Call when memberships start or are extended: it promotes the members where they were passed over. */
@@ -11,6 +12,7 @@ export async function promoteMembers(
   now: number,
   members: string[],
 ): Promise<void> {
+  await retireEndNotices(trx, now, members);
   await withLedger(trx, now, { members }, (ledger) => {
     for (const userId of members) promoteMember(ledger, userId);
   });

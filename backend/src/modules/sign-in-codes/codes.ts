@@ -4,7 +4,6 @@ import { DAY, MINUTE, toInstant } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
 import type { Selectable } from 'kysely';
 import type { Reader, Tables, Transaction } from '../../db/tables';
-import { chunks } from '../../lib/chunks';
 import { excludedColumns } from '../../lib/records';
 import { sha256 } from '../../lib/secrets';
 import type { Context } from '../../server/context';
@@ -58,19 +57,18 @@ export async function issueCodes<Member extends { id: string }>(
     // A browser never sends the fragment, so no proxy or web server can log it.
     return { ...member, code, link: `${baseUrl}/code#${code}`, expiresAt };
   });
-  for (const some of chunks(issued)) {
-    await trx
-      .insertInto('signInCodes')
-      .values(
-        some.map(({ id, code }) => ({ codeHash: hashCode(code), userId: id, kind, expiresAt })),
-      )
-      .onConflict((conflict) =>
-        conflict
-          .columns(['userId', 'kind'])
-          .doUpdateSet(excludedColumns('codeHash', 'expiresAt', 'usedBy')),
-      )
-      .execute();
-  }
+  if (issued.length === 0) return [];
+  await trx
+    .insertInto('signInCodes')
+    .values(
+      issued.map(({ id, code }) => ({ codeHash: hashCode(code), userId: id, kind, expiresAt })),
+    )
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'kind'])
+        .doUpdateSet(excludedColumns('codeHash', 'expiresAt', 'usedBy')),
+    )
+    .execute();
   return issued;
 }
 
@@ -93,4 +91,12 @@ export async function usableCode(
     .executeTakeFirst();
   if (!row || (row.expiresAt !== null && row.expiresAt <= toInstant(now))) return undefined;
   return row.usedBy === null || row.usedBy === nonceHash ? row : undefined;
+}
+
+export function unusedStaffCodes(db: Reader, now: number) {
+  return db
+    .selectFrom('signInCodes')
+    .where('kind', '=', 'staff')
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', toInstant(now));
 }

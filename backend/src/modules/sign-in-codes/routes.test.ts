@@ -249,6 +249,16 @@ test('the links file lists those who never signed in, and is replaced only on pu
   expect((await enter(replacement)).status).toBe(200);
 });
 
+test('a long links file has everyone once', async () => {
+  const { staff, context } = await openWithRecord();
+  const createdAt = '2027-01-01T00:00:00.000Z';
+  const users = Array.from({ length: 2000 }, (_, n) => ({ id: newId(), name: `M${n}`, createdAt }));
+  await context.writer.run((trx) => trx.insertInto('users').values(users).execute());
+  const { members, csv } = (await staff.post('/admin/sign-in-links', {})).body;
+  expect([members, new Set(csv.match(/"M\d+"/g)).size]).toEqual([2001, 2000]);
+  expect((await staff.get('/admin/sign-in-links')).body.outstanding).toBe(2001);
+});
+
 test('the reviewers’ code works again and again, can book, and goes with its account', async () => {
   const { staff, enter, as, clock, addClass } = await openWithRecord();
   const replaced = (await staff.post('/admin/reviewer')).body;

@@ -14,6 +14,7 @@ import { minuteCounter } from '../../server/rate-limits';
 import { type CodeRow, hashCode, issueCode, linkBase, usableCode } from './codes';
 import { deskSignInRoutes } from './desk-routes';
 import { linkIdentity, preview } from './link-identity';
+import { linksFileRoutes } from './links-file';
 import { redeemCodes } from './redeem';
 import { reviewerRoutes } from './reviewer';
 
@@ -53,7 +54,7 @@ export const signInCodes: Module = {
       // Anyone can post here, so a wrong code does not reach the writer.
       const signedIn =
         (await read((db, now) => usableCode(db, now, codeHash, nonceHash))) &&
-        (await writer.submit(redeemCodes, { codeHash, nonceHash }));
+        (await writer.submitForVisitor(redeemCodes, { codeHash, nonceHash }));
       if (!signedIn) throw wrongCode(request);
       return signedIn;
     });
@@ -78,6 +79,7 @@ export const signInCodes: Module = {
     );
 
     deskSignInRoutes(routes, context);
+    linksFileRoutes(routes, context);
     reviewerRoutes(routes, context);
   },
 };

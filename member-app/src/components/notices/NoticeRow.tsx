@@ -38,6 +38,7 @@ const LOOKS: Record<NoticeKind, [IconComponent, Tone]> = {
   'desk-cancelled': [ConciergeBell, 'bad'],
   message: [MessageSquare, 'neutral'],
   membership: [IdCard, 'neutral'],
+  'membership-ending': [IdCard, 'caution'],
   account: [UserRound, 'neutral'],
 };
 

@@ -44,8 +44,8 @@ export function SignInChoices({ config }: { config: ServerConfig }): ReactNode {
         onPress={() => router.push('/code')}
       />
       <Text variant="small" tone="secondary">
-        Already a member of the centre{hasApple && ', or no Apple account'}? Use the link that the
-        centre sent you, or ask reception for a code.
+        {hasApple && 'Already a member of the centre, or no Apple account? '}
+        Use the link that the centre sent you, or ask reception for a code.
       </Text>
     </>
   );

@@ -19,6 +19,8 @@ import { MembershipForm, type SheetHost } from './MembershipForm';
 
 // The sheets in which reception may take money. Each shows the dates first.
 
+const FREE = 'Not needed, since this type is free';
+
 interface MemberSheetProps extends SheetHost {
   member: MemberDetails;
   today: string;
@@ -138,7 +140,7 @@ export function RenewSheet({ member, today, ...host }: MemberSheetProps): ReactN
                   {chosen && (
                     <Text>{`${priceLabel(chosen.priceCents)}, for ${periodLabel(chosen)}.`}</Text>
                   )}
-                  {chosen?.priceCents !== 0 && <ReceiptField control={control} />}
+                  <ReceiptField control={control} hint={chosen?.priceCents ? undefined : FREE} />
                 </>
               );
             }}
@@ -194,12 +196,14 @@ export function GrantSheet({ member, today, ...host }: MemberSheetProps): ReactN
                       : 'Day first, such as 31/08/2027'
                   }
                 />
-                {!!type?.priceCents && (
-                  <ReceiptField
-                    control={control}
-                    hint={`Only if they paid ${priceLabel(type.priceCents)}. Never a card number`}
-                  />
-                )}
+                <ReceiptField
+                  control={control}
+                  hint={
+                    type?.priceCents
+                      ? `Only if they paid ${priceLabel(type.priceCents)}. Never a card number`
+                      : FREE
+                  }
+                />
               </>
             );
           }}

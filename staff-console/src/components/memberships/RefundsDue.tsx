@@ -63,8 +63,8 @@ export function RefundsDue({ userId }: { userId?: string }): ReactNode {
               <Button
                 compact
                 kind="secondary"
-                label="Refunded"
-                aria-label={`Refunded: ${refundLabel(refund)}`}
+                label="Record refund"
+                aria-label={`Record refund: ${refundLabel(refund)}`}
                 onPress={() => setChosen(refund)}
               />
             }

@@ -41,8 +41,7 @@ export const membershipTypes: Catalogue<typeof listMembershipTypes> = {
     {
       name: 'active',
       kind: 'switch',
-      label: 'On sale in the app',
-      hint: 'Staff can grant it either way',
+      label: 'On sale',
     },
   ],
   blank: { period: 'month', active: true },

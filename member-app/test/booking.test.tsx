@@ -135,6 +135,20 @@ describe('My bookings', () => {
     expect(screen.queryByRole('button', { name: /^Cancel/ })).toBeNull();
   });
 
+  test('shows earlier bookings a page at a time', async () => {
+    const member = await centre.addMember();
+    const spin = await centre.addClass({ startsAt: TONIGHT });
+    for (let count = 0; count < 41; count++) await member.cancel(await member.book(spin));
+    await openApp('/bookings', member);
+    await press('Past', 'tab');
+    for (const shown of [40, 41]) {
+      await screen.findByRole('button', { name: 'Show earlier', busy: false });
+      await press('Show earlier');
+      await waitFor(() => expect(screen.getAllByText('Cancelled')).toHaveLength(shown));
+    }
+    expect(screen.queryByText('Show earlier')).toBeNull();
+  });
+
   test('shows a failed load as a failure, never as no bookings', async () => {
     await centre.fail({ path: '/api/me/bookings', fault: '500' });
     await openBooked(() => '/bookings');

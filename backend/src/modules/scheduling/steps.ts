@@ -3,6 +3,7 @@ import { type EditStep, editSessions, type Ledger, type SeriesSession } from '@f
 import type { Transaction } from '../../db/tables';
 import type { Integrations } from '../../integrations';
 import { chunks } from '../../lib/chunks';
+import { groupBy } from '../../lib/group-by';
 import type { LedgerScope } from '../bookings/ledger-load';
 import { previewLedger, withLedger } from '../bookings/ledger-store';
 import { memberReachOf } from '../push/member-reach';
@@ -19,15 +20,8 @@ async function updateAll(
   table: 'classSessions' | 'swimSessions',
   updates: [id: string, values: object][],
 ): Promise<void> {
-  const idsByValues = new Map<string, string[]>();
-  for (const [id, values] of updates) {
-    const json = JSON.stringify(values);
-    const ids = idsByValues.get(json) ?? [];
-    idsByValues.set(json, ids);
-    ids.push(id);
-  }
-  for (const [json, ids] of idsByValues) {
-    for (const some of chunks(ids)) {
+  for (const [json, same] of groupBy(updates, ([, values]) => JSON.stringify(values))) {
+    for (const some of chunks(same.map(([id]) => id))) {
       await trx.updateTable(table).set(JSON.parse(json)).where('id', 'in', some).execute();
     }
   }

@@ -1,5 +1,5 @@
 import { NoResponseError } from '@fitness/client';
-import { deleteAccount, getAccount, HttpError, type ResponseOf } from '@fitness/contract';
+import { deleteAccount, getAccount, HttpError } from '@fitness/contract';
 import { toast } from '@fitness/ui';
 import { router } from 'expo-router';
 import { call } from '@/lib/api';
@@ -15,8 +15,6 @@ import {
 } from './endpoint';
 import { suspendPushes } from './push';
 import { useSyncQuery } from './sync';
-
-export type Account = ResponseOf<typeof getAccount>;
 
 export function useAccountQuery(): EndpointQuery<typeof getAccount> {
   return useEndpointQuery(getAccount);

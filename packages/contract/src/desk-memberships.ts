@@ -27,7 +27,7 @@ function holdsCardNumber(text: string): boolean {
 }
 
 /** The reference on a till's or a card terminal's receipt. */
-export const receiptReference = line(MAX_REFERENCE_LENGTH).refine(
+const receiptReference = line(MAX_REFERENCE_LENGTH).refine(
   (text) => text.length > MAX_REFERENCE_LENGTH || !holdsCardNumber(text),
   'This looks like a card number, which is never stored. Use the receipt’s number or authorisation code',
 );

@@ -1,7 +1,7 @@
 import type { CurrentMemberships, Membership, MembershipType, Period } from '@fitness/contract';
 import { addDays, addMonths, dateLabel, daysBetween } from '@fitness/time';
 
-export const RENEWAL_DAYS = 14;
+const RENEWAL_DAYS = 14;
 const MIN_AGE = 5;
 const MONTHS_IN: Record<Period, number> = { month: 1, term: 4, year: 12 };
 

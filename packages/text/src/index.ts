@@ -1,4 +1,5 @@
 export * from './contact';
+export * from './links';
 export * from './pluralise';
 export * from './sentences';
 export * from './summary';

@@ -1,4 +1,4 @@
-import { getActivityWeeks } from '@fitness/contract';
+import { deleteActivityWeeks, getActivityWeeks, uploadActivityWeeks } from '@fitness/contract';
 import type { FakeCentre, TestMember } from '@fitness/fake-centre';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openAs, test } from './support/fixtures';
@@ -67,6 +67,37 @@ test('consent uploads totals alone, and withdrawing it deletes them', async ({ p
 
   await consent(page).uncheck();
   await expect.poll(() => weeksHeld(member)).toBe(0);
+});
+
+test('totals deleted on another phone stay deleted, until the member agrees again', async ({
+  page,
+  centre,
+}) => {
+  const { member } = await connect(page, centre);
+  await consent(page).check();
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('health-link')))
+    .toContain('uploaded');
+  await member.call(deleteActivityWeeks);
+  await page.reload();
+  await expect(page.getByText('Sharing is off')).toBeVisible();
+  await expect(consent(page)).not.toBeChecked();
+  expect(await weeksHeld(member)).toBe(0);
+
+  await consent(page).check();
+  await expect.poll(() => weeksHeld(member)).toBe(5);
+});
+
+test('a stored streak shows on a new phone, months later', async ({ page, centre }) => {
+  const member = await centre.addMember();
+  const weeks = ['09-07', '09-14', '09-21', '09-28'].map((day) => ({
+    weekStart: `2026-${day}`,
+    activeMinutes: 150,
+    workouts: 3,
+  }));
+  await member.call(uploadActivityWeeks, { body: { weeks } });
+  await openAs(page, member, '/activity');
+  await expect(page.getByRole('main')).toContainText('Streak 4Week of Mon 28 Sep 2026Earned');
 });
 
 test('consent withdrawn offline holds, and the deletion is offered again', async ({

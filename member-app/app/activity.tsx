@@ -2,6 +2,7 @@ import { QueryBoundary } from '@fitness/client/react';
 import { EmptyView } from '@fitness/ui';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
+import { EarnedBadges } from '@/components/activity/EarnedBadges';
 import { HealthPanel } from '@/components/activity/HealthPanel';
 import { HealthPrivacy } from '@/components/activity/HealthPrivacy';
 import { SamplePrompt } from '@/components/activity/SamplePrompt';
@@ -30,6 +31,7 @@ export default function Activity(): ReactNode {
             )
           }
         </QueryBoundary>
+        <EarnedBadges reading={activity.reading.data} />
         <Sharing reading={activity.reading.data} />
       </SignInFirst>
       <HealthPrivacy />

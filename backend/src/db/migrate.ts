@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { Engine, EngineName } from './engine';
+import { addActivityWithdrawal } from './migrations/activity-consent';
 import { addAnnouncements } from './migrations/announcements';
 import { addBookingStates } from './migrations/booking-states';
 import { createCalendarFeeds } from './migrations/calendar-feeds';
@@ -46,6 +47,7 @@ export const MIGRATIONS: Migration[] = [
   createImports,
   createPayments,
   addSignInTimes,
+  addActivityWithdrawal,
 ];
 
 export type DatabaseKind = 'centre' | 'demo';

@@ -59,6 +59,8 @@ export interface Tables {
     createdAt: string;
     /** Null for a member whom staff added, until they sign in. */
     firstSignInAt: string | null;
+    /** When they deleted their weekly totals, unless they have since agreed to share again. */
+    activityWithdrawnAt: string | null;
   };
   /** What staff can find a member by, folded. */
   memberTerms: { term: Buffer; userId: string };

@@ -1,9 +1,11 @@
 import type { Workout } from '@fitness/rules';
 import {
+  ExerciseSegmentType,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
   openHealthConnectSettings,
+  type RecordResult,
   readRecords,
   requestPermission,
   SdkAvailabilityStatus,
@@ -17,12 +19,22 @@ async function start(): Promise<boolean> {
   return (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && initialize();
 }
 
+function toWorkout(record: RecordResult<typeof recordType>): Workout {
+  const [start, end] = [Date.parse(record.startTime), Date.parse(record.endTime)];
+  const paused = (record.segments ?? [])
+    .filter(({ segmentType }) => segmentType === ExerciseSegmentType.PAUSE)
+    .reduce((sum, pause) => sum + Date.parse(pause.endTime) - Date.parse(pause.startTime), 0);
+  return { start, end, duration: end - start - paused };
+}
+
 export const phoneHealth: HealthSource = {
   name: 'Health Connect',
   advice: {
     denied: `In Settings, open Health Connect, then App permissions, then ${appName}, and allow Exercise.`,
     unavailable: 'Install or update Health Connect from Google Play, then try again.',
   },
+  // Its history starts 30 days before access was first given, and again after a reinstall.
+  historyDays: 30,
 
   async requestAccess() {
     if (await start()) await requestPermission([{ accessType: 'read', recordType }]);
@@ -38,9 +50,7 @@ export const phoneHealth: HealthSource = {
     let pageToken: string | undefined;
     do {
       const page = await readRecords(recordType, { timeRangeFilter, pageToken });
-      for (const record of page.records) {
-        workouts.push({ start: Date.parse(record.startTime), end: Date.parse(record.endTime) });
-      }
+      workouts.push(...page.records.map(toWorkout));
       // The last page's token can be an empty string.
       pageToken = page.pageToken;
     } while (pageToken);

@@ -2,11 +2,12 @@ import { serverNow } from '@fitness/client/react';
 import {
   deleteActivityWeeks,
   getActivityWeeks,
+  HttpError,
   uploadActivityWeeks,
   type WeekTotals,
 } from '@fitness/contract';
-import { weeklyTotals, weekStartOf } from '@fitness/rules';
-import { startOfDay, toInstant } from '@fitness/time';
+import { reportedWeeks, weekStartOf } from '@fitness/rules';
+import { DAY, startOfDay, toInstant } from '@fitness/time';
 import { toast } from '@fitness/ui';
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -18,7 +19,7 @@ import { call } from '@/lib/api';
 import { invalidate } from '@/lib/query-client';
 import { HEALTH_READING } from '@/lib/query-keys';
 import { createSerialQueue } from '@/lib/serial-queue';
-import { useHealthLink } from '@/stores/health-link';
+import { setHealthLink, useHealthLink } from '@/stores/health-link';
 import { useConfigQuery } from './config';
 import {
   type EndpointQuery,
@@ -29,7 +30,7 @@ import {
 
 export const WEEKS_READ = 12;
 
-/** The weeks that hold a workout, or why they could not be read. */
+/** The weeks that this phone can report, or why they could not be read. */
 export type HealthReading = WeekTotals[] | HealthAccessError;
 
 export const useUploadFailed = create<boolean>(() => false);
@@ -40,12 +41,25 @@ const enqueue = createSerialQueue();
 /** The only way that health data leaves the phone. Without consent it does nothing. */
 export function uploadIfAgreed(weeks: WeekTotals[]): Promise<void> {
   return enqueue(async () => {
-    if (useHealthLink.getState().link !== 'sharing' || weeks.length === 0) return;
-    const failed = await call(uploadActivityWeeks, { body: { weeks } }).then(
-      () => false,
-      () => true,
+    const agreed = useHealthLink.getState();
+    if (agreed.link !== 'sharing' || weeks.length === 0) return;
+    const error = await call(uploadActivityWeeks, {
+      body: { weeks, consent: agreed.consentUnsent },
+    }).then(
+      () => undefined,
+      (failure: Error) => failure,
     );
-    useUploadFailed.setState(failed);
+    // The member may have changed the switch, or signed out, meanwhile.
+    if (useHealthLink.getState() !== agreed) return;
+    const withdrawn = error instanceof HttpError && error.code === 'consent_withdrawn';
+    useUploadFailed.setState(!!error && !withdrawn);
+    if (withdrawn) {
+      setHealthLink('linked');
+      toast.info('Sharing is off', 'Your weekly totals were deleted from another device.');
+    } else if (!error) {
+      const uploaded = weeks.filter((week) => week.workouts > 0).map((week) => week.weekStart);
+      useHealthLink.setState({ consentUnsent: undefined, uploaded });
+    }
     void invalidate(getActivityWeeks);
   });
 }
@@ -67,11 +81,15 @@ export function useDeleteUploadedWeeksMutation(): OnlineMutation<void> {
 
 async function readWeeks(source: HealthSource): Promise<HealthReading> {
   const now = serverNow();
-  const first = weekStartOf(now, WEEKS_READ - 1);
-  const workouts = await source.readWorkouts(startOfDay(first), toInstant(now));
+  const firstWeek = weekStartOf(now, WEEKS_READ - 1);
+  const workouts = await source.readWorkouts(startOfDay(firstWeek), toInstant(now));
   if (typeof workouts === 'string') return workouts;
-  // A workout that only ends inside the range would pass for the whole of the week before.
-  const weeks = weeklyTotals(workouts).filter(({ weekStart }) => weekStart >= first);
+  const weeks = reportedWeeks({
+    workouts,
+    firstWeek,
+    readableFrom: now - (source.historyDays ?? Infinity) * DAY,
+    uploaded: useHealthLink.getState().uploaded ?? [],
+  });
   void uploadIfAgreed(weeks);
   return weeks;
 }

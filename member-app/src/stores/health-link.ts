@@ -8,15 +8,23 @@ import { useToken } from './token';
 const healthLink = z.enum(['off', 'linked', 'sharing']);
 export type HealthLink = z.infer<typeof healthLink>;
 
-export const useHealthLink = createPersistedStore<{ link: HealthLink }>({
+const healthState = z.object({
+  link: healthLink,
+  /** The member turned sharing on here, and no upload has told the server yet. */
+  consentUnsent: z.boolean().optional(),
+  /** The Mondays of the weeks with workouts in this phone's last upload. */
+  uploaded: z.array(z.string()).optional(),
+});
+
+export const useHealthLink = createPersistedStore<z.infer<typeof healthState>>({
   name: 'health-link',
-  schema: z.object({ link: healthLink }),
+  schema: healthState,
   initial: { link: 'off' },
   migrateText: (link) => ({ link }),
 });
 
 export function setHealthLink(link: HealthLink): void {
-  useHealthLink.setState({ link });
+  useHealthLink.setState(link === 'sharing' ? { link, consentUnsent: true } : { link }, true);
   if (link === 'off') queryClient.removeQueries({ queryKey: HEALTH_READING });
 }
 

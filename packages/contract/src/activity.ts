@@ -25,6 +25,8 @@ const weekTotals = z.object({
   activeMinutes: integer(0, MINUTES_IN_A_WEEK),
   workouts: integer(0, 10_000),
   goalMinutes: integer(1, MINUTES_IN_A_WEEK).default(GOAL_MINUTES),
+  /** The phone could read only part of this week, so it may raise the stored totals but not lower them. */
+  partial: z.boolean(errorText('Must be true or false')).optional(),
 });
 /** All that ever leaves the phone. */
 export type WeekTotals = z.infer<typeof weekTotals>;
@@ -34,7 +36,7 @@ const storedWeeks = z.object({ weeks: z.array(activityWeek) });
 export const getActivityWeeks = endpoint({
   method: 'GET',
   path: '/me/activity-weeks',
-  summary: `The member's latest ${ACTIVITY_WEEKS} uploaded weeks, oldest first`,
+  summary: `The member's latest ${ACTIVITY_WEEKS} uploaded weeks, and any older one that last earned a badge, oldest first`,
   access: 'member',
   response: storedWeeks,
 });
@@ -42,12 +44,15 @@ export const getActivityWeeks = endpoint({
 export const uploadActivityWeeks = endpoint({
   method: 'PUT',
   path: '/me/activity-weeks',
-  summary: 'Store weekly totals, after consent. A stored total never falls; badges are worked out',
+  summary:
+    'Store weekly totals, after consent. Each replaces its stored week; badges are worked out',
   access: 'member',
   body: z.object({
     weeks: z
       .array(weekTotals, errorText('Must be a list'))
       .max(ACTIVITY_WEEKS, `At most ${ACTIVITY_WEEKS} weeks`),
+    /** The member has just agreed. After a deletion, nothing is stored until an upload says so. */
+    consent: z.boolean(errorText('Must be true or false')).optional(),
   }),
   response: storedWeeks,
 });
@@ -55,6 +60,6 @@ export const uploadActivityWeeks = endpoint({
 export const deleteActivityWeeks = endpoint({
   method: 'DELETE',
   path: '/me/activity-weeks',
-  summary: "Delete all of the member's uploaded weeks, when consent is withdrawn",
+  summary: "Delete all of the member's uploaded weeks, and withdraw consent for every phone",
   access: 'member',
 });

@@ -27,6 +27,7 @@ export const errors = {
   renewal_not_allowed: [409, 'This membership cannot be renewed now'],
   link_not_allowed: [409, 'These two accounts cannot be joined'],
   links_outstanding: [409, 'Sign-in links that were already issued would stop working'],
+  consent_withdrawn: [409, 'Sharing of weekly totals was turned off for this account'],
   idempotency_mismatch: [409, 'This Idempotency-Key was used for a different request'],
   edit_conflict: [409, 'Someone else changed this while you were editing it'],
   too_large: [413, 'The request is too large'],

@@ -1,6 +1,6 @@
 import { addDays, MINUTE } from '@fitness/time';
 import { expect, test } from 'vitest';
-import { weeklyTotals, withBadges } from './activity';
+import { reportedWeeks, weeklyTotals, withBadges } from './activity';
 
 function workout(startsAt, minutes, movingMinutes) {
   const start = Date.parse(startsAt);
@@ -57,4 +57,33 @@ test.each([
   ['four with one short', [week(0, 149), ...[1, 2, 3].map((n) => week(n, 150))], ['Goal met']],
 ])('badges after %s', (_, weeks, badges) => {
   expect(withBadges(weeks).at(-1).badges).toEqual(badges);
+});
+
+const report = (workouts, more = {}) =>
+  reportedWeeks({
+    workouts,
+    firstWeek: '2027-01-04',
+    readableFrom: -Infinity,
+    uploaded: [],
+    ...more,
+  }).map(({ weekStart, activeMinutes, partial }) => [weekStart, activeMinutes, !!partial]);
+
+test('an empty week is reported only by the phone that once saw workouts in it', () => {
+  const runs = [workout('2027-01-05T09:00:00Z', 30), workout('2027-01-26T09:00:00Z', 40)];
+  expect(report(runs, { uploaded: ['2026-12-28', '2027-01-11'] })).toEqual([
+    ['2027-01-04', 30, false],
+    ['2027-01-11', 0, false],
+    ['2027-01-25', 40, false],
+  ]);
+  expect(report([], { uploaded: ['2027-01-11'] })).toEqual([]);
+});
+
+test('a week that may reach past the readable history is partial', () => {
+  const runs = [workout('2027-01-14T09:00:00Z', 30), workout('2027-01-19T09:00:00Z', 40)];
+  const readableFrom = Date.parse('2027-02-01T09:00:00Z');
+  expect(report(runs, { readableFrom, uploaded: ['2027-01-04'] })).toEqual([
+    ['2027-01-04', 0, true],
+    ['2027-01-11', 30, true],
+    ['2027-01-18', 40, false],
+  ]);
 });

@@ -6,7 +6,7 @@ import {
   MINUTES_IN_A_WEEK,
   type WeekTotals,
 } from '@fitness/contract';
-import { addDays, inDublin, MINUTE, mondayOf } from '@fitness/time';
+import { addDays, inDublin, MINUTE, mondayOf, startOfDay } from '@fitness/time';
 
 export const STREAK_WEEKS = 4;
 export const BUSY_WEEK_WORKOUTS = 10;
@@ -22,6 +22,10 @@ export interface Workout {
 /** The Monday of the Dublin week that is `weeksAgo` before this moment's. */
 export function weekStartOf(moment: number, weeksAgo: number = 0): string {
   return addDays(mondayOf(inDublin(moment).date), -7 * weeksAgo);
+}
+
+function oldestFirst(one: WeekTotals, other: WeekTotals): number {
+  return one.weekStart.localeCompare(other.weekStart);
 }
 
 /** A watch and a phone both record one run. Workouts that overlap become one. */
@@ -84,20 +88,59 @@ export function withBadges(weeks: readonly WeekTotals[]): ActivityWeek[] {
   });
 }
 
-/**
- * One record for each week, oldest first, with the highest totals seen. A new phone, or one that
- * can no longer read far back, reports too little, and must not lower what is stored.
- */
-export function highestTotals(weeks: readonly WeekTotals[]): WeekTotals[] {
+/** The stored weeks once these are uploaded, oldest first. */
+export function replaceWeeks(
+  stored: readonly WeekTotals[],
+  uploaded: readonly WeekTotals[],
+): WeekTotals[] {
   const byStart = new Map<string, WeekTotals>();
-  for (const { weekStart, activeMinutes, workouts, goalMinutes } of weeks) {
-    const seen = byStart.get(weekStart);
+  for (const week of [...stored, ...uploaded]) {
+    const { weekStart, activeMinutes, workouts, goalMinutes, partial } = week;
+    const floor = partial ? byStart.get(weekStart) : undefined;
     byStart.set(weekStart, {
       weekStart,
-      activeMinutes: Math.max(activeMinutes, seen?.activeMinutes ?? 0),
-      workouts: Math.max(workouts, seen?.workouts ?? 0),
+      activeMinutes: Math.max(activeMinutes, floor?.activeMinutes ?? 0),
+      workouts: Math.max(workouts, floor?.workouts ?? 0),
       goalMinutes,
     });
   }
-  return [...byStart.values()].sort((a, b) => a.weekStart.localeCompare(b.weekStart));
+  return [...byStart.values()].sort(oldestFirst);
+}
+
+/** The Monday of the latest week that earned a badge. */
+export function lastEarned(weeks: readonly ActivityWeek[], name: Badge): string | undefined {
+  const earning = weeks.filter(({ badges }) => badges.includes(name));
+  return earning.sort(oldestFirst).at(-1)?.weekStart;
+}
+
+interface History {
+  workouts: readonly Workout[];
+  /** The Monday from which workouts were asked for. */
+  firstWeek: string;
+  /** The health store may hide what is older than this moment. */
+  readableFrom: number;
+  /** The Mondays of the weeks with workouts that this phone last uploaded. */
+  uploaded: readonly string[];
+}
+
+/**
+ * What a phone can say of each week, oldest first. An empty week may be history that never reached
+ * this phone, so it is reported only if the phone itself once saw workouts in it.
+ */
+export function reportedWeeks(history: History): WeekTotals[] {
+  const { workouts, firstWeek, uploaded } = history;
+  // A workout that only ends inside the range would pass for the whole of the week before.
+  const inRange = ({ weekStart }: WeekTotals): boolean => weekStart >= firstWeek;
+  const found = weeklyTotals(workouts).filter(inRange);
+  if (found.length === 0) return [];
+
+  // A store that shows a workout shows all that came after it.
+  const from = workouts.reduce((first, { start }) => Math.min(first, start), history.readableFrom);
+  return [...new Set([...found.map(({ weekStart }) => weekStart), ...uploaded])]
+    .map((weekStart) => totalsOfWeek(found, weekStart))
+    .filter(inRange)
+    .map((week) =>
+      Date.parse(startOfDay(week.weekStart)) < from ? { ...week, partial: true } : week,
+    )
+    .sort(oldestFirst);
 }

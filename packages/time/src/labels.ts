@@ -24,16 +24,21 @@ export function monthLabel(date: string): string {
   return namesOf(date).month;
 }
 
-/** "Tue 12 Jan" */
-export function dayLabel(date: string): string {
-  const { day, month } = namesOf(date);
-  return `${weekdayLabel(date)} ${day} ${month.slice(0, 3)}`;
+function yearSuffix(date: string, today: string): string {
+  const year = date.slice(0, 4);
+  return today.startsWith(year) ? '' : ` ${year}`;
 }
 
-/** "Tuesday 12 January" */
-export function fullDayLabel(date: string): string {
+/** "Tue 12 Jan". Given today's date, it adds the year where that differs. */
+export function dayLabel(date: string, today: string = date): string {
+  const { day, month } = namesOf(date);
+  return `${weekdayLabel(date)} ${day} ${month.slice(0, 3)}${yearSuffix(date, today)}`;
+}
+
+/** "Tuesday 12 January". Given today's date, it adds the year where that differs. */
+export function fullDayLabel(date: string, today: string = date): string {
   const { weekday, day, month } = namesOf(date);
-  return `${weekday} ${day} ${month}`;
+  return `${weekday} ${day} ${month}${yearSuffix(date, today)}`;
 }
 
 /** "12 January 2027" */
@@ -42,9 +47,10 @@ export function dateLabel(date: string): string {
   return `${day} ${month} ${date.slice(0, 4)}`;
 }
 
-/** "Today", "Tomorrow" or "Tue 12 Jan" */
+/** "Today", "Tomorrow", "Tue 12 Jan" or "Wed 5 Jan 2028" */
 export function nearDayLabel(date: string, now: number): string {
-  return ['Today', 'Tomorrow'][daysBetween(inDublin(now).date, date)] ?? dayLabel(date);
+  const today = inDublin(now).date;
+  return ['Today', 'Tomorrow'][daysBetween(today, date)] ?? dayLabel(date, today);
 }
 
 /** "Tue 12 Jan 18:00" */

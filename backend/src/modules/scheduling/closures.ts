@@ -181,7 +181,7 @@ export function closureRoutes(routes: Routes, { integrations }: Context): void {
       response: { centre, classes: classes.length, swims: swims.length, members },
       log: {
         action: body.open ? 'Reduced the opening hours' : 'Closed the centre',
-        target: [...new Set([body.from, body.to])].map(dayLabel).join(' to '),
+        target: [...new Set([body.from, body.to])].map((date) => dayLabel(date)).join(' to '),
         path: '/centre',
         before,
         after: {

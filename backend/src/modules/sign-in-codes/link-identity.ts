@@ -68,6 +68,7 @@ export async function linkIdentity(
       appleSub: apple.appleSub,
       name: record.name ?? apple.name,
       email: record.email ?? apple.email,
+      activityWithdrawnAt: apple.activityWithdrawnAt ?? record.activityWithdrawnAt,
       firstSignInAt: record.firstSignInAt ?? toInstant(now),
     })
     .where('id', '=', userId)

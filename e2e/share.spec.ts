@@ -4,7 +4,7 @@ test.beforeEach(({ centre }) => centre.reset({ sample: true }));
 
 const SHARES = [
   ['check 12: news', '/news/new-racks', 'Six new racks in the weights room', 'has reopened'],
-  ['an offer', '/offer/bring-a-friend', 'Bring a friend for free', 'one guest'],
+  ['an offer', '/offer/bring-a-friend', 'Bring a friend for free', 'Until '],
   ['a class', '/class/spin-2027-03-02-0715', 'Spin', 'Tue 2 Mar, 07:15–08:00'],
   ['a swim', '/swim/swim-2027-03-01-0700', 'Lane swim', 'Mon 1 Mar, 07:00–09:00', '/swim'],
 ] as const;
@@ -15,6 +15,9 @@ for (const [name, path, title, summary, from = path] of SHARES) {
     await page.exposeFunction('openSheet', (data: ShareData) => sheet.push(data));
     await page.addInitScript('navigator.share = (data) => window.openSheet(data)');
     await page.goto(from);
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('offline-cache')))
+      .toContain('Ashgrove');
     await page
       .getByRole('button', { name: /^Share/ })
       .first()
@@ -24,6 +27,7 @@ for (const [name, path, title, summary, from = path] of SHARES) {
     await expect
       .poll(() => sheet)
       .toEqual([{ title, url, text: expect.stringContaining(summary) }]);
+    expect(sheet[0]?.text).toMatch(/\nAshgrove[^\n]*$/);
     await page.goto(url);
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
   });

@@ -38,3 +38,25 @@ test('a link to a swim that has gone leads to the timetable', async ({ page }) =
   await page.getByRole('button', { name: 'All swim times' }).click();
   await expect(page.getByRole('tab', { name: 'Swim', selected: true })).toBeVisible();
 });
+
+test('a swim that runs past midnight is on now', async ({ page, centre }) => {
+  const body = { startsAt: '2027-03-01T23:30:00Z', durationMin: 75, poolArea: 'Night swim' };
+  await centre.staff(scheduleSwims, { body });
+  await centre.setClock('2027-03-02T00:10:00Z');
+  await page.goto('/swim');
+  await expect(page.getByRole('main')).toContainText(/Tuesday 2 March23:30–00:45On now/);
+});
+
+test('a shared swim leads to its own day, and other days can still be chosen', async ({
+  page,
+  centre,
+}) => {
+  const body = { startsAt: '2027-03-06T10:00:00Z', durationMin: 60, poolArea: 'Family swim' };
+  const { sessions } = await centre.staff(scheduleSwims, { body });
+  await page.goto(`/swim/${sessions[0]?.id}`);
+  await expect(page.getByRole('heading', { name: 'Family swim' })).toBeVisible();
+  await page.getByRole('button', { name: 'All swim times' }).click();
+  await expect(page.getByRole('tab', { name: '6 March', selected: true })).toBeVisible();
+  await page.getByRole('tab', { name: '7 March' }).click();
+  await expect(page.getByRole('heading', { name: 'Sunday 7 March' })).toBeVisible();
+});

@@ -1,8 +1,15 @@
 import { addNewsItem, getConfig } from '@fitness/contract';
 import { expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 import { Platform, RefreshControl, Share } from 'react-native';
+import { appName } from '@/lib/settings';
 import { centre, openApp, press } from './support/app';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  openURL: jest.fn(),
+}));
 
 const body = { kind: 'news' as const, title: 'Pool reopens', body: 'From Monday.\nBring a hat.' };
 
@@ -14,7 +21,7 @@ test('check 12: the share sheet gets the title, a summary and the link', async (
   await press('Share');
 
   // iOS shows `message` and `url`. Android shows `message` alone.
-  const words = 'Pool reopens\nFrom Monday. Bring a hat.';
+  const words = `Pool reopens\nFrom Monday. Bring a hat.\n${appName}`;
   const content = Platform.OS === 'ios' ? { message: words, url } : { message: `${words}\n${url}` };
   await waitFor(() => expect(sheet.mock.calls[0]?.[0]).toMatchObject(content));
 });
@@ -25,4 +32,12 @@ test('pulling Home down brings in new news', async () => {
   await centre.staff(addNewsItem, { body });
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await screen.findByText('Pool reopens');
+});
+
+test('a link in the text opens', async () => {
+  const text = 'Write to pool@example.ie.';
+  const { newsItem } = await centre.staff(addNewsItem, { body: { ...body, body: text } });
+  await openApp(`/news/${newsItem.id}`);
+  await press('pool@example.ie', 'link');
+  await waitFor(() => expect(openURL).toHaveBeenCalledWith('mailto:pool@example.ie'));
 });

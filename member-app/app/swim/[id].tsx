@@ -1,4 +1,5 @@
 import { QueryBoundary, useNow } from '@fitness/client/react';
+import { inDublin } from '@fitness/time';
 import { Button } from '@fitness/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,6 +14,7 @@ export default function SwimDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
   const query = useSwimSessionQuery(id);
+  const date = query.data && inDublin(query.data.startsAt).date;
   return (
     <DetailScreen
       parent="/swim"
@@ -22,7 +24,11 @@ export default function SwimDetail(): ReactNode {
       share={query.data && <ShareButton {...sharedSwim(query.data)} />}
       queries={[query]}
       footer={
-        <Button kind="secondary" label="All swim times" onPress={() => router.dismissTo('/swim')} />
+        <Button
+          kind="secondary"
+          label="All swim times"
+          onPress={() => router.dismissTo(date ? `/swim?date=${date}` : '/swim')}
+        />
       }
     >
       <QueryBoundary query={query} missing="This swim is no longer on the timetable">

@@ -9,7 +9,7 @@ import {
 } from '@fitness/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/lib/query-client';
-import { type EndpointQuery, endpointOptions, useEndpointQuery } from './endpoint';
+import { asGone, type EndpointQuery, endpointOptions, useEndpointQuery } from './endpoint';
 
 export type ClassDetails = ResponseOf<typeof getClass>;
 
@@ -48,6 +48,7 @@ export function useClassQuery(id: string): UseQueryResult<ClassDetails> {
   ]
     .filter(({ data }) => data)
     .sort((one, other) => other.dataUpdatedAt - one.dataUpdatedAt);
+  if (single.data === null) return asGone(single);
   return { ...single, ...newest } as UseQueryResult<ClassDetails>;
 }
 

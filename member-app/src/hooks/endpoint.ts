@@ -67,20 +67,35 @@ export function isOutdated(query: UseQueryResult): boolean {
 /** A query, and the item as its data has it. */
 type ItemSource<Item> = [query: UseQueryResult, item: Item | undefined];
 
+/** The query of an item that the server no longer has. */
+export function asGone<Item>(query: UseQueryResult): UseQueryResult<Item> {
+  return { ...query, data: undefined, error: new HttpError('not_found') } as UseQueryResult<Item>;
+}
+
+interface ListRules<Item> {
+  /** Whether the list would hold this item if it still existed. */
+  wouldList: (item: Item) => boolean;
+  hasEnded?: (item: Item) => boolean;
+}
+
 /**
  * One item's query, using the copy in a cached list while that is newer, so that the item opens at
  * once and offline. An item that has gone has no data, whatever is cached.
  */
 export function withListCopy<Item>(
-  single: ItemSource<Item>,
-  list: ItemSource<Item>,
-  hasGone: (item: Item) => boolean = () => false,
+  [query, own]: ItemSource<Item>,
+  [list, listed]: ItemSource<Item>,
+  { wouldList, hasEnded }: ListRules<Item>,
 ): UseQueryResult<Item> {
-  const [query] = single;
-  const listIsNewer = list[1] && list[0].dataUpdatedAt > query.dataUpdatedAt;
-  const [{ dataUpdatedAt }, item] = listIsNewer ? list : single;
-  const error = item && hasGone(item) ? new HttpError('not_found') : query.error;
-  const data = error instanceof HttpError && error.code === 'not_found' ? undefined : item;
+  const listIsNewer = list.dataUpdatedAt > query.dataUpdatedAt;
+  const [{ dataUpdatedAt }, data] = listIsNewer && listed ? [list, listed] : [query, own];
+  if (!data) return query.data === null ? asGone(query) : (query as UseQueryResult<Item>);
+
+  // The server's list can lag a moment behind, so it does not overrule an answer just received.
+  const confirmed = query.isFetchedAfterMount && query.isSuccess;
+  const dropped = listIsNewer && !listed && !confirmed && wouldList(data);
+  if (dropped || hasEnded?.(data)) return asGone(query);
+  const error = query.data === null && query.error instanceof HttpError ? null : query.error;
   return { ...query, data, dataUpdatedAt, error } as UseQueryResult<Item>;
 }
 

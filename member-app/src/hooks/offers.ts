@@ -1,4 +1,4 @@
-import { getOffer, getOffers, type Offer } from '@fitness/contract';
+import { getOffer, getOffers, MAX_OFFERS, type Offer } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type EndpointQuery, useEndpointQuery, withListCopy } from './endpoint';
@@ -16,7 +16,8 @@ export function useOfferQuery(id: string, now: number): UseQueryResult<Offer> {
   const single = useEndpointQuery(getOffer, { params: { id } });
   const list = useEndpointQuery(getOffers, undefined, { enabled: false });
   const listed = list.data?.offers.find((offer) => offer.id === id);
-  return withListCopy([single, single.data?.offer], [list, listed], (offer) =>
-    hasEnded(offer, now),
-  );
+  return withListCopy([single, single.data?.offer], [list, listed], {
+    wouldList: () => (list.data?.offers.length ?? 0) < MAX_OFFERS.public,
+    hasEnded: (offer) => hasEnded(offer, now),
+  });
 }

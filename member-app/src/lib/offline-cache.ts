@@ -26,8 +26,9 @@ const savedQueries = z.array(
   z.object({ queryKey: z.array(z.unknown()), data: z.unknown(), dataUpdatedAt: z.int().min(0) }),
 );
 
-/** A query's data is one response, or an infinite query's pages of them. */
-function dataSchema(response: z.ZodType): z.ZodType {
+/** A query's data is one response, an infinite query's pages of them, or null for an item that has gone. */
+function dataSchema(response: z.ZodType, isItem: boolean): z.ZodType {
+  if (isItem) return response.nullable();
   return response.or(z.object({ pages: z.array(response), pageParams: z.array(z.string()) }));
 }
 
@@ -46,8 +47,10 @@ function deserialize(text: string): PersistedClient {
   const signedIn = useToken.getState().token !== null;
   const queries = savedQueries.parse(JSON.parse(text)).flatMap(({ queryKey, ...saved }) => {
     const endpoint = endpointsByPath.get(queryKey[1]);
-    const data = endpoint?.response && dataSchema(endpoint.response).safeParse(saved.data).data;
-    if (!data || !(signedIn || endpoint?.access === 'public')) return [];
+    const data =
+      endpoint?.response &&
+      dataSchema(endpoint.response, endpoint.path.endsWith(':id')).safeParse(saved.data).data;
+    if (data === undefined || !(signedIn || endpoint?.access === 'public')) return [];
     const state = { ...RESTORED_STATE, ...saved, data };
     return [{ queryKey, queryHash: hashKey(queryKey), state, dehydratedAt: saved.dataUpdatedAt }];
   });

@@ -1,10 +1,16 @@
 import type { Endpoint } from '@fitness/contract';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { rememberIfGone } from './gone';
 import { queryKeyOf } from './query-keys';
+
+const queryCache: QueryCache = new QueryCache({
+  onError: (error, query) => rememberIfGone(queryCache, error, query),
+});
 
 // Nothing is retried or paused: a failed query falls back to the cache at once, and a mutation
 // never waits in a queue.
 export const queryClient = new QueryClient({
+  queryCache,
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, staleTime: 1000, gcTime: Infinity },
     mutations: { networkMode: 'always', gcTime: 0 },

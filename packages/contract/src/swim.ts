@@ -38,7 +38,8 @@ export type SwimSession = z.infer<typeof swimSession>;
 export const getSwimTimes = endpoint({
   method: 'GET',
   path: '/swim',
-  summary: 'The swim sessions between two dates',
+  summary:
+    'The swim sessions that start between two dates. With no `from`, also any that ran past last midnight',
   access: 'public',
   query: dateRange,
   response: z.object({ sessions: z.array(swimSession) }),

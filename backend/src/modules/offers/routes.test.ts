@@ -47,6 +47,21 @@ test('an offer that has already ended pushes nothing', async () => {
   expect(await queued()).toEqual([]);
 });
 
+test('an offer whose year is corrected is pushed once', async () => {
+  const { staff, queued } = await openCentre({ now: '2028-07-02T12:00:00Z' });
+  const { id } = (await staff.post('/admin/offers', july)).body.offer;
+  await staff.patch(`/admin/offers/${id}`, { validFrom: '2028-07-01', validTo: '2028-07-31' });
+  await staff.patch(`/admin/offers/${id}`, { title: 'Free' });
+  expect(await queued()).toMatchObject([{ title: 'Free', sendAt: '2028-07-02T12:00:00.000Z' }]);
+});
+
+test('a scheduled offer that is withdrawn and restored is pushed once, at 09:00', async () => {
+  const { staff, queued } = await openCentre();
+  const { id } = (await staff.post('/admin/offers', july)).body.offer;
+  for (const active of [false, true]) await staff.patch(`/admin/offers/${id}`, { active });
+  expect(await queued()).toMatchObject([{ sendAt: '2027-07-01T08:00:00.000Z' }]);
+});
+
 test('an offer cannot end before it starts, when added or when edited', async () => {
   const { staff } = await openCentre();
   const fields = { validTo: 'Must not be before the first day' };

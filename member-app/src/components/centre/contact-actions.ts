@@ -24,6 +24,10 @@ export async function writeTo(email: string, about: string): Promise<void> {
   await openOrCopy([mailLink(email, `Enquiry: ${about}`)], fallback);
 }
 
+export async function followLink(link: string, text: string): Promise<void> {
+  await openOrCopy([link], { title: 'The link didn’t open', what: 'Link', value: text });
+}
+
 /** To a room's own pin or else the main entrance, by the remembered mode and in the remembered app. */
 export async function openDirections(centre: Centre, room?: Room): Promise<void> {
   const platform = linkPlatform();

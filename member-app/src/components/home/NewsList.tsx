@@ -1,12 +1,13 @@
 import type { NewsItem } from '@fitness/contract';
 import { summaryOf } from '@fitness/text';
-import { dayLabel, inDublin, nearDayLabel } from '@fitness/time';
+import { inDublin, nearDayLabel } from '@fitness/time';
 import { Card, RowGroup, radius, Section, space, Text, Touchable } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Hero } from '@/components/shell/Hero';
 import { artworkOf } from './artwork';
+import { eventLabel, isPastEvent } from './labels';
 
 const SHOWN = 5;
 
@@ -17,14 +18,11 @@ interface StoryProps {
 
 const opens = (item: NewsItem) => (): void => router.push(`/news/${item.id}`);
 
-function Dateline({ item: { kind, eventDate, publishedAt }, now }: StoryProps): ReactNode {
-  const isEvent = kind === 'event';
-  const day = isEvent
-    ? eventDate && dayLabel(eventDate)
-    : nearDayLabel(inDublin(publishedAt).date, now);
+function Dateline({ item, now }: StoryProps): ReactNode {
+  const isEvent = item.kind === 'event';
   return (
-    <Text variant="caption" tone={isEvent ? 'accent' : 'secondary'}>
-      {[isEvent && 'Event', day].filter(Boolean).join(' · ')}
+    <Text variant="caption" tone={isEvent && !isPastEvent(item, now) ? 'accent' : 'secondary'}>
+      {isEvent ? eventLabel(item, now) : nearDayLabel(inDublin(item.publishedAt).date, now)}
     </Text>
   );
 }

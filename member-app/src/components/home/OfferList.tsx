@@ -1,11 +1,12 @@
 import type { Offer } from '@fitness/contract';
-import { dayLabel, inDublin } from '@fitness/time';
+import { inDublin } from '@fitness/time';
 import { Icon, radius, Section, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ticket from 'lucide-react-native/icons/ticket-percent';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { untilLabel } from './labels';
 
 export function OfferList({ offers, now }: { offers: Offer[]; now: number }): ReactNode {
   const styles = useStyles();
@@ -13,20 +14,20 @@ export function OfferList({ offers, now }: { offers: Offer[]; now: number }): Re
   if (offers.length === 0) return null;
   return (
     <Section title="Offers">
-      {offers.map(({ id, title, validTo }) => (
+      {offers.map((offer) => (
         <Touchable
-          key={id}
+          key={offer.id}
           role="link"
-          onPress={() => router.push(`/offer/${id}`)}
+          onPress={() => router.push(`/offer/${offer.id}`)}
           style={styles.offer}
         >
           <Icon glyph={Ticket} size={26} color={ink} />
           <View style={styles.text}>
             <Text variant="strong" numberOfLines={3}>
-              {title}
+              {offer.title}
             </Text>
             <Text variant="small" tone="accent">
-              {validTo === inDublin(now).date ? 'Ends today' : `Until ${dayLabel(validTo)}`}
+              {offer.validTo === inDublin(now).date ? 'Ends today' : untilLabel(offer, now)}
             </Text>
           </View>
           <Icon glyph={ChevronRight} size={18} color={ink} />

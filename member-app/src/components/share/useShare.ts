@@ -1,7 +1,8 @@
 import { summaryOf } from '@fitness/text';
 import { share } from '@/device/share';
+import { useCentreQuery } from '@/hooks/centre';
 import { useConfigQuery } from '@/hooks/config';
-import { apiUrl } from '@/lib/settings';
+import { apiUrl, appName } from '@/lib/settings';
 
 export interface Shareable {
   title: string;
@@ -11,9 +12,12 @@ export interface Shareable {
   path: string;
 }
 
-/** Shares a link that opens in the app, or in a browser for someone without it. */
+/** Shares the centre's name, and a link that opens in the app, or in a browser for someone without it. */
 export function useShare(): (item: Shareable) => Promise<void> {
   const base = useConfigQuery().data?.publicUrl ?? new URL(apiUrl).origin;
-  return ({ title, summary, path }) =>
-    share({ title, summary: summaryOf(summary), url: base + path });
+  const centreName = useCentreQuery().data?.centre?.name ?? appName;
+  return ({ title, summary, path }) => {
+    const lines = [summaryOf(summary), title !== centreName && centreName];
+    return share({ title, summary: lines.filter(Boolean).join('\n'), url: base + path });
+  };
 }

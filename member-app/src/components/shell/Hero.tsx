@@ -1,6 +1,6 @@
 import { type Tone, usePalette } from '@fitness/ui';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -53,6 +53,8 @@ export function Hero({ imageUrl, motif, tone }: HeroProps): ReactNode {
   const palette = usePalette();
   const { text, tint } = palette[tone];
   const { lines, disc } = MOTIFS[motif];
+  // A poster's words would be cut off if it filled this wide a frame.
+  const [isPoster, setIsPoster] = useState(false);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: tint }]}>
       <Svg width="100%" height="100%" viewBox="0 0 400 200" preserveAspectRatio="xMidYMax slice">
@@ -70,7 +72,14 @@ export function Hero({ imageUrl, motif, tone }: HeroProps): ReactNode {
         ))}
       </Svg>
       {!!imageUrl && (
-        <Image source={{ uri: imageUrl }} alt="" transition={200} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: imageUrl }}
+          alt=""
+          transition={200}
+          contentFit={isPoster ? 'contain' : 'cover'}
+          onLoad={({ source }) => setIsPoster(source.height >= source.width)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

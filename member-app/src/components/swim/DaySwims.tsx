@@ -1,4 +1,5 @@
 import type { SwimSession } from '@fitness/contract';
+import { endOf, hasStarted } from '@fitness/rules';
 import { inDublin, spanLabel } from '@fitness/time';
 import { Card, EmptyView, Pill, space, Text, themed } from '@fitness/ui';
 import Waves from 'lucide-react-native/icons/waves-ladder';
@@ -47,7 +48,13 @@ interface DaySwimsProps {
 
 export function DaySwims({ sessions, date, now }: DaySwimsProps): ReactNode {
   const styles = useStyles();
-  const ofDay = sessions.filter(({ startsAt }) => inDublin(startsAt).date === date);
+  const isToday = date === inDublin(now).date;
+  // Today also has last night's swim, until it ends.
+  const ofDay = sessions.filter(
+    (session) =>
+      inDublin(session.startsAt).date === date ||
+      (isToday && hasStarted(session, now) && now < endOf(session)),
+  );
   if (ofDay.length === 0) {
     return <EmptyView icon={Waves} title="No public swims on this day" detail="Try another day." />;
   }

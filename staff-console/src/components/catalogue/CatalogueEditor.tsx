@@ -1,9 +1,19 @@
-import { QueryBoundary, serverNow } from '@fitness/client/react';
+import { QueryBoundary, serverNow, useNow } from '@fitness/client/react';
+import { inDublin } from '@fitness/time';
+import { Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Editor } from '@/components/editor/Editor';
 import { NotFound } from '@/components/shell/NotFound';
 import { submitEntryEdit, submitNewEntry, useCatalogueQuery } from '@/hooks/catalogue';
 import type { Catalogue } from './catalogue';
+
+function EntryWarning({ catalogue }: { catalogue: Catalogue }): ReactNode {
+  const draft = useWatch();
+  const today = inDublin(useNow()).date;
+  const warning = catalogue.warning?.(draft, today);
+  return warning && <Callout announce tone="caution" {...warning} />;
+}
 
 export function NewEntry({ catalogue }: { catalogue: Catalogue }): ReactNode {
   const { title, path, noun, pushNote, fields, blank = {}, add } = catalogue;
@@ -17,6 +27,7 @@ export function NewEntry({ catalogue }: { catalogue: Catalogue }): ReactNode {
       fields={fields}
       schema={add.body}
       record={blank}
+      warning={<EntryWarning catalogue={catalogue} />}
       mutationFn={submitNewEntry(catalogue)}
       afterSave={() => ({ message: pushNote ? 'Published' : 'Saved', next: path })}
     />
@@ -34,12 +45,13 @@ export function EditEntry({ catalogue, id }: { catalogue: Catalogue; id: string 
           <Editor
             label={title}
             title={`Edit “${entry.name}”`}
-            note={pushNote && 'Editing does not push it again.'}
+            note={pushNote && 'Once it has been live, editing does not push it again.'}
             parent={path}
             saveLabel="Save"
             fields={fields}
             schema={editSchema}
             record={entry.record}
+            warning={<EntryWarning catalogue={catalogue} />}
             mutationFn={submitEntryEdit(catalogue, id)}
             afterSave={() => ({ message: 'Saved', next: path })}
           />

@@ -1,7 +1,7 @@
 import type { Endpoint, ResponseOf } from '@fitness/contract';
 import type { IconComponent, PillProps } from '@fitness/ui';
 import type { z } from 'zod';
-import type { Field, Values } from '@/forms/fields';
+import type { Draft, Field, Values } from '@/forms/fields';
 import type { CatalogueEndpoints } from '@/hooks/catalogue';
 
 export interface Entry {
@@ -30,6 +30,8 @@ export interface Catalogue<List extends Endpoint = Endpoint> extends CatalogueEn
   /** Said before a new one is saved, where saving pushes it. */
   pushNote?: string;
   fields: Field[];
+  /** What looks mistaken in the form as typed, though it can still be saved. */
+  warning?: (draft: Draft, today: string) => { title: string; detail: string } | undefined;
   /** What a new one starts with. */
   blank?: Values;
   toEntries(data: ResponseOf<List>, now: number): Entry[];

@@ -1,4 +1,11 @@
-import { addNewsItem, editNewsItem, fields, listNews, type NewsItem } from '@fitness/contract';
+import {
+  addNewsItem,
+  dateInput,
+  editNewsItem,
+  fields,
+  listNews,
+  type NewsItem,
+} from '@fitness/contract';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { toOptions } from '@/forms/fields';
 import { formatDateTime, formatDay, joinDetails } from '@/lib/format';
@@ -33,6 +40,18 @@ export const news: Catalogue<typeof listNews> = {
       hint: 'A new one with no date and time goes live at once',
     },
   ],
+  warning: ({ kind, eventDate = '' }, today) => {
+    if (kind !== 'event') return undefined;
+    if (!eventDate.trim()) {
+      return { title: 'This event has no date', detail: 'Members will not see when it is.' };
+    }
+    const date = dateInput.safeParse(eventDate).data;
+    if (!date || date >= today) return undefined;
+    return {
+      title: `${formatDay(date)} has passed`,
+      detail: 'Members will see a past event. Check the year.',
+    };
+  },
   blank: { kind: 'news' },
   list: listNews,
   toEntries: (data, now) =>

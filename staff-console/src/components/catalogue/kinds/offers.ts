@@ -1,4 +1,4 @@
-import { addOffer, editOffer, listOffers, type Offer } from '@fitness/contract';
+import { addOffer, dateInput, editOffer, listOffers, type Offer } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
 import type { PillProps } from '@fitness/ui';
 import Tag from 'lucide-react-native/icons/tag';
@@ -24,6 +24,14 @@ export const offers: Catalogue<typeof listOffers> = {
     { name: 'validTo', kind: 'date', label: 'Last day', width: 'half' },
     IMAGE_FIELD,
   ],
+  warning: ({ validTo }, today) => {
+    const date = dateInput.safeParse(validTo).data;
+    if (!date || date >= today) return undefined;
+    return {
+      title: `${formatDay(date)} has passed`,
+      detail: 'Members will not see this offer, and it will not be pushed. Check the year.',
+    };
+  },
   list: listOffers,
   toEntries: (data, now) =>
     data.offers.map((record) => ({

@@ -1,8 +1,8 @@
 import { HOUR, toInstant } from '@fitness/time';
 import { onTestFinished } from 'vitest';
+import { buildServer } from '../src/app';
 import { Database, engineFor } from '../src/db/database';
 import { addStaffKey } from '../src/modules/staff-keys/keys';
-import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 import { scratchDatabase } from './databases';
 import { addMember } from './people';

@@ -3,11 +3,11 @@
 import { createServer } from 'node:http';
 import { buffer, json } from 'node:stream/consumers';
 import { errors } from '@fitness/contract';
+import { buildServer } from '../src/app';
 import { Database, engineFor } from '../src/db/database';
 import { sampleCentre, topUpSample } from '../src/demo';
 import { addStaffKey } from '../src/modules/staff-keys/keys';
 import { startJobs } from '../src/server/jobs';
-import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 import { addMember } from './people';
 import { EXPORTED_WEB } from './web-roots';

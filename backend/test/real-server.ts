@@ -1,9 +1,10 @@
 // For browser tests: the server as `serve` builds it, with no demo part, on an in-memory database.
 // Its settings point at local stand-ins for Apple and a payment provider. It prints its address, and
 // exits when stdin closes.
+
+import { buildServer } from '../src/app';
 import { Database, engineFor } from '../src/db/database';
 import { connectIntegrations } from '../src/integrations';
-import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 import { fakeApple } from './fake-apple';
 import { fakeCheckout } from './fake-checkout';

@@ -2,9 +2,9 @@
 // With the argument "unlocked", its writes take no lock: the control for the race test.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { buildServer } from '../src/app';
 import { listen } from '../src/cli/listen';
 import { Database, engineFor, sqlitePath } from '../src/db/database';
-import { buildServer } from '../src/server/server';
 import { readSettings } from '../src/settings';
 
 const settings = readSettings(process.env);

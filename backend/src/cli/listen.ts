@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
+import { localUrl, type Server } from '../app';
 import { codeOf } from '../db/engine';
 import { startJobs } from '../server/jobs';
-import { localUrl, type Server } from '../server/server';
 import type { WebRoots } from '../server/web';
 
 const STOP_WITHIN_MS = 14_000;

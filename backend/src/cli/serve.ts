@@ -7,7 +7,7 @@ export const serve = new Command('serve').description('run a real centre').actio
   const { connectIntegrations } = await import('../integrations');
   const { connectWebPush } = await import('../integrations/web-push');
   const { appLinksOff } = await import('../modules/app-links/routes');
-  const { buildServer } = await import('../server/server');
+  const { buildServer } = await import('../app');
   const { BUILT_WEB, listen } = await import('./listen');
 
   const { integrations, featuresOff } = await connectIntegrations(settings);

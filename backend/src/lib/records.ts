@@ -2,14 +2,13 @@ import { HttpError } from '@fitness/contract';
 import { TIMETABLE_DAYS } from '@fitness/rules';
 import { addDays, inDublin, startOfDay } from '@fitness/time';
 import { sql } from 'kysely';
-import type { Flag } from '../db/tables';
 
 export function found<Row>(row: Row | undefined, message?: string): Row {
   if (row === undefined) throw new HttpError('not_found', message);
   return row;
 }
 
-export function withActive<Row extends { active: Flag }>(
+export function withActive<Row extends { active: number }>(
   row: Row,
 ): Omit<Row, 'active'> & { active: boolean } {
   return { ...row, active: row.active === 1 };

@@ -1,4 +1,4 @@
-import type { Module } from '../server/context';
+import type { Module } from '../server/module';
 import { accounts } from './accounts/routes';
 import { activity } from './activity/routes';
 import { appLinks } from './app-links/routes';

@@ -4,7 +4,8 @@ import type { FastifyInstance, FastifySerializerCompiler } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../../package.json';
-import type { Context, Module } from './context';
+import type { Context } from './context';
+import type { Module } from './module';
 import { routesOn } from './routes';
 
 /** Checks a response and strips what its schema does not name. Each schema is compiled when first used. */

@@ -1,9 +1,8 @@
-import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Reader } from '../db/tables';
 import type { Writer } from '../db/writer';
 import type { Integrations } from '../integrations';
 import type { Settings } from '../settings';
-import type { Routes } from './routes';
 
 export interface Context {
   /** For reads outside a GET handler, which is handed its own. It throws inside `writer.run`. */
@@ -23,12 +22,4 @@ export interface Job {
   everyMs: number;
   /** Must be safe to run at once in several processes. A long run ends early on `stopping`. */
   run(context: Context, stopping?: AbortSignal): Promise<void>;
-}
-
-/** One domain's part of the server. */
-export interface Module {
-  routes?(routes: Routes, context: Context): void;
-  /** For addresses that others fix, outside `/api`. */
-  rootRoutes?(root: FastifyInstance, context: Context): void;
-  jobs?: Job[];
 }

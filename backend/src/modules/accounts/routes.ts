@@ -6,7 +6,7 @@ import {
   signInWithApple,
   signOut,
 } from '@fitness/contract';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { currentMembershipsOf } from '../memberships/queries';
 import { revokeGrants } from './apple-grants';
 import { handleAppleNotification } from './apple-notifications';

@@ -12,7 +12,7 @@ import {
 import { lastEarned, replaceWeeks, weekStartOf, withBadges } from '@fitness/rules';
 import { toInstant } from '@fitness/time';
 import type { Reader, Transaction } from '../../db/tables';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 
 async function storedWeeks(db: Reader, userId: string): Promise<ActivityWeek[]> {
   const rows = await db

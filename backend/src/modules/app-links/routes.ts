@@ -1,6 +1,6 @@
 import sharedPaths from '@fitness/contract/shared-paths.json';
 import { found } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import type { Settings } from '../../settings';
 
 function appleFile({ IOS_APP_ID }: Settings): object | undefined {

@@ -7,8 +7,8 @@ import {
 } from '@fitness/contract';
 import type { MemberCommand } from '@fitness/rules';
 import type { FastifyRequest } from 'fastify';
-import type { Module } from '../../server/context';
 import { idempotentRequestOf } from '../../server/idempotency';
+import type { Module } from '../../server/module';
 import { bookingBatch } from './batch';
 import { deskBookingRoutes } from './desk-routes';
 import { promoteWaiters, sendReminders } from './jobs';

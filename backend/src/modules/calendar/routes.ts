@@ -9,7 +9,7 @@ import { DAY, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { excludedColumns, found } from '../../lib/records';
 import { newSecret, sha256 } from '../../lib/secrets';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { sessionById, toSession } from '../classes/queries';
 import { calendarOf } from './icalendar';
 

@@ -1,5 +1,5 @@
 import { getCentre } from '@fitness/contract';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { loadCentre } from './queries';
 
 /** Saving the centre can cancel sessions, so that route is in `scheduling`. */

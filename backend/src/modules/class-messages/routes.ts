@@ -2,7 +2,7 @@ import { getClassMessageReach, sendClassMessage } from '@fitness/contract';
 import { endOf } from '@fitness/rules';
 import { DAY, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { classLogTarget } from '../classes/log';
 import { sessionById } from '../classes/queries';
 import { notifyMembers } from '../notices/notify';

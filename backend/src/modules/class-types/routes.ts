@@ -2,7 +2,7 @@ import { addClassType, editClassType, invalid, listClassTypes } from '@fitness/c
 import type { Reader } from '../../db/tables';
 import { fold } from '../../lib/fold';
 import { withActive } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
 
 /** Names that differ only in case or fadas are one name. A type may keep the name that it has. */

@@ -1,6 +1,6 @@
 import { getClass, getTimetable } from '@fitness/contract';
 import { found, instantRange } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { classTypesOf } from '../class-types/queries';
 import { sessionById, sessionsBetween } from './queries';
 

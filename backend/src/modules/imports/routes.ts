@@ -10,7 +10,7 @@ import {
 import { inDublin } from '@fitness/time';
 import type { FastifyRequest } from 'fastify';
 import { runInWorker } from '../../lib/worker';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { markNew } from '../scheduling/new-classes';
 import { planClasses, saveClasses } from './classes/plan';
 import { finishImports, runFollowUps } from './members/follow-ups';

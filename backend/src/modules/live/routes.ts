@@ -1,7 +1,7 @@
 import { getLive } from '@fitness/contract';
 import { MINUTE } from '@fitness/time';
 import { pruneChanges } from '../../db/changes';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { LiveState } from './live-state';
 import { publicVersions } from './versions';
 

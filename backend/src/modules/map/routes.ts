@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import type { Reader } from '../../db/tables';
 import { found } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { loadCentre } from '../centre/queries';
 import { drawExport, redrawMap } from './draw';
 import {

@@ -9,7 +9,7 @@ import { toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { newId } from '../../lib/ids';
 import { found } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { saveMember } from './edit';
 import { membersById, searchMembers } from './search';
 

@@ -5,8 +5,8 @@ import {
   withdrawMembership,
 } from '@fitness/contract';
 import { found } from '../../lib/records';
-import type { Module } from '../../server/context';
 import { idempotentRequestOf } from '../../server/idempotency';
+import type { Module } from '../../server/module';
 import { deskMembershipRoutes } from './desk-routes';
 import { notifyOfEndings } from './end-notice';
 import { lookUp, pollPendingPayments } from './online-payment';

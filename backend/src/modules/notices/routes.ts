@@ -1,7 +1,8 @@
 import { getNotices, markNoticesRead, NOTICES_KEPT_DAYS, NOTICES_LISTED } from '@fitness/contract';
 import { DAY, HOUR, toInstant } from '@fitness/time';
 import { recordChange } from '../../db/changes';
-import type { Job, Module } from '../../server/context';
+import type { Job } from '../../server/context';
+import type { Module } from '../../server/module';
 
 const oldestKept = (now: number): string => toInstant(now - NOTICES_KEPT_DAYS * DAY);
 

@@ -12,7 +12,7 @@ import { summaryOf } from '@fitness/text';
 import { addDays, fromDublin, inDublin, startOfDay, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
 import { found, withActive } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { addVersioned, editVersioned, versionedLog } from '../../server/versioned';
 import { type Announcement, announce, MORNING_PUSH } from '../push/announce';
 

@@ -5,7 +5,7 @@ import {
   setOpeningReminder,
 } from '@fitness/contract';
 import { openingReminderAt } from '@fitness/rules';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { sessionById } from '../classes/queries';
 import { sendOpeningReminders } from './job';
 

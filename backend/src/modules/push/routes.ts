@@ -1,7 +1,7 @@
 import { type BroadcastTopic, getPushReach, registerDevice, sendPush } from '@fitness/contract';
 import { DAY, toInstant } from '@fitness/time';
 import type { Reader } from '../../db/tables';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { checkDeviceToken } from './device-token';
 import { countFollowers, registerDevices, servedPlatforms } from './devices';
 import { pushJobs } from './jobs';

@@ -9,7 +9,7 @@ import {
 } from '@fitness/contract';
 import { holdsSpace, recordAttendance } from '@fitness/rules';
 import { pluralise } from '@fitness/text';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { withLedger } from '../bookings/ledger-store';
 import { classLogTarget } from '../classes/log';
 import { sessionById } from '../classes/queries';

@@ -1,4 +1,4 @@
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { classEditRoutes } from './class-edits';
 import { classSchedulingRoutes } from './classes';
 import { closureRoutes } from './closures';

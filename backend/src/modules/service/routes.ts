@@ -1,6 +1,6 @@
 import { getConfig, getHealth, type ServerConfig } from '@fitness/contract';
-import type { Module } from '../../server/context';
 import { purgeIdempotencyKeys } from '../../server/idempotency';
+import type { Module } from '../../server/module';
 
 export const service: Module = {
   routes(routes, { demo, integrations, settings }) {

@@ -9,7 +9,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { Reader } from '../../db/tables';
 import { sha256 } from '../../lib/secrets';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { minuteCounter } from '../../server/rate-limits';
 import { type CodeRow, hashCode, issueCode, linkBase, usableCode } from './codes';
 import { deskSignInRoutes } from './desk-routes';

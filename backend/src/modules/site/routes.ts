@@ -1,5 +1,5 @@
 import { HttpError } from '@fitness/contract';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { loadCentre } from '../centre/queries';
 
 const ICONS = [192, 512].flatMap((size) =>

@@ -1,5 +1,5 @@
 import { getStaffKey } from '@fitness/contract';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 
 export const staffKeys: Module = {
   routes(routes) {

@@ -1,5 +1,5 @@
 import { listStaffWrites, STAFF_LOG_PAGE_SIZE } from '@fitness/contract';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 
 export const staffLog: Module = {
   routes(routes) {

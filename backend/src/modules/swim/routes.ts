@@ -2,7 +2,7 @@ import { getSwimSession, getSwimTimes } from '@fitness/contract';
 import { endOf } from '@fitness/rules';
 import { DAY, toInstant } from '@fitness/time';
 import { instantRange } from '../../lib/records';
-import type { Module } from '../../server/context';
+import type { Module } from '../../server/module';
 import { swimById, swimsBetween } from './queries';
 
 export const swim: Module = {

@@ -1,18 +1,19 @@
 import type { AddressInfo } from 'node:net';
 import { HttpError } from '@fitness/contract';
 import fastify, { type FastifyInstance } from 'fastify';
-import type { Database } from '../db/database';
-import { vacuumIfRequested } from '../db/vacuum';
-import { Writer } from '../db/writer';
-import type { Integrations } from '../integrations';
-import { centreModules } from '../modules';
-import type { Settings } from '../settings';
-import { AccessLog } from './access-log';
-import { mountApi } from './api';
-import type { Context, Job, Module } from './context';
-import { BODY_LIMIT_KB, failureHandler } from './failures';
-import { LogStream } from './log-stream';
-import { mountWebApp, type WebRoots } from './web';
+import type { Database } from './db/database';
+import { vacuumIfRequested } from './db/vacuum';
+import { Writer } from './db/writer';
+import type { Integrations } from './integrations';
+import { centreModules } from './modules';
+import { AccessLog } from './server/access-log';
+import { mountApi } from './server/api';
+import type { Context, Job } from './server/context';
+import { BODY_LIMIT_KB, failureHandler } from './server/failures';
+import { LogStream } from './server/log-stream';
+import type { Module } from './server/module';
+import { mountWebApp, type WebRoots } from './server/web';
+import type { Settings } from './settings';
 
 /** Longer than a write waits for the lock. A connection still open by then is getting nowhere. */
 const STALLED_AFTER_MS = 5000;

@@ -87,11 +87,11 @@ export interface Tables {
   };
   /** A sign-in on its way through Apple's web page. */
   webSignIns: {
-    /** Of the `state` until Apple answers, and then of the one-time code. */
+    /** Of the `state` until Apple responds, and then of the one-time code. */
     secretHash: string;
     nonceHash: string;
     fromPath: string | null;
-    /** Apple's answer, encrypted with the one-time code. */
+    /** Apple's response, encrypted with the one-time code. */
     sealed: string | null;
     expiresAt: string;
   };
@@ -125,7 +125,7 @@ export interface Tables {
     /** JSON */
     changes: string;
   };
-  /** `owner` is a member's or a staff key's id. `answer` is JSON. */
+  /** `owner` is a member's or a staff key's id. `answer` is the response, as JSON. */
   idempotency: { owner: string; key: string; request: string; answer: string; createdAt: string };
   membershipTypes: Withdrawable & {
     id: string;

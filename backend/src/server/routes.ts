@@ -1,6 +1,5 @@
 import {
   type Endpoint,
-  errorBody,
   fileTooLarge,
   HttpError,
   MEGABYTE,
@@ -13,10 +12,8 @@ import type {
   FastifyInstance,
   FastifyReply,
   FastifyRequest,
-  FastifySchema,
   RouteShorthandOptions,
 } from 'fastify';
-import { z } from 'zod';
 import type { Reader, Transaction } from '../db/tables';
 import { found } from '../lib/records';
 import { type CallerFor, identifier, type Member, type Staff } from './callers';
@@ -25,6 +22,7 @@ import type { Page } from './page';
 import { type PollHandler, pollResponder } from './poll';
 import { type DateRange, PublicCache } from './public-cache';
 import { rateLimiter } from './rate-limits';
+import { schemaOf } from './route-schema';
 import { type StaffTransaction, type StaffWriteResult, writeAsStaff } from './staff-write';
 
 declare module 'fastify' {
@@ -70,7 +68,7 @@ export interface Routes {
     endpoint: E,
     handler: (input: Pick<RouteRequest<E>, 'query'> & ReadAccess<E>) => Promise<ResponseOf<E>>,
   ): void;
-  /** What a cached route now answers to a request with no query. */
+  /** What a cached route now returns for a request with no query. */
   cachedPage(endpoint: Endpoint): Promise<Page>;
   /** A read that every open app repeats: it costs no database work while nothing is personal. */
   polled<E extends Endpoint & { access: 'optional'; method: 'GET' }>(
@@ -102,35 +100,6 @@ export interface Routes {
 
 const ID = /^[\w-]{1,64}$/;
 
-const FILE = z.any().meta({ type: 'string', format: 'binary' });
-
-function schemaOf({
-  path,
-  summary,
-  access,
-  query,
-  body,
-  upload,
-  response,
-}: Endpoint): FastifySchema {
-  const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, z.string()]);
-  return {
-    summary,
-    tags: [access],
-    security: {
-      public: [],
-      optional: [{}, { bearer: [] }],
-      member: [{ bearer: [] }],
-      staff: [{ bearer: [] }],
-    }[access],
-    ...(names.length > 0 && { params: z.object(Object.fromEntries(names)) }),
-    ...(query && { querystring: query }),
-    ...(body && { body }),
-    ...(upload && { consumes: ['application/octet-stream'], body: FILE }),
-    response: { ...(response ? { 200: response } : { 204: z.undefined() }), default: errorBody },
-  } as FastifySchema;
-}
-
 function routeRequest<E extends Endpoint>(request: FastifyRequest): RouteRequest<E> {
   const { params, query, body, caller } = request;
   if (!Object.values(params as Record<string, string>).every((id) => ID.test(id))) {
@@ -140,7 +109,7 @@ function routeRequest<E extends Endpoint>(request: FastifyRequest): RouteRequest
 }
 
 /** How a request fails when its member's rows have gone since it was admitted. */
-function mayBeErased(error: unknown): boolean {
+function mayBeDeleted(error: unknown): boolean {
   return !(error instanceof HttpError) || ['not_found', 'membership_required'].includes(error.code);
 }
 
@@ -189,7 +158,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
           return reply.send((await respond(request, reply)) ?? undefined);
         } catch (error) {
           // A deleted account makes this a 401.
-          if (access === 'member' && mayBeErased(error)) {
+          if (access === 'member' && mayBeDeleted(error)) {
             await identify(endpoint, request.headers.authorization);
           }
           throw error;

@@ -1,5 +1,6 @@
 import { addDays, fromDublin, inDublin, toInstant, weekdayOf } from '@fitness/time';
 import type { Kysely } from 'kysely';
+import { groupBy } from '../../lib/group-by';
 import { startingAt } from './columns';
 
 type Row = { id: string; startsAt: string; [column: string]: string | number | null };
@@ -46,11 +47,8 @@ export async function addSeriesValues(untyped: Kysely<unknown>): Promise<void> {
   for (const table of ['classSessions', 'swimSessions'] as const) {
     await db.schema.alterTable(table).addColumn('seriesValues', 'text', startingAt('{}')).execute();
     const rows = await db.selectFrom(table).selectAll().where('seriesId', 'is not', null).execute();
-    const bySeries = new Map<unknown, Row[]>();
-    for (const row of (rows as Row[]).sort((a, b) => (a.id < b.id ? -1 : 1))) {
-      bySeries.set(row.seriesId, [...(bySeries.get(row.seriesId) ?? []), row]);
-    }
-    for (const series of bySeries.values()) {
+    const inOrder = (rows as Row[]).sort((a, b) => (a.id < b.id ? -1 : 1));
+    for (const series of groupBy(inOrder, (row) => row.seriesId).values()) {
       for (const [week, values] of seriesValuesOf(series, FIELDS[table]).entries()) {
         if (Object.keys(values).length === 0) continue;
         await db

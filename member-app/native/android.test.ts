@@ -53,7 +53,7 @@ test('Android opens its scheme and the shared links', async () => {
       ),
     ].join(' '),
   );
-  const links = ['/class/.*', '/swim/.*', '/news/.*', '/offer/.*', '/centre'];
+  const links = ['/class/.*', '/swim/.*', '/news/.*', '/offer/.*', '/centre', '/code'];
   assert.deepEqual(filters.sort(), [
     'android.intent.action.MAIN',
     'android.intent.action.VIEW examplesport',

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { HOUR } from '@fitness/time';
 import { encrypt, getVapidHeaders, type VapidKeys } from 'web-push';
 import type { Reader } from '../db/tables';
@@ -51,10 +52,15 @@ function webPushSender({ keys, subject, standIn, timeoutMs }: WebPushOptions): W
     return signature;
   }
 
+  // Encrypting a whole batch at once would hold up every request, so each push takes its own turn.
+  let turn: Promise<void> = Promise.resolve();
+
   return {
     publicKey: keys.publicKey,
     accepts: (token) => readSubscription(token, standIn) !== undefined,
     async send(push, now) {
+      turn = turn.then(() => setImmediate());
+      await turn;
       // Checked again, since it may have been stored under other settings.
       const to = readSubscription(push.token, standIn);
       if (!to) return { outcome: 'rejected', reason: 'Not a browser maker’s push service' };

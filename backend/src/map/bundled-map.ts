@@ -43,17 +43,18 @@ function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-/** Centres the entrance, then narrows and slides the view to stay on what was exported. */
-function frameCard(entrance: Coordinates, coverage: MapBounds[], widthMetres: number): Frame {
-  const covered = projectBounds(groundFrame(entrance, 0), ...coverage);
+/** Centres the entrance, then narrows and slides the view to stay on what the file says was exported. */
+function frameCard(entrance: Coordinates, stated: MapBounds[], widthMetres: number): Frame {
+  const ground = groundFrame(entrance, widthMetres);
+  const covered = stated.length > 0 ? projectBounds(ground, ...stated) : ground.canvas;
   const { width, height } = sizeOfBox(covered);
   const scale =
     WIDTH / clamp(Math.min(width, (height * WIDTH) / HEIGHT), NARROWEST_METRES, widthMetres);
   const slid = slideWithin(covered, WIDTH / scale, HEIGHT / scale);
   const left = -clamp(-slid.left * scale, PIN_AREA.left, PIN_AREA.right) / scale;
   const top = -clamp(-slid.top * scale, PIN_AREA.top, PIN_AREA.bottom) / scale;
-  const ground = { left, top, right: left + WIDTH / scale, bottom: top + HEIGHT / scale };
-  return canvasFrame(entrance, ground, scale);
+  const shown = { left, top, right: left + WIDTH / scale, bottom: top + HEIGHT / scale };
+  return canvasFrame(entrance, shown, scale);
 }
 
 function rasteriseSmall(svg: string): Picture {
@@ -73,7 +74,7 @@ export function makeBundledMap(
   name?: string,
 ): BundledMap {
   const coverage = coverageOf(osm, entrance);
-  const frame = frameCard(entrance, coverage, widthMetres);
+  const frame = frameCard(entrance, osm.bounds, widthMetres);
   const { svg, labels, site } = drawMap(osm, coverage, frame, { name, reserved: CONTROLS });
   const { png, width, height } = rasteriseSmall(svg);
 

@@ -178,3 +178,18 @@ test('the words name the ways, turns, gates, crossings and buildings passed', ()
     'The entrance is 10 m to your right.',
   ]);
 });
+
+test('a roundabout is one instruction', () => {
+  const sketch = new Sketch()
+    .way({ highway: 'residential' }, line(0, 200, 0, 120))
+    .way({ highway: 'primary', junction: 'roundabout' }, line(0, 120, -20, 100, 0, 80))
+    .way({ highway: 'residential' }, line(-20, 100, -90, 100))
+    .way({ highway: 'residential' }, line(0, 80, 0, 0))
+    .node(stop('Stop'), [0, 200]);
+  expect(walksOf(sketch)[0]?.directions).toEqual([
+    'Head north along the road for 80 m.',
+    'Go round the roundabout.',
+    'Bear left along the road for 80 m.',
+    'You are at the entrance.',
+  ]);
+});

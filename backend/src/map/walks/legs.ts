@@ -47,6 +47,7 @@ function isRoad(tags: Tags): boolean {
 }
 
 function nounFor(tags: Tags): string {
+  if (tags.junction === 'roundabout') return 'roundabout';
   if (tags.footway === 'sidewalk') return 'pavement';
   if (tags.highway === 'cycleway') return 'cycle path';
   if (tags.service === 'parking_aisle') return 'car park aisle';
@@ -96,7 +97,7 @@ function edgeLegs(
     return {
       line,
       course: line,
-      isNamed: !!(road ?? tags.name),
+      isNamed: !!(road ?? tags.name ?? tags.junction),
       way: road ?? wayName(tags),
       surface: isSteps(tags) ? 'steps' : isSquare(tags) ? 'square' : 'way',
       slope: up === undefined || !isSteps(tags) ? undefined : up ? 'up' : 'down',

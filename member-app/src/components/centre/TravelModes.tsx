@@ -23,7 +23,7 @@ export function TravelModes(): ReactNode {
             style={[styles.mode, checked && styles.checked]}
           >
             <Icon glyph={TRAVEL_LABELS[mode].icon} color={palette[tone].text} />
-            <Text variant="caption" tone={tone} style={styles.label}>
+            <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
               {TRAVEL_LABELS[mode].label}
             </Text>
           </Touchable>

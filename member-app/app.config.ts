@@ -53,7 +53,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name,
   slug: 'fitness-booking',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: env.APP_SCHEME || 'sportscentre',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

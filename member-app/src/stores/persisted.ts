@@ -9,7 +9,7 @@ interface PersistedStoreOptions<State> {
   /** Saved state that does not match gives way to `initial`. */
   schema: z.ZodType<State>;
   initial: State;
-  /** Queries what version 0.1.0 saved, where that was not the state as JSON. */
+  /** Reads what version 0.1.0 saved, where that was not the state as JSON. */
   migrateText?: (text: string) => unknown;
 }
 

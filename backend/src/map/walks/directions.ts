@@ -47,7 +47,7 @@ function movement(leg: Leg, previous: Leg | undefined): string {
     const steps = slope ? `go ${slope} the steps` : 'take the steps';
     return turn ? `${turn} and ${steps}` : steps;
   }
-  if (way === 'the roundabout') return 'go round the roundabout';
+  if (surface === 'roundabout') return 'go round the roundabout';
   const along = way ? ` ${surface === 'square' ? 'across' : 'along'} ${way}` : '';
   return `${previous ? (turn ?? 'continue') : heading}${along} for ${length}`;
 }

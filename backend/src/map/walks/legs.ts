@@ -12,7 +12,7 @@ export interface Leg {
   /** "College Road", "the path". None for a link between a place and a path. */
   way: string | undefined;
   isNamed: boolean;
-  surface: 'way' | 'square' | 'steps';
+  surface: 'way' | 'square' | 'steps' | 'roundabout';
   /** For steps, where the export says. */
   slope: 'up' | 'down' | undefined;
   /** The gate at which it starts. */
@@ -47,7 +47,6 @@ function isRoad(tags: Tags): boolean {
 }
 
 function nounFor(tags: Tags): string {
-  if (tags.junction === 'roundabout') return 'roundabout';
   if (tags.footway === 'sidewalk') return 'pavement';
   if (tags.highway === 'cycleway') return 'cycle path';
   if (tags.service === 'parking_aisle') return 'car park aisle';
@@ -57,6 +56,12 @@ function nounFor(tags: Tags): string {
 
 function isSquare({ area, type }: Tags): boolean {
   return area === 'yes' || type === 'multipolygon';
+}
+
+function surfaceOf(tags: Tags): Leg['surface'] {
+  if (isSteps(tags)) return 'steps';
+  if (tags.junction === 'roundabout') return 'roundabout';
+  return isSquare(tags) ? 'square' : 'way';
 }
 
 function wayName(tags: Tags): string | undefined {
@@ -97,9 +102,9 @@ function edgeLegs(
     return {
       line,
       course: line,
-      isNamed: !!(road ?? tags.name ?? tags.junction),
+      isNamed: !!(road ?? tags.name),
       way: road ?? wayName(tags),
-      surface: isSteps(tags) ? 'steps' : isSquare(tags) ? 'square' : 'way',
+      surface: surfaceOf(tags),
       slope: up === undefined || !isSteps(tags) ? undefined : up ? 'up' : 'down',
       gate: index > 0 ? gateName(graph.getNodeAttribute(from, 'tags')) : undefined,
       crossings: offRoad ? roads.filter((name) => name !== false && name !== undefined) : [],
@@ -124,6 +129,7 @@ export function legsOf(
   for (const [index, edge] of edgeLegs(graph, nodes, roadBeside).entries()) {
     const last = split.at(-1);
     const turns =
+      edge.surface !== 'roundabout' &&
       graph.degree(nodes[index]) > 2 &&
       Math.abs(turnBetween(points.slice(0, index + 1), points.slice(index))) >= TURN;
     if (last && continues(last, edge) && !turns) split[split.length - 1] = join(last, edge);

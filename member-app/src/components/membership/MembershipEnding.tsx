@@ -1,4 +1,4 @@
-import { canRenew, endDayLabel, isCovered, paidUntil, renewalOpens } from '@fitness/rules';
+import { canRenew, endDayLabel, paidUntil, renewalOpens } from '@fitness/rules';
 import { dateLabel } from '@fitness/time';
 import { Button, Callout } from '@fitness/ui';
 import type { ReactNode } from 'react';
@@ -36,8 +36,13 @@ export function MembershipEnding({ forClass }: MembershipEndingProps): ReactNode
       )
     );
   }
+  // Staff have ended the one that a renewal was to follow.
+  if (membership?.startDate && membership.startDate > today) {
+    const title = `You can book from ${dateLabel(membership.startDate)}, when your membership starts`;
+    return forClass && <Callout tone="caution" title={title} />;
+  }
   const endsFirst = !!forClass && lastDay < forClass.date;
-  const isRenewable = canRenew(held, today) || (isPending && isCovered(held, today));
+  const isRenewable = canRenew(held, today) || isPending;
   if (!endsFirst && !(isRenewable && today >= renewalOpens(lastDay))) return null;
 
   const ends = `Your membership ends ${endDayLabel(lastDay, today)}`;

@@ -13,12 +13,14 @@ import { runInWorker } from '../../lib/worker';
 import type { Module } from '../../server/module';
 import { markNew } from '../scheduling/new-classes';
 import { planClasses, saveClasses } from './classes/plan';
+import { collectGarbage } from './collect-garbage';
 import { finishImports, runFollowUps } from './members/follow-ups';
 import { planMembers, saveMembers } from './members/plan';
 import { ImportQueue, type Report } from './queue';
 import type { SpreadsheetResults, SpreadsheetTask } from './spreadsheet.worker';
 
 const WORKER = new URL('./spreadsheet.worker', import.meta.url);
+const LONG_FILE_BYTES = 500_000;
 
 interface Upload {
   file: Buffer;
@@ -42,6 +44,8 @@ export const imports: Module = {
       // The console drops a preview when staff change a column, and the next waits behind it.
       if (request.socket.destroyed) throw new HttpError('invalid', 'The request was abandoned');
       if (bytes.length === 0) throw rowProblems([{ row: 1, message: 'The file is empty' }]);
+      // What a long preview has left would otherwise stay beside the worker's own memory.
+      if (task !== 'layout' && bytes.length > LONG_FILE_BYTES) collectGarbage();
       report('reading');
       const input: SpreadsheetTask = {
         task,

@@ -1,6 +1,7 @@
-import { dateLabel, MINUTE } from '@fitness/time';
+import { dateLabel, MINUTE, toInstant } from '@fitness/time';
+import type { Selectable } from 'kysely';
 import { recordChange } from '../../../db/changes';
-import type { Transaction } from '../../../db/tables';
+import type { Tables, Transaction } from '../../../db/tables';
 import type { Context, Job } from '../../../server/context';
 import { indexMembers } from '../../member-index/terms';
 import { promoteMembers } from '../../memberships/settle';
@@ -8,30 +9,29 @@ import { notifyMembers } from '../../notices/notify';
 
 // What follows from an import is most of its writing: the search index, notices and promotions.
 // The import commits a list of it, which is worked off in short transactions between bookings.
+// No query here joins: just after an import, PostgreSQL still plans for nearly empty tables.
 
 /** Each commit rewrites pages all over the search index, so smaller batches take far longer in all. */
 const BATCH = 1000;
 
-async function afterDetails(trx: Transaction, userIds: string[], now: number): Promise<void> {
-  const members = await trx.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
-  await indexMembers(trx, members);
-  const account = members.filter(({ firstSignInAt }) => firstSignInAt).map(({ id }) => id);
-  if (account.length > 0) await recordChange(trx, { account }, now);
-}
+type Member = Selectable<Tables['users']>;
 
-async function afterMembership(trx: Transaction, userIds: string[], now: number): Promise<void> {
+const signedIn = (members: Member[]): string[] =>
+  members.filter(({ firstSignInAt }) => firstSignInAt).map(({ id }) => id);
+
+async function notifyOfPeriods(trx: Transaction, userIds: string[], now: number): Promise<void> {
+  if (userIds.length === 0) return;
   const periods = await trx
     .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['users.id as userId', 'memberships.name', 'endDate'])
-    .where('users.id', 'in', userIds)
-    .where('firstSignInAt', 'is not', null)
-    .where('source', '=', 'import')
-    .where('status', '=', 'active')
-    .orderBy('memberships.id')
+    .select(['userId', 'name', 'endDate', 'source', 'status'])
+    .where('userId', 'in', userIds)
+    .orderBy('id')
     .execute();
-  const latest = new Map(periods.map((period) => [period.userId, period]));
-  const notices = [...latest.values()].map(({ userId, name, endDate }) => ({
+  const imported = periods.filter(
+    ({ source, status }) => source === 'import' && status === 'active',
+  );
+  const latest = new Map(imported.map((period) => [period.userId ?? '', period]));
+  const notices = [...latest].map(([userId, { name, endDate }]) => ({
     userId,
     kind: 'membership' as const,
     title: 'Your membership was updated',
@@ -39,14 +39,35 @@ async function afterMembership(trx: Transaction, userIds: string[], now: number)
     path: '/account',
   }));
   await notifyMembers(trx, notices, now);
-  await promoteMembers(trx, now, userIds);
+}
+
+async function afterMembership(trx: Transaction, members: Member[], now: number): Promise<void> {
+  await notifyOfPeriods(trx, signedIn(members), now);
+  const entries = await trx
+    .selectFrom('bookings')
+    .select('userId')
+    .distinct()
+    .where(
+      'userId',
+      'in',
+      members.map(({ id }) => id),
+    )
+    .where('startsAt', '>', toInstant(now))
+    .where('status', '=', 'waitlisted')
+    .execute();
+  if (entries.length > 0)
+    await promoteMembers(
+      trx,
+      now,
+      entries.map(({ userId }) => userId),
+    );
 }
 
 /** Returns how many it did. */
 async function followUpBatch(trx: Transaction, now: number): Promise<number> {
   for (const [task, followUp] of [
     ['membership', afterMembership],
-    ['details', afterDetails],
+    ['details', indexMembers],
   ] as const) {
     const rows = await trx
       .selectFrom('importFollowUps')
@@ -57,7 +78,10 @@ async function followUpBatch(trx: Transaction, now: number): Promise<number> {
       .execute();
     if (rows.length === 0) continue;
     const userIds = rows.map(({ userId }) => userId);
-    await followUp(trx, userIds, now);
+    const members = await trx.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
+    await followUp(trx, members, now);
+    const account = signedIn(members);
+    if (account.length > 0) await recordChange(trx, { account }, now);
     await trx
       .deleteFrom('importFollowUps')
       .where('task', '=', task)

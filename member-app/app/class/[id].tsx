@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ClassActions } from '@/components/booking/ClassActions';
 import { ClassActionsPlaceholder } from '@/components/booking/ClassActionsPlaceholder';
+import { ClassAdviceInPage } from '@/components/booking/ClassAdviceInPage';
 import { ClassAbout } from '@/components/classes/ClassAbout';
 import { CATEGORIES } from '@/components/classes/categories';
 import { sharedClass } from '@/components/classes/labels';
@@ -37,6 +38,7 @@ export default function ClassDetail(): ReactNode {
       queries={[query, ownBookings, account]}
       footer={details && (actions ?? <ClassActionsPlaceholder />)}
     >
+      {details && member && <ClassAdviceInPage {...details} member={member} now={now} />}
       <QueryBoundary query={query} missing="Class not found">
         {(data) => <ClassAbout {...data} member={member ?? VISITOR} now={now} />}
       </QueryBoundary>

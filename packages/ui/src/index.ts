@@ -26,3 +26,4 @@ export * from './forms/TextField';
 export * from './theme/themed';
 export * from './theme/tokens';
 export * from './theme/UiProvider';
+export * from './theme/useLargeText';

@@ -19,7 +19,7 @@ export function Ring({ week, size, children }: RingProps): ReactNode {
   const { neutral, accentDisplay } = usePalette();
   const share = Math.min(week.activeMinutes / week.goalMinutes, 1);
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
+    <View testID="ring" style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle {...TRACK} stroke={neutral.tint} />

@@ -1,7 +1,17 @@
 import type { OwnBooking } from '@fitness/contract';
 import { cancelsLate, decideCancel, isLive, type Viewer } from '@fitness/rules';
 import { inDublin, monthLabel } from '@fitness/time';
-import { Button, Card, Pill, radius, space, Text, Touchable, themed } from '@fitness/ui';
+import {
+  Button,
+  Card,
+  Pill,
+  radius,
+  space,
+  Text,
+  Touchable,
+  themed,
+  useLargeText,
+} from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -67,18 +77,21 @@ export function BookingCard(props: BookingCardProps): ReactNode {
   const { booking, name, now } = props;
   const styles = useStyles();
   const { session } = booking;
+  const large = useLargeText();
   const { date } = inDublin(session.startsAt);
   const when = whenLabel(session, now);
   const badge = bookingBadge(booking, session, now);
   return (
     <Card flush>
       <Touchable role="link" onPress={() => router.push(`/class/${session.id}`)} style={styles.top}>
-        <View style={styles.date}>
-          <Text variant="label" tone="accent">
-            {monthLabel(date).slice(0, 3)}
-          </Text>
-          <Text variant="headline">{Number(date.slice(8))}</Text>
-        </View>
+        {!large && (
+          <View style={styles.date}>
+            <Text variant="label" tone="accent">
+              {monthLabel(date).slice(0, 3)}
+            </Text>
+            <Text variant="headline">{Number(date.slice(8))}</Text>
+          </View>
+        )}
         <View style={styles.text}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="secondary">
@@ -113,7 +126,7 @@ const useStyles = themed((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  action: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  action: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   stack: { gap: space.sm },
-  note: { flex: 1 },
+  note: { flex: 1, minWidth: 140 },
 }));

@@ -1,4 +1,5 @@
 import { openingReminderAt, type Viewer } from '@fitness/rules';
+import { useLargeText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import type { ClassDetails } from '@/hooks/classes';
@@ -22,7 +23,7 @@ export function ClassActions(props: ClassActionsProps): ReactNode {
   const situation = useSituation(session, classType.name, member, now);
   const { write } = situation;
   const { height } = useWindowDimensions();
-  const advice = classAdvice(situation);
+  const advice = useLargeText() ? undefined : classAdvice(situation);
   const canRemind =
     session.status === 'scheduled' && !situation.held && now < openingReminderAt(session);
   return (

@@ -17,7 +17,8 @@ interface StartRowProps {
 export function StartRow({ walk, route, checked, onPress }: StartRowProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const details = [walkLengthLabel(route.metres), route.hasSteps && 'steps'].filter(Boolean);
+  // No-break spaces keep the time and distance on one line.
+  const length = walkLengthLabel(route.metres).replaceAll(' ', '\u00a0');
   return (
     <Touchable
       role="radio"
@@ -34,8 +35,7 @@ export function StartRow({ walk, route, checked, onPress }: StartRowProps): Reac
         <Text variant="smallStrong" style={styles.name}>
           {walk.name}
         </Text>
-        {/* No-break spaces keep the time and distance on one line. */}
-        {` · ${details.join(' · ').replaceAll(' ', '\u00a0')}`}
+        {` · ${length}${route.hasSteps ? ' · steps' : ''}`}
       </Text>
       {checked && <Icon glyph={Check} size={18} color={palette.accent.text} />}
     </Touchable>

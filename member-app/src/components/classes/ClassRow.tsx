@@ -1,6 +1,6 @@
 import type { ClassSession } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
-import { Card, type PillProps, space, Text, themed } from '@fitness/ui';
+import { Card, type PillProps, space, Text, themed, useLargeText } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Badges } from './Badges';
@@ -18,12 +18,13 @@ interface ClassRowProps {
 export function ClassRow({ session, title, badges, mine, onPress }: ClassRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const large = useLargeText();
   const { time } = inDublin(session.startsAt);
   const { instructorName, room, durationMin } = session;
   const struck = session.status === 'cancelled' && styles.struck;
   return (
-    <Card onPress={onPress} style={[styles.row, mine && styles.mine]}>
-      <View style={[styles.when, { minWidth: 62 * fontScale }]}>
+    <Card onPress={onPress} style={[large ? styles.stack : styles.row, mine && styles.mine]}>
+      <View style={large ? styles.whenAbove : [styles.when, { minWidth: 62 * fontScale }]}>
         <Text variant="strong" style={[styles.time, struck]}>
           {time}
         </Text>
@@ -31,8 +32,8 @@ export function ClassRow({ session, title, badges, mine, onPress }: ClassRowProp
           {durationMin} min
         </Text>
       </View>
-      <View style={styles.rest}>
-        <View style={[styles.what, { minWidth: Math.min(120 * fontScale, 150) }]}>
+      <View style={large ? styles.stack : styles.rest}>
+        <View style={!large && [styles.what, { minWidth: Math.min(120 * fontScale, 150) }]}>
           <Text variant="strong" style={struck}>
             {title}
           </Text>
@@ -48,6 +49,13 @@ export function ClassRow({ session, title, badges, mine, onPress }: ClassRowProp
 
 const useStyles = themed((palette) => ({
   row: { flexDirection: 'row', gap: space.md },
+  stack: { gap: space.xs },
+  whenAbove: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
   mine: { borderColor: palette.good.text },
   when: { paddingRight: space.sm, borderRightWidth: 1, borderColor: palette.border },
   time: { fontVariant: ['tabular-nums'] },

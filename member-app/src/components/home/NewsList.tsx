@@ -1,7 +1,7 @@
 import type { NewsItem } from '@fitness/contract';
 import { summaryOf } from '@fitness/text';
 import { inDublin, nearDayLabel } from '@fitness/time';
-import { Card, RowGroup, radius, Section, space, Text, Touchable } from '@fitness/ui';
+import { Card, RowGroup, radius, Section, space, Text, Touchable, useLargeText } from '@fitness/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,17 +49,20 @@ function LeadStory({ item, now }: StoryProps): ReactNode {
 }
 
 function Story({ item, now }: StoryProps): ReactNode {
+  const large = useLargeText();
   return (
     <Touchable role="link" onPress={opens(item)} style={styles.story}>
       <View style={styles.text}>
         <Dateline item={item} now={now} />
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={large ? 6 : 3}>
           {item.title}
         </Text>
       </View>
-      <View style={styles.thumbnail}>
-        <Hero {...artworkOf(item)} />
-      </View>
+      {!large && (
+        <View style={styles.thumbnail}>
+          <Hero {...artworkOf(item)} />
+        </View>
+      )}
     </Touchable>
   );
 }

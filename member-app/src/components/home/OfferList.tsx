@@ -1,6 +1,16 @@
 import type { Offer } from '@fitness/contract';
 import { inDublin } from '@fitness/time';
-import { Icon, radius, Section, space, Text, Touchable, themed, usePalette } from '@fitness/ui';
+import {
+  Icon,
+  radius,
+  Section,
+  space,
+  Text,
+  Touchable,
+  themed,
+  useLargeText,
+  usePalette,
+} from '@fitness/ui';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ticket from 'lucide-react-native/icons/ticket-percent';
@@ -11,6 +21,7 @@ import { untilLabel } from './labels';
 export function OfferList({ offers, now }: { offers: Offer[]; now: number }): ReactNode {
   const styles = useStyles();
   const ink = usePalette().accent.text;
+  const large = useLargeText();
   if (offers.length === 0) return null;
   return (
     <Section title="Offers">
@@ -21,9 +32,9 @@ export function OfferList({ offers, now }: { offers: Offer[]; now: number }): Re
           onPress={() => router.push(`/offer/${offer.id}`)}
           style={styles.offer}
         >
-          <Icon glyph={Ticket} size={26} color={ink} />
+          {!large && <Icon glyph={Ticket} size={26} color={ink} />}
           <View style={styles.text}>
-            <Text variant="strong" numberOfLines={3}>
+            <Text variant="strong" numberOfLines={large ? 6 : 3}>
               {offer.title}
             </Text>
             <Text variant="small" tone="accent">

@@ -57,7 +57,13 @@ export function FullMap({ centre, map, room }: FullMapProps): ReactNode {
         </GestureHandlerRootView>
         <View style={panel}>
           <View style={styles.header}>
-            <Text variant="strong" level={1} numberOfLines={2} style={styles.title}>
+            <Text
+              variant="strong"
+              level={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
               {room?.name ?? 'Getting here'}
             </Text>
             <View style={styles.credit}>

@@ -10,7 +10,12 @@ const LICENCE = 'https://www.openstreetmap.org/copyright';
 export function MapCredit({ map }: { map: DisplayedMap }): ReactNode {
   const { attribution, sample } = map;
   const text = (
-    <Text variant="caption" tone="secondary" style={[styles.text, !sample && styles.underlined]}>
+    <Text
+      variant="caption"
+      tone="secondary"
+      maxFontSizeMultiplier={1.2}
+      style={[styles.text, !sample && styles.underlined]}
+    >
       {attribution}
     </Text>
   );

@@ -9,6 +9,7 @@ import {
   Text,
   type Tone,
   Touchable,
+  useLargeText,
   usePalette,
 } from '@fitness/ui';
 import { router } from 'expo-router';
@@ -62,11 +63,14 @@ export function NoticeRow({
   const [glyph, tone] = LOOKS[notice.kind] ?? LOOKS.message;
   const { text, tint } = usePalette()[notice.outdated ? 'neutral' : tone];
   const { date, time } = inDublin(notice.createdAt);
+  const large = useLargeText();
   const content = (
     <>
-      <View style={[styles.badge, { backgroundColor: tint }]}>
-        <Icon glyph={glyph} size={18} color={text} />
-      </View>
+      {!large && (
+        <View style={[styles.badge, { backgroundColor: tint }]}>
+          <Icon glyph={glyph} size={18} color={text} />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="strong">{notice.title}</Text>
         <Text variant="small">{notice.body}</Text>

@@ -1,4 +1,4 @@
-import { radius, space, TARGET, Title, type TitleProps, themed } from '@fitness/ui';
+import { radius, space, TARGET, Title, type TitleProps, themed, useLargeText } from '@fitness/ui';
 import type { Href } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -30,7 +30,9 @@ const HERO_HEIGHT = 190;
 
 /** The frame of every screen above the tabs. */
 export function DetailScreen(props: DetailScreenProps): ReactNode {
-  const { label, title, accent, parent, hero, share, footer, queries = [], children } = props;
+  const { label, title, accent, parent, share, footer, queries = [], children } = props;
+  // With large text, the picture and a footer would leave no room for the page.
+  const hero = useLargeText() && footer ? undefined : props.hero;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refresh = useRefresh(queries, props.onRefresh);

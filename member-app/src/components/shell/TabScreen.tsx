@@ -1,4 +1,4 @@
-import { space, TARGET, Text, Title, type TitleProps, themed } from '@fitness/ui';
+import { space, TARGET, Text, Title, type TitleProps, themed, useLargeText } from '@fitness/ui';
 import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -33,12 +33,14 @@ export function TabScreen(props: TabScreenProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
   const { height, fontScale } = useWindowDimensions();
-  const titleIsFixed = !!pinned && height / fontScale >= FIXED_TITLE_MIN_HEIGHT;
+  const large = useLargeText();
+  const topLineIsFixed = !!pinned && !large;
+  const titleIsFixed = topLineIsFixed && height / fontScale >= FIXED_TITLE_MIN_HEIGHT;
 
   const topLine = (
     <View style={styles.topLine}>
       <Text variant="label" tone="secondary" style={styles.label}>
-        {label}
+        {!large && label}
       </Text>
       <DemoBadge />
       {tools}
@@ -47,7 +49,7 @@ export function TabScreen(props: TabScreenProps): ReactNode {
   );
   const heading = (
     <View style={styles.heading}>
-      <Title title={title} accent={accent} />
+      <Title label={large ? label : undefined} title={title} accent={accent} />
     </View>
   );
   const bar = (
@@ -60,7 +62,7 @@ export function TabScreen(props: TabScreenProps): ReactNode {
     <Page name={[title, accent].join(' ').trim()}>
       {/* Android drops taps on a sticky header after a scroll, so controls stay outside it. */}
       <View style={{ paddingTop: insets.top }}>
-        {!!pinned && topLine}
+        {topLineIsFixed && topLine}
         {titleIsFixed && heading}
         {!!pinned && bar}
       </View>
@@ -74,7 +76,7 @@ export function TabScreen(props: TabScreenProps): ReactNode {
         keyboardShouldPersistTaps="handled"
       >
         <View>
-          {!pinned && topLine}
+          {!topLineIsFixed && topLine}
           {!titleIsFixed && heading}
         </View>
         <View>{!pinned && bar}</View>

@@ -9,15 +9,16 @@ export interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A status label on a tinted background. */
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
+export function Pill({ label, tone = 'neutral', icon, ...scaling }: PillProps): ReactNode {
   const { text, tint } = usePalette()[tone];
   return (
     <View style={[styles.pill, { backgroundColor: tint }]}>
       {icon && <Icon glyph={icon} size={13} color={text} />}
-      <Text variant="caption" tone={tone} style={styles.label}>
+      <Text variant="caption" tone={tone} style={styles.label} {...scaling}>
         {label}
       </Text>
     </View>

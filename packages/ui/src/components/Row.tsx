@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { usePalette } from '../theme/themed';
 import { radius, space } from '../theme/tokens';
+import { useLargeText } from '../theme/useLargeText';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -25,14 +26,16 @@ export function Row(props: RowProps): ReactNode {
   const { title, detail, icon, danger, end, onPress, role = 'link' } = props;
   const palette = usePalette();
   const { text, tint } = palette[danger ? 'bad' : 'neutral'];
+  const large = useLargeText();
+  const style = [styles.row, large && styles.wrapped];
   const content = (
     <>
-      {icon && (
+      {icon && !large && (
         <View style={[styles.badge, { backgroundColor: tint }]}>
           <Icon glyph={icon} size={18} color={text} />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, large && styles.wide]}>
         <Text variant="strong" tone={danger ? 'bad' : undefined}>
           {title}
         </Text>
@@ -49,11 +52,11 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return onPress ? (
-    <Touchable role={role} onPress={onPress} style={styles.row}>
+    <Touchable role={role} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -85,5 +88,8 @@ const styles = StyleSheet.create({
   },
   badge: { padding: 9, borderRadius: radius.pill },
   text: { flex: 1 },
+  // With large text, an `end` that would squeeze the words goes under them.
+  wrapped: { flexWrap: 'wrap' },
+  wide: { minWidth: 200 },
   line: { height: 1, marginHorizontal: space.lg },
 });

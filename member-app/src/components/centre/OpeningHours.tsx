@@ -1,5 +1,5 @@
 import { comingHours, type DayHours, type Hours, openSpanLabel } from '@fitness/rules';
-import { dayLabel, daysBetween, inDublin, WEEKDAYS, weekdayOf } from '@fitness/time';
+import { dayLabel, inDublin, WEEKDAYS, weekdayOf } from '@fitness/time';
 import { Card, Pill, radius, Section, space, Text, themed } from '@fitness/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -37,8 +37,6 @@ export function OpeningHours({ hours, now }: { hours: Hours; now: number }): Rea
   const styles = useStyles();
   const { overnight, week, later } = comingHours(hours, now);
   const today = inDublin(now).date;
-  const dated = (date: string): string =>
-    daysBetween(today, date) < 300 ? dayLabel(date) : `${dayLabel(date)} ${date.slice(0, 4)}`;
   const list = (days: DayHours[], first?: ReactNode): ReactNode => (
     <Card flush>
       <View role="list" style={styles.list}>
@@ -48,7 +46,7 @@ export function OpeningHours({ hours, now }: { hours: Hours; now: number }): Rea
             key={day.date}
             day={day}
             today={day.date === today}
-            name={day.exception ? dated(day.date) : (WEEKDAYS[weekdayOf(day.date)] ?? '')}
+            name={day.exception ? dayLabel(day.date, today) : (WEEKDAYS[weekdayOf(day.date)] ?? '')}
           />
         ))}
       </View>

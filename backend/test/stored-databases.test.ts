@@ -8,6 +8,8 @@ import { openCentre } from './centre';
 import { onPostgres, STORED_RELEASES, storedDatabase } from './databases';
 import { brokenInvariants } from './invariants';
 
+const ROWS = { '0.1.0': { writes: 8, pushes: 3 }, '0.2.0': { writes: 12, pushes: 5 } };
+
 test.each(STORED_RELEASES)('%s opens whole, and can be used', async (release) => {
   const { url, drop } = await storedDatabase(release);
   onTestFinished(drop);
@@ -26,11 +28,11 @@ test.each(STORED_RELEASES)('%s opens whole, and can be used', async (release) =>
   expect((await read(member, '/offers')).offers).toMatchObject([{ title: 'Bring a friend' }]);
   expect((await read(member, '/centre')).centre.name).toBe('Ashgrove Sports Centre');
   const { writes } = await read(staff, '/admin/writes');
-  expect(writes).toHaveLength(8);
+  expect(writes).toHaveLength(ROWS[release].writes);
   expect(writes.map(({ action }) => action)).toContain('Added classes');
   expect(writes.filter(({ action, request }) => action === request)).toEqual([]);
   expect((await read(staff, '/admin/key')).role).toBe('desk');
-  expect(await centre.queued()).toHaveLength(3);
+  expect(await centre.queued()).toHaveLength(ROWS[release].pushes);
   expect(await centre.db.selectFrom('devices').select('news').execute()).toEqual([{ news: 1 }]);
 
   const [booking] = (await read(member, '/me/bookings')).bookings;
@@ -46,6 +48,26 @@ test.each(STORED_RELEASES)('%s opens whole, and can be used', async (release) =>
   );
   expect(repeat.body.booking).toMatchObject({ id: booking.id, status: 'cancelled' });
   expect(await brokenInvariants(centre.db, centre.clock.now)).toEqual([]);
+});
+
+test('0.2.0’s import, code, notice, closure and calendar feed still work', async () => {
+  const { url, drop } = await storedDatabase('0.2.0');
+  onTestFinished(drop);
+  const { as, visitor } = await openCentre({ url });
+  const [code, feed] = onPostgres
+    ? ['57KJ-Q3K4-P2ZY-YPGK', 'fbc_HWUKZdoZLyQDA4Jvd7kXyez-ObF6VFJjeuNlVGokEnA']
+    : ['0SRD-JNQF-D4QN-JTNF', 'fbc_cQ1dpg2jF9P0HNwhA2lIrtargjmtFta5qd4RCPNkly0'];
+
+  const { token } = (await visitor.post('/auth/code', { code })).body;
+  expect((await as(token).get('/me')).body).toMatchObject({
+    user: { name: 'Éadaoin Ní Shé', appleSub: null },
+    membership: { status: 'active', endDate: '2027-08-31' },
+  });
+  const { notices } = (await as('fbm_stored').get('/me/notices')).body;
+  expect(notices).toMatchObject([{ kind: 'message', body: 'Bring a towel' }]);
+  const { exceptions } = (await visitor.get('/centre')).body.centre;
+  expect(exceptions).toContainEqual(expect.objectContaining({ date: '2027-02-01', closed: true }));
+  expect((await visitor.get(`/calendar/${feed}.ics`)).body).toContain('BEGIN:VEVENT');
 });
 
 async function allRows({ db }) {

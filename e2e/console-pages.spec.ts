@@ -6,7 +6,7 @@ import { expect, expectAccessible, test } from './support/fixtures';
 test.use(DESKTOP);
 
 async function expectLoadedAndAccessible(page: Page): Promise<void> {
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await expectAccessible(page);
   const beyond = await page.evaluate(() =>
     [...document.querySelectorAll('main *, nav *')]

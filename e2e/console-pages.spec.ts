@@ -1,4 +1,4 @@
-import { getNews, getOffers, getSwimTimes, getTimetable } from '@fitness/contract';
+import { getNews, getOffers, getSwimTimes, getTimetable, registerDevice } from '@fitness/contract';
 import type { Page } from '@playwright/test';
 import { CENTRE_DETAILS, DESKTOP, PHONE, StaffConsole } from './support/console';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -134,13 +134,16 @@ test('markup typed into any field shows as text in both apps', async ({ page, ce
   );
   await expectAsText('Name');
 
+  const member = await centre.addMember(markup('Member'));
+  await member.call(registerDevice, {
+    body: { token: 'phone', platform: 'local', topics: ['news'] },
+  });
   await desk.menu('Push message');
   await desk.fill(typedInto('Title', 'Message'));
   await desk.press('Continue');
   await expectAsText('Title', 'Message');
   await desk.confirm('Send');
 
-  await centre.addMember(markup('Member'));
   await desk.menu('Members');
   await desk.fill({ 'Find a member': markup('Member') });
   await expectAsText('Member');

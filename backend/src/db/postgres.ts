@@ -27,6 +27,11 @@ async function checkEncoding(db: Kysely<unknown>): Promise<void> {
 
 /** Ids and instants must sort byte by byte, as on SQLite. In Danish, "AA" would come after "Z". */
 async function collateByBytes(trx: Kysely<unknown>): Promise<void> {
+  const locale = sql<{ bytewise: boolean }>`
+    select datcollate = 'C' and coalesce(to_jsonb(d) ->> 'datlocprovider', 'c') = 'c' as bytewise
+    from pg_database d where datname = current_database()`;
+  if ((await locale.execute(trx)).rows[0]?.bytewise) return;
+
   const { rows } = await sql<{ name: string; columns: string[] }>`
     select table_name as name, array_agg(column_name::text) as columns
     from information_schema.columns

@@ -47,7 +47,7 @@ test('a centre goes live through the console alone, with no outside account', as
     ] as const) {
       await desk.press('Add membership type');
       await desk.fill({ Name, 'Price in euro': price, Lasts: 'A year' });
-      if (price === '0') await desk.main.getByText('On sale in the app').click();
+      if (price === '0') await desk.main.getByRole('switch', { name: 'On sale' }).click();
       await desk.press('Save');
       await desk.shows('Membership types');
     }

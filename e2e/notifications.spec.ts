@@ -46,7 +46,10 @@ test('check 9: with Offers off, an offer is on Home but is not pushed', async ({
   }
   await expect(page.getByRole('switch', { name: 'Offers' })).not.toBeChecked();
   await expectAccessible(page);
-  expect(await centre.staff(getPushReach, { query: { topic: 'offers' } })).toEqual({ devices: 1 });
+  expect(await centre.staff(getPushReach, { query: { topic: 'offers' } })).toEqual({
+    devices: 1,
+    pushEnabled: true,
+  });
 
   const pushed: string[] = [];
   await page.route('**/api/demo/pushes', async (route) => {

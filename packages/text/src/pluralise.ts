@@ -1,5 +1,5 @@
-/** "1 class", "12 classes" */
+/** "1 class", "1,200 classes" */
 export function pluralise(count: number, noun: string): string {
   const ending = noun.endsWith('s') ? 'es' : 's';
-  return `${count} ${noun}${count === 1 ? '' : ending}`;
+  return `${count.toLocaleString('en-IE')} ${noun}${count === 1 ? '' : ending}`;
 }

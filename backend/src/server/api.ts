@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { version } from '../../../package.json';
 import type { Context } from './context';
 import type { Module } from './module';
+import { WORTH_A_THREAD } from './page';
 import { routesOn } from './routes';
 
 /** Checks a response and strips what its schema does not name. Each schema is compiled when first used. */
@@ -24,7 +25,11 @@ export async function mountApi(
   modules: Module[],
 ): Promise<void> {
   api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: WORTH_A_THREAD,
+  });
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',

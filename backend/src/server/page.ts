@@ -1,14 +1,19 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 const WORTH_COMPRESSING = 500;
-const compress = promisify(gzip);
+/** Below this, a trip to another thread costs more than the work, and holds 256 KB meanwhile. */
+export const WORTH_A_THREAD = 32_000;
+
+function compress(plain: Buffer): Buffer | Promise<Buffer> {
+  return plain.length < WORTH_A_THREAD ? gzipSync(plain) : promisify(gzip)(plain);
+}
 
 /** A JSON response that is serialised and compressed once, however many callers it goes to. */
 export class Page {
   readonly plain: Buffer;
-  private gzipped: Promise<Buffer> | undefined;
+  private gzipped: Buffer | Promise<Buffer> | undefined;
 
   constructor(response: unknown) {
     this.plain = Buffer.from(JSON.stringify(response));

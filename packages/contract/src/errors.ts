@@ -59,7 +59,12 @@ export class HttpError extends Error {
   problems: RowMessage[] | undefined;
 
   constructor(code: ErrorCode, message: string = errors[code][1], fields?: Record<string, string>) {
+    // It is an expected outcome. In a rush, thousands of stack traces would cost real time.
+    const limits = Error as { stackTraceLimit?: number };
+    const { stackTraceLimit } = limits;
+    limits.stackTraceLimit = 0;
     super(message);
+    limits.stackTraceLimit = stackTraceLimit;
     this.code = code;
     this.fields = fields;
   }

@@ -5,7 +5,7 @@ import type { Database } from './database';
 import type { Transaction } from './tables';
 
 /** The longest that a batch waits while more of its commands keep arriving. */
-const LINGER_MS = 5;
+const LINGER_MS = 10;
 /** A request on a new connection takes a few turns of the event loop to get here. Idle, they take microseconds. */
 const QUIET_TURNS = 8;
 /** The least time between two transactions for visitors. */

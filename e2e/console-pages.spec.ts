@@ -157,6 +157,9 @@ test('markup typed into any field shows as text in both apps', async ({ page, ce
     Date: '2/3/27',
   });
   await desk.press('Save');
+  // The centre has no hours yet, so both sessions fall in closed time.
+  await desk.dialog.getByRole('tab', { name: 'Keep them' }).click();
+  await desk.confirm('Save and keep them');
   await expect(desk.button('Discard changes')).toBeHidden();
 
   const idOf = ([first]: { id: string }[]): string => String(first?.id);

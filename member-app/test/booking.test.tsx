@@ -1,10 +1,11 @@
-import { type ErrorCode, editClass } from '@fitness/contract';
+import { type ErrorCode, editClass, getOwnBookings } from '@fitness/contract';
 import type { Fault } from '@fitness/fake-centre';
 import { describe, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { tokenStore } from '@/device/token-store';
 import { CACHE_KEY } from '@/lib/offline-cache';
+import { invalidate } from '@/lib/query-client';
 import { centre, openApp, press } from './support/app';
 
 const TONIGHT = '2027-03-01T18:00:00Z';
@@ -143,7 +144,10 @@ describe('My bookings', () => {
     await press('Past', 'tab');
     for (const shown of [40, 41]) {
       await screen.findByRole('button', { name: 'Show earlier', busy: false });
+      await centre.fail({ path: '/api/me/bookings', fault: 'late-answer', ms: 500, times: 1 });
       await press('Show earlier');
+      // As `/live` does when a booking changes.
+      void invalidate(getOwnBookings);
       await waitFor(() => expect(screen.getAllByText('Cancelled')).toHaveLength(shown));
     }
     expect(screen.queryByText('Show earlier')).toBeNull();

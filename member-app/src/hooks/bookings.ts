@@ -51,7 +51,8 @@ export function useEarlierBookingsQuery(from: string): UseInfiniteQueryResult<Bo
     initialPageParam: from,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages,
-    enabled: ({ state }) => state.data !== undefined,
+    // An invalidation refetches an enabled query, and so would cancel the page that was asked for.
+    enabled: ({ state }) => state.data !== undefined && state.fetchStatus === 'idle',
   });
 }
 

@@ -36,7 +36,8 @@ function Cards({ page, period, now, member }: BookingListProps): ReactNode {
 }
 
 function EarlierPages({ from, ...list }: BookingListProps & { from: string }): ReactNode {
-  const { data, error, hasNextPage, isFetching, fetchNextPage } = useEarlierBookingsQuery(from);
+  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage } =
+    useEarlierBookingsQuery(from);
   return (
     <>
       {data?.map((page) => (
@@ -49,7 +50,7 @@ function EarlierPages({ from, ...list }: BookingListProps & { from: string }): R
         <Button
           kind="secondary"
           label="Show earlier"
-          busy={isFetching}
+          busy={isFetchingNextPage}
           onPress={() => fetchNextPage()}
         />
       )}

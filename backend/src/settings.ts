@@ -35,7 +35,7 @@ const schema = z.object({
   TRUSTED_PROXIES: list,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   WRITE_BATCH_SIZE: whole(1, 1000, 400),
-  WRITE_QUEUE_SIZE: whole(1, 100_000, 5000),
+  WRITE_QUEUE_SIZE: whole(1, 100_000, 20_000),
 
   IOS_APP_ID: z
     .string()

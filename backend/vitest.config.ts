@@ -22,7 +22,7 @@ const postgres = {
 
 export default defineConfig({
   test: {
-    globalSetup: 'test/bundle-program.ts',
+    globalSetup: 'test/global-setup.ts',
     projects: process.env.TEST_POSTGRES_URL ? [sqlite, postgres] : [sqlite],
   },
 });

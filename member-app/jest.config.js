@@ -35,6 +35,8 @@ module.exports = {
     screens('ios'),
     { ...screens('android'), testPathIgnorePatterns: sameOnBoth.map((name) => `/test/${name}$`) },
   ],
+  globalSetup: '<rootDir>/test/support/global-setup.ts',
+  globalTeardown: '<rootDir>/test/support/global-teardown.ts',
   testTimeout: 300_000,
   maxWorkers: 2,
 };

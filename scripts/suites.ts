@@ -15,7 +15,8 @@ export interface Suite {
 const SERVER_TESTS = 'vitest run --maxWorkers 2 --project';
 
 async function serverOnPostgres(shell: Shell): Promise<boolean> {
-  const cluster = process.env.TEST_POSTGRES_URL ? undefined : await startPostgres();
+  // A test that crashes PostgreSQL starts one of its own.
+  const cluster = process.env.TEST_POSTGRES_URL ? undefined : await startPostgres('-c fsync=off');
   const env = cluster && { TEST_POSTGRES_URL: cluster.url };
   return shell(`${SERVER_TESTS} postgres`, { cwd: 'backend', env }).finally(cluster?.remove);
 }

@@ -11,6 +11,9 @@ const LOGS = 'node_modules/.cache/suites';
 /** A suite keeps one or two cores busy, and spends some of its time waiting. */
 const AT_ONCE = Math.max(2, availableParallelism() - 1);
 
+// Babel, Vitest and Playwright make much short-lived garbage, for which Node leaves only 16 MB.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 const named = process.argv.slice(2);
 for (const name of named) {
   if (!SUITES[name])

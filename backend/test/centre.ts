@@ -1,10 +1,10 @@
 import { HOUR, toInstant } from '@fitness/time';
-import { onTestFinished } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { buildServer } from '../src/app';
 import { Database, engineFor } from '../src/db/database';
 import { addStaffKey } from '../src/modules/staff-keys/keys';
 import { readSettings } from '../src/settings';
-import { scratchDatabase } from './databases';
+import { migratedDatabase } from './databases';
 import { addMember } from './people';
 
 /** Monday 11 January 2027, 09:00 in Dublin. */
@@ -15,7 +15,7 @@ export const MONDAY = Date.parse('2027-01-11T09:00:00Z');
  * the test. `env` is its settings; any other option is passed to `buildServer`.
  */
 export async function openCentre({ now = MONDAY, env = {}, url, ...parts } = {}) {
-  const scratch = url ? undefined : await scratchDatabase();
+  const scratch = url ? undefined : await migratedDatabase(inject('templates'));
   const databaseUrl = url ?? scratch.url;
   const clock = { now: new Date(now).getTime() };
   const database = await Database.open(engineFor(databaseUrl));

@@ -14,11 +14,11 @@ async function run(statement, url = process.env.TEST_POSTGRES_URL) {
 }
 
 /** A whole PostgreSQL database, made with these options of `create database`. */
-export async function postgresDatabase(options = '') {
+export async function postgresDatabase(options = '', template = 'template0') {
   const name = `test_${randomBytes(8).toString('hex')}`;
-  await run(`create database ${name} template template0 ${options}`);
+  await run(`create database ${name} template ${template} ${options}`);
   const url = Object.assign(new URL(process.env.TEST_POSTGRES_URL), { pathname: name }).href;
-  return { url, drop: () => run(`drop database ${name} with (force)`) };
+  return { name, url, drop: () => run(`drop database ${name} with (force)`) };
 }
 
 const STORED = new URL('stored/', import.meta.url);
@@ -33,6 +33,14 @@ export async function storedDatabase(release, options) {
   const copy = await (onPostgres ? postgresDatabase(options) : scratchDatabase());
   if (onPostgres) await run(readFileSync(new URL(`${release}.sql`, STORED), 'utf8'), copy.url);
   else copyFileSync(new URL(`${release}.sqlite`, STORED), copy.url.replace('file:', ''));
+  return copy;
+}
+
+/** A copy of the migrated, empty centre that global-setup.ts makes. */
+export async function migratedDatabase(templates) {
+  if (onPostgres) return postgresDatabase('', templates.postgres);
+  const copy = await scratchDatabase();
+  copyFileSync(templates.sqlite, copy.url.replace('file:', ''));
   return copy;
 }
 

@@ -25,8 +25,8 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-/** A throw-away PostgreSQL on loopback, with its default durability. */
-export async function startPostgres() {
+/** A throw-away PostgreSQL on loopback, with its default durability unless `settings` change it. */
+export async function startPostgres(settings = '') {
   const folder = mkdtempSync(join(tmpdir(), 'fitness-postgres-'));
   const data = join(folder, 'data');
   const port = await freePort();
@@ -40,7 +40,7 @@ export async function startPostgres() {
       cwd: folder,
       ...user,
     });
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200 ${settings}`;
   const start = () => run('pg_ctl', '-l', join(folder, 'log'), '-o', options, 'start');
   const crash = () => run('pg_ctl', '-m', 'immediate', 'stop');
 

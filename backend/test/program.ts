@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 
-/** `entry` names one of the bundles that bundle-program.ts makes. */
+/** `entry` names one of the bundles that global-setup.ts makes. */
 export function launch(args, { env, cwd, stdout = 'pipe', entry = 'fitness-booking' } = {}) {
   const child = spawn(process.execPath, [join(inject('programFolder'), `${entry}.js`), ...args], {
     cwd,

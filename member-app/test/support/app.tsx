@@ -10,7 +10,7 @@ import { signedOutStore, tokenStore } from '@/device/token-store';
 import { queryClient } from '@/lib/query-client';
 import { useConnection } from '@/stores/connection';
 
-/** This file's fake server. Each test starts with an empty centre, on Monday 1 March 2027 at 09:00. */
+/** This worker's fake server. Each test starts with an empty centre, on Monday 1 March 2027 at 09:00. */
 export const centre = new FakeCentre(process.env.FAKE_SERVER_URL ?? '');
 
 const routes = getMockContext(path.resolve(__dirname, '../../app'));
@@ -34,7 +34,9 @@ export async function openApp(route: string, member?: TestMember): Promise<void>
 /** Waits for a control to be there and enabled, then presses it. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await waitFor(() => {
-    const found = screen.getByRole(role, { name, disabled: false });
+    // `getByRole` would print the whole screen at each miss.
+    const found = screen.queryByRole(role, { name, disabled: false });
+    if (!found) throw new Error(`No enabled ${role} is named ${name}`);
     // A class's buttons ignore presses for a moment after each write.
     for (let view: typeof found | null = found; view; view = view.parent) {
       expect(StyleSheet.flatten(view.props.style)?.pointerEvents).not.toBe('none');

@@ -1,7 +1,8 @@
 // Browser makers' real addresses appear only in the test of `readSubscription`, which sends nothing.
 import { HOUR, toInstant } from '@fitness/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openCentre } from '../../../test/centre';
+import { scratchDatabase } from '../../../test/databases';
 import { fakeWebPush } from '../../../test/fake-web-push';
 import { connectWebPush } from '../../integrations/web-push';
 import { readSubscription } from '../../integrations/web-push-subscription';
@@ -10,10 +11,10 @@ import { pushJobs } from './jobs';
 import { queuePushes } from './outbox';
 
 /** A centre that may send to `allowed`. `other` is a second push service, which it may not. */
-async function openWithWebPush() {
+async function openWithWebPush(url?: string) {
   const [allowed, other] = [await fakeWebPush(), await fakeWebPush()];
   const push = {};
-  const centre = await openCentre({ integrations: { push } });
+  const centre = await openCentre({ url, integrations: { push } });
   const { context, db, visitor } = centre;
   const connect = async (env) =>
     Object.assign(push, await connectWebPush(readSettings(env), db, []));
@@ -95,7 +96,9 @@ test.each([
 });
 
 test('each database has its own key, which every process shares', async () => {
-  const [one, another] = [await openWithWebPush(), await openWithWebPush()];
+  const { url, drop } = await scratchDatabase();
+  onTestFinished(drop);
+  const [one, another] = [await openWithWebPush(), await openWithWebPush(url)];
   expect((await one.connect(one.allowed.env)).web.publicKey).toBe(one.key);
   expect(another.key).not.toBe(one.key);
 });

@@ -1,4 +1,4 @@
-import * as contract from '@fitness/contract';
+import type { Endpoint } from '@fitness/contract';
 import { DAY, MINUTE } from '@fitness/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
@@ -12,14 +12,13 @@ import {
 import { z } from 'zod';
 import { useToken } from '@/stores/token';
 import { queryClient } from './query-client';
+import { SAVED_ENDPOINTS } from './saved-endpoints';
 
 export const CACHE_KEY = 'offline-cache';
 const KEPT_FOR = 30 * DAY;
 
-const endpointsByPath = new Map<unknown, contract.Endpoint>(
-  Object.values<unknown>(contract)
-    .filter((item): item is contract.Endpoint => (item as contract.Endpoint).method === 'GET')
-    .map((endpoint) => [endpoint.path, endpoint]),
+const endpointsByPath = new Map<unknown, Endpoint>(
+  SAVED_ENDPOINTS.map((endpoint) => [endpoint.path, endpoint]),
 );
 
 const savedQueries = z.array(

@@ -1,29 +1,40 @@
-export * from './components/Button';
+// Exports are named, since `export *` would run every file when the app launches.
+export { Button, type ButtonKind, type ButtonProps } from './components/Button';
 export { Callout, type CalloutProps } from './components/Callout';
-export * from './components/Card';
-export * from './components/ConfirmSheet';
-export * from './components/DateStrip';
-export * from './components/Facts';
-export * from './components/Icon';
-export * from './components/map-marks';
-export * from './components/Pill';
-export * from './components/QrCode';
-export * from './components/RoundButton';
-export * from './components/Row';
-export * from './components/Segmented';
-export * from './components/Sheet';
-export * from './components/states';
-export * from './components/Text';
-export * from './components/Title';
-export * from './components/Touchable';
+export { Card } from './components/Card';
+export { ConfirmSheet } from './components/ConfirmSheet';
+export { DateStrip } from './components/DateStrip';
+export { type Fact, Facts } from './components/Facts';
+export { Icon, type IconComponent } from './components/Icon';
+export { MAP_PIN, MapPin, WalkLine } from './components/map-marks';
+export { Pill, type PillProps } from './components/Pill';
+export { QrCode } from './components/QrCode';
+export { RoundButton } from './components/RoundButton';
+export { Row, RowGroup, type RowProps } from './components/Row';
+export { type Choice, type ChoiceProps, Segmented } from './components/Segmented';
+export { Sheet, type SheetProps } from './components/Sheet';
+export { EmptyView, ErrorView, Skeleton } from './components/states';
+export { Text, type TextProps } from './components/Text';
+export { Section, Title, type TitleProps } from './components/Title';
+export { Touchable, type TouchableProps } from './components/Touchable';
 export { toast } from './components/toasts';
-export * from './components/useTapGuard';
-export * from './forms/controlled-fields';
-export * from './forms/PickerField';
-export * from './forms/Select';
-export * from './forms/SwitchRow';
-export * from './forms/TextField';
-export * from './theme/themed';
-export * from './theme/tokens';
-export * from './theme/UiProvider';
-export * from './theme/useLargeText';
+export { useTapGuard } from './components/useTapGuard';
+export { FormPicker, FormSwitch, FormText } from './forms/controlled-fields';
+export { PickerField, type PickerFieldProps } from './forms/PickerField';
+export { Select } from './forms/Select';
+export { SwitchRow, type SwitchRowProps } from './forms/SwitchRow';
+export { TextField, type TextFieldProps } from './forms/TextField';
+export { themed, usePalette, useScheme } from './theme/themed';
+export {
+  COLUMN,
+  type Palette,
+  palettes,
+  radius,
+  space,
+  TARGET,
+  type Tint,
+  type Tone,
+  typeface,
+} from './theme/tokens';
+export { UiProvider } from './theme/UiProvider';
+export { useLargeText } from './theme/useLargeText';

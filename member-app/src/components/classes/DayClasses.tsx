@@ -1,4 +1,4 @@
-import type { Category, ClassSession, OwnBooking, Timetable } from '@fitness/contract';
+import type { Category, OwnBooking, Timetable } from '@fitness/contract';
 import { endOf, heldOn } from '@fitness/rules';
 import { inDublin, nearDayLabel } from '@fitness/time';
 import { Button, EmptyView, space } from '@fitness/ui';
@@ -22,27 +22,24 @@ interface DayClassesProps {
 /** About a screenful. These rows are drawn first, and a long day's others just after. */
 const FIRST_ROWS = 7;
 
-const dateOf = (session: ClassSession): string => inDublin(session.startsAt).date;
-
 /** One day's rows. Today's finished classes fold away, so that the next one is at the top. */
 export function DayClasses(props: DayClassesProps): ReactNode {
   const { timetable, bookings, date, category, now, onPickDate } = props;
   const [showFinished, setShowFinished] = useState(false);
-  const matching = useMemo(() => {
+  const dated = useMemo(() => {
     const types = timetable.classTypes.filter((type) => !category || type.category === category);
     const wanted = new Set(types.map(({ id }) => id));
-    return timetable.sessions.filter(({ classTypeId }) => wanted.has(classTypeId));
+    return timetable.sessions
+      .filter(({ classTypeId }) => wanted.has(classTypeId))
+      .map((session) => ({ day: inDublin(session.startsAt).date, session }));
   }, [timetable, category]);
 
-  const ofDay = useMemo(
-    () => matching.filter((session) => dateOf(session) === date),
-    [matching, date],
-  );
+  const ofDay = dated.filter(({ day }) => day === date).map(({ session }) => session);
   const ahead = ofDay.filter((session) => endOf(session) > now);
   const finished = ofDay.length - ahead.length;
   const next =
     ahead.length === 0 &&
-    matching.find((session) => session.status === 'scheduled' && dateOf(session) > date);
+    dated.find(({ day, session }) => session.status === 'scheduled' && day > date)?.day;
   const kind = category ? `${CATEGORIES[category].label.toLowerCase()} classes` : 'classes';
   const advice = category ? 'Try another day or category.' : 'Try another day.';
   const rows = (showFinished ? ofDay : ahead).map((session, index) => {
@@ -83,8 +80,8 @@ export function DayClasses(props: DayClassesProps): ReactNode {
           {next && (
             <Button
               kind="secondary"
-              label={`Next: ${nearDayLabel(dateOf(next), now)}`}
-              onPress={() => onPickDate(dateOf(next))}
+              label={`Next: ${nearDayLabel(next, now)}`}
+              onPress={() => onPickDate(next)}
             />
           )}
         </EmptyView>

@@ -1,7 +1,7 @@
 import { type Category, category } from '@fitness/contract';
 import { fullDayLabel } from '@fitness/time';
 import { Select, space, Text } from '@fitness/ui';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from './categories';
 
@@ -10,25 +10,30 @@ const OPTIONS = [
   ...category.options.map((value) => ({ value, label: CATEGORIES[value].label })),
 ];
 
-interface DayHeadingProps {
-  date: string;
+interface CategoryFilterProps {
   category: Category | undefined;
   onPickCategory: (category: Category | undefined) => void;
 }
 
-export function DayHeading(props: DayHeadingProps): ReactNode {
+const CategoryFilter = memo(
+  (props: CategoryFilterProps): ReactNode => (
+    <Select
+      compact
+      label="Category"
+      options={OPTIONS}
+      value={props.category ?? 'all'}
+      onChange={(value) => props.onPickCategory(value === 'all' ? undefined : value)}
+    />
+  ),
+);
+
+export function DayHeading({ date, ...filter }: CategoryFilterProps & { date: string }): ReactNode {
   return (
     <View style={styles.row}>
       <Text variant="strong" level={2} style={styles.day}>
-        {fullDayLabel(props.date)}
+        {fullDayLabel(date)}
       </Text>
-      <Select
-        compact
-        label="Category"
-        options={OPTIONS}
-        value={props.category ?? 'all'}
-        onChange={(value) => props.onPickCategory(value === 'all' ? undefined : value)}
-      />
+      <CategoryFilter {...filter} />
     </View>
   );
 }

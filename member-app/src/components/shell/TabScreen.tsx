@@ -9,7 +9,7 @@ import { Page } from './Page';
 import { TAB_BAR_CLEARANCE } from './TabBar';
 import { useRefresh } from './useRefresh';
 
-interface TabScreenProps extends TitleProps {
+export interface TabScreenProps extends TitleProps {
   /** They drive pull to refresh and the offline banner. */
   queries?: Queries;
   /** Anything else to do on a refresh. */

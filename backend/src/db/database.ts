@@ -69,9 +69,12 @@ export class Database {
             connection.executeQuery(CompiledQuery.raw(statement));
           const { trx, end } = transactionOn(connection, this.engine);
           try {
-            await run(this.engine.begin);
-            holdsLock = true;
-            const result = await work(trx);
+            const begun = run(this.engine.begin).then(() => {
+              holdsLock = true;
+            });
+            // Pipelined statements follow `begin` in its round trip, and fail if it does.
+            if (!this.engine.pipelines) await begun;
+            const [, result] = await Promise.all([begun, work(trx)]);
             await end();
             await run('commit');
             return result;

@@ -8,6 +8,8 @@ import type { Transaction } from './tables';
 const LINGER_MS = 10;
 /** A request on a new connection takes a few turns of the event loop to get here. Idle, they take microseconds. */
 const QUIET_TURNS = 8;
+/** So many commands share a transaction's own cost well enough. */
+const WORTH_STARTING = 32;
 /** The least time between two transactions for visitors. */
 const VISITOR_INTERVAL_MS = 100;
 
@@ -133,11 +135,27 @@ export class Writer {
   }
 
   private async drain(): Promise<void> {
+    let responding = 0;
     do {
-      await this.linger();
-      await this.commit(this.take());
+      if (!this.database.engine.pipelines || this.queue.length < WORTH_STARTING) {
+        await this.linger();
+        responding = 0;
+      }
+      const group = this.take(this.batchLimit(responding));
+      await this.commit(group);
+      responding = group.length;
     } while (this.queue.length > 0);
     this.running = undefined;
+  }
+
+  /**
+   * PostgreSQL can store one batch while this process serves another's requests and responses, so
+   * a batch takes half of the commands in hand. SQLite runs on this thread.
+   */
+  private batchLimit(responding: number): number {
+    const { batchSize } = this.limits;
+    if (!this.database.engine.pipelines) return batchSize;
+    return Math.min(batchSize, Math.max(2 * WORTH_STARTING, (this.queue.length + responding) / 2));
   }
 
   /** Lets earlier responses leave, and the requests that are already arriving join the queue. */
@@ -155,11 +173,11 @@ export class Writer {
     );
   }
 
-  private take(): Waiting[] {
+  private take(limit: number): Waiting[] {
     const taken: Waiting[] = [];
     const left: Waiting[] = [];
     for (const waiting of this.queue) {
-      const fits = waiting.batch === this.queue[0]?.batch && taken.length < this.limits.batchSize;
+      const fits = waiting.batch === this.queue[0]?.batch && taken.length < limit;
       (fits ? taken : left).push(waiting);
     }
     this.queue = left;
@@ -175,10 +193,13 @@ export class Writer {
         first.batch(trx, commands, this.clock()),
       );
       this.commits += 1;
-      group.forEach(({ resolve, reject }, index) => {
+      const respond = (): void => group.forEach(({ resolve, reject }, index) => {
         const result = results[index];
         (result instanceof HttpError ? reject : resolve)(result);
       });
+      // The next batch's statements go out first, and run while these responses are written.
+      if (this.database.engine.pipelines && this.queue.length > 0) setImmediate(respond);
+      else respond();
     } catch (error) {
       if (this.database.engine.isOutage(error)) {
         // Each would only wait its own turn to fail. A commit in doubt must not be run again.

@@ -64,7 +64,7 @@ export class IdempotencyStore<Response> {
 
   record(request: IdempotentRequest | undefined, response: Response): void {
     if (!request) return;
-    const stored = { ...request, answer: JSON.stringify(response ?? null) };
+    const stored = { answer: JSON.stringify(response ?? null), ...request };
     this.known.set(request.key, stored);
     this.fresh.push(stored);
   }
@@ -72,7 +72,7 @@ export class IdempotencyStore<Response> {
   async save(trx: Transaction, now: number): Promise<void> {
     if (this.fresh.length === 0) return;
     const createdAt = toInstant(now);
-    const rows = this.fresh.map((stored) => ({ ...stored, createdAt }));
+    const rows = this.fresh.map((stored) => ({ createdAt, ...stored }));
     await trx.insertInto('idempotency').values(rows).execute();
   }
 }

@@ -174,7 +174,7 @@ export function routesOn(api: FastifyInstance, context: Context): Routes {
     type Input = Parameters<typeof handler>[0];
     const input = routeRequest<E>(request);
     if (request.method !== 'GET' && request.method !== 'HEAD') return handler(input as Input);
-    return context.read((db, now) => handler({ ...input, db, now } as Input));
+    return context.read((db, now) => handler({ db, now, ...input } as Input));
   }
 
   return {

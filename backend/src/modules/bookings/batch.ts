@@ -39,17 +39,22 @@ function decide(
 
 /** Decides every waiting book, change and cancel, in order, in one transaction. */
 export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, requests, now) => {
-  const idempotency = await IdempotencyStore.load<StoredOutcome>(
-    trx,
-    requests.map(({ idempotent }) => idempotent),
-  );
   const scope = scopeOf(requests.map(({ command }) => command));
-  for (const [bookingIds, ...sessionIds] of idempotency.all()) {
+  const [idempotency, named] = await Promise.all([
+    IdempotencyStore.load<StoredOutcome>(
+      trx,
+      requests.map(({ idempotent }) => idempotent),
+    ),
+    loadLedger(trx, now, scope),
+  ]);
+  // Repeats are rare, so they pay for a second load and no other batch waits to hear of them.
+  const repeats = idempotency.all();
+  for (const [bookingIds, ...sessionIds] of repeats) {
     scope.bookings.push(...bookingIds.split(' '));
     scope.sessions.push(...sessionIds);
   }
 
-  const ledger = await loadLedger(trx, now, scope);
+  const ledger = repeats.length > 0 ? await loadLedger(trx, now, scope) : named;
   const results = requests.map((request) => {
     try {
       return decide(ledger, idempotency, request);

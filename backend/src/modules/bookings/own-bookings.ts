@@ -56,8 +56,8 @@ export async function ownBookings(
   const byId = new Map(sessions.map((session) => [session.id, session]));
   return {
     bookings: listed.map(({ startsAt, ...row }) => ({
-      ...toBooking(row),
       session: found(byId.get(row.sessionId)),
+      ...toBooking(row),
     })),
     classTypes: await classTypesOf(db, sessions),
     next: past.length > PAST_PAGE ? (listed.at(-1)?.id ?? null) : null,

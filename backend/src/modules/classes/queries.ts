@@ -1,11 +1,15 @@
 import type { ClassSession } from '@fitness/contract';
-import { windowOf } from '@fitness/rules';
+import { type BookingWindow, windowOf } from '@fitness/rules';
 import type { Selectable } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Reader, Tables } from '../../db/tables';
 import { found } from '../../lib/records';
 
+/** By start. In a rush, every batch loads the same classes. */
+const windows = new LRUCache<string, BookingWindow>({ max: 2000, memoMethod: windowOf });
+
 export function toSession(row: Selectable<Tables['classSessions']>): ClassSession {
-  return Object.assign(row, windowOf(row.startsAt));
+  return Object.assign(row, windows.memo(row.startsAt));
 }
 
 export async function sessionsById(db: Reader, ids: string[]): Promise<ClassSession[]> {

@@ -96,7 +96,7 @@ export class Ledger {
 
   /** A copy of the booking as it is now, with its class. */
   withSession(booking: Booking): OwnBooking {
-    return { ...booking, session: this.session(booking.sessionId) };
+    return { session: this.session(booking.sessionId), ...booking };
   }
 
   member(userId: string): Member {

@@ -8,6 +8,8 @@ function cacheOf(page: Page): Promise<string | null> {
   return page.evaluate(() => localStorage.getItem('offline-cache'));
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('check 1: offline after a first launch that never left Home', async ({ page, centre }) => {
   const member = await centre.addMember();
   await centre.addClass({ startsAt: TONIGHT });

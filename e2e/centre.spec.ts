@@ -45,6 +45,8 @@ async function expectPictureLoaded(page: Page) {
 const mapLink = (page: Page) => page.getByRole('link', { name: /^Open the map/ });
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
+test.use({ serviceWorkers: 'allow' });
+
 test.beforeEach(async ({ centre }) => {
   await centre.reset({ sample: true });
   // So that these tests hold for a centre's own map as well as the sample.

@@ -14,6 +14,8 @@ const WEEK = WEEKDAYS.flatMap((day) =>
 /** 15,000 members take a while where other suites share the machine. */
 const LONG = { timeout: 180_000 };
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a centre goes live through the console alone, with no outside account', async ({
   page,
   browser,

@@ -2,7 +2,7 @@ import { button, TOMORROW, words } from './support/booking';
 import { expect, openAs, test } from './support/fixtures';
 import { misfitWords, scaleText } from './support/large-text';
 
-test.use({ viewport: { width: 320, height: 568 }, serviceWorkers: 'block' });
+test.use({ viewport: { width: 320, height: 568 } });
 
 test('at 200% on a small phone, words fit and a class can be read', async ({ page, centre }) => {
   await scaleText(page, 2);

@@ -5,6 +5,8 @@ import { expect, expectAccessible, test } from './support/fixtures';
 
 const CAMPUS = readFileSync(new URL('../backend/src/demo/sample-campus.osm', import.meta.url));
 
+test.use({ serviceWorkers: 'allow' });
+
 test('staff upload a map and place the entrance, and a visitor follows a walk offline', async ({
   page,
   browser,

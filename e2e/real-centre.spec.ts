@@ -16,6 +16,8 @@ const test = base.extend({
 const press = (page: Page, name: string): Promise<void> =>
   page.getByRole('button', { name, exact: true }).click();
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a visitor signs in with Apple, comes back to the form, and pays on the gateway’s page', async ({
   page,
 }) => {

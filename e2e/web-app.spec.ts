@@ -36,6 +36,8 @@ const test = base.extend<{ network: Network }>({
 const saved = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const tabs = (page: Page) => page.getByRole('tab', { name: 'Classes' });
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the saved app opens on a hanging connection, and behind a Wi-Fi login page', async ({
   page,
   network,

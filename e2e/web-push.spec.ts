@@ -20,6 +20,8 @@ function subscribeToStandIn(): void {
   });
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test.beforeEach(async ({ centre, context }) => {
   await centre.reset({ realPush: true });
   await context.exposeFunction('subscribe', (key: string) => centre.subscribe(key));

@@ -193,10 +193,11 @@ export class Writer {
         first.batch(trx, commands, this.clock()),
       );
       this.commits += 1;
-      const respond = (): void => group.forEach(({ resolve, reject }, index) => {
-        const result = results[index];
-        (result instanceof HttpError ? reject : resolve)(result);
-      });
+      const respond = (): void =>
+        group.forEach(({ resolve, reject }, index) => {
+          const result = results[index];
+          (result instanceof HttpError ? reject : resolve)(result);
+        });
       // The next batch's statements go out first, and run while these responses are written.
       if (this.database.engine.pipelines && this.queue.length > 0) setImmediate(respond);
       else respond();

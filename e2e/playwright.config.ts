@@ -4,7 +4,7 @@ import { findChromium } from './support/chromium';
 
 export default defineConfig({
   fullyParallel: true,
-  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
+  workers: Math.max(2, Math.min(4, availableParallelism())),
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,

@@ -12,10 +12,14 @@ const common = {
   },
 };
 
+const PLAIN_LIBRARIES =
+  'node_modules/(expo-router|react-native-(paper|svg|screens|toast-message))/.+\\.[jt]sx?$';
+
 const screens = (platform) => ({
   ...common,
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  transform: { [PLAIN_LIBRARIES]: ['<rootDir>/test/support/library-transformer.js', { platform }] },
   roots: ['<rootDir>/test'],
   testEnvironment: '<rootDir>/test/support/environment.ts',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

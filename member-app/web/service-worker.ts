@@ -13,23 +13,9 @@ declare const self: ServiceWorkerGlobalScope;
 /** Every exported file, filled in by `scripts/finish-web-export.ts`. */
 declare const APP_FILES: PrecacheEntry[];
 
-/** The Service Worker Static Routing API, which Chromium has. */
-interface InstallEvent extends ExtendableEvent {
-  addRoutes?(rules: { condition: { urlPattern: string }; source: 'cache' }[]): Promise<void>;
-}
-
 const TAKE_OVER = 'take-over';
 
 precache(APP_FILES);
-
-// A script that this worker's own code serves is compiled anew at every launch.
-self.addEventListener('install', (event: InstallEvent) =>
-  event.waitUntil(
-    event.addRoutes?.([{ condition: { urlPattern: '/(_expo|assets)/*' }, source: 'cache' }]) ??
-      Promise.resolve(),
-  ),
-);
-
 const savedPage = createHandlerBoundToURL('/index.html');
 
 /**

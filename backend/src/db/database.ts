@@ -56,8 +56,16 @@ export class Database {
    * Runs `work` in a transaction under the centre-wide lock. `work` must query
    * through `trx` alone, since on SQLite that is the only connection.
    */
-  async transaction<T>(
-    work: (trx: Transaction) => Promise<T>,
+  transaction<T>(work: (trx: Transaction) => Promise<T>, waitMs?: number): Promise<T> {
+    return this.pipelinedTransaction((trx, locked) => locked.then(() => work(trx)), waitMs);
+  }
+
+  /**
+   * The same, but `work` may start before the lock is held. Its first statements then share the
+   * lock's round trip. They run under the lock all the same, and fail if it cannot be had.
+   */
+  async pipelinedTransaction<T>(
+    work: (trx: Transaction, locked: Promise<void>) => Promise<T>,
     waitMs: number = LOCK_WAIT_MS,
   ): Promise<T> {
     const deadline = performance.now() + waitMs;
@@ -69,12 +77,11 @@ export class Database {
             connection.executeQuery(CompiledQuery.raw(statement));
           const { trx, end } = transactionOn(connection, this.engine);
           try {
-            const begun = run(this.engine.begin).then(() => {
+            const locked = run(this.engine.begin).then(() => {
               holdsLock = true;
             });
-            // Pipelined statements follow `begin` in its round trip, and fail if it does.
-            if (!this.engine.pipelines) await begun;
-            const [, result] = await Promise.all([begun, work(trx)]);
+            if (!this.engine.pipelines) await locked;
+            const [, result] = await Promise.all([locked, work(trx, locked)]);
             await end();
             await run('commit');
             return result;

@@ -14,11 +14,19 @@ const WORTH_STARTING = 32;
 const VISITOR_INTERVAL_MS = 100;
 
 /** Decides many commands in one transaction. A `HttpError` in the result fails its command alone. */
-export type Batch<Command, Result> = (
-  trx: Transaction,
-  commands: Command[],
-  now: number,
-) => Promise<(Result | HttpError)[]>;
+export interface Batch<Command, Result> {
+  (
+    trx: Transaction,
+    commands: Command[],
+    now: number,
+    clock: () => number,
+  ): Promise<(Result | HttpError)[]>;
+  /**
+   * It is started before the lock is held, which saves a round trip. `now` is then early, so it
+   * decides by the `clock` once its first read has returned.
+   */
+  readsAhead?: true;
+}
 
 type Work<T> = (trx: Transaction, now: number) => Promise<T>;
 
@@ -60,7 +68,7 @@ export class Writer {
 
   /** Runs `work` in a transaction of its own. If it throws, nothing is written. */
   run<T>(work: Work<T>): Promise<T> {
-    const alone: Batch<Work<T>, T> = (...args) => this.runEach(...args);
+    const alone: Batch<Work<T>, T> = (trx, works, now) => this.runEach(trx, works, now);
     return this.submit(alone, work).finally(() => {
       this.runs += 1;
     });
@@ -137,7 +145,7 @@ export class Writer {
   private async drain(): Promise<void> {
     let responding = 0;
     do {
-      if (!this.database.engine.pipelines || this.queue.length < WORTH_STARTING) {
+      if (!this.overlaps || this.queue.length < WORTH_STARTING) {
         await this.linger();
         responding = 0;
       }
@@ -148,13 +156,15 @@ export class Writer {
     this.running = undefined;
   }
 
-  /**
-   * PostgreSQL can store one batch while this process serves another's requests and responses, so
-   * a batch takes half of the commands in hand. SQLite runs on this thread.
-   */
+  /** PostgreSQL can work on the next batch while this process serves another's requests. */
+  private get overlaps(): boolean {
+    return this.database.engine.pipelines && !!this.queue[0]?.batch.readsAhead;
+  }
+
+  /** Where they overlap, a batch takes half of the commands in hand, so that neither side idles. */
   private batchLimit(responding: number): number {
     const { batchSize } = this.limits;
-    if (!this.database.engine.pipelines) return batchSize;
+    if (!this.overlaps) return batchSize;
     return Math.min(batchSize, Math.max(2 * WORTH_STARTING, (this.queue.length + responding) / 2));
   }
 
@@ -189,9 +199,10 @@ export class Writer {
     if (!first) return;
     const commands = group.map(({ command }) => command);
     try {
-      const results = await this.database.transaction((trx) =>
-        first.batch(trx, commands, this.clock()),
-      );
+      const results = await this.database.pipelinedTransaction(async (trx, locked) => {
+        if (!first.batch.readsAhead) await locked;
+        return first.batch(trx, commands, this.clock(), this.clock);
+      });
       this.commits += 1;
       const respond = (): void =>
         group.forEach(({ resolve, reject }, index) => {
@@ -199,7 +210,7 @@ export class Writer {
           (result instanceof HttpError ? reject : resolve)(result);
         });
       // The next batch's statements go out first, and run while these responses are written.
-      if (this.database.engine.pipelines && this.queue.length > 0) setImmediate(respond);
+      if (this.overlaps) setImmediate(respond);
       else respond();
     } catch (error) {
       if (this.database.engine.isOutage(error)) {

@@ -9,18 +9,15 @@ export {
   receiveAppleNotification,
   type SignedIn,
   screenPath,
-  signedIn,
   signInWithApple,
   signOut,
   type User,
-  user,
   WEB_SIGN_IN_EXPIRED,
   type WebSignInReturn,
 } from './account';
 export {
   ACTIVITY_WEEKS,
   type ActivityWeek,
-  activityWeek,
   type Badge,
   badge,
   deleteActivityWeeks,
@@ -35,14 +32,10 @@ export {
   type BookingOutcome,
   type BookingStatus,
   bookClass,
-  booking,
-  bookingOutcome,
-  bookingStatus,
   cancelBooking,
   changeBooking,
   getOwnBookings,
   type OwnBooking,
-  ownBooking,
 } from './bookings';
 export {
   classCalendarPath,
@@ -53,12 +46,10 @@ export {
 export {
   type Centre,
   type Contact,
-  centre,
   centreInput,
   GETTING_HERE_LABELS,
   type GettingHereMode,
   getCentre,
-  gettingHereMode,
   saveCentre,
 } from './centre';
 export { getClassMessageReach, sendClassMessage } from './class-messages';
@@ -68,16 +59,13 @@ export {
   type Category,
   type ClassType,
   category,
-  classType,
   editClassType,
   listClassTypes,
 } from './class-types';
 export {
   type ClassEdit,
   type ClassSession,
-  classEdit,
   classFields,
-  classSession,
   deleteClass,
   editClass,
   editClasses,
@@ -89,7 +77,6 @@ export {
   previewClassEdits,
   scheduleClasses,
   type Timetable,
-  timetable,
 } from './classes';
 export {
   addClosure,
@@ -99,7 +86,7 @@ export {
   previewHours,
 } from './closures';
 export { type Coordinates, coordinatePair } from './coordinates';
-export { type CsvFile, csvFile } from './csv-file';
+export type { CsvFile } from './csv-file';
 export { dateInput, dayFirstDate } from './day-first-date';
 export { collectSamplePushes, getSampleMembers, issueSampleIdentity } from './demo';
 export {
@@ -137,7 +124,6 @@ export {
   invalid,
   MEGABYTE,
   type RowMessage,
-  rowMessage,
   rowProblems,
 } from './errors';
 export * as fields from './fields';
@@ -145,7 +131,6 @@ export {
   type ClassImportResult,
   type FieldChoices,
   getImportProgress,
-  IMPORT_FIELDS,
   IMPORT_LIMITS,
   type ImportField,
   type ImportKind,
@@ -183,7 +168,7 @@ export {
   type Walk,
   type WalkRoute,
 } from './map';
-export { type MemberReach, memberReach } from './member-reach';
+export type { MemberReach } from './member-reach';
 export {
   addMember,
   editMember,
@@ -198,7 +183,6 @@ export {
   addMembershipType,
   type CurrentMemberships,
   checkPayment,
-  currentMemberships,
   editMembershipType,
   getMembershipTypes,
   type JoinRequest,
@@ -208,14 +192,9 @@ export {
   type MembershipChoice,
   type MembershipType,
   type MembershipWithPayment,
-  membership,
-  membershipChoice,
-  membershipType,
   membershipTypeInput,
   type Payment,
   type Period,
-  payment,
-  period,
   personalDetails,
   type RenewRequest,
   renewMembership,
@@ -231,7 +210,6 @@ export {
   listNews,
   MAX_NEWS_ITEMS,
   type NewsItem,
-  newsItem,
 } from './news';
 export {
   getNotices,
@@ -249,16 +227,11 @@ export {
   listOffers,
   MAX_OFFERS,
   type Offer,
-  offer,
 } from './offers';
 export {
-  closingTime,
   exceptionsInput,
   type HoursException,
-  hoursException,
   type OpeningPeriod,
-  openingHoursInput,
-  openingPeriod,
 } from './opening-hours';
 export {
   deleteOpeningReminder,
@@ -268,13 +241,10 @@ export {
 export { getClassEditOverlaps, getNewClassOverlaps, MAX_OVERLAPS } from './overlaps';
 export {
   type BroadcastTopic,
-  broadcastTopic,
   type DevicePlatform,
   devicePlatform,
-  deviceToken,
   getPushReach,
   type PushMessage,
-  pushMessage,
   registerDevice,
   sendPush,
   type Topic,
@@ -290,7 +260,7 @@ export {
 } from './register';
 export { findRoom, type Room } from './rooms';
 export type { KeptSession, Overlaps, SeriesScope } from './series';
-export { getConfig, getHealth, type ServerConfig, serverConfig } from './service';
+export { getConfig, getHealth, type ServerConfig } from './service';
 export {
   type CodePreview,
   countSignInLinks,
@@ -330,7 +300,6 @@ export {
   type SwimEdit,
   type SwimSession,
   scheduleSwims,
-  swimSession,
 } from './swim';
 export { startTime, timeOfDay } from './time-of-day';
 export { weekdayList } from './weekday-list';

@@ -28,13 +28,11 @@ export { themed, usePalette, useScheme } from './theme/themed';
 export {
   COLUMN,
   type Palette,
-  palettes,
   radius,
   space,
   TARGET,
   type Tint,
   type Tone,
-  typeface,
 } from './theme/tokens';
 export { UiProvider } from './theme/UiProvider';
 export { useLargeText } from './theme/useLargeText';

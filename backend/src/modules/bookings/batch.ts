@@ -38,14 +38,19 @@ function decide(
 }
 
 /** Decides every waiting book, change and cancel, in order, in one transaction. */
-export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, requests, now) => {
+export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (
+  trx,
+  requests,
+  began,
+  clock,
+) => {
   const scope = scopeOf(requests.map(({ command }) => command));
   const [idempotency, named] = await Promise.all([
     IdempotencyStore.load<StoredOutcome>(
       trx,
       requests.map(({ idempotent }) => idempotent),
     ),
-    loadLedger(trx, now, scope),
+    loadLedger(trx, began, scope, clock),
   ]);
   // Repeats are rare, so they pay for a second load and no other batch waits to hear of them.
   const repeats = idempotency.all();
@@ -54,7 +59,7 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
     scope.sessions.push(...sessionIds);
   }
 
-  const ledger = repeats.length > 0 ? await loadLedger(trx, now, scope) : named;
+  const ledger = repeats.length > 0 ? await loadLedger(trx, named.now, scope) : named;
   const results = requests.map((request) => {
     try {
       return decide(ledger, idempotency, request);
@@ -63,6 +68,7 @@ export const bookingBatch: Batch<BookingRequest, BookingOutcome> = async (trx, r
       throw error;
     }
   });
-  await Promise.all([saveLedger(trx, ledger), idempotency.save(trx, now)]);
+  await Promise.all([saveLedger(trx, ledger), idempotency.save(trx, ledger.now)]);
   return results;
 };
+bookingBatch.readsAhead = true;

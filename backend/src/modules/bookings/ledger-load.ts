@@ -8,7 +8,8 @@ import {
   spacesLeft,
 } from '@fitness/rules';
 import { DAY, inDublin, toInstant } from '@fitness/time';
-import type { Transaction } from '../../db/tables';
+import type { Selectable } from 'kysely';
+import type { Tables, Transaction } from '../../db/tables';
 import { chunks } from '../../lib/chunks';
 import { newId } from '../../lib/ids';
 import { sessionsById } from '../classes/queries';
@@ -40,12 +41,18 @@ export function scopeOf(commands: (MemberCommand | DeskCommand)[]): CommandScope
   return scope;
 }
 
+type MembershipRow = Pick<
+  Selectable<Tables['memberships']>,
+  'userId' | 'status' | 'startDate' | 'endDate'
+>;
+
 class Loader {
   readonly sessions = new Map<string, ClassSession>();
   readonly bookings = new Map<string, Booking>();
-  readonly paidUp = new Set<string>();
+  readonly memberships: MembershipRow[] = [];
   private readonly members = new Set<string>();
   private readonly trx: Transaction;
+  /** No later than the ledger's time, so that every booking that is future then is loaded. */
   private readonly now: number;
 
   constructor(trx: Transaction, now: number) {
@@ -85,18 +92,17 @@ class Loader {
   async addMembers(ids: string[]): Promise<void> {
     const fresh = [...new Set(ids)].filter((id) => !this.members.has(id));
     for (const id of fresh) this.members.add(id);
-    await Promise.all([this.addBookings('userId', fresh, 'future'), this.addPaidUp(fresh)]);
+    await Promise.all([this.addBookings('userId', fresh, 'future'), this.addMemberships(fresh)]);
   }
 
-  private async addPaidUp(userIds: string[]): Promise<void> {
-    const today = inDublin(this.now).date;
+  private async addMemberships(userIds: string[]): Promise<void> {
     for (const some of chunks(userIds)) {
       const rows = await this.trx
         .selectFrom('memberships')
         .select(['userId', 'status', 'startDate', 'endDate'])
         .where('userId', 'in', some)
         .execute();
-      for (const row of rows) if (isPaidUp(row, today)) this.paidUp.add(row.userId as string);
+      this.memberships.push(...rows);
     }
   }
 
@@ -132,15 +138,17 @@ class Loader {
 
 /**
  * Loads what the commands name, with those members' other bookings, and then who waits wherever a
- * space is or may come free. With nobody waiting, that second step reads nothing.
+ * space is or may come free. With nobody waiting, that second step reads nothing. The ledger's time
+ * is `began`, or the `clock`'s once the first rows are in.
  */
 export async function loadLedger(
   trx: Transaction,
-  now: number,
+  began: number,
   scope: LedgerScope,
+  clock?: () => number,
 ): Promise<Ledger> {
   const { members = [], sessions = [], bookings = [], leavers = [], wholeSessions = [] } = scope;
-  const loader = new Loader(trx, now);
+  const loader = new Loader(trx, began);
 
   const named = [
     ...(await loader.addBookings('id', bookings, 'all')),
@@ -150,6 +158,7 @@ export async function loadLedger(
     loader.addMembers([...members, ...leavers, ...named.map(({ userId }) => userId)]),
     loader.addSessions([...sessions, ...wholeSessions]),
   ]);
+  const now = clock?.() ?? began;
   await loader.addSessions([]);
 
   const leaving = [...loader.bookings.values()].filter(({ userId }) => leavers.includes(userId));
@@ -167,7 +176,10 @@ export async function loadLedger(
   );
   await loader.addWaitlists(mayHaveSpace.map(({ id }) => id));
 
-  const { paidUp } = loader;
+  const today = inDublin(now).date;
+  const paidUp = new Set(
+    loader.memberships.filter((row) => isPaidUp(row, today)).map((row) => row.userId as string),
+  );
   return new Ledger(
     { sessions: loader.sessions.values(), bookings: loader.bookings.values(), paidUp },
     now,

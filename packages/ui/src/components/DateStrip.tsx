@@ -1,6 +1,6 @@
 import { monthLabel, weekdayLabel } from '@fitness/time';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { themed, usePalette } from '../theme/themed';
 import { radius, space } from '../theme/tokens';
 import { Text } from './Text';
@@ -113,8 +113,6 @@ const useStyles = themed((palette) => ({
     paddingBottom: 14,
     borderRadius: 18,
     backgroundColor: palette.well,
-    // Paper fades a browser's backgrounds, and would paint the strip in each of ten frames.
-    ...(Platform.OS === 'web' && { transition: 'none' }),
   },
   selected: { backgroundColor: palette.text },
   dot: { position: 'absolute', bottom: 7, width: 5, height: 5, borderRadius: radius.pill },

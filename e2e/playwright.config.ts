@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium';
+import { findTestChromium } from './support/chromium';
 
 export default defineConfig({
   fullyParallel: true,
@@ -18,6 +18,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: { executablePath: findTestChromium(), args: ['--disable-quic'] },
   },
 });

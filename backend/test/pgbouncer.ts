@@ -1,15 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chmodSync, existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { onTestFinished } from 'vitest';
+import { findProgram } from './find-program';
 import { freePort } from './postgres-cluster';
 
-export const pgbouncerProgram = [...process.env.PATH.split(delimiter), '/usr/sbin']
-  .map((folder) => join(folder, 'pgbouncer'))
-  .find(existsSync);
+export const pgbouncerProgram = findProgram('pgbouncer');
 
 /** PgBouncer in transaction mode, otherwise as it comes, in front of this database. Returns its URL. */
 export async function startPgbouncer(databaseUrl) {

@@ -3,19 +3,18 @@ import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { findProgram } from './find-program';
 
 const DEBIAN = '/usr/lib/postgresql';
 const debianFolders = existsSync(DEBIAN)
   ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin'))
   : [];
 
+const initdb = findProgram('initdb', debianFolders);
 /** The folder of PostgreSQL's server programs, if they are installed. */
-export const postgresPrograms = [
-  ...(process.env.PATH ?? '').split(delimiter),
-  ...debianFolders,
-].find((folder) => existsSync(join(folder, 'initdb')));
+export const postgresPrograms = initdb && dirname(initdb);
 
 export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');

@@ -1,12 +1,13 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findProgram } from '../../backend/test/find-program';
 
-/** The headless shell opens a page in less time than the whole browser. */
-const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const WHOLE_BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser named by `CHROMIUM`, or else the first on `PATH`. */
-export function findChromium(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  return process.env.CHROMIUM ?? onPath.find(existsSync);
+export function findChromium(names: string[] = WHOLE_BROWSERS): string | undefined {
+  return process.env.CHROMIUM ?? names.map((name) => findProgram(name)).find(Boolean);
+}
+
+/** The same for tests. The headless shell opens a page in less time than the whole browser. */
+export function findTestChromium(): string | undefined {
+  return findChromium(['chromium-headless-shell', ...WHOLE_BROWSERS]);
 }

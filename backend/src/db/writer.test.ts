@@ -1,6 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { expect, test, vi } from 'vitest';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@fitness/time';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { openCentre } from '../../test/centre';
+import { Database, engineFor } from './database';
 
 const countUsers = async (db) => (await db.selectFrom('users').select('id').execute()).length;
 
@@ -30,6 +32,21 @@ test('another request may read and write while a write is open', async () => {
   const others = Promise.all([read(countUsers), writer.run(countUsers)]);
   finish();
   expect(await others).toEqual([0, 0]);
+});
+
+test('a booking that waits for the lock is decided at the time when it gets it', async () => {
+  const centre = await openCentre();
+  const [session, member] = [await centre.addClass({ inHours: 1 }), await centre.member()];
+  const anotherProcess = await Database.open(engineFor(centre.url));
+  onTestFinished(() => anotherProcess.close());
+
+  let booking;
+  await anotherProcess.transaction(async () => {
+    booking = member.book(session);
+    await sleep(300);
+    centre.clock.now += 45 * MINUTE;
+  });
+  expect((await booking).body.code).toBe('booking_closed');
 });
 
 test('a flood of visitors’ writes shares transactions, and leaves the queue to members', async () => {

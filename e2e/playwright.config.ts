@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findTestChromium } from './support/chromium';
+import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   fullyParallel: true,
@@ -18,6 +18,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findTestChromium(), args: ['--disable-quic'] },
+    launchOptions: launchOptions('shell'),
   },
 });

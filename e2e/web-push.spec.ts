@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { launchOptions } from './support/chromium';
 import { expect, expectAccessible, openAs, test } from './support/fixtures';
 
 const TOMORROW = '2027-03-02T18:00:00Z';
@@ -20,7 +21,7 @@ function subscribeToStandIn(): void {
   });
 }
 
-test.use({ serviceWorkers: 'allow' });
+test.use({ serviceWorkers: 'allow', launchOptions: launchOptions('whole') });
 
 test.beforeEach(async ({ centre, context }) => {
   await centre.reset({ realPush: true });

@@ -1,5 +1,5 @@
 import { postgresPrograms, startPostgres } from '../backend/test/postgres-cluster';
-import { findTestChromium } from '../e2e/support/chromium';
+import { findChromium } from '../e2e/support/chromium';
 import { type RunOptions, WITH_PNPM } from './shell';
 
 type Shell = (command: string, options?: RunOptions) => Promise<boolean>;
@@ -29,7 +29,7 @@ export const SUITES: Record<string, Suite> = {
     run: (shell) => shell('playwright test', { cwd: 'e2e' }),
     after: 'build',
     wants:
-      !findTestChromium() && 'install Chromium (apt install chromium), or set CHROMIUM to its path',
+      !findChromium() && 'install Chromium (apt install chromium), or set CHROMIUM to its path',
   },
   native: { run: (shell) => shell('npm run test:native', { cwd: 'member-app' }) },
   postgres: {

@@ -14,11 +14,12 @@ const pause = {
   transformResult: ({ result }) => sleep(25, result),
 };
 
-let transact = database.transaction.bind(database);
+let transact = database.pipelinedTransaction.bind(database);
 if (process.argv.includes('unlocked')) {
   if (sqlitePath(settings.DATABASE_URL)) await sql`pragma busy_timeout = 5000`.execute(database.db);
-  transact = (work) => work(database.db);
+  transact = (work) => work(database.db, Promise.resolve());
 }
-database.transaction = (work) => transact((trx) => work(trx.withPlugin(pause)), 30_000);
+database.pipelinedTransaction = (work) =>
+  transact((trx, locked) => work(trx.withPlugin(pause), locked), 30_000);
 
 console.log((await listen(await buildServer({ database, settings, integrations: {} }))).join('\n'));

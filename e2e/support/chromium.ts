@@ -1,13 +1,15 @@
+import type { LaunchOptions } from '@playwright/test';
 import { findProgram } from '../../backend/test/find-program';
 
-const WHOLE_BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser named by `CHROMIUM`, or else the first on `PATH`. */
-export function findChromium(names: string[] = WHOLE_BROWSERS): string | undefined {
-  return process.env.CHROMIUM ?? names.map((name) => findProgram(name)).find(Boolean);
+export function findChromium(): string | undefined {
+  return process.env.CHROMIUM ?? NAMES.map((name) => findProgram(name)).find(Boolean);
 }
 
-/** The same for tests. The headless shell opens a page in less time than the whole browser. */
-export function findTestChromium(): string | undefined {
-  return findChromium(['chromium-headless-shell', ...WHOLE_BROWSERS]);
+/** The headless shell, where it is installed, opens a page sooner. It shows no notifications. */
+export function launchOptions(kind: 'shell' | 'whole'): LaunchOptions {
+  const shell = kind === 'shell' && !process.env.CHROMIUM && findProgram('chromium-headless-shell');
+  return { executablePath: shell || findChromium(), args: ['--disable-quic'] };
 }

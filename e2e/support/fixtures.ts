@@ -53,9 +53,12 @@ export const test = base.extend<{ centre: FakeCentre }, { serverUrl: string }>({
 
 /** Opens the member app at a route, with this member already signed in. */
 export async function openAs(page: Page, member: TestMember, route: string): Promise<void> {
-  await page.goto('/api/health');
-  await page.evaluate((token) => localStorage.setItem('sign-in-token', token), member.token);
+  const signIn = await page.addInitScript(
+    (token) => localStorage.setItem('sign-in-token', token),
+    member.token,
+  );
   await page.goto(route);
+  await signIn.dispose();
 }
 
 /** Fails on anything that axe rates serious or critical. */
@@ -69,7 +72,9 @@ export async function expectAccessible(page: Page): Promise<void> {
           motion.playState !== 'running' || motion.effect?.getTiming().iterations === Infinity,
       ),
   );
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Neither app has frames, for whose sake axe would otherwise finish in a second page.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html.slice(0, 300)) }));

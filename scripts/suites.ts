@@ -12,7 +12,7 @@ export interface Suite {
   wants?: string | false;
 }
 
-const SERVER_TESTS = 'vitest run --maxWorkers 2 --project';
+const SERVER_TESTS = 'vitest run --project';
 
 async function serverOnPostgres(shell: Shell): Promise<boolean> {
   // A test that crashes PostgreSQL starts one of its own.

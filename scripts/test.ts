@@ -9,11 +9,10 @@ type Outcome = 'passed' | 'failed' | 'skipped';
 
 const LOGS = 'node_modules/.cache/suites';
 /** A suite keeps one or two cores busy, and spends some of its time waiting. */
-const AT_ONCE = availableParallelism();
+const AT_ONCE = Math.max(2, availableParallelism() - 1);
 
 // Babel, Vitest and Playwright make much short-lived garbage, for which Node leaves only 16 MB.
-// With every core busy, V8's helper threads only wait for one another.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`;
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const named = process.argv.slice(2);
 for (const name of named) {

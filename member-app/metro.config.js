@@ -8,8 +8,6 @@ config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '../node_modules/.cache/metro/member-app') }),
 ];
 
-config.transformer.minifierPath = require.resolve('../scripts/metro-minifier.cjs');
-
 // A module runs when it is first used, so that launch pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -8,8 +8,6 @@ config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '../node_modules/.cache/metro/staff-console') }),
 ];
 
-config.transformer.minifierPath = require.resolve('../scripts/metro-minifier.cjs');
-
 if (process.env.DEV_SERVER_URL) {
   config.server.enhanceMiddleware = require('../scripts/dev-proxy.cjs');
 }

@@ -150,15 +150,15 @@ export async function loadLedger(
   const { members = [], sessions = [], bookings = [], leavers = [], wholeSessions = [] } = scope;
   const loader = new Loader(trx, began);
 
-  const named = [
-    ...(await loader.addBookings('id', bookings, 'all')),
-    ...(await loader.addBookings('sessionId', wholeSessions, 'all')),
-  ];
-  await Promise.all([
-    loader.addMembers([...members, ...leavers, ...named.map(({ userId }) => userId)]),
+  const [byId, bySession] = await Promise.all([
+    loader.addBookings('id', bookings, 'all'),
+    loader.addBookings('sessionId', wholeSessions, 'all'),
+    loader.addMembers([...members, ...leavers]),
     loader.addSessions([...sessions, ...wholeSessions]),
   ]);
   const now = clock?.() ?? began;
+  const named = [...byId, ...bySession];
+  await loader.addMembers(named.map(({ userId }) => userId));
   await loader.addSessions([]);
 
   const leaving = [...loader.bookings.values()].filter(({ userId }) => leavers.includes(userId));

@@ -62,16 +62,14 @@ export function DateStrip({ dates, today, value, onChange, marks }: DateStripPro
   const [contentWidth, setContentWidth] = useState(0);
   // The chosen day moves to the middle, which also brings later days within reach of a mouse.
   const middle = (dates.indexOf(value) + 0.5) / dates.length;
-  const x = Math.max(
-    0,
-    Math.min(middle * contentWidth - viewportWidth / 2, contentWidth - viewportWidth),
-  );
-  const scrolledTo = useRef(0);
   useEffect(() => {
-    // Scrolling makes a browser lay the page out there and then.
-    if (x !== scrolledTo.current) strip.current?.scrollTo({ x });
-    scrolledTo.current = x;
-  }, [x]);
+    strip.current?.scrollTo({
+      x: Math.max(
+        0,
+        Math.min(middle * contentWidth - viewportWidth / 2, contentWidth - viewportWidth),
+      ),
+    });
+  }, [middle, contentWidth, viewportWidth]);
   return (
     <ScrollView
       ref={strip}

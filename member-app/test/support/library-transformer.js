@@ -1,6 +1,6 @@
 const { transformSync } = require('esbuild');
 
-/** Compiles libraries that need none of Babel's React Native plugins, in a tenth of its time. */
+/** Compiles libraries that need none of Babel's React Native plugins, since esbuild is quicker. */
 exports.createTransformer = ({ platform }) => ({
   process: (source, sourcefile) =>
     transformSync(source, {
